@@ -1,0 +1,101 @@
+/**
+ * Calendar arithmetic that does not depend on the time zone. A "date" is a 'YYYY-MM-DD' string, a
+ * "day number" counts days from 1970-01-01, and a "month number" counts months from January 1970.
+ */
+
+/** Earliest and latest date that a record can hold. Forecasts can extend past MAX_DATE. */
+export const MIN_DATE = '2000-01-01';
+export const MAX_DATE = '2100-12-31';
+
+export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
+
+const MILLISECONDS_PER_DAY = 86400000;
+const EPOCH_YEAR = 1970;
+const EPOCH_WEEKDAY = 4;
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+export function toDayNumber(date) {
+    // ECMAScript parses the date-only ISO form as UTC.
+    return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+export function toDateString(dayNumber) {
+    return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Returns the number of the month that contains `dayNumber`. */
+export function toMonthNumber(dayNumber) {
+    const utcDate = new Date(dayNumber * MILLISECONDS_PER_DAY);
+    return (utcDate.getUTCFullYear() - EPOCH_YEAR) * MONTHS_PER_YEAR + utcDate.getUTCMonth();
+}
+
+/** Returns the day number of the first day of `monthNumber`. */
+export function getMonthStartDay(monthNumber) {
+    return Date.UTC(EPOCH_YEAR, monthNumber, 1) / MILLISECONDS_PER_DAY;
+}
+
+/** Returns the weekday of `dayNumber`, from 0 (Sunday) to 6 (Saturday). */
+export function toWeekday(dayNumber) {
+    return (dayNumber + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
+}
+
+export function addDays(date, dayCount) {
+    return toDateString(toDayNumber(date) + dayCount);
+}
+
+/** Adds `monthCount` months, and clamps the day to the length of the resulting month. */
+export function addMonths(date, monthCount) {
+    const monthNumber = toMonthNumber(toDayNumber(date)) + monthCount;
+    const dayNumber = getMonthStartDay(monthNumber) + getDayOfMonth(date) - 1;
+    return toDateString(Math.min(dayNumber, getMonthStartDay(monthNumber + 1) - 1));
+}
+
+/** Returns `toDate` minus `fromDate` in days, which is negative when `toDate` is earlier. */
+export function countDaysBetween(fromDate, toDate) {
+    return toDayNumber(toDate) - toDayNumber(fromDate);
+}
+
+/** Returns the weekday of `date`, from 0 (Sunday) to 6 (Saturday). */
+export function getWeekday(date) {
+    return toWeekday(toDayNumber(date));
+}
+
+/** Returns the first date of the week that contains `date`. `weekStart` is a weekday. */
+export function getWeekStartDate(date, weekStart) {
+    return addDays(date, -((getWeekday(date) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+}
+
+export function getDayOfMonth(date) {
+    return Number(date.slice(8));
+}
+
+export function getMonthStartDate(date) {
+    return `${date.slice(0, 8)}01`;
+}
+
+export function getMonthEndDate(date) {
+    return addDays(addMonths(getMonthStartDate(date), 1), -1);
+}
+
+/** Checks that `value` is an existing 'YYYY-MM-DD' date. It does not check MIN_DATE or MAX_DATE. */
+export function isValidDateString(value) {
+    if (typeof value !== 'string' || !DATE_PATTERN.test(value)) {
+        return false;
+    }
+    const dayNumber = toDayNumber(value);
+    return !Number.isNaN(dayNumber) && toDateString(dayNumber) === value;
+}
+
+/** Returns the date of `instant` (a Date or milliseconds) in the device's time zone. */
+export function toLocalDateString(instant) {
+    const localDate = new Date(instant);
+    const utcTime = Date.UTC(localDate.getFullYear(), localDate.getMonth(), localDate.getDate());
+    return toDateString(utcTime / MILLISECONDS_PER_DAY);
+}
+
+/** Returns a Date at the start of `date` in the device's time zone, for pickers and Intl. */
+export function toLocalDate(date) {
+    const [year, month, day] = date.split('-').map(Number);
+    return new Date(year, month - 1, day);
+}
