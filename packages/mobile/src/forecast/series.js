@@ -1,0 +1,76 @@
+import { toDayNumber } from '../utils/calendar';
+import { groupByField } from './collections';
+import { compileSchedule } from './schedules';
+
+/**
+ * An income source or an expense with its child records, in day numbers.
+ *
+ * @typedef {object} Series
+ * @property {string} id
+ * @property {object} record
+ * @property {'income'|'bill'|'allocation'|'transfer'} type
+ * @property {object[]} schedules The previous schedules and the current one.
+ * @property {{day: number, amount: number}[]} segments Ascending by day.
+ * @property {Map<number, object>|null} overrides By scheduled day.
+ * @property {{id: string, day: number, amount: number}[]} irregularPays
+ * @property {number} firstDay Occurrences with an earlier final day do not count.
+ * @property {number} lastDay Occurrences with a later final day do not count.
+ * @property {number} replacementDay From this final day on, `replacementAmount` is the amount.
+ * @property {number} replacementAmount
+ */
+
+/** Groups the child tables of `records` by series id. */
+export function indexChildRecords(records) {
+    return {
+        segments: groupByField(records.amountSegments, 'seriesId'),
+        overrides: groupByField(records.overrides, 'seriesId'),
+        irregularPays: groupByField(records.irregularPays, 'incomeSourceId'),
+    };
+}
+
+function compileSegments(segments = []) {
+    return segments
+        .map(({ effectiveFrom, amount }) => ({ day: toDayNumber(effectiveFrom), amount }))
+        .sort((left, right) => left.day - right.day);
+}
+
+function compileOverrides(overrides) {
+    if (!overrides) {
+        return null;
+    }
+    return new Map(
+        overrides.map(({ originalDate, newDate, newAmount, skipped }) => [
+            toDayNumber(originalDate),
+            { newDay: newDate === null ? null : toDayNumber(newDate), newAmount, skipped },
+        ]),
+    );
+}
+
+function compileIrregularPays(schedules, irregularPays = []) {
+    const irregularSchedules = schedules.filter(({ frequency }) => frequency === 'irregular');
+    return irregularPays
+        .map(({ id, date, amount }) => ({ id, day: toDayNumber(date), amount }))
+        .filter(({ day }) => irregularSchedules.some(({ endDay }) => day <= endDay));
+}
+
+/**
+ * @param {object} record An income source or an expense.
+ * @param {object} childRecords The result of indexChildRecords.
+ * @returns {Series}
+ */
+export function compileSeries(record, childRecords) {
+    const schedules = record.previousSchedules.concat(record).map(compileSchedule);
+    return {
+        id: record.id,
+        record,
+        type: record.type ?? 'income',
+        schedules,
+        segments: compileSegments(childRecords.segments.get(record.id)),
+        overrides: compileOverrides(childRecords.overrides.get(record.id)),
+        irregularPays: compileIrregularPays(schedules, childRecords.irregularPays.get(record.id)),
+        firstDay: -Infinity,
+        lastDay: Infinity,
+        replacementDay: Infinity,
+        replacementAmount: 0,
+    };
+}
