@@ -1,0 +1,9 @@
+export const MAX_ACCOUNT_COUNT = 50;
+export const MAX_SERIES_COUNT = 2000;
+export const MAX_BACKUP_BYTES = 20 * 1024 * 1024;
+export const MAX_NAME_LENGTH = 40;
+export const MAX_INTERVAL_COUNT = 52;
+export const MAX_GROWTH_RATE_PCT = 20;
+
+/** The largest amount, 999,999,999.99, in thousandths: the smallest minor unit of any currency. */
+export const MAX_AMOUNT_THOUSANDTHS = 999_999_999_990;
