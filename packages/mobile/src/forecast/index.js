@@ -1,4 +1,52 @@
+/**
+ * The forecast engine: pure functions of `records` (one array per table). Dates are 'YYYY-MM-DD',
+ * ranges include both ends, and amounts are integer minor units. An amount that is not a safe
+ * integer has overflowed. Each function's module documents its result; docs/forecast.md has the
+ * rules.
+ */
+
+/** sumAmounts(amounts): a sum that stays outside the safe integer range once it leaves it. */
 export { sumAmounts } from './amounts';
+
+/**
+ * projectDailyBalances(records, {accountIds, fromDate, toDate}): number[]
+ * projectAccountBalances(records, {date}): {[accountId]: number}
+ */
 export { projectAccountBalances, projectDailyBalances } from './ledger';
+
+/** buildOutlook(records, {accountIds, today, weekStart}): Outlook */
+export { buildOutlook } from './outlook';
+
+/** buildPayCycles(records, {accountIds, today, cycleCount, firstCycleIndex?}): PayCycle[] */
+export { buildPayCycles } from './payCycles';
+
+/**
+ * buildTimeline(records, {accountIds, fromDate, toDate}): Period, whose rows are in entries.js
+ * buildWeeks(records, {accountIds, fromDate, weekCount}): Period[]
+ */
+export { buildTimeline, buildWeeks } from './periods';
+
+/**
+ * projectSavings(records, {accountIds, today, yearCount, trialGrowthRatePct?}):
+ *     {fromDate, toDate, balances, savings, goals, years}
+ */
+export { projectSavings } from './savings';
+
+/**
+ * projectScenarioBaseline(records, {accountId, today, horizon}): a baseline to memoize
+ * compareScenario(baseline, changes): ScenarioComparison
+ * findOrphanedChanges(records, changes): the changes whose series is deleted
+ */
+export { compareScenario, findOrphanedChanges, projectScenarioBaseline } from './scenarios';
+
+/**
+ * listScheduledDates(schedule, {fromDate, toDate?, limit?}): string[]
+ * shiftWeekendDate(date, weekendShift): string
+ */
 export { listScheduledDates, shiftWeekendDate } from './schedules';
+
+/**
+ * listSeriesOccurrences(records, seriesId, {fromDate, toDate}): SeriesOccurrence[]
+ * findNextOccurrences(records, {today}): {[seriesId]: SeriesOccurrence|null}
+ */
 export { findNextOccurrences, listSeriesOccurrences } from './seriesOccurrences';

@@ -1,0 +1,89 @@
+import { DAYS_PER_WEEK, getWeekStartDate, toDateString, toDayNumber } from '../utils/calendar';
+import { sumAmounts } from './amounts';
+import { listSeriesEntries } from './entries';
+import { searchForward } from './horizon';
+import { projectLedger, sliceBalances, summarizeBalances } from './ledger';
+import { listPaydaySeries } from './payCycles';
+import { splitLedger } from './periods';
+import { compilePlan, isInScope } from './plan';
+import { listOccurrenceDays } from './traversal';
+
+/**
+ * "Next" means after today, because today's balance already holds today's occurrences. The entries
+ * of `nextPayday` and `nextBills` have a null `balance`.
+ *
+ * @typedef {object} Outlook
+ * @property {import('./periods').Period} week The week that contains today.
+ * @property {number} todayBalance Today's closing balance.
+ * @property {boolean} hasIncome The scope has an income source or receives a transfer.
+ * @property {{date: string, amount: number, entries: import('./entries').Entry[]}|null} nextPayday
+ *     The start of the next pay cycle or, without one, the next income of any kind.
+ * @property {import('./entries').Entry[]} nextBills Up to three, however far ahead.
+ * @property {{balance: number, date: string}|null} lowestBeforePayday From today on.
+ * @property {{
+ *     fromDate: string, toDate: string, balances: number[],
+ *     lowest: {balance: number, date: string}, firstNegativeDate: string|null,
+ * }} projection Today and the 90 days after it.
+ */
+
+const PROJECTION_DAY_COUNT = 90;
+const NEXT_BILL_COUNT = 3;
+
+function listNextDays(seriesList, todayDay, count) {
+    return searchForward(todayDay + 1, count, (fromDay, toDay) =>
+        listOccurrenceDays(seriesList, fromDay, toDay),
+    );
+}
+
+function buildPayday(ledger, incomeSeries, day) {
+    const entries = listSeriesEntries(ledger, incomeSeries, day, day);
+    const amount = sumAmounts(entries.map((entry) => entry.amount));
+    return { date: toDateString(day), amount, entries };
+}
+
+function buildProjection(ledger, fromDay, toDay) {
+    const balances = sliceBalances(ledger, fromDay, toDay);
+    return {
+        fromDate: toDateString(fromDay),
+        toDate: toDateString(toDay),
+        balances,
+        ...summarizeBalances(balances, fromDay),
+    };
+}
+
+/**
+ * Builds the figures of the Dashboard and the widget.
+ *
+ * @param {object} records
+ * @param {{accountIds: string[], today: string, weekStart: number}} query
+ * @returns {Outlook}
+ */
+export function buildOutlook(records, { accountIds, today, weekStart }) {
+    const plan = compilePlan(records, accountIds);
+    const todayDay = toDayNumber(today);
+    const weekStartDay = toDayNumber(getWeekStartDate(today, weekStart));
+    const incomeSeries = plan.series.filter(({ kind }) => ['income', 'transferIn'].includes(kind));
+    const billSeries = plan.series.filter((series) => series.kind === 'bill' && isInScope(series));
+
+    const cycleSeries = listPaydaySeries(plan);
+    const [cycleStartDay] = listNextDays(cycleSeries, todayDay, 1);
+    const paydaySeries = cycleStartDay === undefined ? incomeSeries : cycleSeries;
+    const payday = cycleStartDay ?? listNextDays(incomeSeries, todayDay, 1)[0] ?? null;
+    const lastBillDay = listNextDays(billSeries, todayDay, NEXT_BILL_COUNT).pop() ?? todayDay;
+
+    const projectionEndDay = todayDay + PROJECTION_DAY_COUNT;
+    const toDay = Math.max(projectionEndDay, lastBillDay, payday ?? todayDay);
+    const ledger = projectLedger(plan, weekStartDay - 1, toDay);
+    const projection = buildProjection(ledger, todayDay, projectionEndDay);
+    const bills = listSeriesEntries(ledger, billSeries, todayDay + 1, lastBillDay);
+    return {
+        week: splitLedger(ledger, [weekStartDay, weekStartDay + DAYS_PER_WEEK])[0],
+        todayBalance: projection.balances[0],
+        hasIncome: incomeSeries.length > 0,
+        nextPayday: payday === null ? null : buildPayday(ledger, paydaySeries, payday),
+        nextBills: bills.slice(0, NEXT_BILL_COUNT),
+        lowestBeforePayday:
+            payday === null ? null : buildProjection(ledger, todayDay, payday - 1).lowest,
+        projection,
+    };
+}

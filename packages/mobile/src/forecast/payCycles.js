@@ -1,0 +1,104 @@
+import { addMonths, toDateString, toDayNumber } from '../utils/calendar';
+import { subtractAmounts, sumAmounts } from './amounts';
+import { searchForward } from './horizon';
+import { projectPeriods } from './periods';
+import { compilePlan, getStartDay } from './plan';
+import { listOccurrenceDays } from './traversal';
+
+/**
+ * A period from one payday to the day before the next. Its totals use face values less what a goal
+ * pays, so they also count occurrences that the starting balance includes.
+ *
+ * @typedef {import('./periods').Period & {
+ *     pay: number, bills: number, allocations: number, transfers: number, leftOver: number,
+ *     isCurrent: boolean, isLeadIn: boolean, nextPaydayDate: string|null,
+ * }} PayCycle
+ * `pay` is all income plus the transfers that start a cycle. `transfers` is the signed sum of the
+ * other transfers into and out of the scope. `leftOver` is `pay - bills - allocations`. A lead-in
+ * runs up to the first payday. The cycle of the last payday has a null `nextPaydayDate`, and ends a
+ * month after that payday or after today, whichever is later.
+ */
+
+/**
+ * Lists the series whose occurrences are paydays: income with `startsPayCycle`, and transfers from
+ * outside the scope into an account that has no such income.
+ */
+export function listPaydaySeries(plan) {
+    const sources = plan.series.filter(
+        ({ kind, record }) => kind === 'income' && record.startsPayCycle,
+    );
+    const paidAccounts = new Set(sources.map(({ creditAccount }) => creditAccount));
+    const transfers = plan.series.filter(
+        ({ kind, creditAccount }) => kind === 'transferIn' && !paidAccounts.has(creditAccount),
+    );
+    return sources.concat(transfers);
+}
+
+/** Returns the first day of each of up to `count` cycles, starting with the one that holds today. */
+function listCycleStartDays(plan, paydaySeries, todayDay, count) {
+    const listPaydays = (fromDay, toDay) =>
+        Array.from(new Set(listOccurrenceDays(paydaySeries, fromDay, toDay)));
+    const startDay = Math.min(getStartDay(plan), todayDay);
+    const previousPayday = listPaydays(startDay, todayDay).pop();
+    const nextPaydays = searchForward(todayDay + 1, count - 1, listPaydays);
+    const hasLeadIn = previousPayday === undefined;
+    const startDays =
+        hasLeadIn && nextPaydays.length === 0 ? [] : [previousPayday ?? startDay, ...nextPaydays];
+    return { startDays, hasLeadIn };
+}
+
+function sumCycleTotals(entries, paydaySeriesIds) {
+    const sumEntries = (predicate) =>
+        sumAmounts(entries.filter(predicate).map((entry) => entry.amount - entry.paidFromGoal));
+    const isPay = ({ kind, seriesId }) => kind === 'income' || paydaySeriesIds.has(seriesId);
+    const pay = sumEntries(isPay);
+    const bills = sumEntries(({ kind }) => kind === 'bill');
+    const allocations = sumEntries(({ kind }) => kind === 'allocation');
+    const transfers = subtractAmounts(
+        sumEntries((entry) => entry.kind === 'transferIn' && !isPay(entry)),
+        sumEntries(({ kind }) => kind === 'transferOut'),
+    );
+    const leftOver = subtractAmounts(subtractAmounts(pay, bills), allocations);
+    return { pay, bills, allocations, transfers, leftOver };
+}
+
+/**
+ * Builds up to `cycleCount` pay cycles. Cycle 0 contains `today`. The result is shorter when the
+ * paydays end, and empty when the scope has none.
+ *
+ * @param {object} records
+ * @param {{accountIds: string[], today: string, cycleCount: number, firstCycleIndex?: number}} query
+ * @returns {PayCycle[]}
+ */
+export function buildPayCycles(records, { accountIds, today, cycleCount, firstCycleIndex = 0 }) {
+    const plan = compilePlan(records, accountIds);
+    const paydaySeries = listPaydaySeries(plan);
+    const todayDay = toDayNumber(today);
+    const boundaryCount = firstCycleIndex + cycleCount + 1;
+    const { startDays, hasLeadIn } = listCycleStartDays(
+        plan,
+        paydaySeries,
+        todayDay,
+        boundaryCount,
+    );
+    if (startDays.length <= firstCycleIndex) {
+        return [];
+    }
+
+    const lastStartDate = toDateString(Math.max(startDays[startDays.length - 1], todayDay));
+    const boundaryDays = startDays
+        .concat(toDayNumber(addMonths(lastStartDate, 1)))
+        .slice(firstCycleIndex, boundaryCount);
+    const paydaySeriesIds = new Set(paydaySeries.map(({ id }) => id));
+    return projectPeriods(plan, boundaryDays).map((period, index) => {
+        const cycleIndex = firstCycleIndex + index;
+        const nextPayday = startDays[cycleIndex + 1];
+        return {
+            ...period,
+            ...sumCycleTotals(period.entries, paydaySeriesIds),
+            isCurrent: cycleIndex === 0,
+            isLeadIn: cycleIndex === 0 && hasLeadIn,
+            nextPaydayDate: nextPayday === undefined ? null : toDateString(nextPayday),
+        };
+    });
+}

@@ -1,0 +1,154 @@
+import { DAYS_PER_WEEK, addDays, countDaysBetween, toDayNumber } from '../utils/calendar';
+import { addAmounts, subtractAmounts } from './amounts';
+import { compareStrings } from './collections';
+import { findReachDate, projectSavedAmounts } from './goals';
+import { addYears } from './horizon';
+import { projectLedger, summarizeBalances } from './ledger';
+import { compilePlan, linkSeries } from './plan';
+import { compileSeries, indexChildRecords } from './series';
+
+/**
+ * @typedef {object} ScenarioSide
+ * @property {number[]} balances Closing balances; index 0 is today.
+ * @property {number} endingBalance
+ * @property {{balance: number, date: string}} lowest
+ * @property {string|null} firstNegativeDate
+ */
+
+/**
+ * @typedef {object} ScenarioComparison
+ * @property {string} fromDate Today.
+ * @property {string} toDate
+ * @property {ScenarioSide} real
+ * @property {ScenarioSide} scenario
+ * @property {number} difference The scenario's ending balance minus the real one.
+ * @property {{
+ *     goalId: string, realReachDate: string|null, scenarioReachDate: string|null,
+ *     dayDifference: number|null,
+ * }[]} goals Every goal in scope. A reach date is null when not within 10 years. `dayDifference` is
+ *     positive when the scenario is later, and null when either date is.
+ */
+
+const HORIZON_END_DATES = {
+    '12w': (today) => addDays(today, 12 * DAYS_PER_WEEK),
+    '1y': (today) => addYears(today, 1),
+    '5y': (today) => addYears(today, 5),
+};
+
+function buildSide(balances, today) {
+    const endingBalance = balances[balances.length - 1];
+    return { balances, endingBalance, ...summarizeBalances(balances, toDayNumber(today)) };
+}
+
+function projectReachDate(goal, seriesList, today) {
+    const linkedSeries = seriesList.filter((series) => series.goal === goal);
+    const options = { today, growthRatePct: goal.growthRatePct };
+    return findReachDate(projectSavedAmounts(goal, linkedSeries, options), goal.target, today);
+}
+
+/** A change applies from tomorrow, or from its `effectiveFrom` when that is later. */
+function getEffectiveDay({ effectiveFrom }, today) {
+    return Math.max(toDayNumber(today) + 1, toDayNumber(effectiveFrom ?? today));
+}
+
+function applyChanges(series, changes, today) {
+    return changes
+        .filter(({ seriesId }) => seriesId === series.id)
+        .sort(
+            (left, right) => left.updatedAt - right.updatedAt || compareStrings(left.id, right.id),
+        )
+        .reduce((result, change) => {
+            const day = getEffectiveDay(change, today);
+            return change.action === 'disable'
+                ? { ...result, lastDay: day - 1 }
+                : { ...result, replacementDay: day, replacementAmount: change.amount };
+        }, series);
+}
+
+function compileAddedSeries(change, account, today) {
+    const record = {
+        ...change,
+        accountId: account.id,
+        intervalCount: change.intervalCount ?? 1,
+        weekendShift: change.weekendShift ?? 'none',
+        previousSchedules: [],
+    };
+    const segment = {
+        seriesId: change.id,
+        effectiveFrom: change.anchorDate,
+        amount: change.amount,
+    };
+    const childRecords = { amountSegments: [segment], overrides: [], irregularPays: [] };
+    const series = compileSeries(record, indexChildRecords(childRecords));
+    series.firstDay = getEffectiveDay(change, today);
+    return linkSeries(series, new Map([[account.id, account]]), null);
+}
+
+/**
+ * Projects the real side of a comparison. It does not depend on the changes, so it can be memoized.
+ * Pass the result to compareScenario; it is not serializable.
+ *
+ * @param {object} records
+ * @param {{accountId: string, today: string, horizon: '12w'|'1y'|'5y'}} query
+ */
+export function projectScenarioBaseline(records, { accountId, today, horizon }) {
+    const plan = compilePlan(records, [accountId]);
+    const toDate = HORIZON_END_DATES[horizon](today);
+    const { balances } = projectLedger(plan, toDayNumber(today), toDayNumber(toDate));
+    const reachDates = plan.goals.map((goal) => projectReachDate(goal, plan.series, today));
+    return { plan, today, toDate, real: buildSide(balances, today), reachDates };
+}
+
+/**
+ * Compares the real plan with the plan under `changes`. Only the changed series, and those that
+ * share a goal with them, are projected again; their difference is added to the real balances.
+ *
+ * @param {object} baseline The result of projectScenarioBaseline.
+ * @param {object[]} changes Scenario change records. One whose series is missing has no effect.
+ * @returns {ScenarioComparison}
+ */
+export function compareScenario({ plan, today, toDate, real, reachDates }, changes) {
+    const changedIds = new Set(changes.map(({ seriesId }) => seriesId));
+    const changedGoals = new Set(
+        plan.series.filter(({ id, goal }) => goal && changedIds.has(id)).map(({ goal }) => goal),
+    );
+    const realSeries = plan.series.filter(
+        ({ id, goal }) => changedIds.has(id) || changedGoals.has(goal),
+    );
+    const additions = changes.filter(({ action }) => action === 'add');
+    const scenarioSeries = [
+        ...realSeries.map((series) => applyChanges(series, changes, today)),
+        ...plan.accounts.flatMap((account) =>
+            additions.map((change) => compileAddedSeries(change, account, today)),
+        ),
+    ];
+
+    const [realBalances, scenarioBalances] = [realSeries, scenarioSeries].map(
+        (series) =>
+            projectLedger({ ...plan, series }, toDayNumber(today), toDayNumber(toDate)).balances,
+    );
+    const balances = real.balances.map((balance, index) =>
+        addAmounts(balance, addAmounts(scenarioBalances[index], -realBalances[index])),
+    );
+    const scenario = buildSide(balances, today);
+
+    const goals = plan.goals.map((goal, index) => {
+        const realReachDate = reachDates[index];
+        const scenarioReachDate = changedGoals.has(goal)
+            ? projectReachDate(goal, scenarioSeries, today)
+            : realReachDate;
+        const dayDifference =
+            realReachDate &&
+            scenarioReachDate &&
+            countDaysBetween(realReachDate, scenarioReachDate);
+        return { goalId: goal.id, realReachDate, scenarioReachDate, dayDifference };
+    });
+    const difference = subtractAmounts(scenario.endingBalance, real.endingBalance);
+    return { fromDate: today, toDate, real, scenario, difference, goals };
+}
+
+/** Returns those of `changes` that refer to a series that is not in `records`. */
+export function findOrphanedChanges(records, changes) {
+    const seriesIds = new Set(records.incomeSources.concat(records.expenses).map(({ id }) => id));
+    return changes.filter(({ seriesId }) => seriesId !== null && !seriesIds.has(seriesId));
+}
