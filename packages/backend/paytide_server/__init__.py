@@ -1,0 +1,1 @@
+"""Paytide's sync server."""

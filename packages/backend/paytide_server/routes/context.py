@@ -1,0 +1,41 @@
+"""Access to the current request's settings and body, and response serialization."""
+
+import json
+from typing import TypeVar, cast
+
+from flask import Response, current_app, request
+from pydantic import ValidationError
+
+from paytide_server.config import Settings
+from paytide_server.errors import InvalidRequestError
+from paytide_server.schemas import Schema
+
+SchemaType = TypeVar('SchemaType', bound=Schema)
+
+
+def get_settings() -> Settings:
+    return cast(Settings, current_app.config['SETTINGS'])
+
+
+def parse_body(schema: type[SchemaType]) -> SchemaType:
+    """Validate the JSON body against `schema`. An empty body is equivalent to `{}`."""
+    # json.loads accepts NaN and lone surrogates, so validation can name the row that has them.
+    try:
+        body = json.loads(request.get_data() or b'{}')
+    except (ValueError, RecursionError):
+        raise InvalidRequestError('Request body is not valid JSON') from None
+    try:
+        return schema.model_validate(body, by_name=False)
+    except ValidationError as error:
+        first_error = error.errors()[0]
+        field = '.'.join(str(segment) for segment in first_error['loc'])
+        raise InvalidRequestError(first_error['msg'], field or None) from None
+
+
+def create_response(body: Schema, status: int = 200) -> Response:
+    return Response(
+        body.model_dump_json(),
+        status,
+        headers={'Cache-Control': 'no-store'},
+        mimetype='application/json',
+    )

@@ -1,0 +1,1 @@
+"""Sync rules and database transactions, independent of the HTTP request."""
