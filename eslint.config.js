@@ -1,0 +1,88 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const SOURCE = 'packages/mobile/src';
+const TEST_FILES = ['**/*.test.js', '**/testing/**'];
+const UI_LAYERS = ['screens', 'navigation', 'components', 'hooks'];
+
+/** The directories that each layer must not import, so that imports point one way. */
+const FORBIDDEN_LAYERS = {
+    components: ['screens'],
+    hooks: ['screens'],
+    store: UI_LAYERS,
+    services: [...UI_LAYERS, 'store'],
+    records: [...UI_LAYERS, 'store', 'services', 'widget'],
+    forecast: [...UI_LAYERS, 'store', 'services', 'widget', 'records'],
+    utils: [...UI_LAYERS, 'store', 'services', 'widget', 'records', 'forecast'],
+};
+
+/** Node and Chromium have these, so only lint can tell that Hermes lacks or ignores them. */
+const HERMES_RESTRICTIONS = [
+    'MemberExpression[property.name=/^(formatToParts|formatRange|toSorted)$/]',
+    'MemberExpression[object.name="Intl"][property.name=/^(PluralRules|RelativeTimeFormat|DisplayNames|ListFormat|Locale|Segmenter)$/]',
+    'Property[key.name=/^(signDisplay|notation)$/]',
+].map((selector) => ({ selector, message: 'Hermes does not support this on every platform.' }));
+
+const CLOCK_RESTRICTIONS = [
+    'MemberExpression[object.name="Date"][property.name="now"]',
+    'NewExpression[callee.name="Date"][arguments.length=0]',
+].map((selector) => ({ selector, message: 'Take `today` or `now` as a parameter.' }));
+
+module.exports = defineConfig([
+    globalIgnores([
+        '**/dist/',
+        '**/.venv/',
+        '**/.expo/',
+        '**/*.d.ts',
+        'packages/mobile/{ios,android}/',
+        'playwright-report/',
+        'test-results/',
+    ]),
+    expoConfig,
+    {
+        rules: {
+            curly: 'error',
+            // axios and fast-check document their default export, whose members are also named ones.
+            'import/no-named-as-default-member': 'off',
+            'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+            'prefer-const': 'error',
+        },
+    },
+    { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+    {
+        files: ['*.js', '**/*.config.js', '**/{bench,e2e,plugins,scripts}/**'],
+        languageOptions: { globals: globals.node },
+    },
+    {
+        files: [`${SOURCE}/**`],
+        ignores: TEST_FILES,
+        rules: {
+            'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS],
+            'import/no-restricted-paths': [
+                'error',
+                {
+                    basePath: __dirname,
+                    zones: [
+                        { target: SOURCE, from: ['dev', 'packages/mobile/testing'] },
+                        ...Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers]) => ({
+                            target: `${SOURCE}/${layer}`,
+                            from: forbiddenLayers.map((name) => `${SOURCE}/${name}`),
+                        })),
+                    ],
+                },
+            ],
+        },
+    },
+    {
+        files: [`${SOURCE}/{forecast,records,utils}/**`],
+        ignores: TEST_FILES,
+        rules: {
+            'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS, ...CLOCK_RESTRICTIONS],
+            'no-restricted-imports': [
+                'error',
+                { patterns: ['react*', '@react*', '@reduxjs/*', 'expo*', '@expo*'] },
+            ],
+        },
+    },
+]);

@@ -1,0 +1,39 @@
+/** Packages that ship ES modules or JSX, which Jest has to transform. */
+const TRANSFORMED_PACKAGES = [
+    '(jest-)?react-native',
+    '@react-native',
+    '@react-navigation',
+    'expo',
+    '@expo',
+    '@bacons',
+    '@noble',
+    '@reduxjs',
+    '@scure',
+    'color',
+    'immer',
+    'react-redux',
+    'standard-navigation',
+    'uuid',
+];
+
+function createProject(platform, testMatch) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+        testMatch,
+        transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    };
+}
+
+module.exports = {
+    projects: [
+        createProject('ios', ['<rootDir>/**/*.test.js']),
+        // Modules that render nothing behave the same on both platforms, so they run once.
+        createProject('android', [
+            '<rootDir>/App.test.js',
+            '<rootDir>/src/{components,navigation,screens,widget}/**/*.test.js',
+        ]),
+    ],
+    testTimeout: 60_000,
+};
