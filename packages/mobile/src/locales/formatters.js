@@ -1,0 +1,59 @@
+import { countDaysBetween } from '../utils/calendar';
+import { formatCalendarDate } from '../utils/dateFormat';
+import { formatCompactMoney, formatMoney, splitMoney } from '../utils/moneyFormat';
+import { i18n } from './i18n';
+
+const HIDDEN_AMOUNT = '••••';
+
+/** The style that replaces a yearless one for a date outside the current year. */
+const STYLES_WITH_YEAR = { monthDay: 'monthDayYear', weekdayMonthDay: 'weekdayMonthDayYear' };
+
+/**
+ * Binds the money and date formats to the user's preferences. Money options are those of
+ * utils/moneyFormat, where `currency` defaults to the given one.
+ */
+export function createFormatters({ locale, currency, hideAmounts, today }) {
+    /** Returns the text that replaces an amount which must not be shown, or null. */
+    function getSubstitute(amount) {
+        if (hideAmounts) {
+            return HIDDEN_AMOUNT;
+        }
+        return Number.isSafeInteger(amount) ? null : i18n.t('common.amountTooLarge');
+    }
+
+    function formatDate(date, style = 'weekdayMonthDay') {
+        const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+        const resolvedStyle = isCurrentYear ? style : (STYLES_WITH_YEAR[style] ?? style);
+        return formatCalendarDate(date, { locale, style: resolvedStyle });
+    }
+
+    return {
+        formatDate,
+
+        formatMoney: (amount, options) =>
+            getSubstitute(amount) ?? formatMoney(amount, { locale, currency, ...options }),
+
+        formatCompactMoney: (amount, options) =>
+            getSubstitute(amount) ?? formatCompactMoney(amount, { locale, currency, ...options }),
+
+        splitMoney(amount, options) {
+            const substitute = getSubstitute(amount);
+            return substitute === null
+                ? splitMoney(amount, { locale, currency, ...options })
+                : { whole: substitute, fraction: '' };
+        },
+
+        /** "Jan 11 – Jan 17", with the year at the end when that is not the current one. */
+        formatDateRange(fromDate, toDate) {
+            const startText = formatCalendarDate(fromDate, { locale, style: 'monthDay' });
+            return `${startText} – ${formatDate(toDate, 'monthDay')}`;
+        },
+
+        /** "today", "tomorrow", "in 3 days", "yesterday" or "3 days ago". */
+        formatRelativeDate(date) {
+            const dayCount = countDaysBetween(today, date);
+            const key = dayCount < 0 ? 'common.daysAgo' : 'common.daysAhead';
+            return i18n.t(key, { count: Math.abs(dayCount) });
+        },
+    };
+}

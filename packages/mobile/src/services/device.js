@@ -1,0 +1,17 @@
+import * as Device from 'expo-device';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
+
+/** The device's name and regional preferences. */
+export const device = {
+    name: Device.modelName,
+
+    getRegion() {
+        const [{ languageTag, currencyCode }] = getLocales();
+        const [{ firstWeekday }] = getCalendars();
+        return {
+            locale: languageTag,
+            currency: currencyCode ?? 'USD',
+            weekStart: firstWeekday === Weekday.SUNDAY ? 0 : 1,
+        };
+    },
+};

@@ -1,0 +1,81 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { createFormatters } from '../locales/formatters';
+import { getCombinedScope, listSortedAccounts, removeOrphans } from '../records';
+import { TABLE_NAMES } from '../records/schemas';
+import { COMBINED_SCOPE_ID } from '../services/settings';
+import { selectDeviceCurrency, selectLocale, selectToday } from './sessionSlice';
+
+const TABLE_SELECTORS = Object.fromEntries(
+    TABLE_NAMES.map((table) => [
+        table,
+        createSelector((state) => state.records[table], Object.values),
+    ]),
+);
+
+/** The records as the forecast and the edits take them: one array per table, with no orphans. */
+export const selectRecords = createSelector(Object.values(TABLE_SELECTORS), (...tables) =>
+    removeOrphans(Object.fromEntries(TABLE_NAMES.map((table, index) => [table, tables[index]]))),
+);
+
+/** All accounts, archived ones included, in the user's order. */
+export const selectAccounts = createSelector(TABLE_SELECTORS.accounts, (accounts) =>
+    listSortedAccounts({ accounts }),
+);
+
+export const selectAccountById = (state, accountId) => state.records.accounts[accountId];
+
+export const selectActiveAccounts = createSelector(selectAccounts, (accounts) =>
+    accounts.filter(({ archived }) => !archived),
+);
+
+export const selectCombinedScope = createSelector(selectAccounts, (accounts) =>
+    getCombinedScope({ accounts }),
+);
+
+function createAccountScope(account) {
+    return { id: account.id, account, accountIds: [account.id], currency: account.currency };
+}
+
+/**
+ * The scopes that the user can open, each `{id, account, accountIds, currency}`: the active
+ * accounts, then the combined scope, whose `account` is null.
+ */
+export const selectScopes = createSelector(
+    [selectActiveAccounts, selectCombinedScope],
+    (accounts, { isOffered, accountIds, currency }) => {
+        const scopes = accounts.map(createAccountScope);
+        return isOffered && currency !== null
+            ? [...scopes, { id: COMBINED_SCOPE_ID, account: null, accountIds, currency }]
+            : scopes;
+    },
+);
+
+/** The scope to show when no account is active. It has no accounts only on first run. */
+const selectFallbackScope = createSelector(
+    [selectAccounts, selectDeviceCurrency],
+    ([account], currency) =>
+        account
+            ? createAccountScope(account)
+            : { id: null, account: null, accountIds: [], currency },
+);
+
+/** The scope that the tabs show: the chosen one while it is available, or else the first. */
+export function selectScope(state) {
+    const scopes = selectScopes(state);
+    const chosenScope = scopes.find(({ id }) => id === state.settings.activeScopeId);
+    return chosenScope ?? scopes[0] ?? selectFallbackScope(state);
+}
+
+export const selectWeekStart = (state) => state.settings.weekStart ?? state.session.weekStart;
+
+export const selectFormatters = createSelector(
+    [
+        selectLocale,
+        (state) => selectScope(state).currency,
+        (state) => state.settings.hideAmounts,
+        selectToday,
+    ],
+    (locale, currency, hideAmounts, today) =>
+        createFormatters({ locale, currency, hideAmounts, today }),
+);

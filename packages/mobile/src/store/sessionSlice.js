@@ -1,0 +1,51 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { toLocalDateString } from '../utils/calendar';
+import { recordsLoaded } from './recordsSlice';
+
+/** State that lasts until the app closes: start-up progress, today's date and the region. */
+const sessionSlice = createSlice({
+    name: 'session',
+    initialState: {
+        /** 'loading', 'ready', 'failed', or 'outdated' when the database is from a later release. */
+        status: 'loading',
+        unreadableRowCount: 0,
+        today: null,
+        locale: null,
+        currency: null,
+        weekStart: null,
+    },
+    reducers: {
+        statusChanged(state, { payload: status }) {
+            state.status = status;
+        },
+        environmentRead(state, { payload: environment }) {
+            Object.assign(state, environment);
+        },
+        /** Changes no state; listeners respond to it. */
+        appForegrounded() {},
+    },
+    extraReducers: (builder) => {
+        builder.addCase(recordsLoaded, (state, { payload: { rows } }) => {
+            state.status = 'ready';
+            state.unreadableRowCount = rows.filter((row) => row.record === undefined).length;
+        });
+    },
+});
+
+export const { appForegrounded, statusChanged } = sessionSlice.actions;
+export const sessionReducer = sessionSlice.reducer;
+
+export const selectStatus = (state) => state.session.status;
+export const selectUnreadableRowCount = (state) => state.session.unreadableRowCount;
+export const selectToday = (state) => state.session.today;
+export const selectLocale = (state) => state.session.locale;
+export const selectDeviceCurrency = (state) => state.session.currency;
+
+/** Reads today's date and the regional preferences from the device. */
+export function refreshEnvironment() {
+    return (dispatch, _getState, { clock, device }) => {
+        const today = toLocalDateString(clock.now());
+        dispatch(sessionSlice.actions.environmentRead({ today, ...device.getRegion() }));
+    };
+}
