@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { COLORS } from '../constants/theme';
+import { useFormatters } from '../hooks/useFormatters';
+import AppText from './AppText';
+
+/**
+ * A money figure in minor units of the active scope's currency, unless `currency` is given. A
+ * balance (`isBalance`) is red below zero; any other amount keeps its `color`.
+ */
+function Amount({
+    value,
+    currency,
+    showPlus,
+    isBalance = false,
+    variant = 'row',
+    color,
+    style,
+    ...textProps
+}) {
+    const { formatMoney } = useFormatters();
+    return (
+        <AppText
+            variant={variant}
+            color={isBalance && value < 0 ? COLORS.negative : color}
+            style={[styles.amount, style]}
+            {...textProps}
+        >
+            {formatMoney(value, { currency, showPlus })}
+        </AppText>
+    );
+}
+
+const styles = StyleSheet.create({
+    amount: { fontVariant: ['tabular-nums'] },
+});
+
+export default Amount;

@@ -1,0 +1,5 @@
+function SyncBanner() {
+    return null;
+}
+
+export default SyncBanner;

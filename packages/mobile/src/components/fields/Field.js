@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import AppText from '../AppText';
+import FieldMessage from './FieldMessage';
+
+/** A label above a control, and its hint or react-hook-form `error` below. */
+function Field({ label, hint, error, children }) {
+    return (
+        <View style={styles.field}>
+            <AppText aria-hidden variant="caption">
+                {label}
+            </AppText>
+            {children}
+            <FieldMessage hint={hint} error={error} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: SPACING.xs + 2 },
+});
+
+export default Field;

@@ -1,0 +1,115 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { COLORS, FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
+import { useFittedFontSize } from '../../hooks/useFittedFontSize';
+import { selectLocale } from '../../store/sessionSlice';
+import { getCurrencySymbol } from '../../utils/moneyFormat';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+import FieldMessage from './FieldMessage';
+import { fieldStyles, TEXT_INPUT_PROPS } from './fieldStyles';
+
+const MINUS_SIGN = '−';
+const LEADING_MINUS = /^\s*[-−]/;
+const PLACEHOLDER = '0';
+
+/**
+ * The main amount of a form, as typed text. `hasSignControl` adds a button that toggles a leading
+ * minus sign, which the iOS decimal pad lacks.
+ */
+function HeroAmountField({
+    control,
+    name,
+    label,
+    hint,
+    currency,
+    hasSignControl = false,
+    ...inputProps
+}) {
+    const { t } = useTranslation();
+    const locale = useSelector(selectLocale);
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState: { error },
+    } = useController({ control, name });
+
+    const sign = hasSignControl && LEADING_MINUS.test(value) ? MINUS_SIGN : '';
+    const digits = sign ? value.replace(LEADING_MINUS, '') : value;
+    const prefix = sign + getCurrencySymbol({ locale, currency });
+    const fontSize = useFittedFontSize({
+        characterCount: prefix.length + digits.length + 1,
+        maxFontSize: 44,
+        inset: SPACING.xl + (hasSignControl ? MIN_TOUCH_SIZE + SPACING.md : 0),
+    });
+    const textStyle = [styles.text, { fontSize }, sign && { color: COLORS.negative }];
+
+    return (
+        <View style={styles.field}>
+            <AppText aria-hidden variant="label">
+                {label}
+            </AppText>
+            <View style={styles.row}>
+                {hasSignControl && (
+                    <Touchable
+                        role="switch"
+                        aria-label={t('common.belowZero')}
+                        aria-checked={Boolean(sign)}
+                        style={styles.signControl}
+                        onPress={() => onChange(sign ? digits : MINUS_SIGN + digits)}
+                    >
+                        <AppText variant="title">±</AppText>
+                    </Touchable>
+                )}
+                <AppText aria-hidden style={textStyle}>
+                    {prefix}
+                </AppText>
+                {/* An invisible copy of the text sizes the input, which keeps the figure centred. */}
+                <View style={styles.inputFrame}>
+                    <AppText aria-hidden numberOfLines={1} style={[textStyle, styles.sizer]}>
+                        {digits || PLACEHOLDER}
+                    </AppText>
+                    <TextInput
+                        {...TEXT_INPUT_PROPS}
+                        ref={ref}
+                        aria-label={label}
+                        inputMode="decimal"
+                        placeholder={PLACEHOLDER}
+                        selectTextOnFocus
+                        style={[fieldStyles.input, textStyle, styles.input]}
+                        value={digits}
+                        onChangeText={(text) =>
+                            onChange(LEADING_MINUS.test(text) ? text : sign + text)
+                        }
+                        onBlur={onBlur}
+                        {...inputProps}
+                    />
+                </View>
+            </View>
+            <FieldMessage hint={hint} error={error} style={styles.message} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { alignItems: 'center', paddingVertical: SPACING.sm },
+    row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+    signControl: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        marginRight: SPACING.sm + SPACING.xs,
+        borderRadius: RADII.pill,
+        borderWidth: 1,
+        borderColor: COLORS.inputBorder,
+    },
+    text: { fontFamily: FONT_FAMILIES.bold, lineHeight: 56 },
+    inputFrame: { flexShrink: 1, minWidth: MIN_TOUCH_SIZE },
+    // The padding holds the next character until the frame has grown.
+    sizer: { opacity: 0, paddingRight: SPACING.lg },
+    input: { position: 'absolute', width: '100%', height: '100%' },
+    message: { textAlign: 'center' },
+});
+
+export default HeroAmountField;

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import Button from '../Button';
+import ColumnRow from '../ColumnRow';
+import ErrorBanner from '../ErrorBanner';
+
+/**
+ * The footer of a useEditor form: its error, and a button that submits the values to `onSave`.
+ * `children` are buttons beside it.
+ */
+function SaveFooter({ editor, label, onSave, children }) {
+    const { t } = useTranslation();
+    const hasFieldErrors = Object.keys(editor.form.formState.errors).length > 0;
+    return (
+        <>
+            {/* An invalid field can be scrolled out of view, so the footer points to it. */}
+            <ErrorBanner
+                message={editor.errorMessage ?? (hasFieldErrors && t('editor.checkFields'))}
+            />
+            <ColumnRow minColumnWidth={110}>
+                {children}
+                <Button
+                    label={label}
+                    isBusy={editor.isBusy}
+                    onPress={() => editor.submitForm(onSave)}
+                />
+            </ColumnRow>
+        </>
+    );
+}
+
+export default SaveFooter;

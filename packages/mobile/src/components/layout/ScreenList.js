@@ -1,0 +1,19 @@
+import { FlatList } from 'react-native';
+
+import { useContentStyle } from './useContentStyle';
+
+/** The virtualized body of a screen, tab or sheet, for content that grows with the user's data. */
+function ScreenList({ contentContainerStyle, ...listProps }) {
+    const contentStyle = useContentStyle();
+    return (
+        <FlatList
+            contentContainerStyle={[contentStyle, contentContainerStyle]}
+            indicatorStyle="white"
+            keyboardShouldPersistTaps="handled"
+            windowSize={5}
+            {...listProps}
+        />
+    );
+}
+
+export default ScreenList;

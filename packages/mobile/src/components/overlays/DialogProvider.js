@@ -1,0 +1,69 @@
+import { createContext, useCallback, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { COLORS, SPACING } from '../../constants/theme';
+import AppText from '../AppText';
+import Button from '../Button';
+import AppDialog from './AppDialog';
+
+const DialogContext = createContext(null);
+
+/**
+ * Returns `showDialog({title, message, choices, cancelLabel})`, which resolves to the `value` of
+ * the chosen `{value, label, variant}`, or to null when the user cancels.
+ */
+export function useDialog() {
+    return useContext(DialogContext);
+}
+
+/** Hosts the dialog that useDialog opens. */
+function DialogProvider({ children }) {
+    const { t } = useTranslation();
+    const [request, setRequest] = useState(null);
+    const showDialog = useCallback(
+        (options) => new Promise((resolve) => setRequest({ ...options, resolve })),
+        [],
+    );
+
+    function closeDialog(value) {
+        setRequest(null);
+        request.resolve(value);
+    }
+
+    return (
+        <DialogContext value={showDialog}>
+            {children}
+            {request && (
+                <AppDialog title={request.title} onDismiss={() => closeDialog(null)}>
+                    <ScrollView contentContainerStyle={styles.content}>
+                        {request.message && (
+                            <AppText color={COLORS.textSecondary} style={styles.message}>
+                                {request.message}
+                            </AppText>
+                        )}
+                        {request.choices?.map(({ value, ...buttonProps }) => (
+                            <Button
+                                key={value}
+                                onPress={() => closeDialog(value)}
+                                {...buttonProps}
+                            />
+                        ))}
+                        <Button
+                            variant="link"
+                            label={request.cancelLabel ?? t('common.cancel')}
+                            onPress={() => closeDialog(null)}
+                        />
+                    </ScrollView>
+                </AppDialog>
+            )}
+        </DialogContext>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { gap: SPACING.sm + 2 },
+    message: { marginBottom: SPACING.sm },
+});
+
+export default DialogProvider;

@@ -1,0 +1,67 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
+
+import { NAVIGATION_THEME } from '../constants/libraryThemes';
+import * as accountRoutes from '../screens/accounts/routes';
+import * as timelineRoutes from '../screens/dashboard/routes';
+import * as planningRoutes from '../screens/sandbox/routes';
+import * as seriesRoutes from '../screens/series/routes';
+import * as settingsRoutes from '../screens/settings/routes';
+import * as syncRoutes from '../screens/sync/routes';
+import HomeRoute from './HomeRoute';
+
+const Stack = createStackNavigator();
+
+const ROUTES = [
+    accountRoutes,
+    timelineRoutes,
+    planningRoutes,
+    seriesRoutes,
+    settingsRoutes,
+    syncRoutes,
+];
+const SCREENS = Object.assign({}, ...ROUTES.map((routes) => routes.SCREENS));
+const SHEETS = Object.assign({}, ...ROUTES.map((routes) => routes.SHEETS));
+
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** Slides a sheet up from the bottom edge while the screen behind it dims. */
+function interpolateSheetStyle({ current: { progress }, layouts: { screen } }) {
+    const translateY = progress.interpolate({
+        inputRange: [0, 1],
+        outputRange: [screen.height, 0],
+        extrapolate: 'clamp',
+    });
+    const opacity = progress.interpolate({ inputRange: [0, 1], outputRange: [0, 0.7] });
+    return { cardStyle: { transform: [{ translateY }] }, overlayStyle: { opacity } };
+}
+
+const SHEET_OPTIONS = {
+    presentation: 'transparentModal',
+    cardOverlayEnabled: true,
+    cardStyleInterpolator: interpolateSheetStyle,
+    transitionSpec: TransitionPresets.BottomSheetAndroid.transitionSpec,
+    // Sheet handles the drag, because the stack's gesture would compete with scrolling.
+    gestureEnabled: false,
+};
+
+function renderScreens(componentsByName) {
+    return Object.entries(componentsByName).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+    ));
+}
+
+/** One stack over the tabs, which holds every editor and sheet. */
+function AppNavigator() {
+    return (
+        <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+                <Stack.Screen name="Home" component={HomeRoute} />
+                {renderScreens(SCREENS)}
+                <Stack.Group screenOptions={SHEET_OPTIONS}>{renderScreens(SHEETS)}</Stack.Group>
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}
+
+export default AppNavigator;

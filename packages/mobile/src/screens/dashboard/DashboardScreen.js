@@ -1,0 +1,7 @@
+import TabScreen from '../../components/layout/TabScreen';
+
+function DashboardScreen() {
+    return <TabScreen title="Dashboard" />;
+}
+
+export default DashboardScreen;

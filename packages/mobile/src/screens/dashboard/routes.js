@@ -1,0 +1,2 @@
+export const SCREENS = {};
+export const SHEETS = {};

@@ -1,0 +1,5 @@
+function WidgetAccountRow() {
+    return null;
+}
+
+export default WidgetAccountRow;

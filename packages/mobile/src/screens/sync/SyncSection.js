@@ -1,0 +1,5 @@
+function SyncSection() {
+    return null;
+}
+
+export default SyncSection;

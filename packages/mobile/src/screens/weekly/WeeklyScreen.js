@@ -1,0 +1,7 @@
+import TabScreen from '../../components/layout/TabScreen';
+
+function WeeklyScreen() {
+    return <TabScreen title="Weekly" />;
+}
+
+export default WeeklyScreen;

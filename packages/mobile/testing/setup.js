@@ -1,0 +1,17 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// React reports missing keys and invalid props through console.error, so such a report fails the test.
+beforeEach(() => {
+    jest.spyOn(console, 'error');
+});
+
+afterEach(() => {
+    const reports = console.error.mock.calls;
+    console.error.mockRestore();
+    expect(reports).toEqual([]);
+});
