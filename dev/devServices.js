@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomBytesAsync, randomUUID } from 'expo-crypto';
+import * as Linking from 'expo-linking';
+
+import { clock } from './standIns/clock';
+import { getAppDatabase } from './standIns/database';
+import { device } from './standIns/device';
+import { files } from './standIns/files';
+import { notifications } from './standIns/notifications';
+import { secureStore } from './standIns/secureStore';
+import { createDevSyncClient } from './standIns/syncClient';
+import { widgetBridge } from './standIns/widgetBridge';
+
+/** The production services, with stand-ins for what a browser lacks. */
+export const devServices = {
+    clock,
+    createId: randomUUID,
+    database: getAppDatabase(),
+    device,
+    files,
+    getRandomBytes: getRandomBytesAsync,
+    linking: Linking,
+    notifications,
+    secureStore,
+    settingsStorage: AsyncStorage,
+    syncClient: createDevSyncClient(),
+    widgetBridge,
+};

@@ -1,0 +1,15 @@
+import App from '@paytide/mobile/App';
+import { registerRootComponent } from 'expo';
+
+import { devServices } from './devServices';
+import { storeExample } from './examples/storeExample';
+import { queryParameters } from './queryParameters';
+import WidgetsPage from './widgets/WidgetsPage';
+
+if (queryParameters.get('page') === 'widgets') {
+    registerRootComponent(WidgetsPage);
+} else {
+    // Transactions run in order, so the example is stored before the app reads the database.
+    storeExample(queryParameters.get('example'));
+    registerRootComponent(() => <App services={devServices} />);
+}

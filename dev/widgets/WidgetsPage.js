@@ -1,0 +1,5 @@
+function WidgetsPage() {
+    return null;
+}
+
+export default WidgetsPage;
