@@ -3,7 +3,7 @@ import { listOccurrences, visitOccurrences } from './traversal';
 
 /** Sums `seriesList` per day from `fromDay` to `toDay`. Index 0 also holds every earlier day. */
 export function sumDailyAmounts(seriesList, fromDay, toDay) {
-    const amounts = new Array(toDay - fromDay + 1).fill(0);
+    const amounts = new Float64Array(toDay - fromDay + 1);
     const addOccurrence = (day, amount) => {
         amounts[day > fromDay ? day - fromDay : 0] += amount;
     };

@@ -27,7 +27,7 @@ function addGrowth(amount, growthRatePct) {
  * @param {{startAmount: number}} goal
  * @param {import('./plan').PlanSeries[]} linkedSeries The allocations and bills of `goal`.
  * @param {{today: string, growthRatePct: number}} options
- * @returns {number[]}
+ * @returns {Float64Array}
  */
 export function projectSavedAmounts(goal, linkedSeries, { today, growthRatePct }) {
     const todayDay = toDayNumber(today);

@@ -13,14 +13,14 @@ import { getOccurrenceKey, visitOccurrences } from './traversal';
  * @property {number} fromDay
  * @property {number[]} balances The sum of the accounts in scope.
  * @property {Map<object, number[]>} accountBalances By plan account.
- * @property {Object<string, number[]>} dailyTotals By entry kind, the unsigned amount posted per day.
+ * @property {Object<string, Float64Array>} dailyTotals By entry kind, the unsigned amount posted per day.
  * @property {Map<object, object[]>} goalBills The result of indexGoalBills.
  */
 
 const SERIES_KINDS = ['income', 'bill', 'allocation', 'transferIn', 'transferOut', 'transfer'];
 
 function createDailyArray(fromDay, toDay) {
-    return new Array(Math.max(toDay - fromDay + 1, 0)).fill(0);
+    return new Float64Array(Math.max(toDay - fromDay + 1, 0));
 }
 
 /** No day before the latest checkpoint on or before `fromDay` affects the balance from `fromDay`. */
@@ -46,7 +46,7 @@ function visitPostings(series, goalBills, fromDay, toDay, visit) {
 function projectAccount(account, creditSeries, debitSeries, context) {
     const { fromDay, toDay, goalBills, dailyTotals } = context;
     const replayDay = findReplayDay(account, fromDay);
-    const checkpoints = createDailyArray(replayDay, toDay).fill(null);
+    const checkpoints = new Array(Math.max(toDay - replayDay + 1, 0)).fill(null);
     account.checkpoints.forEach((checkpoint, day) => {
         if (day >= replayDay && day <= toDay) {
             checkpoints[day - replayDay] = checkpoint;
@@ -101,9 +101,10 @@ export function projectLedger(plan, fromDay, toDay) {
             projectAccount(account, creditSeries.get(account), debitSeries.get(account), context),
         ]),
     );
-    const balances = Array.from(accountBalances.values()).reduce(
+    const [firstBalances, ...otherBalances] = accountBalances.values();
+    const balances = otherBalances.reduce(
         (sums, addends) => sums.map((sum, index) => addAmounts(sum, addends[index])),
-        createDailyArray(fromDay, toDay),
+        firstBalances ?? Array.from(createDailyArray(fromDay, toDay)),
     );
     return { plan, fromDay, balances, accountBalances, dailyTotals, goalBills };
 }

@@ -117,5 +117,6 @@ export function projectSavings(records, { accountIds, today, yearCount, trialGro
     const years = Array.from({ length: yearCount }, (_, yearIndex) =>
         buildYear(ledger, savings, today, yearIndex),
     );
-    return { fromDate: today, toDate, balances: ledger.balances, savings, goals, years };
+    const { balances } = ledger;
+    return { fromDate: today, toDate, balances, savings: Array.from(savings), goals, years };
 }

@@ -18,7 +18,10 @@ const WEEKEND_OFFSETS = {
 };
 export const MAX_WEEKEND_OFFSET = 2;
 
-const MIN_MONTH_LENGTH = 28;
+/** The first day of each month from 1970 to 2200, by month number. No forecast reaches further. */
+const MONTH_START_DAYS = Array.from({ length: 231 * MONTHS_PER_YEAR }, (_, monthNumber) =>
+    getMonthStartDay(monthNumber),
+);
 
 /** Converts the schedule fields of a record to day numbers. */
 export function compileSchedule(schedule) {
@@ -34,12 +37,14 @@ export function compileSchedule(schedule) {
     };
 }
 
+// Both functions below assign by index because Array.prototype.push is slow on Hermes.
 function listDaysByWeek(anchorDay, weekStep, firstDay, lastDay) {
     const dayStep = weekStep * DAYS_PER_WEEK;
     const stepCount = Math.ceil((firstDay - anchorDay) / dayStep);
     const days = [];
+    let dayCount = 0;
     for (let day = anchorDay + stepCount * dayStep; day <= lastDay; day += dayStep) {
-        days.push(day);
+        days[dayCount++] = day;
     }
     return days;
 }
@@ -49,14 +54,14 @@ function listDaysByMonth(anchorDay, monthStep, daysOfMonth, firstDay, lastDay) {
     const stepCount = Math.ceil((toMonthNumber(firstDay) - anchorMonth) / monthStep);
     const lastMonth = toMonthNumber(lastDay);
     const days = [];
+    let dayCount = 0;
     for (let month = anchorMonth + stepCount * monthStep; month <= lastMonth; month += monthStep) {
+        const monthEndDay = MONTH_START_DAYS[month + 1] - 1;
         for (let index = 0; index < daysOfMonth.length; index += 1) {
-            let day = getMonthStartDay(month) + daysOfMonth[index] - 1;
-            if (daysOfMonth[index] > MIN_MONTH_LENGTH) {
-                day = Math.min(day, getMonthStartDay(month + 1) - 1);
-            }
+            const unclampedDay = MONTH_START_DAYS[month] + daysOfMonth[index] - 1;
+            const day = unclampedDay < monthEndDay ? unclampedDay : monthEndDay;
             if (day >= firstDay && day <= lastDay) {
-                days.push(day);
+                days[dayCount++] = day;
             }
         }
     }

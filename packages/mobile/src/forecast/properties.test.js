@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+
+import { projectWithDateFns } from '../../bench/dateFnsLoop';
+import { forecastInput } from '../../testing/forecastArbitraries';
+import { addDays, countDaysBetween } from '../utils/calendar';
+import { buildTimeline, buildWeeks, projectDailyBalances } from '.';
+
+function assertProperty(predicate) {
+    fc.assert(fc.property(forecastInput, predicate), { seed: 20270111, numRuns: 300 });
+}
+
+const sumDeltas = (entries) => entries.reduce((sum, { delta }) => sum + delta, 0);
+
+test('daily balances equal those of the date-fns reference implementation', () => {
+    assertProperty(({ records, query }) => {
+        expect(projectDailyBalances(records, query)).toEqual(projectWithDateFns(records, query));
+    });
+});
+
+test('in every week, opening plus net is closing, and net is the sum of the entries', () => {
+    assertProperty(({ records, query }) => {
+        buildWeeks(records, { ...query, weekCount: 12 }).forEach((week) => {
+            const neutralEntries = week.entries.filter(({ kind }) =>
+                ['balanceUpdate', 'transfer'].includes(kind),
+            );
+            expect(week.openingBalance + week.net).toBe(week.closingBalance);
+            expect(week.incoming - week.outgoing + sumDeltas(neutralEntries)).toBe(week.net);
+            expect(sumDeltas(week.entries)).toBe(week.net);
+        });
+    });
+});
+
+test('the listed entries sum to the daily balances', () => {
+    assertProperty(({ records, query }) => {
+        const { openingBalance, entries } = buildTimeline(records, query);
+        const balances = projectDailyBalances(records, query);
+        const summedBalances = balances.map((_, index) => {
+            const lastDate = addDays(query.fromDate, index);
+            return openingBalance + sumDeltas(entries.filter(({ date }) => date <= lastDate));
+        });
+        expect(summedBalances).toEqual(balances);
+    });
+});
+
+test('balances and entries do not depend on the queried range', () => {
+    assertProperty(({ records, query }) => {
+        const { fromDate, toDate } = query;
+        const outer = buildTimeline(records, {
+            ...query,
+            fromDate: '2027-11-01',
+            toDate: '2029-01-31',
+        });
+        const inner = buildTimeline(records, query);
+        const [fromIndex, toIndex] = [fromDate, toDate].map((date) =>
+            countDaysBetween(outer.fromDate, date),
+        );
+        // The suffix of an id depends on the list, so entries are compared by key.
+        const omitId = ({ id, ...entry }) => entry;
+        expect(inner.balances).toEqual(outer.balances.slice(fromIndex, toIndex + 1));
+        expect(inner.entries.map(omitId)).toEqual(
+            outer.entries.filter(({ date }) => date >= fromDate && date <= toDate).map(omitId),
+        );
+    });
+});
+
+test('the timeline does not depend on the order of the records', () => {
+    assertProperty(({ records, query }) => {
+        const reversedRecords = Object.fromEntries(
+            Object.entries(records).map(([table, rows]) => [table, [...rows].reverse()]),
+        );
+        expect(buildTimeline(reversedRecords, query)).toEqual(buildTimeline(records, query));
+    });
+});
+
+test('entry ids are unique', () => {
+    assertProperty(({ records, query }) => {
+        const { entries } = buildTimeline(records, query);
+        expect(new Set(entries.map(({ id }) => id)).size).toBe(entries.length);
+    });
+});

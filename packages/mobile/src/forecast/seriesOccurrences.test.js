@@ -1,0 +1,77 @@
+import {
+    buildAccount,
+    buildExpenseTables,
+    buildIncomeSource,
+    buildIrregularPay,
+    buildOverride,
+    buildRecords,
+} from '../../testing/recordFactories';
+import { findNextOccurrences, listSeriesOccurrences } from '.';
+
+const MAY = { fromDate: '2027-05-01', toDate: '2027-05-31' };
+const rent = buildExpenseTables({ amount: 90000 });
+
+test('an overridden occurrence has both its usual and its final values', () => {
+    const override = buildOverride({
+        originalDate: '2027-05-01',
+        newDate: '2027-05-04',
+        newAmount: 500,
+    });
+    const records = buildRecords(buildExpenseTables({ amount: 90000, weekendShift: 'before' }), {
+        overrides: [override],
+    });
+    expect(listSeriesOccurrences(records, 'rent', MAY)).toEqual([
+        {
+            key: 'rent:2027-05-01',
+            scheduledDate: '2027-05-01',
+            date: '2027-05-04',
+            amount: 500,
+            usualDate: '2027-04-30',
+            usualAmount: 90000,
+            isSkipped: false,
+            isOverridden: true,
+            isIrregular: false,
+        },
+    ]);
+});
+
+test('a skipped occurrence is listed and flagged', () => {
+    const records = buildRecords(rent, {
+        overrides: [buildOverride({ originalDate: '2027-05-01', skipped: true })],
+    });
+    expect(listSeriesOccurrences(records, 'rent', MAY)).toMatchObject([{ isSkipped: true }]);
+});
+
+test('an occurrence before the start date of the account is listed', () => {
+    const records = buildRecords(rent, { accounts: [buildAccount({ startDate: '2028-01-01' })] });
+    expect(listSeriesOccurrences(records, 'rent', MAY)).toMatchObject([{ date: '2027-05-01' }]);
+});
+
+test('the key of irregular pay is the id of its record', () => {
+    const records = buildRecords({
+        incomeSources: [buildIncomeSource({ frequency: 'irregular' })],
+        irregularPays: [buildIrregularPay({ id: 'invoice', date: '2027-05-09' })],
+    });
+    expect(listSeriesOccurrences(records, 'pay', MAY)).toMatchObject([
+        { key: 'invoice', isIrregular: true },
+    ]);
+});
+
+test('an unknown series has no occurrences', () => {
+    expect(listSeriesOccurrences(buildRecords(rent), 'deleted', MAY)).toEqual([]);
+});
+
+test('the next occurrence is after today and is not skipped', () => {
+    const records = buildRecords(rent, {
+        overrides: [buildOverride({ originalDate: '2027-06-01', skipped: true })],
+    });
+    expect(findNextOccurrences(records, { today: '2027-05-01' }).rent).toMatchObject({
+        date: '2027-07-01',
+        amount: 90000,
+    });
+});
+
+test('an ended series has no next occurrence', () => {
+    const records = buildRecords(buildExpenseTables({ amount: 100, endDate: '2027-04-01' }));
+    expect(findNextOccurrences(records, { today: '2027-05-01' })).toEqual({ rent: null });
+});
