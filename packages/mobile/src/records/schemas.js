@@ -34,11 +34,9 @@ const scheduleShape = {
     endDate: dateSchema.nullable(),
 };
 
-const seriesShape = {
-    accountId: idSchema,
-    name: nameSchema,
+const incomeScheduleShape = {
     ...scheduleShape,
-    previousSchedules: z.array(z.object(scheduleShape).superRefine(checkScheduleDays)),
+    frequency: z.enum([...SCHEDULED_FREQUENCIES, 'irregular']),
 };
 
 const REQUIRED_FIELDS_BY_ACTION = {
@@ -49,6 +47,16 @@ const REQUIRED_FIELDS_BY_ACTION = {
 
 function createRecordSchema(shape) {
     return z.object({ id: idSchema, ...shape, updatedAt: timestampSchema });
+}
+
+function createSeriesSchema(seriesScheduleShape, shape) {
+    return createRecordSchema({
+        accountId: idSchema,
+        name: nameSchema,
+        ...seriesScheduleShape,
+        previousSchedules: z.array(z.object(seriesScheduleShape).superRefine(checkScheduleDays)),
+        ...shape,
+    }).superRefine(checkScheduleDays);
 }
 
 function checkTransferDestination({ type, accountId, toAccountId }, refinement) {
@@ -84,19 +92,12 @@ export const RECORD_SCHEMAS = {
         includeInCombined: z.boolean(),
         createdAt: timestampSchema,
     }),
-    incomeSources: createRecordSchema({
-        ...seriesShape,
-        frequency: z.enum([...SCHEDULED_FREQUENCIES, 'irregular']),
-        startsPayCycle: z.boolean(),
-    }).superRefine(checkScheduleDays),
-    expenses: createRecordSchema({
-        ...seriesShape,
+    incomeSources: createSeriesSchema(incomeScheduleShape, { startsPayCycle: z.boolean() }),
+    expenses: createSeriesSchema(scheduleShape, {
         type: z.enum(['bill', 'allocation', 'transfer']),
         goalId: idSchema.nullable(),
         toAccountId: idSchema.nullable(),
-    })
-        .superRefine(checkScheduleDays)
-        .superRefine(checkTransferDestination),
+    }).superRefine(checkTransferDestination),
     amountSegments: createRecordSchema({
         seriesId: idSchema,
         seriesKind: z.enum(['income', 'expense']),

@@ -1,0 +1,53 @@
+import { EditError } from './EditError';
+
+const NOT_FOUND_CODES = {
+    accounts: 'accountNotFound',
+    savingsGoals: 'goalNotFound',
+    reconciliations: 'reconciliationNotFound',
+    scenarios: 'scenarioNotFound',
+};
+
+export function findRecord(records, table, id) {
+    return records[table].find((record) => record.id === id);
+}
+
+/** Returns the record of `table` with `id`, or throws that table's not-found EditError. */
+export function requireRecord(records, table, id) {
+    const record = findRecord(records, table, id);
+    if (!record) {
+        throw new EditError(NOT_FOUND_CODES[table], { id });
+    }
+    return record;
+}
+
+/**
+ * Returns the record that a save of `input` updates, or undefined when the save creates one.
+ * With `input.isExisting`, a record that was deleted while its editor was open is an error.
+ */
+export function findEditedRecord(records, table, { id, isExisting }) {
+    return isExisting ? requireRecord(records, table, id) : findRecord(records, table, id);
+}
+
+/** Lists the income sources and the expenses. */
+export function listSeries(records) {
+    return records.incomeSources.concat(records.expenses);
+}
+
+export function findSeries(records, seriesId) {
+    return listSeries(records).find(({ id }) => id === seriesId);
+}
+
+/** @returns {'income'|'bill'|'allocation'|'transfer'} */
+export function getSeriesType(series) {
+    return series.type ?? 'income';
+}
+
+/** Lists the accounts that `series` belongs to: two for a transfer, otherwise one. */
+export function listSeriesAccountIds({ type, accountId, toAccountId }) {
+    return type === 'transfer' ? [accountId, toAccountId] : [accountId];
+}
+
+/** Lists the series of an account, including the transfers into it. */
+export function listAccountSeries(records, accountId) {
+    return listSeries(records).filter((series) => listSeriesAccountIds(series).includes(accountId));
+}
