@@ -10,8 +10,8 @@ import { findOverride, getOccurrenceKey, listOccurrences } from './traversal';
  * @typedef {object} Entry
  * @property {string} id Unique within one result.
  * @property {string|null} key The occurrence key; null for a balance update.
- * @property {'income'|'bill'|'allocation'|'transferIn'|'transferOut'|'transfer'|'balanceUpdate'} kind
- *     A 'transfer' has both accounts in scope.
+ * @property {string} kind 'income', 'bill', 'allocation', 'transferIn', 'transferOut',
+ *     'transfer' (both accounts are in scope) or 'balanceUpdate'.
  * @property {string|null} seriesId
  * @property {string|null} name
  * @property {string} accountId The account in scope; the source for a 'transfer'.

@@ -22,8 +22,8 @@ function compareBills(left, right) {
 }
 
 /**
- * Lists the occurrences of the bills among `linkedSeries` up to `toDay`, in payment order, each with
- * the part that `goal` pays as `paidFromGoal`.
+ * Lists the occurrences of the bills among `linkedSeries` up to `toDay`, in payment order, each
+ * with the part that `goal` pays as `paidFromGoal`.
  */
 export function listGoalBills(goal, linkedSeries, toDay) {
     const bills = linkedSeries

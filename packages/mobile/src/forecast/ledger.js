@@ -13,7 +13,7 @@ import { getOccurrenceKey, visitOccurrences } from './traversal';
  * @property {number} fromDay
  * @property {number[]} balances The sum of the accounts in scope.
  * @property {Map<object, number[]>} accountBalances By plan account.
- * @property {Object<string, Float64Array>} dailyTotals By entry kind, the unsigned amount posted per day.
+ * @property {Object<string, Float64Array>} dailyTotals By entry kind, the amount posted per day.
  * @property {Map<object, object[]>} goalBills The result of indexGoalBills.
  */
 
@@ -23,7 +23,7 @@ function createDailyArray(fromDay, toDay) {
     return new Float64Array(Math.max(toDay - fromDay + 1, 0));
 }
 
-/** No day before the latest checkpoint on or before `fromDay` affects the balance from `fromDay`. */
+/** Finds the latest checkpoint on or before `fromDay`; no earlier day affects the balance. */
 function findReplayDay(account, fromDay) {
     const earlierDays = Array.from(account.checkpoints.keys()).filter((day) => day <= fromDay);
     return earlierDays.length > 0 ? earlierDays.reduce((a, b) => Math.max(a, b)) : fromDay;

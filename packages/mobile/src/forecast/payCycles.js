@@ -34,7 +34,7 @@ export function listPaydaySeries(plan) {
     return sources.concat(transfers);
 }
 
-/** Returns the first day of each of up to `count` cycles, starting with the one that holds today. */
+/** Returns the first day of up to `count` cycles, starting with the one that holds today. */
 function listCycleStartDays(plan, paydaySeries, todayDay, count) {
     const listPaydays = (fromDay, toDay) =>
         Array.from(new Set(listOccurrenceDays(paydaySeries, fromDay, toDay)));
@@ -67,7 +67,9 @@ function sumCycleTotals(entries, paydaySeriesIds) {
  * paydays end, and empty when the scope has none.
  *
  * @param {object} records
- * @param {{accountIds: string[], today: string, cycleCount: number, firstCycleIndex?: number}} query
+ * @param {{
+ *     accountIds: string[], today: string, cycleCount: number, firstCycleIndex?: number,
+ * }} query
  * @returns {PayCycle[]}
  */
 export function buildPayCycles(records, { accountIds, today, cycleCount, firstCycleIndex = 0 }) {

@@ -2,8 +2,16 @@ import fc from 'fast-check';
 
 import { projectWithDateFns } from '../../bench/dateFnsLoop';
 import { forecastInput } from '../../testing/forecastArbitraries';
+import { buildOverride, buildScenarioChange } from '../../testing/recordFactories';
 import { addDays, countDaysBetween } from '../utils/calendar';
-import { buildTimeline, buildWeeks, projectDailyBalances } from '.';
+import {
+    buildTimeline,
+    buildWeeks,
+    compareScenario,
+    listSeriesOccurrences,
+    projectDailyBalances,
+    projectScenarioBaseline,
+} from '.';
 
 function assertProperty(predicate) {
     fc.assert(fc.property(forecastInput, predicate), { seed: 20270111, numRuns: 300 });
@@ -76,5 +84,32 @@ test('entry ids are unique', () => {
     assertProperty(({ records, query }) => {
         const { entries } = buildTimeline(records, query);
         expect(new Set(entries.map(({ id }) => id)).size).toBe(entries.length);
+    });
+});
+
+test('disabling an expense in a scenario equals skipping its future occurrences', () => {
+    assertProperty(({ records, query: { fromDate: today } }) => {
+        const expense = records.expenses.find((record) => record.previousSchedules.length === 0);
+        fc.pre(expense !== undefined);
+        const seriesId = expense.id;
+        const baseline = projectScenarioBaseline(records, {
+            accountId: 'personal',
+            today,
+            horizon: '12w',
+        });
+        const { toDate, scenario } = compareScenario(baseline, [buildScenarioChange({ seriesId })]);
+
+        const skips = listSeriesOccurrences(records, seriesId, {
+            fromDate: addDays(today, 1),
+            toDate,
+        }).map(({ scheduledDate }) =>
+            buildOverride({ seriesId, originalDate: scheduledDate, skipped: true }),
+        );
+        const keptOverrides = records.overrides.filter(
+            ({ id }) => !skips.some((skip) => skip.id === id),
+        );
+        const skippedRecords = { ...records, overrides: keptOverrides.concat(skips) };
+        const query = { accountIds: ['personal'], fromDate: today, toDate };
+        expect(scenario.balances).toEqual(projectWithDateFns(skippedRecords, query));
     });
 });

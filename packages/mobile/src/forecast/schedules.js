@@ -1,18 +1,19 @@
 import {
     DAYS_PER_WEEK,
     MONTHS_PER_YEAR,
+    addDays,
     getDayOfMonth,
     getMonthStartDay,
+    getWeekday,
     toDateString,
     toDayNumber,
     toMonthNumber,
-    toWeekday,
 } from '../utils/calendar';
 import { searchForward } from './horizon';
 
 /** Days to add to a scheduled day, indexed by weekday (0 is Sunday). */
 const WEEKEND_OFFSETS = {
-    none: [0, 0, 0, 0, 0, 0, 0],
+    none: null,
     before: [-2, 0, 0, 0, 0, 0, -1],
     after: [1, 0, 0, 0, 0, 0, 2],
 };
@@ -33,31 +34,33 @@ export function compileSchedule(schedule) {
         dayA: schedule.dayA,
         dayB: schedule.dayB,
         intervalCount: schedule.intervalCount,
-        weekendShift: schedule.weekendShift,
+        weekendOffsets: WEEKEND_OFFSETS[schedule.weekendShift],
     };
 }
 
-// Both functions below assign by index because Array.prototype.push is slow on Hermes.
+// Both functions below fill a typed array, because growing an Array is slow on Hermes.
 function listDaysByWeek(anchorDay, weekStep, firstDay, lastDay) {
     const dayStep = weekStep * DAYS_PER_WEEK;
-    const stepCount = Math.ceil((firstDay - anchorDay) / dayStep);
-    const days = [];
-    let dayCount = 0;
-    for (let day = anchorDay + stepCount * dayStep; day <= lastDay; day += dayStep) {
-        days[dayCount++] = day;
+    const startDay = anchorDay + Math.ceil((firstDay - anchorDay) / dayStep) * dayStep;
+    const dayCount = Math.floor((lastDay - startDay) / dayStep) + 1;
+    const days = new Int32Array(dayCount);
+    for (let index = 0; index < dayCount; index += 1) {
+        days[index] = startDay + index * dayStep;
     }
     return days;
 }
 
 function listDaysByMonth(anchorDay, monthStep, daysOfMonth, firstDay, lastDay) {
     const anchorMonth = toMonthNumber(anchorDay);
-    const stepCount = Math.ceil((toMonthNumber(firstDay) - anchorMonth) / monthStep);
+    const firstMonth = toMonthNumber(firstDay);
     const lastMonth = toMonthNumber(lastDay);
-    const days = [];
+    const startMonth = anchorMonth + Math.ceil((firstMonth - anchorMonth) / monthStep) * monthStep;
+    const daysPerMonth = daysOfMonth.length;
+    const days = new Int32Array((lastMonth - firstMonth + 1) * daysPerMonth);
     let dayCount = 0;
-    for (let month = anchorMonth + stepCount * monthStep; month <= lastMonth; month += monthStep) {
+    for (let month = startMonth; month <= lastMonth; month += monthStep) {
         const monthEndDay = MONTH_START_DAYS[month + 1] - 1;
-        for (let index = 0; index < daysOfMonth.length; index += 1) {
+        for (let index = 0; index < daysPerMonth; index += 1) {
             const unclampedDay = MONTH_START_DAYS[month] + daysOfMonth[index] - 1;
             const day = unclampedDay < monthEndDay ? unclampedDay : monthEndDay;
             if (day >= firstDay && day <= lastDay) {
@@ -65,7 +68,7 @@ function listDaysByMonth(anchorDay, monthStep, daysOfMonth, firstDay, lastDay) {
             }
         }
     }
-    return days;
+    return days.subarray(0, dayCount);
 }
 
 /**
@@ -101,13 +104,9 @@ export function listScheduledDays(schedule, fromDay, toDay) {
     }
 }
 
-export function shiftWeekendDay(day, weekendShift) {
-    return day + WEEKEND_OFFSETS[weekendShift][toWeekday(day)];
-}
-
 /** Moves a Saturday or Sunday `date` to the Friday 'before' or the Monday 'after'. */
 export function shiftWeekendDate(date, weekendShift) {
-    return toDateString(shiftWeekendDay(toDayNumber(date), weekendShift));
+    return addDays(date, WEEKEND_OFFSETS[weekendShift]?.[getWeekday(date)] ?? 0);
 }
 
 /**

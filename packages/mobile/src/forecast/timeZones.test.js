@@ -14,9 +14,15 @@ const SCRIPT = `
     const results = JSON.parse(readFileSync(0, 'utf8')).map(({ records, query }) => [
         buildTimeline(records, query),
         buildOutlook(records, { ...query, today: query.fromDate, weekStart: 1 }),
-        projectSavings(records, { ...query, today: query.fromDate, yearCount: 1, trialGrowthRatePct: 5 }).years,
+        projectSavings(records, {
+            ...query,
+            today: query.fromDate,
+            yearCount: 1,
+            trialGrowthRatePct: 5,
+        }).years,
     ]);
-    console.log(JSON.stringify({ offsetMinutes: new Date(2028, 0, 1).getTimezoneOffset(), results }));
+    const offsetMinutes = new Date(2028, 0, 1).getTimezoneOffset();
+    console.log(JSON.stringify({ offsetMinutes, results }));
 `;
 
 const [bundle] = buildSync({

@@ -1,9 +1,9 @@
-import { toDateString } from '../utils/calendar';
-import { MAX_WEEKEND_OFFSET, listScheduledDays, shiftWeekendDay } from './schedules';
+import { toDateString, toWeekday } from '../utils/calendar';
+import { MAX_WEEKEND_OFFSET, listScheduledDays } from './schedules';
 
 /**
- * Receives one occurrence. `day` and `amount` are final; `usualDay` and `usualAmount` are the values
- * without the override. The arguments are positional so that summing allocates no objects.
+ * Receives one occurrence. `day` and `amount` are final; `usualDay` and `usualAmount` are the
+ * values without the override. The arguments are positional so that summing allocates no objects.
  *
  * @callback OccurrenceVisitor
  * @param {number} day
@@ -28,23 +28,25 @@ function getScheduledRange(series, fromDay, toDay) {
 
 function visitSchedule(series, schedule, fromDay, toDay, visit, includeSkipped) {
     const { segments, overrides, replacementDay, replacementAmount } = series;
-    const { weekendShift } = schedule;
+    const { weekendOffsets } = schedule;
     const scheduledRange = getScheduledRange(series, fromDay, toDay);
     const scheduledDays = listScheduledDays(schedule, scheduledRange.fromDay, scheduledRange.toDay);
     const dayCount = scheduledDays.length;
-    const lastSegmentIndex = segments.length - 1;
-    let segmentIndex = 0;
+    let segmentIndex = -1;
+    let segmentAmount = 0;
+    let nextSegmentDay = -Infinity;
     let paymentCount;
 
     for (let index = 0; index < dayCount; index += paymentCount) {
         const scheduledDay = scheduledDays[index];
         paymentCount = scheduledDays[index + 1] === scheduledDay ? 2 : 1;
-        while (segmentIndex < lastSegmentIndex && segments[segmentIndex + 1].day <= scheduledDay) {
+        while (nextSegmentDay <= scheduledDay) {
             segmentIndex += 1;
+            segmentAmount = segments[segmentIndex].amount;
+            nextSegmentDay = segments[segmentIndex + 1]?.day ?? Infinity;
         }
-        const usualAmount = segments[segmentIndex].amount * paymentCount;
-        const usualDay =
-            weekendShift === 'none' ? scheduledDay : shiftWeekendDay(scheduledDay, weekendShift);
+        const usualAmount = segmentAmount * paymentCount;
+        const usualDay = scheduledDay + (weekendOffsets?.[toWeekday(scheduledDay)] ?? 0);
 
         let day = usualDay;
         let amount = usualAmount;
@@ -66,8 +68,8 @@ function visitSchedule(series, schedule, fromDay, toDay, visit, includeSkipped) 
 }
 
 /**
- * The traversal behind every forecast: calls `visit` for each occurrence of `series` whose final day
- * is in `fromDay` to `toDay`, in no particular order.
+ * The traversal behind every forecast: calls `visit` for each occurrence of `series` whose final
+ * day is in `fromDay` to `toDay`, in no particular order.
  *
  * @param {import('./series').Series} series
  * @param {number} fromDay
