@@ -29,8 +29,14 @@ function alignFirstSegment({ record, segments }) {
         : segments;
 }
 
+/** A new or formerly irregular series needs a segment before it has scheduled occurrences. */
+function ensureFirstSegment(state, amount) {
+    const firstSegment = { effectiveFrom: state.record.anchorDate, amount };
+    return state.segments.length > 0 ? state : { ...state, segments: [firstSegment] };
+}
+
 /** Lists the entries of `adjustments` that `otherAdjustments` does not have. */
-export function subtractAdjustments(adjustments, otherAdjustments) {
+function subtractAdjustments(adjustments, otherAdjustments) {
     return adjustments.filter(
         ({ effectiveFrom, amount }) =>
             !otherAdjustments.some(
@@ -79,13 +85,14 @@ function restorePastSegments(state, segments, { boundaryDate, upcomingDates }, t
 }
 
 /**
- * Applies `values.amount` and `values.adjustments` to `state`, whose schedule is already updated.
+ * Applies `values.amount` and `values.adjustments` to a state whose schedule is already updated.
  * With `keepsPast` the amount starts at the next occurrence; otherwise it also replaces the earlier
  * amounts. An adjustment that was added in the same save wins over the amount.
  *
  * @throws {EditError} noUpcomingOccurrence, adjustmentDateDuplicate, adjustmentBeforeStart
  */
-export function applyAmounts(state, values, storedValues, { keepsPast, today }) {
+export function applyAmounts(scheduledState, values, storedValues, { keepsPast, today }) {
+    const state = ensureFirstSegment(scheduledState, values.amount);
     const added = subtractAdjustments(values.adjustments, storedValues.adjustments);
     const removed = subtractAdjustments(storedValues.adjustments, values.adjustments);
     const split = splitScheduledDates(state, today);

@@ -23,6 +23,14 @@ const INITIAL_RECORDS = buildRecords({
     savingsGoals: [buildSavingsGoal({ startAmount: 2500 })],
 });
 
+const VALID_REFUSAL_CODES = [
+    'adjustmentBeforeStart',
+    'adjustmentDateDuplicate',
+    'endBeforeNextDate',
+    'noUpcomingOccurrence',
+    'payAfterEndDate',
+];
+
 const amountArbitrary = fc.integer({ min: 1, max: 1000 });
 const offsetArbitrary = fc.oneof(
     fc.integer({ min: -3, max: 3 }),
@@ -102,7 +110,9 @@ function runSave(records, id, step, today) {
     const values = getSeriesValues(records, id, { today });
     const applyTo = step.action === 'saveAll' ? 'all' : 'future';
     const input = { ...createInput(values, step, today), applyTo };
-    if (getErrorCode(records, saveSeries, input, today)) {
+    const errorCode = getErrorCode(records, saveSeries, input, today);
+    if (errorCode) {
+        expect(VALID_REFUSAL_CODES).toContain(errorCode);
         return records;
     }
     const nextRecords = applyEdit(records, saveSeries, input, today);
@@ -114,6 +124,11 @@ function runSave(records, id, step, today) {
     if (applyTo === 'future' && (hasPast || input.nextDate === values.nextDate)) {
         expect(projectPast(nextRecords, today)).toEqual(projectPast(records, today));
         expect(sameDayBalances).toEqual([]);
+    }
+    const savedValues = getSeriesValues(nextRecords, listSeries(nextRecords).pop().id, { today });
+    const isRunning = savedValues.nextDate > today && savedValues.endDate === null;
+    if (isRunning && input.amount !== values.amount && !step.changedParts.includes('adjust')) {
+        expect(savedValues.amount).toBe(input.amount);
     }
     return nextRecords;
 }

@@ -134,7 +134,10 @@ export function reviseSeries(edit, applyTo, context) {
         applyTo === 'future' && (hasPast || values.nextDate === storedValues.nextDate);
 
     const labeledState = setRecordFields(storedState, createLabelFields(values));
-    const scheduledState = applySchedule(labeledState, edit, keepsPast, today);
+    const protectPast = (nextState) =>
+        keepsPast ? preservePast(storedState, nextState, today) : nextState;
+    // The past is settled after each step, because the amount starts at the next occurrence.
+    const scheduledState = protectPast(applySchedule(labeledState, edit, keepsPast, today));
     const amountState =
         values.frequency === 'irregular'
             ? applyIrregularPays(scheduledState, values, context)
@@ -142,9 +145,7 @@ export function reviseSeries(edit, applyTo, context) {
                   keepsPast: keepsPast && hasPast,
                   today,
               });
-    const state = removeUnusedChildren(
-        keepsPast ? preservePast(storedState, amountState, today) : amountState,
-    );
+    const state = removeUnusedChildren(protectPast(amountState));
 
     const linkFields = createLinkFields(values);
     if (!changes.isLinkChanged || !keepsPast || !hasPast) {
