@@ -1,0 +1,80 @@
+import { Fragment, useId } from 'react';
+import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+import { COLORS } from '../../constants/theme';
+import { createSeriesPaths } from './chartGeometry';
+
+/** The drawing of BalanceChart: grid lines, the zero line, each series and an optional marker. */
+function ChartPlot({ series, axis, scale, plot, markerIndex, width, height }) {
+    const gradientId = useId();
+    const zeroY = Math.min(Math.max(scale.getY(0), plot.top), plot.bottom);
+    const lineEnds = { x1: plot.left, x2: plot.right };
+    const markerValue = series[0].values[markerIndex];
+    return (
+        <Svg width={width} height={height}>
+            {axis.min < 0 && (
+                <Rect
+                    x={plot.left}
+                    y={zeroY}
+                    width={plot.right - plot.left}
+                    height={plot.bottom - zeroY}
+                    fill={COLORS.negative}
+                    fillOpacity={0.08}
+                />
+            )}
+            {axis.ticks.map((tick) => (
+                <Line
+                    key={tick}
+                    {...lineEnds}
+                    y1={scale.getY(tick)}
+                    y2={scale.getY(tick)}
+                    stroke={tick === 0 && axis.min < 0 ? COLORS.textSecondary : COLORS.divider}
+                />
+            ))}
+            {series.map(({ label, values, color, isDashed, hasFill }, index) => {
+                const { line, area, band } = createSeriesPaths(values, scale, zeroY);
+                return (
+                    <Fragment key={label}>
+                        {hasFill && (
+                            <>
+                                <Defs>
+                                    <LinearGradient
+                                        id={gradientId + index}
+                                        gradientUnits="userSpaceOnUse"
+                                        x2={0}
+                                        y2={zeroY}
+                                    >
+                                        <Stop offset={0} stopColor={color} stopOpacity={0.32} />
+                                        <Stop offset={1} stopColor={color} stopOpacity={0.02} />
+                                    </LinearGradient>
+                                </Defs>
+                                <Path d={area} fill={`url(#${gradientId}${index})`} />
+                            </>
+                        )}
+                        {band && <Path d={band} fill={color} fillOpacity={0.16} />}
+                        <Path
+                            d={line}
+                            fill="none"
+                            stroke={color}
+                            strokeWidth={2}
+                            strokeLinejoin="round"
+                            strokeDasharray={isDashed ? [4, 4] : undefined}
+                        />
+                    </Fragment>
+                );
+            })}
+            {markerValue !== undefined && (
+                <Circle
+                    cx={scale.getX(markerIndex)}
+                    cy={scale.getY(markerValue)}
+                    r={5}
+                    fill={markerValue < 0 ? COLORS.negative : COLORS.text}
+                    stroke={COLORS.surface}
+                    strokeWidth={2}
+                />
+            )}
+        </Svg>
+    );
+}
+
+export default ChartPlot;

@@ -1,0 +1,112 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { addDays } from '../../utils/calendar';
+import Amount from '../Amount';
+import AppText from '../AppText';
+import LegendItem from './LegendItem';
+
+const DOT_SIZE = 12;
+
+/** A drag that first moves this far sideways reads the chart; up or down, it scrolls the screen. */
+const HORIZONTAL_THRESHOLD = 4;
+const VERTICAL_THRESHOLD = 10;
+
+/** Covers the plot, and shows the date and the amounts under the finger, above the chart. */
+function ChartReadout({ fromDate, series, scale, currency }) {
+    const { formatDate } = useFormatters();
+    const [index, setIndex] = useState(null);
+    const gesture = useMemo(() => {
+        const selectIndex = ({ x }) => setIndex(scale.getIndex(x));
+        return Gesture.Pan()
+            .withTestId('chart-readout')
+            .runOnJS(true)
+            .activeOffsetX([-HORIZONTAL_THRESHOLD, HORIZONTAL_THRESHOLD])
+            .failOffsetY([-VERTICAL_THRESHOLD, VERTICAL_THRESHOLD])
+            .onBegin(selectIndex)
+            .onUpdate(selectIndex)
+            .onFinalize(() => setIndex(null));
+    }, [scale]);
+    const valueCount = series[0].values.length;
+
+    return (
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View collapsable={false} style={StyleSheet.absoluteFill}>
+                {index !== null && index < valueCount && (
+                    <>
+                        <View style={[styles.cursor, { left: scale.getX(index) }]} />
+                        {series.map(({ label, values, color }) => (
+                            <View
+                                key={label}
+                                style={[
+                                    styles.dot,
+                                    {
+                                        left: scale.getX(index),
+                                        top: scale.getY(values[index]),
+                                        backgroundColor: color,
+                                    },
+                                ]}
+                            />
+                        ))}
+                        {/* The spacers move the box with the finger and keep it within the chart. */}
+                        <View style={styles.track}>
+                            <View style={{ flexGrow: index }} />
+                            <View testID="chart-readout" style={styles.box}>
+                                <AppText variant="captionStrong">
+                                    {formatDate(addDays(fromDate, index))}
+                                </AppText>
+                                {series.map(({ label, values, color, isDashed }) => (
+                                    <LegendItem key={label} {...{ label, color, isDashed }}>
+                                        <Amount
+                                            isBalance
+                                            variant="captionStrong"
+                                            value={values[index]}
+                                            currency={currency}
+                                            style={styles.amount}
+                                        />
+                                    </LegendItem>
+                                ))}
+                            </View>
+                            <View style={{ flexGrow: valueCount - 1 - index }} />
+                        </View>
+                    </>
+                )}
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    cursor: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        width: 1,
+        backgroundColor: COLORS.textSecondary,
+    },
+    dot: {
+        position: 'absolute',
+        width: DOT_SIZE,
+        height: DOT_SIZE,
+        margin: -DOT_SIZE / 2,
+        borderRadius: RADII.pill,
+        borderWidth: 2,
+        borderColor: COLORS.surface,
+    },
+    track: { position: 'absolute', bottom: '100%', left: 0, right: 0, flexDirection: 'row' },
+    box: {
+        flexShrink: 1,
+        paddingHorizontal: SPACING.sm + 2,
+        paddingVertical: SPACING.xs + 2,
+        borderRadius: RADII.input,
+        borderWidth: 1,
+        borderColor: COLORS.inputBorder,
+        backgroundColor: COLORS.sheet,
+    },
+    amount: { marginLeft: 'auto' },
+});
+
+export default ChartReadout;

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { selectLocale, selectToday } from '../../store/sessionSlice';
+import { addDays } from '../../utils/calendar';
+import { formatCalendarDate } from '../../utils/dateFormat';
+import { isDrawnAsSteps } from './chartGeometry';
+import TickLabel from './TickLabel';
+
+/** Labels the start, the middle and the end of a chart's `valueCount` days. */
+function DateAxis({ fromDate, valueCount, style }) {
+    const { t } = useTranslation();
+    const locale = useSelector(selectLocale);
+    const today = useSelector(selectToday);
+
+    function formatTick(fraction) {
+        const date = addDays(fromDate, Math.round((valueCount - 1) * fraction));
+        const dateStyle = isDrawnAsSteps(valueCount) ? 'monthDay' : 'monthYear';
+        return date === today
+            ? t('chart.today')
+            : formatCalendarDate(date, { locale, style: dateStyle });
+    }
+
+    return (
+        <View style={[styles.axis, style]}>
+            <TickLabel style={styles.start}>{formatTick(0)}</TickLabel>
+            <TickLabel>{formatTick(0.5)}</TickLabel>
+            <TickLabel style={styles.end}>{formatTick(1)}</TickLabel>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    axis: { flexDirection: 'row' },
+    start: { flex: 1 },
+    end: { flex: 1, textAlign: 'right' },
+});
+
+export default DateAxis;

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { SPACING } from '../../constants/theme';
+import AppText from '../AppText';
+
+const SWATCH_WIDTH = 14;
+
+/** Names a series of BalanceChart beside a sample of its line. `children` follow the label. */
+function LegendItem({ label, color, isDashed, children }) {
+    return (
+        <View style={styles.item}>
+            <Svg width={SWATCH_WIDTH} height={2}>
+                <Line
+                    x2={SWATCH_WIDTH}
+                    y1={1}
+                    y2={1}
+                    stroke={color}
+                    strokeWidth={2}
+                    strokeDasharray={isDashed ? [3, 2.5] : undefined}
+                />
+            </Svg>
+            <AppText variant="caption">{label}</AppText>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    item: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        flexShrink: 1,
+        alignItems: 'center',
+        columnGap: SPACING.xs + 2,
+    },
+});
+
+export default LegendItem;
