@@ -3,7 +3,7 @@ import { EditError } from './EditError';
 import { deriveRecordId } from './recordIds';
 import { applyAmounts, applyIrregularPays } from './seriesAmounts';
 import {
-    findDateAfter,
+    hasScheduledDate,
     listPastOccurrences,
     preservePast,
     splitScheduledDates,
@@ -91,8 +91,8 @@ function applySchedule(state, { values, changes }, keepsPast, today) {
 /** Returns the upcoming part of `state` as a new series with `linkFields`. */
 function createSuccessor(state, linkFields, today) {
     const { record, segments, overrides } = state;
-    const { boundaryDate, earlyDates } = splitScheduledDates(state, today);
-    const anchorDate = findDateAfter(record, boundaryDate);
+    const { earlyDates, upcomingDates } = splitScheduledDates(state, today);
+    const anchorDate = upcomingDates.find((date) => hasScheduledDate(record, date));
     if (!anchorDate) {
         throw new EditError('noUpcomingOccurrence');
     }
