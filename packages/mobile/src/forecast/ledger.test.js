@@ -89,6 +89,17 @@ describe('amounts and dates', () => {
         ).toEqual({ '2027-01-01': 0, '2027-01-09': 700 });
     });
 
+    test('irregular pay counts once when two schedules of its source are irregular', () => {
+        const previousSchedules = [
+            buildSchedule({ frequency: 'irregular', endDate: '2027-01-31' }),
+        ];
+        const incomeSources = [buildIncomeSource({ frequency: 'irregular', previousSchedules })];
+        const irregularPays = [buildIrregularPay({ amount: 700 })];
+        expect(projectChanges(account, { incomeSources, irregularPays })).toEqual({
+            '2027-01-01': 700,
+        });
+    });
+
     test('irregular pay of a previous schedule still counts', () => {
         const previousSchedules = [
             buildSchedule({ frequency: 'irregular', endDate: '2027-01-31' }),
