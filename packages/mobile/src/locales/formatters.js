@@ -21,6 +21,10 @@ export function createFormatters({ locale, currency, hideAmounts, today }) {
         return Number.isSafeInteger(amount) ? null : i18n.t('common.amountTooLarge');
     }
 
+    function resolveOptions(options) {
+        return { ...options, locale, currency: options?.currency ?? currency };
+    }
+
     function formatDate(date, style = 'weekdayMonthDay') {
         const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
         const resolvedStyle = isCurrentYear ? style : (STYLES_WITH_YEAR[style] ?? style);
@@ -31,15 +35,15 @@ export function createFormatters({ locale, currency, hideAmounts, today }) {
         formatDate,
 
         formatMoney: (amount, options) =>
-            getSubstitute(amount) ?? formatMoney(amount, { locale, currency, ...options }),
+            getSubstitute(amount) ?? formatMoney(amount, resolveOptions(options)),
 
         formatCompactMoney: (amount, options) =>
-            getSubstitute(amount) ?? formatCompactMoney(amount, { locale, currency, ...options }),
+            getSubstitute(amount) ?? formatCompactMoney(amount, resolveOptions(options)),
 
         splitMoney(amount, options) {
             const substitute = getSubstitute(amount);
             return substitute === null
-                ? splitMoney(amount, { locale, currency, ...options })
+                ? splitMoney(amount, resolveOptions(options))
                 : { whole: substitute, fraction: '' };
         },
 
