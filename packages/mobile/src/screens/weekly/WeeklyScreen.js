@@ -1,7 +1,86 @@
-import TabScreen from '../../components/layout/TabScreen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
-function WeeklyScreen() {
-    return <TabScreen title="Weekly" />;
+import Chip from '../../components/Chip';
+import TabScreen from '../../components/layout/TabScreen';
+import SegmentedControl from '../../components/SegmentedControl';
+import { SPACING } from '../../constants/theme';
+import { selectScope, selectWeekStart } from '../../store/selectors';
+import { selectTimelineRange } from '../../store/timelineSelectors';
+import { getWeekStartDate } from '../../utils/calendar';
+import CalendarView from './calendar/CalendarView';
+import PastWeeks from './PastWeeks';
+import UpcomingWeeks from './UpcomingWeeks';
+
+const SEGMENTS = ['weeks', 'calendar'];
+
+/**
+ * The Weekly Breakdown tab. With the route parameter `date` the list starts at that date's week, so
+ * that the rows before it need no layout. Pressing the tab clears the parameter.
+ */
+function WeeklyScreen({ navigation, route: { params } }) {
+    const { t } = useTranslation();
+    const scope = useSelector(selectScope);
+    const weekStart = useSelector(selectWeekStart);
+    const { currentWeekDate } = useSelector(selectTimelineRange);
+    const [view, setView] = useState('weeks');
+    const [handledParams, setHandledParams] = useState(params);
+    if (params !== handledParams) {
+        setHandledParams(params);
+        if (params?.date) {
+            setView('weeks');
+        }
+    }
+
+    const firstWeekDate = params?.date ? getWeekStartDate(params.date, weekStart) : currentWeekDate;
+    const showWeek = (date) => navigation.setParams({ date });
+    const isHistory = view === 'history';
+    return (
+        <TabScreen title={t('weekly.title')}>
+            <View style={styles.toolbar}>
+                <SegmentedControl
+                    label={t('weekly.view')}
+                    options={SEGMENTS.map((value) => ({ value, label: t(`weekly.${value}`) }))}
+                    value={isHistory ? 'weeks' : view}
+                    onChange={setView}
+                    style={styles.segments}
+                />
+                {view !== 'calendar' && (
+                    <Chip
+                        role="switch"
+                        aria-checked={isHistory}
+                        icon="time-outline"
+                        label={t('weekly.pastWeeks')}
+                        isSelected={isHistory}
+                        onPress={() => setView(isHistory ? 'weeks' : 'history')}
+                    />
+                )}
+            </View>
+            {view === 'weeks' && (
+                <UpcomingWeeks
+                    key={`${scope.id}/${firstWeekDate}`}
+                    firstWeekDate={firstWeekDate}
+                    onShowWeek={showWeek}
+                />
+            )}
+            {isHistory && <PastWeeks key={scope.id} onShowWeek={showWeek} />}
+            {view === 'calendar' && <CalendarView onShowWeek={showWeek} />}
+        </TabScreen>
+    );
 }
+
+const styles = StyleSheet.create({
+    toolbar: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.md,
+        paddingTop: SPACING.xs,
+        paddingBottom: SPACING.sm,
+    },
+    segments: { flexGrow: 1 },
+});
 
 export default WeeklyScreen;

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { COLORS, SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import Banner from '../Banner';
+
+/** States when `period` goes below zero, and its lowest balance. Otherwise it renders nothing. */
+function BelowZeroNotice({ period: { firstNegativeDate, lowest } }) {
+    const { t } = useTranslation();
+    const { formatDate, formatMoney } = useFormatters();
+    if (firstNegativeDate === null) {
+        return null;
+    }
+    const lines = [
+        t('timeline.belowZeroFrom', { date: formatDate(firstNegativeDate) }),
+        t('timeline.lowestOn', {
+            amount: formatMoney(lowest.balance),
+            date: formatDate(lowest.date),
+        }),
+    ];
+    return (
+        <Banner
+            icon="trending-down"
+            color={COLORS.negative}
+            message={lines.join('\n')}
+            style={styles.notice}
+            testID="belowZero"
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    notice: { marginBottom: SPACING.sm },
+});
+
+export default BelowZeroNotice;

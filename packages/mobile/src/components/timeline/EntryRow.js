@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { i18n } from '../../locales/i18n';
+import { selectEntryContext } from '../../store/timelineSelectors';
+import { getDayOfMonth } from '../../utils/calendar';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import IconTile from '../IconTile';
+import Touchable from '../Touchable';
+import { describeEntry } from './describeEntry';
+
+/** One forecast entry with its running balance. The figures wrap below a name that lacks room. */
+function EntryRow({ entry, hasDate = true, style }) {
+    const navigation = useNavigation();
+    const formatters = useFormatters();
+    const row = describeEntry(entry, useSelector(selectEntryContext), formatters);
+
+    function openEntry() {
+        if (entry.kind === 'balanceUpdate') {
+            navigation.navigate('UpdateBalance', { reconciliationId: entry.reconciliationId });
+        } else {
+            navigation.navigate('EntryActions', { entry });
+        }
+    }
+
+    return (
+        <Touchable
+            aria-label={row.accessibilityLabel}
+            style={[styles.row, style]}
+            onPress={openEntry}
+        >
+            {hasDate && (
+                <View style={styles.date}>
+                    <AppText variant="caption" maxFontSizeMultiplier={1} numberOfLines={1}>
+                        {formatters.formatDate(entry.date, 'weekday')}
+                    </AppText>
+                    <AppText variant="strong" maxFontSizeMultiplier={1.2}>
+                        {getDayOfMonth(entry.date)}
+                    </AppText>
+                </View>
+            )}
+            <View>
+                <IconTile icon={row.icon} color={row.iconColor} size={32} />
+                {row.accountColor && (
+                    <View style={[styles.accountDot, { backgroundColor: row.accountColor }]} />
+                )}
+            </View>
+            <View style={styles.content}>
+                <View style={styles.description}>
+                    <AppText numberOfLines={3} style={styles.title}>
+                        {row.title}
+                    </AppText>
+                    {entry.isOverridden && (
+                        <Badge label={i18n.t('timeline.changed')} color={COLORS.textSecondary} />
+                    )}
+                    {row.note !== '' && (
+                        <AppText variant="caption" style={styles.note}>
+                            {row.note}
+                        </AppText>
+                    )}
+                </View>
+                <View style={styles.figures}>
+                    <AppText
+                        variant="row"
+                        color={row.amountColor}
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        style={styles.figure}
+                    >
+                        {row.amountText}
+                    </AppText>
+                    <AppText
+                        variant="caption"
+                        color={entry.balance < 0 && COLORS.negative}
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        style={styles.figure}
+                    >
+                        {row.balanceText}
+                    </AppText>
+                </View>
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2, paddingVertical: 6 },
+    date: { alignItems: 'center', width: 30 },
+    accountDot: {
+        position: 'absolute',
+        right: -3,
+        bottom: -3,
+        width: 13,
+        height: 13,
+        borderRadius: RADII.pill,
+        borderWidth: 2,
+        borderColor: COLORS.surface,
+    },
+    content: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: SPACING.sm,
+    },
+    description: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: 76,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: SPACING.xs + 2,
+    },
+    title: { flexShrink: 1, lineHeight: 20 },
+    note: { width: '100%' },
+    figures: { maxWidth: '100%', marginLeft: 'auto' },
+    figure: { fontVariant: ['tabular-nums'], textAlign: 'right' },
+});
+
+export default memo(EntryRow);

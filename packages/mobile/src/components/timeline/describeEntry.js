@@ -1,0 +1,60 @@
+import { ENTRY_KINDS } from '../../constants/entryKinds';
+import { COLORS } from '../../constants/theme';
+import { i18n } from '../../locales/i18n';
+
+function listNotes(entry, { accounts, goals, isCombined }, formatMoney) {
+    const { kind, amount, delta, paidFromGoal } = entry;
+    const account = accounts[entry.accountId].name;
+    const notes = isCombined && kind !== 'transfer' ? [account] : [];
+    if (entry.otherAccountId !== null) {
+        const otherAccount =
+            accounts[entry.otherAccountId]?.name ?? i18n.t('timeline.deletedAccount');
+        notes.push(i18n.t(`timeline.${kind}`, { account, otherAccount }));
+    }
+    if (kind === 'balanceUpdate') {
+        notes.push(i18n.t('timeline.balanceSetTo', { amount: formatMoney(entry.reportedBalance) }));
+    }
+    if (paidFromGoal > 0) {
+        const key = paidFromGoal < amount ? 'timeline.partlyPaidFromGoal' : 'timeline.paidFromGoal';
+        notes.push(
+            i18n.t(key, { amount: formatMoney(paidFromGoal), goal: goals[entry.goalId].name }),
+        );
+    } else if (entry.isIncluded && delta === 0 && kind !== 'transfer') {
+        notes.push(i18n.t('timeline.inStartingBalance'));
+    }
+    return notes;
+}
+
+/**
+ * Returns the texts and colours of a timeline row. `context` is the result of selectEntryContext.
+ * An entry that leaves the balance unchanged shows its face value, unsigned and muted.
+ */
+export function describeEntry(entry, context, { formatDate, formatMoney }) {
+    const { kind, date, delta } = entry;
+    const isTicked = date <= context.today && kind !== 'balanceUpdate';
+    const title = entry.name ?? i18n.t('timeline.balanceUpdate');
+    const note = listNotes(entry, context, formatMoney).join(' · ');
+    const amountText =
+        delta === 0 ? formatMoney(entry.amount) : formatMoney(delta, { showPlus: true });
+    const balanceText = formatMoney(entry.balance);
+    const labelParts = [
+        title,
+        formatDate(date),
+        amountText,
+        i18n.t('timeline.balanceAfter', { amount: balanceText }),
+        note,
+        entry.isOverridden && i18n.t('timeline.changed'),
+        isTicked && i18n.t('timeline.goneThrough'),
+    ];
+    return {
+        title,
+        note,
+        amountText,
+        balanceText,
+        accessibilityLabel: labelParts.filter(Boolean).join(', '),
+        icon: isTicked ? 'checkmark' : ENTRY_KINDS[kind].icon,
+        iconColor: isTicked ? COLORS.textSecondary : ENTRY_KINDS[kind].color,
+        amountColor: delta === 0 ? COLORS.textSecondary : ENTRY_KINDS[kind].amountColor,
+        accountColor: context.isCombined ? context.accounts[entry.accountId].colour : null,
+    };
+}

@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import Divider from '../../components/Divider';
+import Icon from '../../components/Icon';
+import BelowZeroNotice from '../../components/timeline/BelowZeroNotice';
+import ListNote from '../../components/timeline/ListNote';
+import Touchable from '../../components/Touchable';
+import { SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import CycleSummary from './CycleSummary';
+
+/** The top of a cycle card. A lead-in has no payday, so it has nothing left over to summarize. */
+function CycleHeader({ cycle, isExpanded, onExpand }) {
+    const { t } = useTranslation();
+    const { formatDateRange, formatRelativeDate } = useFormatters();
+    const { fromDate, toDate, nextPaydayDate } = cycle;
+    return (
+        <>
+            <Touchable
+                aria-expanded={isExpanded}
+                style={styles.toggle}
+                onPress={() => onExpand(cycle, !isExpanded)}
+            >
+                <View style={styles.title}>
+                    <AppText variant="strong">{formatDateRange(fromDate, toDate)}</AppText>
+                    {cycle.isCurrent && (
+                        <Badge
+                            label={
+                                nextPaydayDate === null
+                                    ? t('payCycle.now')
+                                    : t('payCycle.nowUntilPayday', {
+                                          when: formatRelativeDate(nextPaydayDate),
+                                      })
+                            }
+                        />
+                    )}
+                </View>
+                <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+            </Touchable>
+            <BelowZeroNotice period={cycle} />
+            {!cycle.isLeadIn && <CycleSummary cycle={cycle} />}
+            {!cycle.isLeadIn && isExpanded && <Divider style={styles.divider} />}
+            {isExpanded && cycle.entries.length === 0 && (
+                <ListNote>{t('timeline.nothingScheduled')}</ListNote>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    toggle: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.xs,
+        paddingVertical: SPACING.sm,
+    },
+    title: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: SPACING.sm,
+        rowGap: SPACING.xs,
+    },
+    divider: { marginVertical: SPACING.sm },
+});
+
+export default memo(CycleHeader);

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import HeroAmount from '../../components/HeroAmount';
+import Stat from '../../components/Stat';
+import { COLORS, SPACING } from '../../constants/theme';
+import SplitBar from './SplitBar';
+
+/** What is left of a cycle's pay, and where the rest goes. */
+function CycleSummary({ cycle }) {
+    const { t } = useTranslation();
+    const stats = [
+        { name: 'pay', value: cycle.pay, color: COLORS.income },
+        { name: 'bills', value: -cycle.bills, color: COLORS.accentText },
+        { name: 'setAside', value: -cycle.allocations, color: COLORS.savings },
+    ];
+    if (cycle.transfers !== 0) {
+        stats.push({ name: 'transfers', value: cycle.transfers, color: COLORS.transfer });
+    }
+    return (
+        <View style={styles.summary}>
+            <View accessible>
+                <AppText variant="label">{t('payCycle.leftOver')}</AppText>
+                <HeroAmount value={cycle.leftOver} maxFontSize={32} testID="leftOver" />
+            </View>
+            <SplitBar cycle={cycle} />
+            <View style={styles.stats}>
+                {stats.map(({ name, value, color }) => (
+                    <Stat
+                        key={name}
+                        label={t(`payCycle.${name}`)}
+                        value={value}
+                        color={color}
+                        showPlus
+                        style={styles.stat}
+                        testID={name}
+                    />
+                ))}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { gap: SPACING.sm, paddingBottom: 2 },
+    stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
+    stat: { minWidth: '33%', maxWidth: '100%', paddingRight: SPACING.xs + 2 },
+});
+
+export default CycleSummary;

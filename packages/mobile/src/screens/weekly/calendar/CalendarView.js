@@ -1,0 +1,85 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import Button from '../../../components/Button';
+import ScreenList from '../../../components/layout/ScreenList';
+import ListGroupItem from '../../../components/ListGroupItem';
+import Section from '../../../components/Section';
+import EntryRow from '../../../components/timeline/EntryRow';
+import ListNote from '../../../components/timeline/ListNote';
+import { SPACING } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { selectToday } from '../../../store/sessionSlice';
+import { selectMonthDays, selectTimelineRange } from '../../../store/timelineSelectors';
+import { getDayOfMonth, getMonthStartDate } from '../../../utils/calendar';
+import MonthCard from './MonthCard';
+
+/** The month card fills most of the screen, so few rows are visible at first. */
+const INITIAL_ROW_COUNT = 4;
+
+function clampDate(date, { fromDate, toDate }) {
+    return [fromDate, date, toDate].sort()[1];
+}
+
+/** The month of the selected day, above that day's entries. `onShowWeek(date)` opens its week. */
+function CalendarView({ onShowWeek }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { formatDate, formatMoney } = useFormatters();
+    const today = useSelector(selectToday);
+    const range = useSelector(selectTimelineRange);
+    const [requestedDate, setRequestedDate] = useState(null);
+    const date = clampDate(requestedDate ?? today, range);
+    const days = useSelector((state) => selectMonthDays(state, getMonthStartDate(date)));
+    const { balance, entries } = days[getDayOfMonth(date) - 1];
+    const listRef = useRef(null);
+    useScrollToTop(listRef);
+
+    return (
+        <ScreenList
+            ref={listRef}
+            data={entries}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            renderItem={({ item, index }) => (
+                <ListGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
+                    <EntryRow entry={item} hasDate={false} style={styles.row} />
+                </ListGroupItem>
+            )}
+            ListHeaderComponent={
+                <>
+                    <MonthCard days={days} selectedDate={date} onSelect={setRequestedDate} />
+                    <Section
+                        title={`${formatDate(date)} · ${formatMoney(balance)}`}
+                        action={{
+                            icon: 'add',
+                            label: t('common.add'),
+                            'aria-label': t('calendar.addOn', { date: formatDate(date) }),
+                            onPress: () => navigation.navigate('AddSeries', { date }),
+                        }}
+                    />
+                </>
+            }
+            ListEmptyComponent={
+                <ListGroupItem isFirst isLast>
+                    <ListNote>{t('timeline.nothingScheduled')}</ListNote>
+                </ListGroupItem>
+            }
+            ListFooterComponent={
+                <Button
+                    variant="link"
+                    label={t('calendar.viewWeek')}
+                    onPress={() => onShowWeek(date)}
+                />
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { paddingVertical: SPACING.sm + 2 },
+});
+
+export default CalendarView;
