@@ -53,8 +53,11 @@ function openPicker(page, label) {
 }
 
 /** Picks `option`, a name or a pattern, in the select field called `label`. */
-async function selectOption(page, label, option) {
+async function selectOption(page, label, option, searchText) {
     await openPicker(page, label);
+    if (searchText) {
+        await fillField(page, 'Search', searchText);
+    }
     await chooseOption(getDialog(page), option);
 }
 
@@ -62,8 +65,7 @@ async function selectOption(page, label, option) {
 async function pickDate(page, label, date) {
     const [year, month, day] = date.split('-').map(Number);
     const dialog = getDialog(page);
-    // The calendar renders the visible month between its two neighbours.
-    const visibleTitle = dialog.getByRole('button', { name: /^[A-Z][a-z]+ \d{4}$/ }).nth(1);
+    const visibleTitle = dialog.getByRole('button', { name: /^[A-Z][a-z]+ \d{4}$/ });
     await openPicker(page, label);
     const visibleMonth = new Date(`1 ${await visibleTitle.getAttribute('aria-label')}`);
     const monthOffset =

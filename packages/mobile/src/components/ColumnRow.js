@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 
 /** Lays its children out as equal columns, which wrap when narrower than `minColumnWidth`. */
-function ColumnRow({ minColumnWidth = 130, style, children }) {
+function ColumnRow({ minColumnWidth = 140, style, children }) {
     const { fontScale } = useWindowDimensions();
     const columnStyle = { flexGrow: 1, flexShrink: 1, flexBasis: minColumnWidth * fontScale };
     return (

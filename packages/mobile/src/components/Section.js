@@ -7,7 +7,7 @@ import Button from './Button';
 /** An uppercase heading above its children. `action` holds the props of a link button beside it. */
 function Section({ title, action, children }) {
     return (
-        <View style={!action && styles.spaced}>
+        <View>
             <View style={[styles.header, !action && styles.plainHeader]}>
                 <AppText role="heading" variant="label" style={styles.title}>
                     {title}
@@ -20,9 +20,8 @@ function Section({ title, action, children }) {
 }
 
 const styles = StyleSheet.create({
-    spaced: { gap: SPACING.sm },
     header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    plainHeader: { paddingTop: SPACING.sm },
+    plainHeader: { paddingVertical: SPACING.sm },
     title: { flex: 1 },
 });
 

@@ -45,7 +45,6 @@ export const ACCOUNT_COLORS = {
     teal: COLORS.savings,
     violet: COLORS.scenario,
     blue: COLORS.transfer,
-    green: COLORS.income,
     orange: '#F5A25D',
     pink: '#F08CC0',
 };

@@ -37,3 +37,8 @@ export function commitLocalChanges(edit, input) {
         return undoChangeSet;
     };
 }
+
+/** Returns an id for a record that the caller refers to after creating it. */
+export function createRecordId() {
+    return (_dispatch, _getState, { createId }) => createId();
+}

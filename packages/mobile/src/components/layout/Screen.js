@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
+import { useToastDismissal } from '../overlays/ToastHost';
 import Footer from './Footer';
 
 /**
@@ -16,6 +17,7 @@ function Screen({ title, headerAction, footer, children }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
+    useToastDismissal();
     return (
         // Android draws edge to edge and does not resize the window, so it needs padding as iOS does.
         <KeyboardAvoidingView behavior="padding" style={styles.screen}>

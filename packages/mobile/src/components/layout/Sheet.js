@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import AppText from '../AppText';
+import { useToastDismissal } from '../overlays/ToastHost';
 import Footer from './Footer';
 
 const DISMISS_DISTANCE = 80;
@@ -53,6 +54,7 @@ function Sheet({ title, subtitle, leading, headerAction, footer, children }) {
     const { goBack } = useNavigation();
     const { top } = useSafeAreaInsets();
     const { translateY, panHandlers } = useDragToDismiss(goBack);
+    useToastDismissal();
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.container}>
             <Pressable

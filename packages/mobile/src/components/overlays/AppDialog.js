@@ -32,7 +32,8 @@ const PADDING = SPACING.md + SPACING.xs;
 const styles = StyleSheet.create({
     container: { flex: 1 },
     dialog: {
-        maxHeight: '92%',
+        maxHeight: '98%',
+        marginVertical: 0,
         marginHorizontal: SPACING.sm,
         alignSelf: 'center',
         width: '94%',

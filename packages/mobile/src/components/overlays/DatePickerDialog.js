@@ -12,7 +12,8 @@ import AppDialog from './AppDialog';
 
 /** The picker's month and weekday names are in the app's language, like its other text. */
 const PICKER_LOCALE = 'en';
-const CALENDAR_HEIGHT = 390;
+/** Holds a month that spans six weeks. */
+const CALENDAR_HEIGHT = 426;
 
 registerTranslation(PICKER_LOCALE, en);
 
@@ -54,8 +55,8 @@ function DatePickerDialog({
 }
 
 const styles = StyleSheet.create({
-    content: { gap: 0, paddingHorizontal: 0 },
-    calendar: { flexShrink: 1, height: CALENDAR_HEIGHT },
+    content: { gap: 0, marginTop: -SPACING.sm, marginBottom: -SPACING.sm, paddingHorizontal: 2 },
+    calendar: { height: CALENDAR_HEIGHT },
     actions: {
         flexDirection: 'row-reverse',
         justifyContent: 'space-between',

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -20,6 +21,11 @@ export function showToast({ message, action }) {
         visibilityTime: action ? ACTION_DURATION_MS : NOTICE_DURATION_MS,
     });
     AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Removes the current notice when the calling screen opens, so that it covers no new control. */
+export function useToastDismissal() {
+    useEffect(() => Toast.hide(), []);
 }
 
 const TOAST_CONFIG = {

@@ -1,2 +1,6 @@
-export const SCREENS = {};
-export const SHEETS = {};
+import ReturningUserSheet from '../welcome/ReturningUserSheet';
+import AccountEditorScreen from './AccountEditorScreen';
+import AccountSwitcherSheet from './AccountSwitcherSheet';
+
+export const SCREENS = { AccountEditor: AccountEditorScreen };
+export const SHEETS = { AccountSwitcher: AccountSwitcherSheet, ReturningUser: ReturningUserSheet };

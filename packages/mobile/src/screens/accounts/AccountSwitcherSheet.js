@@ -1,0 +1,153 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import Amount from '../../components/Amount';
+import Button from '../../components/Button';
+import ErrorBanner from '../../components/ErrorBanner';
+import IconButton from '../../components/IconButton';
+import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import Sheet from '../../components/layout/Sheet';
+import { useDialog } from '../../components/overlays/DialogProvider';
+import Section from '../../components/Section';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCommit } from '../../hooks/useCommit';
+import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
+import { archiveAccount, reorderAccounts, restoreAccount } from '../../records';
+import { selectAccountBalances } from '../../store/outlookSelectors';
+import { selectAccounts, selectActiveAccounts, selectScope } from '../../store/selectors';
+import CombinedScopeRow from './CombinedScopeRow';
+import ScopeRow from './ScopeRow';
+
+/** Selects the active scope, and adds, edits, reorders, archives and restores accounts. */
+function AccountSwitcherSheet({ navigation }) {
+    const { t } = useTranslation();
+    const commit = useCommit();
+    const changeSettings = useSettingsUpdate();
+    const showDialog = useDialog();
+    const { runAction, errorMessage } = useAsyncAction();
+    const activeAccounts = useSelector(selectActiveAccounts);
+    const archivedAccounts = useSelector(selectAccounts).filter(({ archived }) => archived);
+    const balances = useSelector(selectAccountBalances);
+    const scope = useSelector(selectScope);
+    const [isReordering, setIsReordering] = useState(false);
+
+    function openScope(activeScopeId) {
+        changeSettings({ activeScopeId });
+        navigation.goBack();
+    }
+
+    async function showAccountOptions({ id, name, archived }) {
+        const archiveChoice = archived ? 'restore' : 'archive';
+        const choice = await showDialog({
+            title: name,
+            choices: ['edit', archiveChoice].map((value) => ({
+                value,
+                label: t(`accounts.${value}`),
+                variant: 'secondary',
+            })),
+        });
+        if (choice === 'edit') {
+            navigation.replace('AccountEditor', { accountId: id });
+        } else if (choice === archiveChoice) {
+            await commit(archived ? restoreAccount : archiveAccount, { id });
+        }
+    }
+
+    function moveAccount(fromIndex, toIndex) {
+        const accountIds = activeAccounts.map(({ id }) => id);
+        accountIds.splice(toIndex, 0, ...accountIds.splice(fromIndex, 1));
+        runAction(() => commit(reorderAccounts, { accountIds }));
+    }
+
+    function renderAccount(account) {
+        const { id, name, kind, currency, archived } = account;
+        return (
+            <ScopeRow
+                key={id}
+                account={account}
+                title={name}
+                subtitle={`${t(`accounts.kinds.${kind}`)} · ${currency}`}
+                trailing={<Amount value={balances[id]} currency={currency} isBalance />}
+                isSelected={id === scope.id}
+                onPress={archived ? undefined : () => openScope(id)}
+            >
+                <IconButton
+                    icon="ellipsis-vertical"
+                    label={t('accounts.options', { name })}
+                    color={COLORS.textSecondary}
+                    size={18}
+                    onPress={() => runAction(() => showAccountOptions(account))}
+                />
+            </ScopeRow>
+        );
+    }
+
+    function renderMovableAccount(account, index) {
+        const { id, name } = account;
+        return (
+            <ScopeRow key={id} account={account} title={name}>
+                <IconButton
+                    icon="arrow-up"
+                    label={t('accounts.moveUp', { name })}
+                    size={20}
+                    disabled={index === 0}
+                    onPress={() => moveAccount(index, index - 1)}
+                />
+                <IconButton
+                    icon="arrow-down"
+                    label={t('accounts.moveDown', { name })}
+                    size={20}
+                    disabled={index === activeAccounts.length - 1}
+                    onPress={() => moveAccount(index, index + 1)}
+                />
+            </ScopeRow>
+        );
+    }
+
+    return (
+        <Sheet
+            title={t('accounts.title')}
+            headerAction={
+                activeAccounts.length > 1 && (
+                    <Button
+                        variant="link"
+                        label={t(isReordering ? 'common.done' : 'accounts.reorder')}
+                        onPress={() => setIsReordering(!isReordering)}
+                    />
+                )
+            }
+            footer={
+                <>
+                    <ErrorBanner message={errorMessage} />
+                    <Button
+                        variant="secondary"
+                        icon="add"
+                        label={t('accounts.add')}
+                        onPress={() => navigation.replace('AccountEditor')}
+                    />
+                </>
+            }
+        >
+            {isReordering ? (
+                <ScreenScrollView gap={SPACING.sm}>
+                    {activeAccounts.map(renderMovableAccount)}
+                </ScreenScrollView>
+            ) : (
+                <ScreenScrollView gap={SPACING.sm}>
+                    {activeAccounts.map(renderAccount)}
+                    <CombinedScopeRow
+                        balances={balances}
+                        isSelected={scope.account === null}
+                        onSelect={openScope}
+                    />
+                    {archivedAccounts.length > 0 && <Section title={t('accounts.archived')} />}
+                    {archivedAccounts.map(renderAccount)}
+                </ScreenScrollView>
+            )}
+        </Sheet>
+    );
+}
+
+export default AccountSwitcherSheet;

@@ -1,0 +1,50 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Field from '../../components/fields/Field';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
+import { ACCOUNT_COLORS, COLORS, RADII, SPACING } from '../../constants/theme';
+
+/** The account's colour, as a row of swatches. */
+function ColorField({ control, name, label }) {
+    const { t } = useTranslation();
+    const { field } = useController({ control, name });
+    return (
+        <Field label={label}>
+            <View role="radiogroup" aria-label={label} style={styles.swatches}>
+                {Object.entries(ACCOUNT_COLORS).map(([colorName, color]) => (
+                    <Touchable
+                        key={colorName}
+                        role="radio"
+                        aria-label={t(`accounts.colors.${colorName}`)}
+                        aria-checked={color === field.value}
+                        style={[styles.target, color === field.value && { borderColor: color }]}
+                        onPress={() => field.onChange(color)}
+                    >
+                        <View style={[styles.swatch, { backgroundColor: color }]}>
+                            {color === field.value && (
+                                <Icon name="checkmark" color={COLORS.onAccent} />
+                            )}
+                        </View>
+                    </Touchable>
+                ))}
+            </View>
+        </Field>
+    );
+}
+
+const styles = StyleSheet.create({
+    swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+    target: { padding: 3, borderRadius: RADII.pill, borderWidth: 2, borderColor: 'transparent' },
+    swatch: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        width: 34,
+        height: 34,
+        borderRadius: RADII.pill,
+    },
+});
+
+export default ColorField;
