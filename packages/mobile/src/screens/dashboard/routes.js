@@ -1,2 +1,4 @@
+import UpdateBalanceSheet from '../balance/UpdateBalanceSheet';
+
 export const SCREENS = {};
-export const SHEETS = {};
+export const SHEETS = { UpdateBalance: UpdateBalanceSheet };

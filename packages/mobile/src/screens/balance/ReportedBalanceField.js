@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import HeroAmountField from '../../components/fields/HeroAmountField';
+import { useFormatters } from '../../hooks/useFormatters';
+import { projectExpectedBalance } from '../../records/reconciliationPreview';
+import { selectLocale } from '../../store/sessionSlice';
+import { parseAmount } from '../../utils/money';
+
+/** The bank's figure, above the forecast for the ticked items and the difference between them. */
+function ReportedBalanceField({ control, records, update, label }) {
+    const { t } = useTranslation();
+    const { formatMoney } = useFormatters();
+    const locale = useSelector(selectLocale);
+    const text = useWatch({ control, name: 'reportedBalance' });
+    const goneThroughByKey = useWatch({ control, name: 'goneThroughByKey' });
+    const { account, date, edit, target } = update;
+    const { currency } = account;
+    const expectedBalance = useMemo(
+        () =>
+            projectExpectedBalance(records, {
+                edit,
+                input: { ...target, goneThroughByKey },
+                accountId: account.id,
+                date,
+            }),
+        [records, edit, target, goneThroughByKey, account, date],
+    );
+    const reportedBalance = parseAmount(text, { locale, currency });
+    const forecast = formatMoney(expectedBalance, { currency });
+    const hint =
+        reportedBalance === null
+            ? t('balance.forecast', { forecast })
+            : t('balance.forecastAndDifference', {
+                  forecast,
+                  difference: formatMoney(reportedBalance - expectedBalance, {
+                      currency,
+                      showPlus: true,
+                  }),
+              });
+    return (
+        <HeroAmountField
+            control={control}
+            name="reportedBalance"
+            label={label}
+            hint={hint}
+            currency={currency}
+            hasSignControl
+        />
+    );
+}
+
+export default ReportedBalanceField;

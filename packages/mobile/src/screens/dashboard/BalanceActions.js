@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import AccountAvatar from '../../components/AccountAvatar';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ColumnRow from '../../components/ColumnRow';
+import OptionDialog from '../../components/overlays/OptionDialog';
+import { useFormatters } from '../../hooks/useFormatters';
+import { findLatestCheckpoint } from '../../records';
+import { selectActiveAccounts, selectRecords, selectScope } from '../../store/selectors';
+import { selectToday } from '../../store/sessionSlice';
+
+/** "Add" and "Update balance", and when the balance was last updated. */
+function BalanceActions() {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { formatDate, formatRelativeDate } = useFormatters();
+    const records = useSelector(selectRecords);
+    const today = useSelector(selectToday);
+    const scope = useSelector(selectScope);
+    const accounts = useSelector(selectActiveAccounts);
+    const [isChoosingAccount, setIsChoosingAccount] = useState(false);
+
+    function describeLastUpdate({ id, startDate }) {
+        const checkpoint = findLatestCheckpoint(records, id, today);
+        return checkpoint
+            ? t('dashboard.lastUpdated', { when: formatRelativeDate(checkpoint.date) })
+            : t('dashboard.startsOn', { date: formatDate(startDate) });
+    }
+
+    function updateBalance(accountId) {
+        setIsChoosingAccount(false);
+        navigation.navigate('UpdateBalance', { accountId });
+    }
+
+    return (
+        <>
+            <ColumnRow minColumnWidth={132}>
+                <Button
+                    icon="add"
+                    label={t('common.add')}
+                    onPress={() => navigation.navigate('AddSeries')}
+                />
+                <Button
+                    variant="secondary"
+                    label={t('balance.title')}
+                    onPress={() =>
+                        scope.account ? updateBalance(scope.id) : setIsChoosingAccount(true)
+                    }
+                />
+            </ColumnRow>
+            {scope.account && (
+                <AppText variant="caption" style={styles.lastUpdate}>
+                    {describeLastUpdate(scope.account)}
+                </AppText>
+            )}
+            {isChoosingAccount && (
+                <OptionDialog
+                    title={t('dashboard.whichAccount')}
+                    options={accounts
+                        .filter(({ id }) => scope.accountIds.includes(id))
+                        .map((account) => ({
+                            value: account.id,
+                            label: account.name,
+                            description: describeLastUpdate(account),
+                            leading: <AccountAvatar account={account} />,
+                        }))}
+                    onSelect={updateBalance}
+                    onDismiss={() => setIsChoosingAccount(false)}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    lastUpdate: { marginTop: -2, marginBottom: -6, textAlign: 'center' },
+});
+
+export default BalanceActions;
