@@ -51,7 +51,7 @@ module.exports = defineConfig([
     },
     { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
     {
-        files: ['*.js', '**/*.config.js', '**/{bench,e2e,plugins,scripts}/**'],
+        files: ['*.js', 'dev/start.js', '**/*.config.js', '**/{bench,e2e,plugins,scripts}/**'],
         languageOptions: { globals: globals.node },
     },
     {
