@@ -1,0 +1,136 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import HeroAmountField from '../../../components/fields/HeroAmountField';
+import SaveFooter from '../../../components/fields/SaveFooter';
+import SwitchField from '../../../components/fields/SwitchField';
+import TextField from '../../../components/fields/TextField';
+import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/layout/Screen';
+import ScreenScrollView from '../../../components/layout/ScreenScrollView';
+import ScheduleFields from '../../../components/schedule/ScheduleFields';
+import { COLORS } from '../../../constants/theme';
+import { useCommit } from '../../../hooks/useCommit';
+import { useEditor } from '../../../hooks/useEditor';
+import { saveSeries } from '../../../records';
+import AccountFields from './AccountFields';
+import DatedAmountsField from './DatedAmountsField';
+import ExpenseTypeField from './ExpenseTypeField';
+import GoalField from './GoalField';
+import OverrideList from './OverrideList';
+import { createSeriesSchema, toSeriesFormValues, toSeriesInput } from './seriesForm';
+import { useSaveQuestions } from './useSaveQuestions';
+import { useSeriesRemoval } from './useSeriesRemoval';
+
+/** The form of an income source, bill, allocation or transfer. `draft` is selectSeriesDraft's. */
+function SeriesEditor({ draft, isEverydaySpending = false }) {
+    const { t } = useTranslation();
+    const commit = useCommit();
+    const askSaveQuestions = useSaveQuestions();
+    const removeSeries = useSeriesRemoval();
+    const { values: initialValues, accounts, currency } = draft;
+    const { isExisting } = initialValues;
+    const editor = useEditor({
+        schema: (formValues) => createSeriesSchema(formValues, draft),
+        defaultValues: toSeriesFormValues(draft),
+    });
+    const { control } = editor;
+    const [type, pattern] = useWatch({ control, name: ['type', 'schedule.pattern'] });
+    const isIncome = type === 'income';
+    const isIrregular = pattern === 'irregular';
+    const hasAdjustments =
+        initialValues.adjustments.length > 0 || (isExisting && pattern !== 'once');
+    const typeKey = `series.types.${type}`;
+
+    async function saveValues(values) {
+        const input = await askSaveQuestions(toSeriesInput(values, initialValues), values.name);
+        if (input) {
+            await commit(saveSeries, input);
+            editor.closeEditor();
+        }
+    }
+
+    async function removeAndClose() {
+        if (await removeSeries(initialValues)) {
+            editor.closeEditor();
+        }
+    }
+
+    return (
+        <Screen
+            title={t(`${typeKey}.${isExisting ? 'editTitle' : 'newTitle'}`)}
+            headerAction={
+                isExisting && (
+                    <IconButton
+                        icon="trash-outline"
+                        label={t(`${typeKey}.remove`)}
+                        color={COLORS.text}
+                        size={22}
+                        onPress={() => editor.runAction(removeAndClose)}
+                    />
+                )
+            }
+            footer={<SaveFooter editor={editor} label={t(`${typeKey}.save`)} onSave={saveValues} />}
+        >
+            <ScreenScrollView>
+                {!isIncome && !isEverydaySpending && (
+                    <ExpenseTypeField
+                        control={control}
+                        allowsTransfer={accounts.length > 1 || initialValues.type === 'transfer'}
+                    />
+                )}
+                {!isIrregular && (
+                    <HeroAmountField
+                        control={control}
+                        name="amount"
+                        label={t('series.amount')}
+                        hint={isEverydaySpending && t('series.everyday.hint')}
+                        currency={currency}
+                        autoFocus={!isExisting && !editor.form.formState.isDirty}
+                        returnKeyType="next"
+                        onSubmitEditing={() => editor.form.setFocus('name')}
+                    />
+                )}
+                <TextField
+                    control={control}
+                    name="name"
+                    label={t('common.name')}
+                    placeholder={t(`${typeKey}.namePlaceholder`)}
+                />
+                <AccountFields control={control} accounts={accounts} type={type} />
+                <ScheduleFields control={control} isIncome={isIncome} allowsIrregular={isIncome} />
+                {isIrregular && (
+                    <DatedAmountsField
+                        control={control}
+                        name="irregularPays"
+                        dateField="date"
+                        currency={currency}
+                    />
+                )}
+                {isIncome && (
+                    <SwitchField
+                        control={control}
+                        name="startsPayCycle"
+                        label={t('series.editor.startsPayCycle')}
+                        hint={t('series.editor.startsPayCycleHint')}
+                    />
+                )}
+                {(type === 'bill' || type === 'allocation') && (
+                    <GoalField form={editor.form} type={type} />
+                )}
+                {hasAdjustments && !isIrregular && (
+                    <DatedAmountsField
+                        control={control}
+                        name="adjustments"
+                        dateField="effectiveFrom"
+                        currency={currency}
+                        requiresDistinctDates
+                    />
+                )}
+                {isExisting && <OverrideList seriesId={initialValues.id} />}
+            </ScreenScrollView>
+        </Screen>
+    );
+}
+
+export default SeriesEditor;

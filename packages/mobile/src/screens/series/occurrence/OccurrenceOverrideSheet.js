@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { findOccurrence, findSeries } from '../../../records';
+import { selectRecords, selectScope } from '../../../store/selectors';
+import { selectLocale } from '../../../store/sessionSlice';
+import MissingItemNotice from '../MissingItemNotice';
+import { useInitialSelection } from '../useInitialSelection';
+import OccurrenceEditor from './OccurrenceEditor';
+
+/** Takes `{seriesId, key}`, an occurrence of the active scope. */
+function OccurrenceOverrideSheet({ route: { params } }) {
+    const { t } = useTranslation();
+    const draft = useInitialSelection((state) => ({
+        series: findSeries(selectRecords(state), params.seriesId),
+        occurrence: findOccurrence(selectRecords(state), params),
+        locale: selectLocale(state),
+        currency: selectScope(state).currency,
+    }));
+
+    return draft.occurrence ? (
+        <OccurrenceEditor {...draft} />
+    ) : (
+        <MissingItemNotice message={t('editErrors.occurrenceNotFound')} />
+    );
+}
+
+export default OccurrenceOverrideSheet;
