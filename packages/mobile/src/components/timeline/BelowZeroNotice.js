@@ -6,17 +6,20 @@ import { useFormatters } from '../../hooks/useFormatters';
 import Banner from '../Banner';
 
 /** States when `period` goes below zero, and its lowest balance. Otherwise it renders nothing. */
-function BelowZeroNotice({ period: { firstNegativeDate, lowest } }) {
+function BelowZeroNotice({ period: { fromDate, openingBalance, firstNegativeDate, lowest } }) {
     const { t } = useTranslation();
     const { formatDate, formatMoney } = useFormatters();
     if (firstNegativeDate === null) {
         return null;
     }
+    const isCarriedOver = openingBalance < 0 && firstNegativeDate === fromDate;
     const lines = [
-        t('timeline.belowZeroFrom', { date: formatDate(firstNegativeDate) }),
+        isCarriedOver
+            ? t('timeline.opensBelowZero')
+            : t('timeline.belowZeroFrom', { date: formatDate(firstNegativeDate) }),
         t('timeline.lowestOn', {
             amount: formatMoney(lowest.balance),
-            date: formatDate(lowest.date),
+            date: formatDate(lowest.date, 'monthDay'),
         }),
     ];
     return (

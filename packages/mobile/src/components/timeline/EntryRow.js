@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { i18n } from '../../locales/i18n';
 import { selectEntryContext } from '../../store/timelineSelectors';
@@ -13,6 +13,18 @@ import Badge from '../Badge';
 import IconTile from '../IconTile';
 import Touchable from '../Touchable';
 import { describeEntry } from './describeEntry';
+
+const MAX_TITLE_LINE_COUNT = 3;
+const MIN_TITLE_WIDTH = 76;
+
+/** Mean advance width of a title's character, with an allowance for word wrapping. */
+const CHARACTER_WIDTH = 9.5;
+
+/** Returns the width below which `title` would be truncated or broken within a word. */
+function getMinTitleWidth(title) {
+    const width = (title.length * CHARACTER_WIDTH) / MAX_TITLE_LINE_COUNT;
+    return Math.max(width, MIN_TITLE_WIDTH) * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+}
 
 /** One forecast entry with its running balance. The figures wrap below a name that lacks room. */
 function EntryRow({ entry, hasDate = true, style }) {
@@ -51,8 +63,8 @@ function EntryRow({ entry, hasDate = true, style }) {
                 )}
             </View>
             <View style={styles.content}>
-                <View style={styles.description}>
-                    <AppText numberOfLines={3} style={styles.title}>
+                <View style={[styles.description, { flexBasis: getMinTitleWidth(row.title) }]}>
+                    <AppText numberOfLines={MAX_TITLE_LINE_COUNT} style={styles.title}>
                         {row.title}
                     </AppText>
                     {entry.isOverridden && (
@@ -112,7 +124,6 @@ const styles = StyleSheet.create({
     description: {
         flexGrow: 1,
         flexShrink: 1,
-        flexBasis: 76,
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',

@@ -4,9 +4,9 @@ import { SPACING } from '../../constants/theme';
 import AppText from '../AppText';
 
 /** A centred caption that stands in for rows or ends a list. */
-function ListNote({ children }) {
+function ListNote({ style, children }) {
     return (
-        <AppText variant="caption" style={styles.note}>
+        <AppText variant="caption" style={[styles.note, style]}>
             {children}
         </AppText>
     );

@@ -44,8 +44,8 @@ function CycleSummary({ cycle }) {
 
 const styles = StyleSheet.create({
     summary: { gap: SPACING.sm, paddingBottom: 2 },
-    stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
-    stat: { minWidth: '33%', maxWidth: '100%', paddingRight: SPACING.xs + 2 },
+    stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
+    stat: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export default CycleSummary;

@@ -43,7 +43,9 @@ function WeekHeader({ week }) {
                 value={week.openingBalance}
                 testID="openingBalance"
             />
-            {isEmpty && <ListNote>{t('timeline.nothingScheduled')}</ListNote>}
+            {isEmpty && (
+                <ListNote style={styles.emptyNote}>{t('timeline.nothingScheduled')}</ListNote>
+            )}
         </View>
     );
 }
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
         gap: SPACING.xs + 2,
         paddingVertical: SPACING.sm + 2,
     },
+    emptyNote: { paddingTop: SPACING.sm + SPACING.xs, paddingBottom: 0 },
     net: { maxWidth: '100%', marginLeft: 'auto' },
 });
 

@@ -64,7 +64,7 @@ function CalendarView({ onShowWeek }) {
             }
             ListEmptyComponent={
                 <ListGroupItem isFirst isLast>
-                    <ListNote>{t('timeline.nothingScheduled')}</ListNote>
+                    <ListNote style={styles.emptyNote}>{t('timeline.nothingScheduled')}</ListNote>
                 </ListGroupItem>
             }
             ListFooterComponent={
@@ -79,6 +79,7 @@ function CalendarView({ onShowWeek }) {
 }
 
 const styles = StyleSheet.create({
+    emptyNote: { paddingVertical: SPACING.md + SPACING.xs },
     row: { paddingVertical: SPACING.sm + 2 },
 });
 

@@ -59,7 +59,7 @@ function MonthCard({ days, selectedDate, onSelect }) {
 
     return (
         <Card style={styles.card}>
-            <MonthPager monthDate={days[0].date} onSelect={onSelect} />
+            <MonthPager selectedDate={selectedDate} onSelect={onSelect} />
             <View aria-hidden style={styles.row}>
                 {/* The second row is always a full week. */}
                 {weekRows[1].map(({ date }) => (
@@ -68,11 +68,13 @@ function MonthCard({ days, selectedDate, onSelect }) {
                     </AppText>
                 ))}
             </View>
-            {weekRows.map((weekRow, index) => (
-                <View key={index} style={styles.row}>
-                    {weekRow.map(renderCell)}
-                </View>
-            ))}
+            <View role="radiogroup" aria-label={t('calendar.days')}>
+                {weekRows.map((weekRow, index) => (
+                    <View key={index} style={styles.row}>
+                        {weekRow.map(renderCell)}
+                    </View>
+                ))}
+            </View>
             <View aria-hidden style={styles.legend}>
                 {MARKER_KINDS.map((kind) => (
                     <View key={kind} style={styles.legendItem}>

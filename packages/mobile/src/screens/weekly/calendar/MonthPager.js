@@ -1,23 +1,35 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
+import DatePickerDialog from '../../../components/overlays/DatePickerDialog';
+import Touchable from '../../../components/Touchable';
 import { SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectToday } from '../../../store/sessionSlice';
 import { selectTimelineRange } from '../../../store/timelineSelectors';
 import { addMonths, getMonthEndDate, getMonthStartDate } from '../../../utils/calendar';
 
-/** The title of the month that starts on `monthDate`, and controls that select a day of another. */
-function MonthPager({ monthDate, onSelect }) {
+/** The month of `selectedDate`, with controls that select a day of another month. */
+function MonthPager({ selectedDate, onSelect }) {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
     const today = useSelector(selectToday);
     const { fromDate, toDate } = useSelector(selectTimelineRange);
+    const [isPickerOpen, setIsPickerOpen] = useState(false);
     const currentMonthDate = getMonthStartDate(today);
+    const monthDate = getMonthStartDate(selectedDate);
+    const month = formatDate(monthDate, 'longMonthYear');
+
+    function pickDate(date) {
+        setIsPickerOpen(false);
+        onSelect(date);
+    }
 
     function pageBy(monthCount) {
         const nextMonthDate = addMonths(monthDate, monthCount);
@@ -26,9 +38,16 @@ function MonthPager({ monthDate, onSelect }) {
 
     return (
         <View style={styles.pager}>
-            <AppText role="heading" aria-live="polite" variant="strong" style={styles.title}>
-                {formatDate(monthDate, 'longMonthYear')}
-            </AppText>
+            <Touchable
+                aria-label={t('calendar.monthButton', { month })}
+                style={styles.month}
+                onPress={() => setIsPickerOpen(true)}
+            >
+                <AppText aria-live="polite" variant="strong" style={styles.title}>
+                    {month}
+                </AppText>
+                <Icon name="chevron-down" size={14} />
+            </Touchable>
             {monthDate !== currentMonthDate && (
                 <Button
                     variant="link"
@@ -50,13 +69,24 @@ function MonthPager({ monthDate, onSelect }) {
                 disabled={getMonthEndDate(monthDate) >= toDate}
                 onPress={() => pageBy(1)}
             />
+            {isPickerOpen && (
+                <DatePickerDialog
+                    title={t('calendar.goToDate')}
+                    date={selectedDate}
+                    minDate={fromDate}
+                    maxDate={toDate}
+                    onSelect={pickDate}
+                    onDismiss={() => setIsPickerOpen(false)}
+                />
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     pager: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.sm + SPACING.xs },
-    title: { flex: 1 },
+    month: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    title: { flexShrink: 1 },
 });
 
 export default MonthPager;
