@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { appForegrounded, refreshEnvironment } from '../store/sessionSlice';
+import { appBackgrounded, appForegrounded, refreshEnvironment } from '../store/sessionSlice';
 
 /** The date can change at any moment: at midnight, or with the clock or the time zone. */
 const REFRESH_INTERVAL_MS = 5000;
@@ -16,6 +16,8 @@ export function useEnvironmentRefresh() {
             if (appState === 'active') {
                 dispatch(refreshEnvironment());
                 dispatch(appForegrounded());
+            } else {
+                dispatch(appBackgrounded());
             }
         });
         return () => {

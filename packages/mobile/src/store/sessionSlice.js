@@ -10,6 +10,7 @@ const sessionSlice = createSlice({
         /** 'loading', 'ready', 'failed', or 'outdated' when the database is from a later release. */
         status: 'loading',
         unreadableRowCount: 0,
+        isInBackground: false,
         today: null,
         locale: null,
         currency: null,
@@ -22,8 +23,12 @@ const sessionSlice = createSlice({
         environmentRead(state, { payload: environment }) {
             Object.assign(state, environment);
         },
-        /** Changes no state; listeners respond to it. */
-        appForegrounded() {},
+        appForegrounded(state) {
+            state.isInBackground = false;
+        },
+        appBackgrounded(state) {
+            state.isInBackground = true;
+        },
     },
     extraReducers: (builder) => {
         builder.addCase(recordsLoaded, (state, { payload: { rows } }) => {
@@ -33,11 +38,12 @@ const sessionSlice = createSlice({
     },
 });
 
-export const { appForegrounded, statusChanged } = sessionSlice.actions;
+export const { appBackgrounded, appForegrounded, statusChanged } = sessionSlice.actions;
 export const sessionReducer = sessionSlice.reducer;
 
 export const selectStatus = (state) => state.session.status;
 export const selectUnreadableRowCount = (state) => state.session.unreadableRowCount;
+export const selectIsInBackground = (state) => state.session.isInBackground;
 export const selectToday = (state) => state.session.today;
 export const selectLocale = (state) => state.session.locale;
 export const selectDeviceCurrency = (state) => state.session.currency;
