@@ -4,11 +4,14 @@ import os
 
 from paytide_server.config import DatabaseSettings
 
-# SQLite has one writer, and a second process would poll for its lock instead of queueing.
-default_worker_count = 1 if DatabaseSettings().uses_sqlite else min(os.cpu_count() or 1, 8)
+if DatabaseSettings().uses_sqlite:
+    # SQLite has one writer: one process parses while the other holds the lock. More processes
+    # poll for that lock, and more threads delay its holder by competing for the GIL.
+    default_worker_count, threads = 2, 1
+else:
+    default_worker_count, threads = min(os.cpu_count() or 1, 8), 4
 
 workers = int(os.environ.get('WEB_CONCURRENCY', default_worker_count))
 worker_class = 'gthread'
-threads = 4
 keepalive = 5
 control_socket_disable = True

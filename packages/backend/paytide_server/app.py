@@ -19,6 +19,8 @@ def create_app(settings: Settings) -> Flask:
         JWT_SECRET_KEY=settings.jwt_secret_key.get_secret_value(),
         JWT_ACCESS_TOKEN_EXPIRES=False,
         JWT_ENCODE_NBF=False,
+        # Keys never travel in cookies, so the CSRF claim would only lengthen them.
+        JWT_COOKIE_CSRF_PROTECT=False,
         # Tolerates clock skew between the host that issued a key and the host that verifies it.
         JWT_DECODE_LEEWAY=300,
     )

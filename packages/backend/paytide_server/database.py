@@ -37,9 +37,9 @@ def upgrade_database(settings: DatabaseSettings) -> None:
     command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={'settings': settings}), 'head')
 
 
-def create_upsert(connection: Connection, model: type[Base]) -> postgresql.Insert | sqlite.Insert:
-    """Return an INSERT for `model` that supports ON CONFLICT in the connection's dialect."""
-    return sqlite.insert(model) if connection.dialect.name == 'sqlite' else postgresql.insert(model)
+def create_upsert(dialect_name: str, model: type[Base]) -> postgresql.Insert | sqlite.Insert:
+    """Return an INSERT for `model` that supports ON CONFLICT in the given dialect."""
+    return sqlite.insert(model) if dialect_name == 'sqlite' else postgresql.insert(model)
 
 
 def _configure_sqlite_connection(connection: sqlite3.Connection, _pool_entry: object) -> None:

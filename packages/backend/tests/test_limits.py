@@ -30,6 +30,16 @@ def test_request_over_5_megabytes_is_too_large(device):
     assert get_error(response) == (413, 'payload_too_large')
 
 
+def test_chunked_request_over_the_byte_limit_is_too_large(create_client):
+    response = create_client(max_request_bytes=10).post(
+        '/v1/devices',
+        json={'deviceName': 'Pixel'},
+        headers={'Transfer-Encoding': 'chunked'},
+        environ_overrides={'wsgi.input_terminated': True},
+    )
+    assert get_error(response) == (413, 'payload_too_large')
+
+
 def test_data_of_32_kilobytes_is_accepted(device):
     assert device.post_sync(0, [create_change(ciphertext='x' * 32_751)]).status_code == 200
 

@@ -5,6 +5,7 @@ from typing import TypeVar, cast
 
 from flask import Response, current_app, request
 from pydantic import ValidationError
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from paytide_server.config import Settings
 from paytide_server.errors import InvalidRequestError
@@ -19,9 +20,13 @@ def get_settings() -> Settings:
 
 def parse_body(schema: type[SchemaType]) -> SchemaType:
     """Validate the JSON body against `schema`. An empty body is equivalent to `{}`."""
+    content = request.get_data()
+    # Werkzeug truncates a chunked body at the limit instead of rejecting it.
+    if request.content_length is None and len(content) == request.max_content_length:
+        raise RequestEntityTooLarge
     # json.loads accepts NaN and lone surrogates, so validation can name the row that has them.
     try:
-        body = json.loads(request.get_data() or b'{}')
+        body = json.loads(content or b'{}')
     except (ValueError, RecursionError):
         raise InvalidRequestError('Request body is not valid JSON') from None
     try:

@@ -72,7 +72,7 @@ def _find_group(connection: Connection, token_hash: str | None) -> str:
 def _find_or_create_group(connection: Connection, token_hash: str | None) -> str:
     # The no-op update locks an existing row and makes RETURNING yield its id.
     statement = (
-        create_upsert(connection, SyncGroup)
+        create_upsert(connection.dialect.name, SyncGroup)
         .values(id=_generate_id(), join_token_hash=token_hash)
         .on_conflict_do_update(
             index_elements=[SyncGroup.join_token_hash], set_={'join_token_hash': token_hash}

@@ -23,7 +23,7 @@ def count_registration_attempt(address: str, settings: Settings, now: int) -> No
         connection.execute(delete(RegistrationWindow).where(RegistrationWindow.expires_at <= now))
     with db.engine.begin() as connection:
         attempt_count, expires_at = connection.execute(
-            create_upsert(connection, RegistrationWindow)
+            create_upsert(connection.dialect.name, RegistrationWindow)
             .values(
                 address_hash=address_hash.hex(),
                 expires_at=now + WINDOW_MILLISECONDS,

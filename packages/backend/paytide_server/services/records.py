@@ -1,9 +1,10 @@
 """Queries on the records table. Each uses an index, so its cost is independent of group size."""
 
 from collections.abc import Sequence
+from functools import cache
 from typing import NamedTuple
 
-from sqlalchemy import Connection, bindparam, select
+from sqlalchemy import Connection, Insert, bindparam, select
 
 from paytide_server.config import Settings
 from paytide_server.database import create_upsert
@@ -50,13 +51,8 @@ def load_versions(
 
 
 def save_versions(connection: Connection, group_id: str, versions: Sequence[RecordVersion]) -> None:
-    statement = create_upsert(connection, Record)
-    updated_columns = ('updated_at', 'data', 'byte_count', 'revision')
     connection.execute(
-        statement.on_conflict_do_update(
-            index_elements=[Record.group_id, Record.record_id, Record.table_name],
-            set_={name: statement.excluded[name] for name in updated_columns},
-        ),
+        _build_record_upsert(connection.dialect.name),
         [{'group_id': group_id, **version._asdict()} for version in versions],
     )
 
@@ -78,3 +74,14 @@ def load_page(connection: Connection, group_id: str, since: int, settings: Setti
                 return Page(versions, has_more=True)
             versions.append(version)
     return Page(versions, has_more=False)
+
+
+@cache
+def _build_record_upsert(dialect_name: str) -> Insert:
+    # Cached because building the statement costs more than executing it, under the group's lock.
+    statement = create_upsert(dialect_name, Record)
+    updated_columns = ('updated_at', 'data', 'byte_count', 'revision')
+    return statement.on_conflict_do_update(
+        index_elements=[Record.group_id, Record.record_id, Record.table_name],
+        set_={name: statement.excluded[name] for name in updated_columns},
+    )
