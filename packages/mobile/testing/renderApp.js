@@ -1,4 +1,5 @@
 import {
+    act,
     render,
     screen,
     userEvent,
@@ -42,4 +43,12 @@ export async function pickDate(label, date) {
     await userEvent.press(
         await screen.findByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`),
     );
+}
+
+/** Returns the records of `table` as the database holds them, once queued writes have finished. */
+export async function listStoredRecords(services, table) {
+    const rows = await act(() =>
+        services.database.runTransaction((queries) => queries.listRecordRows()),
+    );
+    return rows.filter((row) => row.table === table).map(({ record }) => record);
 }

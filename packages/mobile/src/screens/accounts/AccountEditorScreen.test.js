@@ -1,0 +1,119 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAccount, buildExpenseTables, buildRecords } from '../../../testing/recordFactories';
+import {
+    fillField,
+    listStoredRecords,
+    pressButton,
+    pressControl,
+    renderApp,
+} from '../../../testing/renderApp';
+
+async function openNewAccount(options) {
+    const app = await renderApp(options);
+    await pressButton('Create your first account');
+    return app;
+}
+
+async function openPersonalAccount(records) {
+    const app = await renderApp({ records });
+    await pressButton('Personal, switch account');
+    await pressButton('Options for Personal');
+    await pressButton('Edit account');
+    return app;
+}
+
+test('a name of 41 characters gets a message and stays in its field', async () => {
+    await openNewAccount();
+    await fillField('Name', 'a'.repeat(41));
+
+    await pressButton('Save account');
+
+    expect(await screen.findByText('Use 40 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('a'.repeat(41));
+});
+
+test('the sign control stores a negative starting balance', async () => {
+    const { services } = await openNewAccount();
+    await fillField('Name', 'Personal');
+    await fillField('Starting balance', '48.20');
+    await pressControl('switch', 'Below zero');
+
+    await pressButton('Save account');
+
+    expect(await listStoredRecords(services, 'accounts')).toMatchObject([{ startBalance: -4820 }]);
+});
+
+test("a new account takes the device's currency and number format", async () => {
+    const { services } = await openNewAccount({
+        region: { locale: 'de-DE', currency: 'EUR', weekStart: 1 },
+    });
+    await fillField('Name', 'Giro');
+    await fillField('Starting balance', '1.234,56');
+
+    await pressButton('Save account');
+
+    expect(await listStoredRecords(services, 'accounts')).toMatchObject([
+        { currency: 'EUR', startBalance: 123456 },
+    ]);
+});
+
+test('a double tap on Save creates one account', async () => {
+    const { services } = await openNewAccount();
+    await fillField('Name', 'Personal');
+    const button = screen.getByRole('button', { name: 'Save account' });
+
+    await act(async () => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+
+    expect(await listStoredRecords(services, 'accounts')).toHaveLength(1);
+});
+
+test('a failed write keeps the form open with what was typed', async () => {
+    const { services } = await openNewAccount();
+    await fillField('Name', 'Personal');
+    await services.connection.execAsync('PRAGMA query_only = ON');
+
+    await pressButton('Save account');
+
+    expect(await screen.findByText(/^Couldn't save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Personal');
+});
+
+test('going back with unsaved edits asks first', async () => {
+    await openNewAccount();
+    await fillField('Name', 'Personal');
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Personal');
+});
+
+test('ticking an item of the start date stops it being subtracted again', async () => {
+    await openPersonalAccount(
+        buildRecords(
+            { accounts: [buildAccount({ startBalance: 30000 })] },
+            buildExpenseTables({ amount: 125000 }),
+        ),
+    );
+
+    await pressControl('checkbox', /Rent/);
+    await pressButton('Save account');
+
+    expect(await screen.findByTestId('today-balance')).toHaveTextContent('$300.00');
+});
+
+test('Undo restores a deleted account with its bills', async () => {
+    await openPersonalAccount(
+        buildRecords({ accounts: [buildAccount()] }, buildExpenseTables({ amount: 125000 })),
+    );
+    await pressButton('Delete account');
+    await pressButton('Delete account and its data');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByTestId('today-balance')).toHaveTextContent('−$1,250.00');
+});

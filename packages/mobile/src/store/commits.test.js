@@ -1,0 +1,98 @@
+import { buildAccount } from '../../testing/recordFactories';
+import { createTestStore } from '../../testing/testServices';
+import { createDeletions, createUpserts } from '../records/changeSet';
+import { commitLocalChanges } from './commits';
+import { selectRecords } from './selectors';
+
+const FUTURE_TIMESTAMP = 4000000000000;
+
+function createAccountStore(fields) {
+    return createTestStore({ records: { accounts: [buildAccount(fields)] } });
+}
+
+function changeAccount(records, fields) {
+    return createUpserts('accounts', [{ ...records.accounts[0], ...fields }]);
+}
+
+function removeAccount(records) {
+    return createDeletions('accounts', records.accounts);
+}
+
+function listAccounts(store) {
+    return selectRecords(store.getState()).accounts;
+}
+
+test('an edit is stamped with the current time', async () => {
+    const { store, services } = await createAccountStore();
+    services.clock.setLocalTime('2027-01-13T09:00Z');
+
+    await store.dispatch(commitLocalChanges(changeAccount, { name: 'Joint' }));
+
+    expect(listAccounts(store)).toMatchObject([{ name: 'Joint', updatedAt: 1799830800000 }]);
+});
+
+test('a timestamp advances when the clock is behind the previous version', async () => {
+    const { store } = await createAccountStore({ updatedAt: FUTURE_TIMESTAMP });
+
+    await store.dispatch(commitLocalChanges(changeAccount, { name: 'Joint' }));
+
+    expect(listAccounts(store)[0].updatedAt).toBe(4000000000001);
+});
+
+test('an edit that changes nothing keeps the timestamp', async () => {
+    const { store } = await createAccountStore({ updatedAt: 7 });
+
+    await store.dispatch(commitLocalChanges(changeAccount, { name: 'Personal' }));
+
+    expect(listAccounts(store)[0].updatedAt).toBe(7);
+});
+
+test('a deletion leaves a pending tombstone', async () => {
+    const { store, services } = await createAccountStore({ updatedAt: FUTURE_TIMESTAMP });
+
+    await store.dispatch(commitLocalChanges(removeAccount));
+
+    expect(
+        await services.connection.getAllAsync('SELECT updated_at, data, is_pending FROM records'),
+    ).toEqual([{ updated_at: 4000000000001, data: null, is_pending: 1 }]);
+});
+
+test('undoing a deletion restores the record with a timestamp after its tombstone', async () => {
+    const { store } = await createAccountStore({ updatedAt: FUTURE_TIMESTAMP });
+    const undoChangeSet = await store.dispatch(commitLocalChanges(removeAccount));
+
+    await store.dispatch(commitLocalChanges(() => undoChangeSet));
+
+    expect(listAccounts(store)).toEqual([buildAccount({ updatedAt: 4000000000002 })]);
+});
+
+test('an edit sees the edit that was dispatched just before it', async () => {
+    const { store } = await createAccountStore();
+
+    await Promise.all([
+        store.dispatch(commitLocalChanges(changeAccount, { name: 'Joint' })),
+        store.dispatch(commitLocalChanges(changeAccount, { kind: 'business' })),
+    ]);
+
+    expect(listAccounts(store)).toMatchObject([{ name: 'Joint', kind: 'business' }]);
+});
+
+test('an invalid record is rejected', async () => {
+    const { store } = await createAccountStore();
+
+    await expect(store.dispatch(commitLocalChanges(changeAccount, { name: '' }))).rejects.toThrow(
+        'nameRequired',
+    );
+});
+
+test('a full disk rejects the edit and leaves the store unchanged', async () => {
+    const { store, services } = await createAccountStore();
+    const accounts = Array.from({ length: 50 }, (_, index) => buildAccount({ id: `new-${index}` }));
+    await services.connection.execAsync('PRAGMA max_page_count = 1');
+
+    await expect(
+        store.dispatch(commitLocalChanges(() => createUpserts('accounts', accounts))),
+    ).rejects.toThrow();
+
+    expect(listAccounts(store)).toEqual([buildAccount()]);
+});
