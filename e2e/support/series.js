@@ -8,6 +8,7 @@ const {
     selectOption,
     toggleSwitch,
 } = require('./app');
+const { pressWeekRow } = require('./timeline');
 
 const SEGMENT_LABELS = {
     income: 'Income',
@@ -115,4 +116,44 @@ function addExpense(page, options) {
     return addSeries(page, { type: 'bill', ...options });
 }
 
-module.exports = { addExpense, addIncome, closeSeriesList, openSeries, openSeriesList };
+/** Adds a recurring adjustment in the open editor, without saving the series. */
+async function addAdjustment(page, { amount, date }) {
+    await pressButton(page, 'Add an amount change');
+    await fillField(page, 'New amount', amount);
+    await pickDate(page, 'Starting', date);
+    await pressButton(getDialog(page), 'Done');
+}
+
+/** Stops a series that has a past, from a tab and back to it. */
+async function stopSeries(page, type, name) {
+    await openSeries(page, type, name);
+    await pressButton(page, `Remove ${type}`);
+    await pressButton(page, 'Stop from now on');
+    await closeSeriesList(page);
+}
+
+/** Opens the override sheet of the first row called `name` in the week that contains `date`. */
+async function openOccurrence(page, date, name) {
+    await pressWeekRow(page, date, name);
+    await pressButton(page, /^Change only this one/);
+    await getControl(page, 'switch', 'Skip this one').waitFor();
+}
+
+async function skipOccurrence(page, date, name) {
+    await openOccurrence(page, date, name);
+    await toggleSwitch(page, 'Skip this one');
+    await pressButton(page, 'Save');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+module.exports = {
+    addAdjustment,
+    addExpense,
+    addIncome,
+    closeSeriesList,
+    openOccurrence,
+    openSeries,
+    openSeriesList,
+    skipOccurrence,
+    stopSeries,
+};

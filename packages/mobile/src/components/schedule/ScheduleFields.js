@@ -26,9 +26,9 @@ const WEEKEND_SHIFTS = ['none', 'before', 'after'];
 
 /**
  * The fields of a form's `schedule` object (see scheduleForm), with a preview of the next dates.
- * `isIncome` selects the patterns that show before "More…".
+ * `isIncome` selects the patterns that show before "More…". `children` follow the patterns.
  */
-function ScheduleFields({ control, isIncome = false, allowsIrregular = false }) {
+function ScheduleFields({ control, isIncome = false, allowsIrregular = false, children }) {
     const { t } = useTranslation();
     const [pattern, weekendShift] = useWatch({
         control,
@@ -37,7 +37,8 @@ function ScheduleFields({ control, isIncome = false, allowsIrregular = false }) 
     const commonPatterns = (isIncome ? INCOME_PATTERNS : EXPENSE_PATTERNS).filter(
         (value) => allowsIrregular || value !== 'irregular',
     );
-    const [isExpanded, setIsExpanded] = useState(weekendShift !== 'none');
+    const [isExpanded, setIsExpanded] = useState(false);
+    const [hasInitialShift] = useState(weekendShift !== 'none');
     // A selected pattern from behind "More…" is listed while the others are collapsed.
     const patterns = new Set([...commonPatterns, ...(isExpanded ? EXTRA_PATTERNS : [pattern])]);
     const hasFixedDays = pattern === 'semimonthly' || pattern === 'monthEnd';
@@ -58,6 +59,7 @@ function ScheduleFields({ control, isIncome = false, allowsIrregular = false }) 
                     <Chip label={t('schedule.more')} onPress={() => setIsExpanded(true)} />
                 )}
             </ChoiceField>
+            {children}
             {hasCustomInterval(pattern) && (
                 <TextField
                     {...numberProps}
@@ -94,7 +96,7 @@ function ScheduleFields({ control, isIncome = false, allowsIrregular = false }) 
                     />
                 )}
             </ColumnRow>
-            {isExpanded && pattern !== 'irregular' && (
+            {(isExpanded || hasInitialShift) && pattern !== 'irregular' && (
                 <ChoiceField
                     control={control}
                     name="schedule.weekendShift"

@@ -7,6 +7,7 @@ import FieldMessage from '../../../components/fields/FieldMessage';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
+import { COLORS } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { sortByField } from '../../../records/seriesState';
 import AddRow from '../AddRow';
@@ -15,9 +16,17 @@ import { useLatestItems } from './useLatestItems';
 
 /**
  * A form's list of `{[dateField], amount}` items, with add, edit and remove. `name` is
- * 'adjustments' or 'irregularPays', and also selects the strings.
+ * 'adjustments' or 'irregularPays', and also selects the strings. `originalAmount` is shown
+ * before the first item, and is not editable.
  */
-function DatedAmountsField({ control, name, dateField, currency, requiresDistinctDates = false }) {
+function DatedAmountsField({
+    control,
+    name,
+    dateField,
+    currency,
+    originalAmount = null,
+    requiresDistinctDates = false,
+}) {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
     const { field, fieldState } = useController({ control, name });
@@ -33,6 +42,19 @@ function DatedAmountsField({ control, name, dateField, currency, requiresDistinc
     return (
         <Section title={t(`series.${name}.title`)} action={action}>
             <ListGroup>
+                {originalAmount !== null && !action && (
+                    <ListRow
+                        accessible
+                        title={t('series.adjustments.original')}
+                        trailing={
+                            <Amount
+                                value={originalAmount}
+                                currency={currency}
+                                color={COLORS.textSecondary}
+                            />
+                        }
+                    />
+                )}
                 {visibleItems.map((item, index) => (
                     <ListRow
                         key={index}

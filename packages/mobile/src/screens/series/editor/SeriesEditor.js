@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import HeroAmountField from '../../../components/fields/HeroAmountField';
 import SaveFooter from '../../../components/fields/SaveFooter';
+import SegmentedField from '../../../components/fields/SegmentedField';
 import SwitchField from '../../../components/fields/SwitchField';
 import TextField from '../../../components/fields/TextField';
 import IconButton from '../../../components/IconButton';
@@ -15,7 +16,6 @@ import { useEditor } from '../../../hooks/useEditor';
 import { saveSeries } from '../../../records';
 import AccountFields from './AccountFields';
 import DatedAmountsField from './DatedAmountsField';
-import ExpenseTypeField from './ExpenseTypeField';
 import GoalField from './GoalField';
 import OverrideList from './OverrideList';
 import { createSeriesSchema, toSeriesFormValues, toSeriesInput } from './seriesForm';
@@ -74,9 +74,14 @@ function SeriesEditor({ draft, isEverydaySpending = false }) {
         >
             <ScreenScrollView>
                 {!isIncome && !isEverydaySpending && (
-                    <ExpenseTypeField
+                    <SegmentedField
                         control={control}
-                        allowsTransfer={accounts.length > 1 || initialValues.type === 'transfer'}
+                        name="type"
+                        label={t('series.type')}
+                        options={draft.expenseTypes.map((value) => ({
+                            value,
+                            label: t(`series.types.${value}.name`),
+                        }))}
                     />
                 )}
                 {!isIrregular && (
@@ -98,15 +103,16 @@ function SeriesEditor({ draft, isEverydaySpending = false }) {
                     placeholder={t(`${typeKey}.namePlaceholder`)}
                 />
                 <AccountFields control={control} accounts={accounts} type={type} />
-                <ScheduleFields control={control} isIncome={isIncome} allowsIrregular={isIncome} />
-                {isIrregular && (
-                    <DatedAmountsField
-                        control={control}
-                        name="irregularPays"
-                        dateField="date"
-                        currency={currency}
-                    />
-                )}
+                <ScheduleFields control={control} isIncome={isIncome} allowsIrregular={isIncome}>
+                    {isIrregular && (
+                        <DatedAmountsField
+                            control={control}
+                            name="irregularPays"
+                            dateField="date"
+                            currency={currency}
+                        />
+                    )}
+                </ScheduleFields>
                 {isIncome && (
                     <SwitchField
                         control={control}
@@ -124,6 +130,7 @@ function SeriesEditor({ draft, isEverydaySpending = false }) {
                         name="adjustments"
                         dateField="effectiveFrom"
                         currency={currency}
+                        originalAmount={draft.originalAmount}
                         requiresDistinctDates
                     />
                 )}

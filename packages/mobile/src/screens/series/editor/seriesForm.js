@@ -10,6 +10,7 @@ import {
 import { i18n } from '../../../locales/i18n';
 import { DEFAULT_SERIES_VALUES, findSeries, getSeriesValues } from '../../../records';
 import { amountSchema, nameSchema } from '../../../records/fieldSchemas';
+import { readSeriesState } from '../../../records/seriesState';
 import { selectAccountById, selectRecords, selectScope } from '../../../store/selectors';
 import { selectAccountsInCurrency } from '../../../store/seriesSelectors';
 import { selectLocale, selectToday } from '../../../store/sessionSlice';
@@ -34,11 +35,21 @@ function selectNewValues(state, { type, accountId, date, goalId, isEverydaySpend
     };
 }
 
+/** Returns the series' first amount if an adjustment has replaced it by `nextDate`, or else null. */
+function findOriginalAmount(records, { id, adjustments, nextDate }) {
+    return adjustments.some(({ effectiveFrom }) => effectiveFrom <= nextDate)
+        ? readSeriesState(records, id).segments[0].amount
+        : null;
+}
+
 /**
  * Reads what the editor starts from, or null when the series `params.seriesId` does not exist.
  *
- * @returns {{values: object, accounts: object[], locale: string, currency: string}|null} `accounts`
- *     are those that the series can belong to. They share `currency`, so amounts keep their meaning.
+ * @returns {{
+ *     values: object, accounts: object[], expenseTypes: string[], originalAmount: number|null,
+ *     locale: string, currency: string,
+ * }|null} `accounts` are those that the series can belong to. They share `currency`, so the typed
+ *     amounts keep their meaning when the account changes.
  */
 export function selectSeriesDraft(state, params) {
     const records = selectRecords(state);
@@ -56,7 +67,15 @@ export function selectSeriesDraft(state, params) {
         ...selectAccountsInCurrency(state, currency),
         ...linkedAccounts.filter(({ archived }) => archived),
     ];
-    return { values, accounts, locale: selectLocale(state), currency };
+    const allowsTransfer = accounts.length > 1 || values.type === 'transfer';
+    return {
+        values,
+        accounts,
+        expenseTypes: ['bill', 'allocation', ...(allowsTransfer ? ['transfer'] : [])],
+        originalAmount: findOriginalAmount(records, values),
+        locale: selectLocale(state),
+        currency,
+    };
 }
 
 export function toSeriesFormValues({ values, accounts, locale, currency }) {

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../components/IconTile';
@@ -9,23 +8,13 @@ import ListRow from '../../../components/ListRow';
 import { ENTRY_KINDS } from '../../../constants/entryKinds';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-/** The edits of a forecast `entry`. A balance update has only one, so it opens straight away. */
+/** Asks whether to edit the occurrence of a forecast `entry` or its whole series. */
 function EntryActionsSheet({ navigation, route }) {
     const { t } = useTranslation();
     const { formatDate, formatMoney } = useFormatters();
-    const { kind, seriesId, key, name, date, amount, isIrregular, accountId, reconciliationId } =
-        route.params.entry;
-
-    useEffect(() => {
-        if (reconciliationId) {
-            navigation.replace('UpdateBalance', { accountId, reconciliationId });
-        }
-    }, [accountId, navigation, reconciliationId]);
-
-    if (reconciliationId) {
-        return null;
-    }
+    const { kind, seriesId, key, name, date, amount, isIrregular } = route.params.entry;
     const changeKey = isIrregular ? 'series.entry.changePayment' : 'series.entry.changeOne';
+
     return (
         <Sheet
             title={name}

@@ -1,0 +1,212 @@
+const { expect } = require('@playwright/test');
+
+const { createFirstAccount, switchAccount } = require('../support/accounts');
+const {
+    chooseOption,
+    fillField,
+    getControl,
+    getDialog,
+    getText,
+    pickDate,
+    pressButton,
+    toggleSwitch,
+} = require('../support/app');
+const {
+    addAdjustment,
+    openOccurrence,
+    openSeries,
+    openSeriesList,
+    skipOccurrence,
+    stopSeries,
+} = require('../support/series');
+const { pressWeekRow } = require('../support/timeline');
+
+const TYPICAL = { example: 'typical' };
+const EMPTY = { example: 'empty' };
+const LONG_NAMES = { example: 'longNames' };
+
+function waitForButton(page, name) {
+    return expect(getControl(page, 'button', name)).toBeVisible();
+}
+
+async function openNewSeries(page, type) {
+    await openSeriesList(page, type);
+    await pressButton(page, `Add ${type}`);
+    await waitForButton(page, `Save ${type}`);
+}
+
+async function fillNewBill(page, date) {
+    await openNewSeries(page, 'bill');
+    await fillField(page, 'Amount', '1650');
+    await fillField(page, 'Name', 'Rent');
+    await pickDate(page, 'Next date', date);
+}
+
+async function openIncomeSetup(page) {
+    await pressButton(page, 'Create your first account');
+    await fillField(page, 'Name', 'Personal');
+    await pressButton(page, 'Save account');
+    await waitForButton(page, 'Skip for now');
+}
+
+module.exports = [
+    { name: 'income-setup', parameters: {}, open: openIncomeSetup },
+    {
+        name: 'everyday-spending',
+        parameters: {},
+        async open(page) {
+            await createFirstAccount(page, { name: 'Personal', balance: '500' });
+            await openSeriesList(page, 'bill');
+            await pressButton(page, /^Everyday spending/);
+            await waitForButton(page, 'Save bill');
+        },
+    },
+    { name: 'series-list', open: (page) => openSeriesList(page, 'bill') },
+    { name: 'series-list', parameters: EMPTY, open: (page) => openSeriesList(page, 'bill') },
+    {
+        name: 'series-list-search',
+        parameters: { example: 'series200' },
+        async open(page) {
+            await openSeriesList(page, 'bill');
+            await fillField(page, 'Search', 'Bill 1');
+        },
+    },
+    {
+        name: 'series-list-combined',
+        parameters: TYPICAL,
+        async open(page) {
+            await switchAccount(page, 'All accounts');
+            await stopSeries(page, 'bill', 'Car loan');
+            await openSeriesList(page, 'bill');
+        },
+    },
+    {
+        name: 'series-list-transfers',
+        parameters: LONG_NAMES,
+        open: (page) => openSeriesList(page, 'transfer'),
+    },
+    {
+        name: 'add-series',
+        parameters: TYPICAL,
+        async open(page) {
+            await pressButton(page, 'Add');
+            await waitForButton(page, /^Transfer/);
+        },
+    },
+    { name: 'new-bill', parameters: TYPICAL, open: (page) => fillNewBill(page, '2027-02-01') },
+    {
+        name: 'new-bill-invalid',
+        parameters: EMPTY,
+        async open(page) {
+            await openNewSeries(page, 'bill');
+            await pressButton(page, 'Save bill');
+            await expect(getText(page, 'Enter an amount.')).toBeVisible();
+        },
+    },
+    {
+        name: 'new-bill-write-failure',
+        parameters: { ...TYPICAL, fault: 'write' },
+        async open(page) {
+            await fillNewBill(page, '2027-02-01');
+            await pressButton(page, 'Save bill');
+            await expect(page.getByRole('alert')).toContainText("Couldn't save");
+        },
+    },
+    {
+        name: 'new-income-more-schedules',
+        parameters: EMPTY,
+        async open(page) {
+            await openNewSeries(page, 'income');
+            await pressButton(page, 'More…');
+            await chooseOption(page, 'Twice a month');
+            await pickDate(page, 'Next date', '2027-01-15');
+            await chooseOption(page, 'Friday before');
+        },
+    },
+    { name: 'bill-editor', open: (page) => openSeries(page, 'bill', 'Rent') },
+    {
+        name: 'bill-editor-history',
+        parameters: { example: 'largest' },
+        async open(page) {
+            await skipOccurrence(page, '2027-01-20', 'Car loan');
+            await openSeries(page, 'bill', 'Car loan');
+            await addAdjustment(page, { amount: '888888888.88', date: '2027-03-01' });
+            await getControl(page, 'button', /^Reset/).scrollIntoViewIfNeeded();
+        },
+    },
+    {
+        name: 'transfer-editor',
+        parameters: LONG_NAMES,
+        open: (page) => openSeries(page, 'transfer', 'Owner draw'),
+    },
+    {
+        name: 'irregular-income-editor',
+        parameters: TYPICAL,
+        async open(page) {
+            await switchAccount(page, 'Studio');
+            await openSeries(page, 'income', 'Client invoices');
+            await waitForButton(page, 'Add a payment');
+        },
+    },
+    {
+        name: 'adjustment-dialog-invalid',
+        parameters: TYPICAL,
+        async open(page) {
+            await openSeries(page, 'income', 'Paycheck');
+            await pressButton(page, 'Add an amount change');
+            await pressButton(getDialog(page), 'Done');
+            await expect(getText(page, 'Enter an amount.')).toBeVisible();
+        },
+    },
+    {
+        name: 'apply-to-question',
+        parameters: LONG_NAMES,
+        async open(page) {
+            await openSeries(page, 'bill', 'Rent');
+            await fillField(page, 'Amount', '1700');
+            await pressButton(page, 'Save bill');
+            await waitForButton(page, 'From the next one on');
+        },
+    },
+    ...[
+        ['included-question', '2027-01-13', "Yes, it's included"],
+        ['earlier-date-question', '2027-01-05', 'Save anyway'],
+    ].map(([name, date, answer]) => ({
+        name,
+        parameters: EMPTY,
+        async open(page) {
+            await fillNewBill(page, date);
+            await pressButton(page, 'Save bill');
+            await waitForButton(page, answer);
+        },
+    })),
+    {
+        name: 'remove-series-question',
+        parameters: LONG_NAMES,
+        async open(page) {
+            await openSeries(page, 'bill', 'Rent');
+            await pressButton(page, 'Remove bill');
+            await waitForButton(page, 'Stop from now on');
+        },
+    },
+    {
+        name: 'entry-actions',
+        async open(page) {
+            await pressWeekRow(page, '2027-01-14', 'Electric');
+            await waitForButton(page, /^Edit the series/);
+        },
+    },
+    { name: 'occurrence-override', open: (page) => openOccurrence(page, '2027-01-14', 'Electric') },
+    {
+        name: 'occurrence-override-changed',
+        parameters: TYPICAL,
+        async open(page) {
+            await openOccurrence(page, '2027-01-14', 'Electric');
+            await fillField(page, 'Amount', '82');
+            await pressButton(page, 'Save');
+            await expect(page.getByRole('dialog')).toHaveCount(0);
+            await openOccurrence(page, '2027-01-14', 'Electric');
+            await toggleSwitch(page, 'Skip this one');
+        },
+    },
+];
