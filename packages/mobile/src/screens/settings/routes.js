@@ -1,2 +1,4 @@
-export const SCREENS = {};
+import SettingsScreen from './SettingsScreen';
+
+export const SCREENS = { Settings: SettingsScreen };
 export const SHEETS = {};
