@@ -1,1 +1,10 @@
-export const createFakeSecureStore = () => ({});
+/** An in-memory services/secureStore. `items` is exposed for assertions. */
+export function createFakeSecureStore() {
+    const items = new Map();
+    return {
+        items,
+        getItem: async (key) => items.get(key) ?? null,
+        setItem: async (key, value) => items.set(key, value),
+        deleteItem: async (key) => items.delete(key),
+    };
+}

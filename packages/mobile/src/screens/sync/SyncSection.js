@@ -1,5 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import ErrorBanner from '../../components/ErrorBanner';
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
+import { useDialog } from '../../components/overlays/DialogProvider';
+import { showToast } from '../../components/overlays/ToastHost';
+import Section from '../../components/Section';
+import SwitchRow from '../../components/SwitchRow';
+import { COLORS } from '../../constants/theme';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { createCloudCopy, deleteCloudCopy, setSyncEnabled } from '../../store/sync/connection';
+import { syncNow } from '../../store/sync/engine';
+import { selectIsSyncOn, selectLastSyncAt, selectSyncStatus } from '../../store/sync/syncSlice';
+import { describeSyncError } from './describeSyncError';
+import SyncCodeRow from './SyncCodeRow';
+import { useLastSyncFormatter } from './useLastSyncFormatter';
+
+/** The "Cloud sync" section of Settings. */
 function SyncSection() {
-    return null;
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    const showDialog = useDialog();
+    const formatLastSync = useLastSyncFormatter();
+    const { isAvailable, isConnected, isSyncing } = useSelector(selectSyncStatus);
+    const isSyncOn = useSelector(selectIsSyncOn);
+    const lastSyncAt = useSelector(selectLastSyncAt);
+    const { runAction, isBusy, errorMessage } = useAsyncAction(describeSyncError);
+
+    function toggleSync(isEnabled) {
+        runAction(() => dispatch(isConnected ? setSyncEnabled(isEnabled) : createCloudCopy()));
+    }
+
+    async function confirmDeletion() {
+        const isConfirmed = await showDialog({
+            title: t('sync.deleteTitle'),
+            message: t('sync.deleteMessage'),
+            choices: [{ value: true, label: t('sync.delete'), variant: 'danger' }],
+        });
+        if (isConfirmed) {
+            runAction(async () => {
+                await dispatch(deleteCloudCopy());
+                showToast({ message: t('sync.deleted') });
+            });
+        }
+    }
+
+    function getSwitchDetail() {
+        if (isConnected) {
+            return t(isSyncOn ? 'sync.switchDetail' : 'sync.paused');
+        }
+        return t(isBusy ? 'sync.connecting' : 'sync.switchDetail');
+    }
+
+    if (!isAvailable) {
+        return (
+            <Section title={t('sync.title')}>
+                <ListGroup>
+                    <ListRow
+                        icon="cloud-offline-outline"
+                        title={t('sync.notSetUpTitle')}
+                        subtitle={t('sync.notSetUpDetail')}
+                    />
+                </ListGroup>
+            </Section>
+        );
+    }
+    const spinner = <ActivityIndicator aria-hidden color={COLORS.accent} />;
+    return (
+        <Section title={t('sync.title')}>
+            <ListGroup>
+                <SwitchRow
+                    icon="cloud-outline"
+                    title={t('sync.switchTitle')}
+                    subtitle={getSwitchDetail()}
+                    value={isSyncOn}
+                    onChange={toggleSync}
+                />
+                {isSyncOn && (
+                    <ListRow
+                        icon="sync-outline"
+                        title={t('sync.syncNow')}
+                        subtitle={isSyncing ? t('sync.syncing') : formatLastSync(lastSyncAt)}
+                        trailing={isSyncing && spinner}
+                        aria-busy={isSyncing}
+                        onPress={() => dispatch(syncNow())}
+                    />
+                )}
+                {isConnected && <SyncCodeRow />}
+                <ListRow
+                    icon="enter-outline"
+                    title={t('sync.join.title')}
+                    subtitle={t('sync.joinDetail')}
+                    hasChevron
+                    onPress={() => navigation.navigate('JoinSync')}
+                />
+                {isConnected && (
+                    <ListRow
+                        icon="trash-outline"
+                        iconColor={COLORS.negative}
+                        title={t('sync.delete')}
+                        subtitle={t('sync.deleteDetail')}
+                        trailing={isBusy && spinner}
+                        aria-busy={isBusy}
+                        onPress={confirmDeletion}
+                    />
+                )}
+            </ListGroup>
+            <ErrorBanner message={errorMessage} />
+        </Section>
+    );
 }
 
 export default SyncSection;

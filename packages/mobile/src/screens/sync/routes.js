@@ -1,2 +1,6 @@
-export const SCREENS = {};
-export const SHEETS = {};
+import JoinSyncScreen from './JoinSyncScreen';
+import ReconnectSyncSheet from './ReconnectSyncSheet';
+import SyncCodeScreen from './SyncCodeScreen';
+
+export const SCREENS = { JoinSync: JoinSyncScreen, SyncCode: SyncCodeScreen };
+export const SHEETS = { ReconnectSync: ReconnectSyncSheet };

@@ -43,6 +43,20 @@ export function createQueries(connection) {
                 JSON.stringify(keys.map(({ table, id }) => [table, id])),
             ),
 
+        /** Returns the records of `table` whose `field` is one of `values`. */
+        listRowsByField: (table, field, values) =>
+            selectRows(
+                `records WHERE table_name = ? AND json_valid(data)
+                 AND data ->> ? IN (SELECT value FROM json_each(?))`,
+                table,
+                field,
+                JSON.stringify(values),
+            ),
+
+        /** Returns up to `limit` pending rows, oldest first, so that an edit's rows are adjacent. */
+        listPendingRows: (limit) =>
+            selectRows('records WHERE is_pending = 1 ORDER BY updated_at LIMIT ?', limit),
+
         /** Inserts or replaces `rows`. */
         writeRows: (rows) =>
             connection.runAsync(
@@ -61,6 +75,31 @@ export function createQueries(connection) {
                     ),
                 ],
             ),
+
+        markAllRowsPending: () => connection.execAsync('UPDATE records SET is_pending = 1'),
+
+        /** Clears the pending flag of each of `rows` that is still the stored version. */
+        clearPendingFlags: (rows) =>
+            connection.runAsync(
+                `UPDATE records SET is_pending = 0 WHERE (table_name, id, updated_at) IN
+                 (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))`,
+                [JSON.stringify(rows.map(({ table, id, updatedAt }) => [table, id, updatedAt]))],
+            ),
+
+        /** Returns the value last given to `writeSyncState`, or null. */
+        async readSyncState() {
+            const row = await connection.getFirstAsync(
+                "SELECT value FROM sync_state WHERE name = 'connection'",
+            );
+            return row && JSON.parse(row.value);
+        },
+
+        writeSyncState: (syncState) =>
+            connection.runAsync("INSERT OR REPLACE INTO sync_state VALUES ('connection', ?)", [
+                JSON.stringify(syncState),
+            ]),
+
+        deleteSyncState: () => connection.execAsync('DELETE FROM sync_state'),
 
         /** Removes all records, tombstones and sync state. */
         deleteAllRows: () => connection.execAsync('DELETE FROM records; DELETE FROM sync_state;'),

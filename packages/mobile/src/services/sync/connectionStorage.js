@@ -1,0 +1,58 @@
+/**
+ * A connection has two halves with one `connectionId`: credentials in the secure store, and the
+ * sync state in the database. The database decides whether this phone is connected, because the iOS
+ * keychain outlives a reinstall. Each function takes the `queries` of a transaction, which also
+ * orders the secure store's reads and writes.
+ *
+ * @typedef {{connectionId: string, syncCode: string, syncKey: string}} Credentials
+ * @typedef {{connectionId: string, cursor: number, skippedRowCount: number}} SyncState
+ */
+import { SyncError } from './SyncError';
+
+const CREDENTIALS_KEY = 'paytide.syncCredentials';
+
+/** @returns {Promise<?Credentials>} Null unless the secure store has those of the sync state. */
+export async function readCredentials(queries, secureStore) {
+    const syncState = await queries.readSyncState();
+    const credentials = syncState && JSON.parse(await secureStore.getItem(CREDENTIALS_KEY));
+    return credentials && credentials.connectionId === syncState.connectionId ? credentials : null;
+}
+
+/** Returns the credentials. A database that was moved to another device has none. */
+export async function requireCredentials(queries, secureStore) {
+    const credentials = await readCredentials(queries, secureStore);
+    if (!credentials) {
+        throw new SyncError(
+            'unauthorized',
+            'The secure store has no credentials for this database',
+        );
+    }
+    return credentials;
+}
+
+/** @returns {Promise<SyncState>} @throws {SyncError} cancelled, once `connectionId` has ended. */
+export async function requireSyncState(queries, connectionId) {
+    const syncState = await queries.readSyncState();
+    if (syncState?.connectionId !== connectionId) {
+        throw new SyncError('cancelled', `Connection ${connectionId} has ended`);
+    }
+    return syncState;
+}
+
+/** Makes the next sync upload every row and download from the beginning. */
+export async function resetSyncState(queries, connectionId) {
+    await queries.markAllRowsPending();
+    await queries.writeSyncState({ connectionId, cursor: 0, skippedRowCount: 0 });
+}
+
+/** Stores a new connection. The credentials go last, as only the database can roll back. */
+export async function writeConnection(queries, secureStore, credentials) {
+    await resetSyncState(queries, credentials.connectionId);
+    await secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+}
+
+/** Credentials that cannot be deleted now are never read again, and each start-up retries. */
+export async function deleteConnection(queries, secureStore) {
+    await queries.deleteSyncState();
+    await secureStore.deleteItem(CREDENTIALS_KEY).catch(() => {});
+}
