@@ -1,1 +1,17 @@
-export const createFakeNotifications = () => ({});
+/** In-memory notifications. `scheduled` lists the pending ones; `isGranted` is the user's answer. */
+export function createFakeNotifications({ isGranted = true } = {}) {
+    const notifications = {
+        isGranted,
+        scheduled: [],
+        hasPermission: jest.fn(async () => notifications.isGranted),
+        requestPermission: jest.fn(async () => notifications.isGranted),
+        openSystemSettings: jest.fn(async () => {}),
+        replaceScheduled: jest.fn(async (reminders) => {
+            notifications.scheduled = reminders;
+        }),
+        removeAll: jest.fn(async () => {
+            notifications.scheduled = [];
+        }),
+    };
+    return notifications;
+}

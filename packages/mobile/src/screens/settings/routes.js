@@ -1,4 +1,5 @@
+import RestoreBackupScreen from './RestoreBackupScreen';
 import SettingsScreen from './SettingsScreen';
 
-export const SCREENS = { Settings: SettingsScreen };
+export const SCREENS = { RestoreBackup: RestoreBackupScreen, Settings: SettingsScreen };
 export const SHEETS = {};

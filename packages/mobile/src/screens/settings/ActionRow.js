@@ -1,0 +1,29 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import ErrorBanner from '../../components/ErrorBanner';
+import ListRow from '../../components/ListRow';
+import { COLORS, SPACING } from '../../constants/theme';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+
+/** A row that runs the asynchronous `onPress`, and shows `failureMessage` when that rejects. */
+function ActionRow({ onPress, failureMessage, ...rowProps }) {
+    const { runAction, isBusy, errorMessage } = useAsyncAction(() => failureMessage);
+    return (
+        <>
+            <ListRow
+                aria-busy={isBusy}
+                hasChevron={!isBusy}
+                trailing={isBusy && <ActivityIndicator aria-hidden color={COLORS.accentText} />}
+                onPress={() => runAction(onPress)}
+                {...rowProps}
+            />
+            <ErrorBanner message={errorMessage} style={styles.error} />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    error: { marginBottom: SPACING.sm + SPACING.xs },
+});
+
+export default ActionRow;

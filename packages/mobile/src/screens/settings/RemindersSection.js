@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import ErrorBanner from '../../components/ErrorBanner';
+import ListGroup from '../../components/ListGroup';
+import Section from '../../components/Section';
+import SwitchRow from '../../components/SwitchRow';
+import { COLORS } from '../../constants/theme';
+import ReminderTimingRow from './ReminderTimingRow';
+import { useReminderSwitch } from './useReminderSwitch';
+
+/** The bill reminders switch, their timing, and the explanation of a refused permission. */
+function RemindersSection() {
+    const { t } = useTranslation();
+    const { isEnabled, isBlocked, errorMessage, setEnabled, openSystemSettings } =
+        useReminderSwitch();
+    return (
+        <Section title={t('reminders.title')}>
+            <ListGroup>
+                <SwitchRow
+                    icon="notifications-outline"
+                    title={t('reminders.billReminders')}
+                    subtitle={t('reminders.detail')}
+                    value={isEnabled}
+                    onChange={setEnabled}
+                />
+                {isEnabled && <ReminderTimingRow />}
+            </ListGroup>
+            <ErrorBanner
+                icon="notifications-off-outline"
+                color={COLORS.accentText}
+                message={isBlocked && t('reminders.blocked')}
+                action={{ label: t('reminders.openSettings'), onPress: openSystemSettings }}
+            />
+            <ErrorBanner message={errorMessage} />
+        </Section>
+    );
+}
+
+export default RemindersSection;

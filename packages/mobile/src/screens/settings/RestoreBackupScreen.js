@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import ErrorBanner from '../../components/ErrorBanner';
+import Screen from '../../components/layout/Screen';
+import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import { showToast } from '../../components/overlays/ToastHost';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
+import { BackupError } from '../../services/backup/BackupError';
+import { selectAccounts } from '../../store/selectors';
+import { selectSettings } from '../../store/settingsSlice';
+import { pickBackup, replaceAllRecords } from '../../store/userData';
+import BackupSummary from './BackupSummary';
+import { useReplacementConfirmation } from './useReplacementConfirmation';
+
+/** Picks a backup file, shows what it holds, and replaces this phone's data with it. */
+function RestoreBackupScreen({ navigation }) {
+    const { t } = useTranslation();
+    const dispatch = useDispatch();
+    const updateSettings = useSettingsUpdate();
+    const confirmReplacement = useReplacementConfirmation();
+    const accountCount = useSelector((state) => selectAccounts(state).length);
+    const { syncEnabled } = useSelector(selectSettings);
+    const [backup, setBackup] = useState(null);
+    const { runAction, isBusy, errorMessage } = useAsyncAction(describeError);
+
+    function describeError(error) {
+        return error instanceof BackupError
+            ? `${t(`backupErrors.${error.code}`, error.params)} ${t('restore.nothingChanged')}`
+            : t('restore.failed');
+    }
+
+    async function chooseFile() {
+        try {
+            setBackup((await dispatch(pickBackup())) ?? backup);
+        } catch (error) {
+            // The previous file's summary must not appear beside this file's error.
+            setBackup(null);
+            throw error instanceof BackupError ? error : new BackupError('unreadable');
+        }
+    }
+
+    async function restoreBackup() {
+        const isConfirmed =
+            (accountCount === 0 && !syncEnabled) ||
+            (await confirmReplacement({
+                title: t('restore.confirmTitle'),
+                message: t('restore.confirmMessage', { count: accountCount }),
+                label: t('restore.confirm'),
+            }));
+        if (isConfirmed) {
+            await dispatch(replaceAllRecords(backup.records));
+            showToast({ message: t('restore.restored') });
+            await updateSettings(backup.settings);
+            navigation.popTo('Home', { screen: 'Dashboard' });
+        }
+    }
+
+    const footer = backup && (
+        <>
+            <ErrorBanner message={errorMessage} />
+            <Button
+                label={t('restore.restore')}
+                isBusy={isBusy}
+                onPress={() => runAction(restoreBackup)}
+            />
+            <Button
+                variant="link"
+                label={t('restore.chooseAnother')}
+                onPress={() => runAction(chooseFile)}
+            />
+        </>
+    );
+
+    return (
+        <Screen title={t('restore.title')} footer={footer}>
+            <ScreenScrollView>
+                {backup ? (
+                    <BackupSummary backup={backup} />
+                ) : (
+                    <>
+                        <ErrorBanner message={errorMessage} />
+                        <EmptyState
+                            icon="document-attach-outline"
+                            title={t('restore.emptyTitle')}
+                            description={t('restore.emptyDescription')}
+                            action={{
+                                label: t('restore.choose'),
+                                isBusy,
+                                onPress: () => runAction(chooseFile),
+                            }}
+                        />
+                    </>
+                )}
+            </ScreenScrollView>
+        </Screen>
+    );
+}
+
+export default RestoreBackupScreen;

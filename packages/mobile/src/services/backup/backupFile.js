@@ -1,0 +1,86 @@
+/** The backup file, which docs/data-formats.md describes. */
+import { z } from 'zod';
+
+import { MAX_BACKUP_BYTES } from '../../constants/limits';
+import { SCHEMA_VERSION } from '../../records/schemas';
+import { MAX_DATE, toLocalDateString } from '../../utils/calendar';
+import { settingsSchema } from '../settings';
+import { BackupError } from './BackupError';
+import { parseBackupRecords } from './backupRecords';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** Matches a text that begins like a backup, whichever order its keys are in. */
+const BACKUP_START_PATTERN = /^\s*\{\s*"(schemaVersion|exportedAt|settings|records)"/;
+
+/** Sync settings and `remindersEnabled` depend on one phone's keys and permissions. */
+const portableSettingsSchema = settingsSchema.pick({
+    weekStart: true,
+    activeScopeId: true,
+    hideAmounts: true,
+    widgetScopeId: true,
+    reminderLeadDays: true,
+});
+
+/** The fields that identify a backup of any version. */
+const envelopeSchema = z.object({ schemaVersion: z.int().positive(), records: z.looseObject({}) });
+
+/** No record depends on these fields, so an invalid one takes its default. */
+const metadataSchema = z.object({
+    exportedAt: z.int().nonnegative().max(Date.parse(MAX_DATE)).nullable().catch(null),
+    settings: portableSettingsSchema.catch(portableSettingsSchema.parse({})),
+});
+
+/** Returns the `{name, mimeType, text}` of a backup of `records`, which must hold no orphans. */
+export function createBackupFile({ records, settings, now }) {
+    return {
+        name: `paytide-backup-${toLocalDateString(now)}.json`,
+        mimeType: 'application/json',
+        text: JSON.stringify({
+            schemaVersion: SCHEMA_VERSION,
+            exportedAt: now,
+            settings: portableSettingsSchema.parse(settings),
+            records,
+        }),
+    };
+}
+
+function decodeText(bytes) {
+    try {
+        // `stream` tolerates a truncated last character, so that JSON.parse reports the truncation.
+        return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+    } catch {
+        throw new BackupError('notUtf8');
+    }
+}
+
+function parseJson(text) {
+    try {
+        return JSON.parse(text);
+    } catch {
+        throw new BackupError(BACKUP_START_PATTERN.test(text) ? 'truncated' : 'foreign');
+    }
+}
+
+/**
+ * Reads and validates a whole `{size, readBytes}` file. Rejects with a BackupError for its first
+ * defect.
+ *
+ * @returns {Promise<{exportedAt: ?number, settings: object, records: object}>}
+ */
+export async function readBackupFile({ size, readBytes }) {
+    if (size === 0) {
+        throw new BackupError('emptyFile');
+    }
+    if (size > MAX_BACKUP_BYTES) {
+        throw new BackupError('tooLarge', { limit: MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE });
+    }
+    const backup = parseJson(decodeText(await readBytes()));
+    if (!envelopeSchema.safeParse(backup).success) {
+        throw new BackupError('foreign');
+    }
+    if (backup.schemaVersion > SCHEMA_VERSION) {
+        throw new BackupError('newerVersion');
+    }
+    return { ...metadataSchema.parse(backup), records: parseBackupRecords(backup.records) };
+}

@@ -1,0 +1,76 @@
+import { MAX_ACCOUNT_COUNT, MAX_SERIES_COUNT } from '../../constants/limits';
+import { removeOrphans } from '../../records';
+import { RECORD_SCHEMAS, TABLE_NAMES } from '../../records/schemas';
+import { BackupError } from './BackupError';
+
+const SERIES_TABLES = ['incomeSources', 'expenses'];
+
+/** `position` counts from 1, because the user reads it. */
+function createRecordError(code, table, index, params) {
+    return new BackupError(code, { table, position: index + 1, ...params });
+}
+
+function parseTable(table, values) {
+    if (!Array.isArray(values)) {
+        throw new BackupError('missingTable', { table });
+    }
+    return values.map((value, index) => {
+        const { data: record, error } = RECORD_SCHEMAS[table].safeParse(value);
+        if (error) {
+            const field = error.issues[0].path.join('.');
+            throw createRecordError(field ? 'invalidField' : 'invalidRecord', table, index, {
+                field,
+            });
+        }
+        return record;
+    });
+}
+
+function checkCounts({ accounts, incomeSources, expenses }) {
+    if (accounts.length === 0) {
+        throw new BackupError('noAccounts');
+    }
+    if (accounts.length > MAX_ACCOUNT_COUNT) {
+        throw new BackupError('tooManyAccounts', { limit: MAX_ACCOUNT_COUNT });
+    }
+    if (incomeSources.length + expenses.length > MAX_SERIES_COUNT) {
+        throw new BackupError('tooManySeries', { limit: MAX_SERIES_COUNT });
+    }
+}
+
+/** The series tables share one set of ids, because a `seriesId` can refer to either. */
+function checkUniqueIds(records) {
+    const seriesIds = new Set();
+    for (const table of TABLE_NAMES) {
+        const ids = SERIES_TABLES.includes(table) ? seriesIds : new Set();
+        records[table].forEach(({ id }, index) => {
+            if (ids.has(id)) {
+                throw createRecordError('duplicateId', table, index);
+            }
+            ids.add(id);
+        });
+    }
+}
+
+/** An export holds no orphans, so a record that removeOrphans changes has lost a related one. */
+function checkReferences(records) {
+    const linkedRecords = removeOrphans(records);
+    for (const table of TABLE_NAMES) {
+        const tableRecords = new Set(linkedRecords[table]);
+        const index = records[table].findIndex((record) => !tableRecords.has(record));
+        if (index !== -1) {
+            throw createRecordError('missingReference', table, index);
+        }
+    }
+}
+
+/** Returns the validated records of a backup's `tables`, or throws a BackupError. */
+export function parseBackupRecords(tables) {
+    const records = Object.fromEntries(
+        TABLE_NAMES.map((table) => [table, parseTable(table, tables[table])]),
+    );
+    checkCounts(records);
+    checkUniqueIds(records);
+    checkReferences(records);
+    return records;
+}
