@@ -51,7 +51,13 @@ module.exports = defineConfig([
     },
     { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
     {
-        files: ['*.js', 'dev/start.js', '**/*.config.js', '**/{bench,e2e,plugins,scripts}/**'],
+        files: [
+            '*.js',
+            'dev/start.js',
+            '.ci/**',
+            '**/*.config.js',
+            '**/{bench,e2e,plugins,scripts}/**',
+        ],
         languageOptions: { globals: globals.node },
     },
     {
