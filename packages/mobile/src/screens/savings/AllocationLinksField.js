@@ -1,11 +1,13 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '../../components/AppText';
 import ListGroup from '../../components/ListGroup';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
+import { SPACING } from '../../constants/theme';
 import { selectAccountAllocations } from '../../store/savingsSelectors';
 import { selectRecords } from '../../store/selectors';
 
@@ -30,7 +32,7 @@ function AllocationLinksField({ control, goalId }) {
 
     return (
         <Section title={t('goal.allocations')}>
-            <AppText variant="caption">
+            <AppText variant="caption" style={styles.hint}>
                 {t(allocations.length > 0 ? 'goal.allocationsHint' : 'goal.noAllocations')}
             </AppText>
             <ListGroup>
@@ -47,5 +49,9 @@ function AllocationLinksField({ control, goalId }) {
         </Section>
     );
 }
+
+const styles = StyleSheet.create({
+    hint: { marginBottom: SPACING.sm },
+});
 
 export default AllocationLinksField;

@@ -36,21 +36,24 @@ function SavingsChartCard({ projection, onYearCountChange, children }) {
                     </LegendItem>
                 </View>
             </View>
-            <BalanceChart
-                fromDate={fromDate}
-                series={[
-                    { ...savingsLine, values: savings, hasFill: true },
-                    { ...balanceLine, values: balances },
-                ]}
-                height={160}
-                summary={t('savings.chartSummary', {
-                    date: formatDate(toDate, 'monthDayYear'),
-                    startSavings: formatMoney(savings[0]),
-                    endSavings: formatMoney(closingSavings),
-                    startBalance: formatMoney(balances[0]),
-                    endBalance: formatMoney(closingBalance),
-                })}
-            />
+            <View style={styles.chart}>
+                <BalanceChart
+                    fromDate={fromDate}
+                    series={[
+                        { ...savingsLine, values: savings, hasFill: true },
+                        { ...balanceLine, values: balances },
+                    ]}
+                    height={150}
+                    summary={t('savings.chartSummary', {
+                        date: formatDate(toDate, 'monthDayYear'),
+                        startSavings: formatMoney(savings[0]),
+                        endSavings: formatMoney(closingSavings),
+                        startBalance: formatMoney(balances[0]),
+                        endBalance: formatMoney(closingBalance),
+                    })}
+                />
+                <AppText variant="small">{t('chart.bandCaption')}</AppText>
+            </View>
             <View>
                 <SegmentedControl
                     label={t('chart.horizon')}
@@ -70,6 +73,7 @@ function SavingsChartCard({ projection, onYearCountChange, children }) {
 
 const styles = StyleSheet.create({
     card: { paddingBottom: SPACING.xs },
+    chart: { gap: SPACING.xs },
     legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });
 

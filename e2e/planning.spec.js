@@ -1,0 +1,106 @@
+const { expect, test } = require('@playwright/test');
+
+const { createFirstAccount, switchAccount } = require('./support/accounts');
+const {
+    chooseOption,
+    getControl,
+    getText,
+    openApp,
+    openTab,
+    pressButton,
+    toggleSwitch,
+} = require('./support/app');
+const { addGoal, getGoalCard, saveScenario, startScenario } = require('./support/planning');
+const { addExpense } = require('./support/series');
+
+const SUBSCRIPTION_CASES = [
+    {
+        timing: 'is due this week',
+        date: '2027-01-15',
+        realBalance: '$320.00',
+        scenarioBalance: '$500.00',
+    },
+    {
+        timing: 'is due today',
+        date: '2027-01-13',
+        answers: ['No, not yet'],
+        realBalance: '$305.00',
+        scenarioBalance: '$485.00',
+    },
+];
+
+for (const { timing, date, answers, realBalance, scenarioBalance } of SUBSCRIPTION_CASES) {
+    test(`check 6: switching off a 15 a month subscription that ${timing} adds 180 in a year`, async ({
+        page,
+    }) => {
+        await openApp(page);
+        await createFirstAccount(page, { name: 'Personal', balance: '500' });
+        await addExpense(page, { name: 'Streaming', amount: '15', date, answers });
+        await expect(page.getByTestId('week-closing-balance')).toHaveText('$485.00');
+
+        await startScenario(page);
+        await chooseOption(page, '1 year');
+        await toggleSwitch(page, 'Include Streaming');
+        await expect(page.getByTestId('scenario-difference')).toHaveText('+$180.00');
+        await expect(page.getByTestId('real-ending-balance')).toHaveText(realBalance);
+        await expect(page.getByTestId('scenario-ending-balance')).toHaveText(scenarioBalance);
+
+        await openTab(page, 'Dashboard');
+        await expect(page.getByTestId('week-closing-balance')).toHaveText('$485.00');
+        await expect(page.getByTestId('next-bills')).toContainText('Streaming');
+    });
+}
+
+test('check 7: 100 a month reaches a goal of 1,200 in 12 months without growth', async ({
+    page,
+}) => {
+    await openApp(page);
+    await createFirstAccount(page, { name: 'Personal', balance: '500' });
+    await addGoal(page, { name: 'Bike', target: '1200' });
+    await expect(getGoalCard(page, 'Bike')).toContainText('Not within 10 years');
+
+    await addExpense(page, {
+        type: 'allocation',
+        name: 'Saving',
+        amount: '100',
+        date: '2027-02-13',
+        goal: 'Bike',
+    });
+    await expect(getGoalCard(page, 'Bike')).toContainText('$0.00 of $1,200.00');
+    await expect(getGoalCard(page, 'Bike')).toContainText('Projected to reach on Jan 13, 2028');
+    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0%');
+});
+
+test('sandbox: the result stays in view while the list scrolls on a small phone', async ({
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openApp(page, { example: 'typical' });
+    await startScenario(page);
+    await toggleSwitch(page, 'Include Electric');
+    const difference = getText(page.getByTestId('pinned-comparison'), '+$1,156.80');
+    await expect(difference).toBeInViewport();
+
+    await openTab(page, 'Dashboard');
+    await openTab(page, 'Sandbox');
+    await expect(difference).toBeInViewport();
+    await expect(getControl(page, 'switch', 'Include Electric')).toBeInViewport();
+});
+
+test('sandbox: a scenario from the combined scope is saved with the picked account', async ({
+    page,
+}) => {
+    await openApp(page, { example: 'typical' });
+    await switchAccount(page, 'All accounts');
+    await openTab(page, 'Sandbox');
+    await pressButton(page, 'Studio');
+    await pressButton(page, 'Start scenario');
+    await toggleSwitch(page, 'Include Design software');
+    await saveScenario(page, 'Free software');
+
+    await page.reload();
+    await switchAccount(page, 'Studio');
+    await openTab(page, 'Sandbox');
+    await pressButton(page, /^Free software/);
+    await expect(page.getByTestId('scenario-difference')).toHaveText('+$708.00');
+});
