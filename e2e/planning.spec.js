@@ -3,10 +3,12 @@ const { expect, test } = require('@playwright/test');
 const { createFirstAccount, switchAccount } = require('./support/accounts');
 const {
     chooseOption,
+    fillField,
     getControl,
     getText,
     openApp,
     openTab,
+    pickDate,
     pressButton,
     toggleSwitch,
 } = require('./support/app');
@@ -69,6 +71,22 @@ test('check 7: 100 a month reaches a goal of 1,200 in 12 months without growth',
     await expect(getGoalCard(page, 'Bike')).toContainText('$0.00 of $1,200.00');
     await expect(getGoalCard(page, 'Bike')).toContainText('Projected to reach on Jan 13, 2028');
     await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0%');
+});
+
+test('sandbox: a bill goes up from one date and stops from another', async ({ page }) => {
+    await openApp(page, { example: 'typical' });
+    await startScenario(page);
+    await pressButton(page, /^Rent/);
+    await fillField(page, 'New amount', '1750');
+    await pickDate(page, 'From', '2027-06-01');
+    await pressButton(page, 'Try it');
+    await expect(page.getByTestId('scenario-difference')).toHaveText('−$800.00');
+
+    await pressButton(page, /^Rent.*from Jun 1/);
+    await toggleSwitch(page, 'Include in this scenario');
+    await pickDate(page, 'Off from', '2027-12-15');
+    await pressButton(page, 'Try it');
+    await expect(page.getByTestId('scenario-difference')).toHaveText('+$950.00');
 });
 
 test('sandbox: the result stays in view while the list scrolls on a small phone', async ({

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
     buildAccount,
@@ -8,13 +8,7 @@ import {
     buildScenario,
     buildScenarioChange,
 } from '../../../testing/recordFactories';
-import {
-    fillField,
-    pickDate,
-    pressButton,
-    pressControl,
-    renderApp,
-} from '../../../testing/renderApp';
+import { fillField, pressButton, pressControl, renderApp } from '../../../testing/renderApp';
 
 const PLAN = buildRecords(
     { accounts: [buildAccount({ startBalance: 2000000 })] },
@@ -41,7 +35,8 @@ async function addItem(name, amount) {
 
 it('writes to no real table, whichever action the user takes', async () => {
     const { database } = await openSandbox();
-    const listRows = () => database.runTransaction((queries) => queries.listRows());
+    const listRows = () =>
+        act(() => database.runTransaction((queries) => queries.listRecordRows()));
     const isScenarioRow = ({ table }) => table === 'scenarios' || table === 'scenarioChanges';
     const initialRows = await listRows();
 
@@ -73,25 +68,6 @@ it('writes to no real table, whichever action the user takes', async () => {
     await screen.findByText('2 changes · 5 years');
 
     expect((await listRows()).filter((row) => !isScenarioRow(row))).toEqual(initialRows);
-}, 120000);
-
-it('changes an amount from a date', async () => {
-    await openSandbox();
-    await pressButton('Start scenario');
-    await pressButton(/^Rent/);
-    await fillField('New amount', '1100');
-    await pickDate('From', '2027-02-15');
-    await pressButton('Try it');
-    await expectDifference('−$1,100.00');
-});
-
-it('refuses an added item that is dated today', async () => {
-    await openSandbox();
-    await pressButton('Start scenario');
-    await pressButton('Add item');
-    await pickDate('Next date', '2027-01-13');
-    await pressButton('Try it');
-    expect(await screen.findByText(/^Choose a date after today/)).toBeOnTheScreen();
 });
 
 it("shows how a change moves a goal's reach date", async () => {

@@ -53,7 +53,9 @@ it('states the monthly amount for a target date and offers an allocation', async
 
 it('says that a goal is reached', async () => {
     await openSavings(buildGoalTables({ startAmount: 130000 }));
-    expect(screen.getByRole('button', { name: /100%.*Reached/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Emergency fund' })).toHaveTextContent(
+        /100%Reached$/,
+    );
 });
 
 it('shows what is left after a bill paid from the goal', async () => {
