@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytesAsync, randomUUID } from 'expo-crypto';
-import * as Linking from 'expo-linking';
 
 import { clock } from './standIns/clock';
 import { getAppDatabase } from './standIns/database';
 import { device } from './standIns/device';
 import { files } from './standIns/files';
+import { linking } from './standIns/linking';
 import { notifications } from './standIns/notifications';
 import { secureStore } from './standIns/secureStore';
 import { createDevSyncClient } from './standIns/syncClient';
@@ -19,7 +19,7 @@ export const devServices = {
     device,
     files,
     getRandomBytes: getRandomBytesAsync,
-    linking: Linking,
+    linking,
     notifications,
     secureStore,
     settingsStorage: AsyncStorage,

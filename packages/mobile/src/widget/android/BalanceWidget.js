@@ -1,0 +1,64 @@
+import { FlexWidget } from 'react-native-android-widget';
+
+import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { i18n } from '../../locales/i18n';
+import { buildWidgetLink } from '../widgetLink';
+import MediumFigures from './MediumFigures';
+import SmallFigures from './SmallFigures';
+import WidgetMessage from './WidgetMessage';
+
+const MIN_MEDIUM_WIDTH = 250;
+const COMPACT_SIZE_LIMIT = 144;
+const BORDER_WIDTH = 1;
+
+function describeState({ kind, name, day }) {
+    if (kind !== 'figures') {
+        return i18n.t(`widget.${kind}`);
+    }
+    return i18n.t('widget.summary', {
+        name,
+        balance: day.balanceWhole + day.balanceFraction,
+        weekNet: day.weekNetText,
+        payday: day.paydayCaption,
+    });
+}
+
+/**
+ * The Android widget for a result of getWidgetState, at a size in dp. The library calls widget
+ * components as plain functions, so they cannot use hooks or fragments, or return null.
+ */
+function BalanceWidget({ state, width, height }) {
+    const Figures = width >= MIN_MEDIUM_WIDTH ? MediumFigures : SmallFigures;
+    const isShort = height < COMPACT_SIZE_LIMIT;
+    const inset = width < COMPACT_SIZE_LIMIT ? SPACING.sm + SPACING.xs : SPACING.md;
+    return (
+        <FlexWidget
+            accessibilityLabel={describeState(state)}
+            clickAction="OPEN_URI"
+            clickActionData={{ uri: buildWidgetLink(state.scopeId) }}
+            style={{
+                width: 'match_parent',
+                height: 'match_parent',
+                paddingHorizontal: inset - BORDER_WIDTH,
+                paddingVertical: (isShort ? SPACING.sm : SPACING.md) - BORDER_WIDTH,
+                borderRadius: isShort ? RADII.list : RADII.card,
+                borderWidth: BORDER_WIDTH,
+                borderColor: COLORS.cardBorder,
+                backgroundColor: COLORS.background,
+            }}
+        >
+            {state.kind === 'figures' ? (
+                <Figures
+                    name={state.name}
+                    day={state.day}
+                    width={width - 2 * inset}
+                    isShort={isShort}
+                />
+            ) : (
+                <WidgetMessage kind={state.kind} />
+            )}
+        </FlexWidget>
+    );
+}
+
+export default BalanceWidget;
