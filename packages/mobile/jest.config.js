@@ -28,7 +28,7 @@ function createProject(platform, testMatch) {
 
 module.exports = {
     projects: [
-        createProject('ios', ['<rootDir>/**/*.test.js']),
+        createProject('ios', ['<rootDir>/**/*.test.js', '!**/src/widget/android/**']),
         // Modules that render nothing behave the same on both platforms, so they run once.
         createProject('android', [
             '<rootDir>/App.test.js',
