@@ -14,25 +14,31 @@ function RemindersSection() {
     const { isEnabled, isBlocked, errorMessage, setEnabled, openSystemSettings } =
         useReminderSwitch();
     return (
-        <Section title={t('reminders.title')}>
-            <ListGroup>
-                <SwitchRow
-                    icon="notifications-outline"
-                    title={t('reminders.billReminders')}
-                    subtitle={t('reminders.detail')}
-                    value={isEnabled}
-                    onChange={setEnabled}
-                />
-                {isEnabled && <ReminderTimingRow />}
-            </ListGroup>
+        <>
+            <Section title={t('reminders.title')}>
+                <ListGroup>
+                    <SwitchRow
+                        icon="notifications-outline"
+                        title={t('reminders.billReminders')}
+                        subtitle={t('reminders.detail')}
+                        value={isEnabled}
+                        onChange={setEnabled}
+                    />
+                    {isEnabled && <ReminderTimingRow />}
+                </ListGroup>
+            </Section>
             <ErrorBanner
                 icon="notifications-off-outline"
                 color={COLORS.accentText}
                 message={isBlocked && t('reminders.blocked')}
-                action={{ label: t('reminders.openSettings'), onPress: openSystemSettings }}
+                action={{
+                    label: t('reminders.open'),
+                    'aria-label': t('reminders.openSettings'),
+                    onPress: openSystemSettings,
+                }}
             />
             <ErrorBanner message={errorMessage} />
-        </Section>
+        </>
     );
 }
 

@@ -12,7 +12,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 import { BackupError } from '../../services/backup/BackupError';
 import { selectAccounts } from '../../store/selectors';
-import { selectSettings } from '../../store/settingsSlice';
+import { selectSyncStatus } from '../../store/sync/syncSlice';
 import { pickBackup, replaceAllRecords } from '../../store/userData';
 import BackupSummary from './BackupSummary';
 import { useReplacementConfirmation } from './useReplacementConfirmation';
@@ -24,7 +24,7 @@ function RestoreBackupScreen({ navigation }) {
     const updateSettings = useSettingsUpdate();
     const confirmReplacement = useReplacementConfirmation();
     const accountCount = useSelector((state) => selectAccounts(state).length);
-    const { syncEnabled } = useSelector(selectSettings);
+    const { isConnected } = useSelector(selectSyncStatus);
     const [backup, setBackup] = useState(null);
     const { runAction, isBusy, errorMessage } = useAsyncAction(describeError);
 
@@ -46,7 +46,7 @@ function RestoreBackupScreen({ navigation }) {
 
     async function restoreBackup() {
         const isConfirmed =
-            (accountCount === 0 && !syncEnabled) ||
+            (accountCount === 0 && !isConnected) ||
             (await confirmReplacement({
                 title: t('restore.confirmTitle'),
                 message: t('restore.confirmMessage', { count: accountCount }),

@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useDialog } from '../../components/overlays/DialogProvider';
-import { selectSettings } from '../../store/settingsSlice';
+import { selectSyncStatus } from '../../store/sync/syncSlice';
 
 /**
  * Returns `confirmReplacement({title, message, label})`, the question before an erase or a restore.
- * While sync is on, it adds that this phone will be disconnected.
+ * On a phone that is connected to sync, even a paused one, it adds that the connection ends.
  */
 export function useReplacementConfirmation() {
     const { t } = useTranslation();
     const showDialog = useDialog();
-    const { syncEnabled } = useSelector(selectSettings);
+    const { isConnected } = useSelector(selectSyncStatus);
     return ({ title, message, label }) =>
         showDialog({
             title,
-            message: syncEnabled ? `${message}\n\n${t('settings.syncDisconnects')}` : message,
+            message: isConnected ? `${message}\n\n${t('settings.syncDisconnects')}` : message,
             choices: [{ value: true, label, variant: 'danger' }],
         });
 }

@@ -1,0 +1,117 @@
+import {
+    buildAccount,
+    buildExpenseTables,
+    buildIncomeTables,
+    buildReconciliation,
+    buildRecords,
+} from '../../testing/recordFactories';
+import { planReminders } from './reminderPlan';
+
+const PERSONAL = { accounts: [buildAccount()] };
+
+function buildBill(name, anchorDate, fields) {
+    const defaults = { id: name, frequency: 'once', amount: 120000 };
+    return buildExpenseTables({ ...defaults, name, anchorDate, ...fields });
+}
+
+function planTables(parts, { localTime = '2027-01-13T08:00', ...options } = {}) {
+    const defaults = { leadDays: 1, hideAmounts: false, locale: 'en-US' };
+    return planReminders(buildRecords(...parts), {
+        ...defaults,
+        now: Date.parse(localTime),
+        ...options,
+    });
+}
+
+test.each([
+    [0, '2027-01-20T09:00', 'Bill due today, Jan 20'],
+    [1, '2027-01-19T09:00', 'Bill due tomorrow, Jan 20'],
+    [7, '2027-01-13T09:00', 'Bill due in 7 days, Jan 20'],
+])('with leadDays %i the reminder triggers at %s', (leadDays, localTime, title) => {
+    expect(planTables([PERSONAL, buildBill('Rent', '2027-01-20')], { leadDays })).toEqual([
+        {
+            id: 'bills-2027-01-20',
+            triggerAt: Date.parse(localTime),
+            title,
+            body: 'Rent · $1,200.00',
+        },
+    ]);
+});
+
+test.each([
+    ['2027-01-13T08:59', 1],
+    ['2027-01-13T09:00', 0],
+])("at %s tomorrow's bill has %i reminders", (localTime, expectedCount) => {
+    const parts = [PERSONAL, buildBill('Rent', '2027-01-14')];
+
+    expect(planTables(parts, { localTime })).toHaveLength(expectedCount);
+});
+
+test("groups a day's bills, and counts those after the fifth", () => {
+    const bills = Array.from('ABCDEFG', (name) => buildBill(name, '2027-01-20', { amount: 100 }));
+
+    expect(planTables([PERSONAL, ...bills])).toMatchObject([
+        {
+            title: '7 bills due tomorrow, Jan 20',
+            body: 'A · $1.00\nB · $1.00\nC · $1.00\nD · $1.00\nE · $1.00\nand 2 more',
+        },
+    ]);
+});
+
+test('omits amounts while they are hidden', () => {
+    const parts = [PERSONAL, buildBill('Rent', '2027-01-20')];
+
+    expect(planTables(parts, { hideAmounts: true })).toMatchObject([{ body: 'Rent' }]);
+});
+
+test('covers each active account in its own currency', () => {
+    const accounts = [
+        buildAccount({ id: 'tokyo', name: 'Tokyo', currency: 'JPY', includeInCombined: false }),
+        buildAccount({ id: 'closed', archived: true }),
+    ];
+
+    const reminders = planTables([
+        PERSONAL,
+        { accounts },
+        buildBill('Rent', '2027-01-20'),
+        buildBill('Storage', '2027-01-20', { accountId: 'tokyo' }),
+        buildBill('Fee', '2027-01-20', { accountId: 'closed' }),
+    ]);
+
+    expect(reminders).toMatchObject([
+        { body: 'Rent · $1,200.00 · Personal\nStorage · ¥120,000 · Tokyo' },
+    ]);
+});
+
+test('ignores income, allocations and a bill that has already gone through', () => {
+    const reconciliation = buildReconciliation({
+        date: '2027-01-13',
+        includedOccurrenceKeys: ['Rent:2027-01-13'],
+    });
+    const parts = [
+        PERSONAL,
+        buildIncomeTables({ amount: 100 }),
+        buildBill('Savings', '2027-01-20', { type: 'allocation' }),
+        buildBill('Rent', '2027-01-13'),
+        { reconciliations: [reconciliation] },
+    ];
+
+    expect(planTables(parts, { leadDays: 0 })).toEqual([]);
+});
+
+test('keeps the earliest 64 reminders', () => {
+    const bills = ['2027-01-14', '2027-01-15'].map((date) =>
+        buildBill(date, date, { frequency: 'weekly' }),
+    );
+
+    const ids = planTables([PERSONAL, ...bills]).map(({ id }) => id);
+
+    expect(ids).toHaveLength(64);
+    expect([ids[0], ids[63]]).toEqual(['bills-2027-01-14', 'bills-2027-08-20']);
+});
+
+test('plans a year ahead', () => {
+    const rent = buildBill('Rent', '2027-02-01', { frequency: 'monthly' });
+
+    expect(planTables([PERSONAL, rent]).pop().id).toBe('bills-2028-01-01');
+});
