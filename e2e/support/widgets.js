@@ -12,16 +12,21 @@ function getWidget(homeScreen, widgetId) {
     return getControl(homeScreen, 'group', `Widget ${widgetId}`).getByRole('link');
 }
 
-/** Pins the scope called `name` through the Android configuration screen. */
-async function pinWidget(homeScreen, widgetId, name) {
-    // The screen lists the snapshot as it is on opening, and the app writes that after a delay.
-    await homeScreen.waitForFunction(
+/** Waits until the app has written a snapshot that holds the scope called `name`. */
+function waitForSnapshot(page, name) {
+    return page.waitForFunction(
         (text) => localStorage.getItem('paytide.widget.snapshot')?.includes(text),
         name,
     );
+}
+
+/** Pins the scope called `name` through the Android configuration screen. */
+async function pinWidget(homeScreen, widgetId, name) {
+    // The screen lists the snapshot as it is on opening.
+    await waitForSnapshot(homeScreen, name);
     await pressButton(homeScreen, `Edit widget ${widgetId}`);
     await chooseOption(homeScreen, name);
     await pressButton(homeScreen, 'Save');
 }
 
-module.exports = { getWidget, openHomeScreen, pinWidget };
+module.exports = { getWidget, openHomeScreen, pinWidget, waitForSnapshot };
