@@ -7,6 +7,9 @@ import ScreenList from '../layout/ScreenList';
 import CardSlice from './CardSlice';
 import EntryRow from './EntryRow';
 
+/** Items per render pass, which keeps each pass short on a slow phone. */
+const BATCH_SIZE = 7;
+
 function listCardItems(period, hasRows) {
     const createItem = (part, id, entry) => ({
         key: `${period.fromDate}/${id}`,
@@ -54,6 +57,8 @@ function PeriodList({ periods, renderHeader, renderFooter, isExpanded, ...listPr
             data={items}
             renderItem={renderItem}
             strictMode
+            initialNumToRender={BATCH_SIZE}
+            maxToRenderPerBatch={BATCH_SIZE}
             onEndReachedThreshold={2}
             {...listProps}
         />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,4 +38,4 @@ const styles = StyleSheet.create({
     closing: { alignItems: 'flex-end', marginLeft: 'auto' },
 });
 
-export default CycleFooter;
+export default memo(CycleFooter);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Divider from '../../components/Divider';
@@ -22,4 +23,4 @@ function WeekFooter({ week }) {
     );
 }
 
-export default WeekFooter;
+export default memo(WeekFooter);

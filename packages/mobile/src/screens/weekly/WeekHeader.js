@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
     net: { maxWidth: '100%', marginLeft: 'auto' },
 });
 
-export default WeekHeader;
+export default memo(WeekHeader);
