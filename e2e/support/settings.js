@@ -1,6 +1,14 @@
-const { readFile } = require('node:fs/promises');
+const { readFileSync } = require('node:fs');
 
 const { getControl, getDialog, pressButton } = require('./app');
+
+const BACKUP_FIXTURE = {
+    name: 'backup-v1.json',
+    text: readFileSync(
+        require.resolve('../../packages/mobile/testing/fixtures/backup-v1.json'),
+        'utf8',
+    ),
+};
 
 function openSettings(page) {
     return pressButton(page, 'Settings');
@@ -11,7 +19,7 @@ async function downloadFile(page, name) {
     const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, name)]);
     return {
         name: download.suggestedFilename(),
-        text: await readFile(await download.path(), 'utf8'),
+        text: readFileSync(await download.path(), 'utf8'),
     };
 }
 
@@ -51,6 +59,7 @@ async function restoreBackup(page, file) {
 }
 
 module.exports = {
+    BACKUP_FIXTURE,
     chooseBackupFile,
     eraseAllData,
     exportBackup,
