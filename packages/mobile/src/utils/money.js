@@ -1,9 +1,7 @@
 import { MAX_AMOUNT_THOUSANDTHS } from '../constants/limits';
 import { getCurrencyDecimals } from './currencies';
+import { listInformalSymbols } from './currencySymbols';
 import { getCurrencySymbol, getNumberSymbols, removeBidiMarks } from './moneyLocale';
-
-/** Symbols in everyday use that `Intl` does not print. */
-const INFORMAL_SYMBOLS = { CHF: ['Fr.'], CNY: ['元'], INR: ['Rs.'], JPY: ['円'], KRW: ['원'] };
 
 const AMOUNT_PATTERN = /^([¤ +(-]*)([\d.,](?:[\d.,' ]*[\d.,])?)([¤ )-]*)$/;
 const SIGN_BY_AFFIXES = { '|': 1, '+|': 1, '-|': -1, '|-': -1, '(|)': -1 };
@@ -38,8 +36,7 @@ function maskCurrencySymbols(text, { locale, currency }) {
         `${countryCode}$`,
         getCurrencySymbol({ locale, currency }),
         getCurrencySymbol({ locale: 'en', currency }),
-        getCurrencySymbol({ locale: 'en', currency, currencyDisplay: 'narrowSymbol' }),
-        ...(INFORMAL_SYMBOLS[currency] ?? []),
+        ...listInformalSymbols(currency),
     ];
     return symbols
         .map((symbol) => normalizeText(symbol, locale))
@@ -52,7 +49,7 @@ function maskCurrencySymbols(text, { locale, currency }) {
  * Classifies the last "." or "," of a number as 'decimal', 'group' or 'ambiguous'. The locale
  * matters only for a single separator before exactly three digits.
  */
-function classifySeparator({ head, separator, tail }, locale) {
+function classifySeparator({ head, separator, tail }, { locale, currency }) {
     if (tail.length !== 3 || /^0*$/.test(head)) {
         return 'decimal';
     }
@@ -63,13 +60,17 @@ function classifySeparator({ head, separator, tail }, locale) {
     if (/\D/.test(head) || separator === normalizeText(decimalSeparator, locale)) {
         return 'decimal';
     }
-    return separator === normalizeText(groupSeparator, locale) ? 'group' : 'ambiguous';
+    // A keypad follows the phone's region, so its decimal key can be the locale's group separator.
+    const fitsAsFraction = getCurrencyDecimals(currency) === tail.length;
+    return separator === normalizeText(groupSeparator, locale) && !fitsAsFraction
+        ? 'group'
+        : 'ambiguous';
 }
 
 /** Splits an unsigned number into `{integerDigits, fractionDigits}`, or returns `{error}`. */
-function splitNumber(numberText, locale) {
+function splitNumber(numberText, options) {
     const [, head, separator, tail] = /^(.*)([.,])(\d*)$/.exec(numberText) ?? [];
-    const separatorRole = separator && classifySeparator({ head, separator, tail }, locale);
+    const separatorRole = separator && classifySeparator({ head, separator, tail }, options);
     if (separatorRole === 'ambiguous') {
         return { error: 'ambiguous' };
     }
@@ -114,7 +115,7 @@ export function readAmount(text, { locale, currency }) {
     if (!sign) {
         return { error: 'invalid' };
     }
-    const { error, integerDigits, fractionDigits } = splitNumber(numberText, locale);
+    const { error, integerDigits, fractionDigits } = splitNumber(numberText, { locale, currency });
     if (error) {
         return { error };
     }

@@ -27,6 +27,7 @@ describe('parseAmount', () => {
         ['USD 12.50', 'en-US', 'USD', 1250],
         ['12.50 usd', 'en-US', 'USD', 1250],
         ['US$12', 'en-US', 'USD', 1200],
+        ['5K', 'en-US', 'MMK', null],
         ['$12', 'en-US', 'CAD', 1200],
         ['Rs. 500', 'en-IN', 'INR', 50000],
         ['99 kr', 'da-DK', 'DKK', 9900],
@@ -48,7 +49,11 @@ describe('parseAmount', () => {
         ['1,200.', 'en-US', 'USD', 120000],
         ['1.234.567', 'en-US', 'USD', 123456700],
         ['1,234.56', 'de-DE', 'EUR', 123456],
-        ['1,250', 'en-US', 'KWD', 1250000],
+        ['1,250', 'en-US', 'KWD', null],
+        ['1,250.000', 'en-US', 'KWD', 1250000],
+        ['$12', 'en-US', 'CAD', 1200],
+        ['kr.50', 'nb-NO', 'NOK', 5000],
+        ['Rs.50', 'en-PK', 'PKR', 5000],
         ['0,125', 'en-US', 'KWD', 125],
         ['999,999,999.99', 'en-US', 'USD', 99999999999],
     ])('reads "%s" in %s and %s as %p', (text, locale, currency, expected) => {
@@ -103,4 +108,14 @@ describe('readAmount', () => {
     ])('rejects "%s" in %s and %s as %s', (text, locale, currency, error) => {
         expect(readAmount(text, { locale, currency })).toEqual({ error });
     });
+});
+
+test.each([
+    'en-US-u-fw-mon-mu-celsius',
+    'ar-EG-u-nu-latn',
+    'hi-IN-u-nu-deva',
+    'th-TH-u-ca-buddhist',
+])('reads an amount formatted for the extended language tag %s', (locale) => {
+    const options = { locale, currency: 'EUR' };
+    expect(parseAmount(formatMoney(-123456705, options), options)).toBe(-123456705);
 });

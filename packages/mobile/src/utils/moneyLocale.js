@@ -9,16 +9,12 @@ export function removeBidiMarks(text) {
 }
 
 /** Returns a cached currency formatter that prints exactly `fractionDigits` decimals. */
-export function getCurrencyFormatter(
-    { locale, currency, currencyDisplay = 'symbol' },
-    fractionDigits,
-) {
-    const cacheKey = `${locale}|${currency}|${currencyDisplay}|${fractionDigits}`;
+export function getCurrencyFormatter({ locale, currency }, fractionDigits) {
+    const cacheKey = `${locale}|${currency}|${fractionDigits}`;
     if (!formatterCache.has(cacheKey)) {
         const formatter = new Intl.NumberFormat(locale, {
             style: 'currency',
             currency,
-            currencyDisplay,
             minimumFractionDigits: fractionDigits,
             maximumFractionDigits: fractionDigits,
         });
@@ -53,8 +49,8 @@ export function getNumberSymbols(locale) {
 }
 
 /** Returns the symbol that `locale` prints for `currency`, such as "$", "CA$" or "kr.". */
-export function getCurrencySymbol({ locale, currency, currencyDisplay }) {
-    const zeroAmount = getCurrencyFormatter({ locale, currency, currencyDisplay }, 0).format(0);
+export function getCurrencySymbol({ locale, currency }) {
+    const zeroAmount = getCurrencyFormatter({ locale, currency }, 0).format(0);
     const symbol = zeroAmount.replace(getNumberSymbols(locale).digits[0], '');
     return removeBidiMarks(symbol).trim() || currency;
 }
