@@ -1,6 +1,6 @@
 import { toDateString } from '../utils/calendar';
 import { subtractAmounts } from './amounts';
-import { compareStrings } from './collections';
+import { compareStrings, groupByField } from './collections';
 import { isInScope } from './plan';
 import { findOverride, getOccurrenceKey, listOccurrences } from './traversal';
 
@@ -88,11 +88,10 @@ function buildOccurrenceRow(occurrence) {
 }
 
 /** The difference is the reported balance minus the forecast with the included occurrences. */
-function buildBalanceUpdateRow(ledger, account, day, occurrenceRows) {
+function buildBalanceUpdateRow(ledger, account, day, dayRows = []) {
     const { balance: reportedBalance, reconciliationId } = account.checkpoints.get(day);
     const previousBalance = ledger.accountBalances.get(account)[day - 1 - ledger.fromDay];
-    const delta = occurrenceRows
-        .filter((row) => row.day === day)
+    const delta = dayRows
         .flatMap((row) => row.postings)
         .filter((posting) => posting.account === account && posting.isIncluded)
         .map((posting) => posting.delta)
@@ -165,12 +164,13 @@ export function listSeriesEntries(ledger, seriesList, fromDay, toDay) {
 export function listEntries(ledger, fromDay, toDay) {
     const { accounts, series } = ledger.plan;
     const occurrenceRows = listOccurrenceRows(ledger, series.filter(isInScope), fromDay, toDay);
+    const rowsByDay = groupByField(occurrenceRows, 'day');
     const updateRows = accounts.flatMap((account) =>
         Array.from(account.checkpoints)
             .filter(
                 ([day, { reconciliationId }]) => reconciliationId && day >= fromDay && day <= toDay,
             )
-            .map(([day]) => buildBalanceUpdateRow(ledger, account, day, occurrenceRows)),
+            .map(([day]) => buildBalanceUpdateRow(ledger, account, day, rowsByDay.get(day))),
     );
     return toSortedEntries(occurrenceRows.concat(updateRows));
 }

@@ -231,3 +231,40 @@ test('a balance that overflowed does not return to the safe integer range', () =
     const { personal } = projectAccountBalances(records, { date: '2046-12-31' });
     expect(Number.isSafeInteger(personal)).toBe(false);
 });
+
+describe('a goal whose allocations have overflowed', () => {
+    const buildLinkedSeries = (type, count, fields) =>
+        Array.from({ length: count }, (_, index) =>
+            buildExpenseTables({
+                id: `${type}-${index}`,
+                type,
+                goalId: 'goal',
+                frequency: 'weekly',
+                amount: 999999999999,
+                ...fields,
+            }),
+        );
+    // The reconciliation returns the balance to the safe range before the first bill.
+    const projectFinalBalance = (billCount) => {
+        const records = buildRecords(
+            account,
+            {
+                savingsGoals: [buildSavingsGoal()],
+                reconciliations: [
+                    buildReconciliation({ date: '2036-12-31', reportedBalance: 500 }),
+                ],
+            },
+            ...buildLinkedSeries('allocation', 20, { endDate: '2036-12-30' }),
+            ...buildLinkedSeries('bill', billCount, { anchorDate: '2037-01-01' }),
+        );
+        return projectAccountBalances(records, { date: '2046-12-31' }).personal;
+    };
+
+    test('pays bills in full while their total is a safe integer', () => {
+        expect(projectFinalBalance(1)).toBe(500);
+    });
+
+    test('overflows the balance once the shortfall cannot be computed', () => {
+        expect(Number.isSafeInteger(projectFinalBalance(18))).toBe(false);
+    });
+});

@@ -1,5 +1,6 @@
 import { addMonths, toDateString, toDayNumber } from '../utils/calendar';
 import { subtractAmounts, sumAmounts } from './amounts';
+import { groupByField } from './collections';
 import { searchForward } from './horizon';
 import { projectPeriods } from './periods';
 import { compilePlan, getStartDay } from './plan';
@@ -19,19 +20,31 @@ import { listOccurrenceDays } from './traversal';
  * month after that payday or after today, whichever is later.
  */
 
+/** Returns the last day that a schedule of `series` allows, or Infinity when one has no end. */
+function getEndDay({ schedules }) {
+    return Math.max(
+        ...schedules.map(({ frequency, anchorDay, endDay }) =>
+            frequency === 'once' ? anchorDay : endDay,
+        ),
+    );
+}
+
 /**
- * Lists the series whose occurrences are paydays: income with `startsPayCycle`, and transfers from
- * outside the scope into an account that has no such income.
+ * Lists the series whose occurrences from `firstDay` on are paydays: income with `startsPayCycle`,
+ * and transfers from outside the scope while the receiving account has no such income left.
  */
 export function listPaydaySeries(plan) {
     const sources = plan.series.filter(
         ({ kind, record }) => kind === 'income' && record.startsPayCycle,
     );
-    const paidAccounts = new Set(sources.map(({ creditAccount }) => creditAccount));
-    const transfers = plan.series.filter(
-        ({ kind, creditAccount }) => kind === 'transferIn' && !paidAccounts.has(creditAccount),
-    );
-    return sources.concat(transfers);
+    const sourcesByAccount = groupByField(sources, 'creditAccount');
+    const transfers = plan.series
+        .filter(({ kind }) => kind === 'transferIn')
+        .map((series) => {
+            const endDays = (sourcesByAccount.get(series.creditAccount) ?? []).map(getEndDay);
+            return { ...series, firstDay: Math.max(series.firstDay, Math.max(...endDays) + 1) };
+        });
+    return sources.concat(transfers.filter(({ firstDay }) => firstDay !== Infinity));
 }
 
 /** Returns the first day of up to `count` cycles, starting with the one that holds today. */
@@ -47,10 +60,11 @@ function listCycleStartDays(plan, paydaySeries, todayDay, count) {
     return { startDays, hasLeadIn };
 }
 
-function sumCycleTotals(entries, paydaySeriesIds) {
+function sumCycleTotals(entries, firstPaydayBySeriesId) {
     const sumEntries = (predicate) =>
         sumAmounts(entries.filter(predicate).map((entry) => entry.amount - entry.paidFromGoal));
-    const isPay = ({ kind, seriesId }) => kind === 'income' || paydaySeriesIds.has(seriesId);
+    const isPay = ({ kind, seriesId, date }) =>
+        kind === 'income' || toDayNumber(date) >= (firstPaydayBySeriesId.get(seriesId) ?? Infinity);
     const pay = sumEntries(isPay);
     const bills = sumEntries(({ kind }) => kind === 'bill');
     const allocations = sumEntries(({ kind }) => kind === 'allocation');
@@ -91,13 +105,13 @@ export function buildPayCycles(records, { accountIds, today, cycleCount, firstCy
     const boundaryDays = startDays
         .concat(toDayNumber(addMonths(lastStartDate, 1)))
         .slice(firstCycleIndex, boundaryCount);
-    const paydaySeriesIds = new Set(paydaySeries.map(({ id }) => id));
+    const firstPaydayBySeriesId = new Map(paydaySeries.map(({ id, firstDay }) => [id, firstDay]));
     return projectPeriods(plan, boundaryDays).map((period, index) => {
         const cycleIndex = firstCycleIndex + index;
         const nextPayday = startDays[cycleIndex + 1];
         return {
             ...period,
-            ...sumCycleTotals(period.entries, paydaySeriesIds),
+            ...sumCycleTotals(period.entries, firstPaydayBySeriesId),
             isCurrent: cycleIndex === 0,
             isLeadIn: cycleIndex === 0 && hasLeadIn,
             nextPaydayDate: nextPayday === undefined ? null : toDateString(nextPayday),

@@ -140,3 +140,42 @@ describe('irregular pay', () => {
 test('a scope with no payday has no cycles', () => {
     expect(buildCycles(buildRecords(account))).toEqual([]);
 });
+
+describe('a transfer into an account whose income has ended', () => {
+    const draw = buildExpenseTables({
+        id: 'draw',
+        type: 'transfer',
+        accountId: 'business',
+        toAccountId: 'personal',
+        anchorDate: '2027-01-20',
+        amount: 3000,
+    });
+    const buildDrawCycles = (incomeFields) =>
+        buildCycles(
+            buildRecords(
+                account,
+                { accounts: [buildAccount({ id: 'business' })] },
+                buildIncomeTables({ anchorDate: '2027-01-15', amount: 1000, ...incomeFields }),
+                draw,
+            ),
+        );
+
+    test.each([{ endDate: '2027-01-31' }, { frequency: 'once' }])(
+        'starts the cycles after the end of income with %j',
+        (fields) => {
+            expect(buildDrawCycles(fields).pop()).toMatchObject({
+                fromDate: '2027-02-20',
+                toDate: '2027-03-19',
+                pay: 3000,
+            });
+        },
+    );
+
+    test('is not pay while that income runs', () => {
+        expect(buildDrawCycles({ endDate: '2027-01-31' })[0]).toMatchObject({
+            fromDate: '2027-01-15',
+            pay: 1000,
+            transfers: 3000,
+        });
+    });
+});

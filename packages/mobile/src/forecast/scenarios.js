@@ -6,6 +6,7 @@ import { addYears } from './horizon';
 import { projectLedger, summarizeBalances } from './ledger';
 import { compilePlan, linkSeries } from './plan';
 import { compileSeries, indexChildRecords } from './series';
+import { listOccurrences } from './traversal';
 
 /**
  * @typedef {object} ScenarioSide
@@ -18,7 +19,7 @@ import { compileSeries, indexChildRecords } from './series';
 /**
  * @typedef {object} ScenarioComparison
  * @property {string} fromDate Today.
- * @property {string} toDate
+ * @property {string} toDate Today plus the horizon, or a day less as findEndDate describes.
  * @property {ScenarioSide} real
  * @property {ScenarioSide} scenario
  * @property {number} difference The scenario's ending balance minus the real one.
@@ -85,6 +86,24 @@ function compileAddedSeries(change, account, today) {
 }
 
 /**
+ * A horizon that starts on February 29 ends on February 28, and a series on the 29th to the 31st
+ * falls on both. If one of `changedSeries` does, the comparison ends a day earlier, so that it
+ * holds 12 payments per year. It cannot always end earlier: a series on the 28th would have 11.
+ */
+function findEndDate(today, toDate, changedSeries) {
+    const firstDate = addDays(today, 1);
+    const hasOccurrence = (series, date) =>
+        listOccurrences(series, toDayNumber(date), toDayNumber(date)).length > 0;
+    const hasExtraPayment =
+        firstDate.endsWith('-02-29') &&
+        toDate.endsWith('-02-28') &&
+        changedSeries.some(
+            (series) => hasOccurrence(series, firstDate) && hasOccurrence(series, toDate),
+        );
+    return hasExtraPayment ? addDays(toDate, -1) : toDate;
+}
+
+/**
  * Projects the real side of a comparison. It does not depend on the changes, so it can be memoized.
  * Pass the result to compareScenario; it is not serializable.
  *
@@ -96,7 +115,7 @@ export function projectScenarioBaseline(records, { accountId, today, horizon }) 
     const toDate = HORIZON_END_DATES[horizon](today);
     const { balances } = projectLedger(plan, toDayNumber(today), toDayNumber(toDate));
     const reachDates = plan.goals.map((goal) => projectReachDate(goal, plan.series, today));
-    return { plan, today, toDate, real: buildSide(balances, today), reachDates };
+    return { plan, today, horizonEndDate: toDate, balances, reachDates };
 }
 
 /**
@@ -107,7 +126,8 @@ export function projectScenarioBaseline(records, { accountId, today, horizon }) 
  * @param {object[]} changes Scenario change records. One whose series is missing has no effect.
  * @returns {ScenarioComparison}
  */
-export function compareScenario({ plan, today, toDate, real, reachDates }, changes) {
+export function compareScenario(baseline, changes) {
+    const { plan, today, horizonEndDate, reachDates } = baseline;
     const changedIds = new Set(changes.map(({ seriesId }) => seriesId));
     const changedGoals = new Set(
         plan.series.filter(({ id, goal }) => goal && changedIds.has(id)).map(({ goal }) => goal),
@@ -116,12 +136,15 @@ export function compareScenario({ plan, today, toDate, real, reachDates }, chang
         ({ id, goal }) => changedIds.has(id) || changedGoals.has(goal),
     );
     const additions = changes.filter(({ action }) => action === 'add');
-    const scenarioSeries = [
-        ...realSeries.map((series) => applyChanges(series, changes, today)),
-        ...plan.accounts.flatMap((account) =>
-            additions.map((change) => compileAddedSeries(change, account, today)),
-        ),
-    ];
+    const addedSeries = plan.accounts.flatMap((account) =>
+        additions.map((change) => compileAddedSeries(change, account, today)),
+    );
+    const scenarioSeries = realSeries
+        .map((series) => applyChanges(series, changes, today))
+        .concat(addedSeries);
+    const changedSeries = realSeries.filter(({ id }) => changedIds.has(id)).concat(addedSeries);
+    const toDate = findEndDate(today, horizonEndDate, changedSeries);
+    const real = buildSide(baseline.balances.slice(0, countDaysBetween(today, toDate) + 1), today);
 
     const [realBalances, scenarioBalances] = [realSeries, scenarioSeries].map(
         (series) =>

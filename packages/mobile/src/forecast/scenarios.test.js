@@ -31,19 +31,25 @@ describe('disabling 15 a month for a year', () => {
             .difference;
     const dates = Array.from({ length: 731 }, (_, index) => addDays('2027-01-01', index));
 
-    test.each([1, 15, 28])('gains 180 on every day of 2027 and 2028 when due on day %i', (dayA) => {
-        expect(dates.filter((today) => calculateDifference(today, dayA) !== 18000)).toEqual([]);
-    });
-
-    // The year after 2028-02-28 holds both 2028-02-29 and 2029-02-28, so it has 13 such payments.
-    test.each([29, 30, 31])(
-        'gains 180 except from February 28 of a leap year when due on day %i',
+    test.each([1, 15, 28, 29, 30, 31])(
+        'gains 180 on every day of 2027 and 2028 when due on day %i',
         (dayA) => {
-            expect(dates.filter((today) => calculateDifference(today, dayA) !== 18000)).toEqual([
-                '2028-02-28',
-            ]);
+            expect(dates.filter((today) => calculateDifference(today, dayA) !== 18000)).toEqual([]);
         },
     );
+
+    test('ends before the 13th payment when the year starts on February 29', () => {
+        const subscription = buildExpenseTables({
+            dayA: 31,
+            anchorDate: '2028-02-29',
+            amount: 1500,
+        });
+        expect(compareParts([subscription], [disableRent], { today: '2028-02-28' })).toMatchObject({
+            toDate: '2029-02-27',
+            real: { endingBalance: -18000 },
+            scenario: { endingBalance: 0 },
+        });
+    });
 });
 
 test.each([

@@ -19,12 +19,14 @@ import { findOverride, getOccurrenceKey, listOccurrences } from './traversal';
 function toSeriesOccurrence(occurrence) {
     const { series, scheduledDay, irregularPayId } = occurrence;
     const override = findOverride(occurrence);
+    const scheduledDate = toDateString(scheduledDay);
+    const formatDay = (day) => (day === scheduledDay ? scheduledDate : toDateString(day));
     return {
         key: getOccurrenceKey(series, scheduledDay, irregularPayId),
-        scheduledDate: toDateString(scheduledDay),
-        date: toDateString(occurrence.day),
+        scheduledDate,
+        date: formatDay(occurrence.day),
         amount: occurrence.amount,
-        usualDate: toDateString(occurrence.usualDay),
+        usualDate: formatDay(occurrence.usualDay),
         usualAmount: occurrence.usualAmount,
         isSkipped: override?.skipped ?? false,
         isOverridden: override !== undefined,
