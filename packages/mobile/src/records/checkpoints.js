@@ -54,7 +54,8 @@ export function isCoveredByCheckpoint(checkpoint, { key, date }) {
 
 /**
  * Lists the occurrences of an account in `range` by date, without skipped ones. Each is a
- * SeriesOccurrence with `seriesId`, `name`, `type` and `signedAmount` (negative when outgoing).
+ * SeriesOccurrence with `seriesId`, `name`, `type`, `signedAmount` (negative when outgoing) and
+ * `otherAccountId` (null unless it is a transfer).
  */
 export function listAccountOccurrences(records, accountId, range) {
     const states = readSeriesStates(records, listAccountSeries(records, accountId));
@@ -62,11 +63,13 @@ export function listAccountOccurrences(records, accountId, range) {
         const { id: seriesId, name, toAccountId } = state.record;
         const type = getSeriesType(state.record);
         const isIncoming = type === 'income' || (type === 'transfer' && toAccountId === accountId);
+        const otherAccountId =
+            listSeriesAccountIds(state.record).find((id) => id !== accountId) ?? null;
         return listOccurrencesInRange(state, range)
             .filter(({ isSkipped }) => !isSkipped)
             .map((occurrence) => {
                 const signedAmount = isIncoming ? occurrence.amount : -occurrence.amount;
-                return { ...occurrence, seriesId, name, type, signedAmount };
+                return { ...occurrence, seriesId, name, type, signedAmount, otherAccountId };
             });
     });
     return sortByField(sortByField(occurrences, 'name'), 'date');

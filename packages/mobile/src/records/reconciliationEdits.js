@@ -1,4 +1,5 @@
 /** "Update balance": states what the bank shows today, and which items have gone through. */
+import { groupByField } from '../forecast/collections';
 import { addDays } from '../utils/calendar';
 import { applyChangeSet, createDeletions, createUpserts, mergeChangeSets } from './changeSet';
 import {
@@ -11,8 +12,8 @@ import {
 } from './checkpoints';
 import { EditError } from './EditError';
 import { changeOccurrence } from './occurrenceEdits';
-import { findSeries, listSeriesAccountIds, requireRecord } from './recordQueries';
-import { getLatestDate, readSeriesState, writeSeriesState } from './seriesState';
+import { listSeries, requireRecord } from './recordQueries';
+import { getLatestDate, readSeriesStates, writeSeriesState } from './seriesState';
 
 const PAST_DAY_COUNT = 7;
 const FUTURE_DAY_COUNT = 3;
@@ -43,34 +44,69 @@ export function listReconciliationItems(records, accountId, { today }) {
         }));
 }
 
-/** Returns the checkpoint of a transfer's other account, if its balance already includes `item`. */
-function findCounterpartCheckpoint(records, accountId, item, today) {
-    return listSeriesAccountIds(findSeries(records, item.seriesId))
-        .filter((id) => id !== accountId)
-        .map((id) => findLatestCheckpoint(records, id, today))
-        .find((checkpoint) => isCoveredByCheckpoint(checkpoint, item));
-}
-
-/** Returns the change set that moves `item` to the date that the answer `hasGoneThrough` implies. */
-function moveItem(records, accountId, item, hasGoneThrough, today) {
-    const counterpart = findCounterpartCheckpoint(records, accountId, item, today);
-    const contradictsDate = hasGoneThrough ? item.date > today : item.date < today;
+/** Returns the date that the answer `hasGoneThrough` gives to `item`, or null if it stays. */
+function findNewDate(item, hasGoneThrough, isCountedByOtherAccount, today) {
+    if (hasGoneThrough ? item.date > today : item.date < today) {
+        return today;
+    }
     // Unticking an item that an update of today brought forward returns it to its usual date.
     const isWithdrawn =
         item.hasGoneThrough && !hasGoneThrough && item.date === today && item.usualDate > today;
-    if (!contradictsDate && (!isWithdrawn || counterpart)) {
-        return mergeChangeSets();
-    }
-    const state = readSeriesState(records, item.seriesId);
-    const date = contradictsDate ? today : item.usualDate;
-    const changeSet = writeSeriesState(state, changeOccurrence(state, { key: item.key, date }));
-    if (!counterpart) {
-        return changeSet;
-    }
-    // The other account has counted the transfer, and must not count it again on its new date.
+    return isWithdrawn && !isCountedByOtherAccount ? item.usualDate : null;
+}
+
+/**
+ * Lists the items whose date contradicts their answer, as `{seriesId, key, date, counterpart}`.
+ * `counterpart` is the checkpoint of a transfer's other account if it includes the item, or null.
+ */
+function listMoves(records, accountId, items, hasGoneThrough, today) {
+    const otherCheckpoints = new Map(
+        records.accounts
+            .filter(({ id }) => id !== accountId)
+            .map(({ id }) => [id, findLatestCheckpoint(records, id, today)]),
+    );
+    return items.flatMap((item) => {
+        const checkpoint = otherCheckpoints.get(item.otherAccountId) ?? null;
+        const counterpart = isCoveredByCheckpoint(checkpoint, item) ? checkpoint : null;
+        const date = findNewDate(item, hasGoneThrough(item), counterpart !== null, today);
+        return date ? [{ seriesId: item.seriesId, key: item.key, date, counterpart }] : [];
+    });
+}
+
+function writeNewDates(records, moves) {
+    const movesBySeriesId = groupByField(moves, 'seriesId');
+    const series = listSeries(records).filter(({ id }) => movesBySeriesId.has(id));
+    const changeSets = readSeriesStates(records, series).map((state) =>
+        writeSeriesState(
+            state,
+            movesBySeriesId.get(state.record.id).reduce(changeOccurrence, state),
+        ),
+    );
+    return mergeChangeSets(...changeSets);
+}
+
+/** Moves transfers that `counterpart` includes, so that its account does not count them again. */
+function writeCountedMoves(records, counterpart, moves, today) {
+    const changeSet = writeNewDates(records, moves);
+    const keys = moves.map(({ key }) => key);
     return counterpart.date === today
-        ? mergeChangeSets(changeSet, setIncludedKeys(counterpart, [item.key], true))
+        ? mergeChangeSets(changeSet, setIncludedKeys(counterpart, keys, true))
         : preserveTodayBalance(records, changeSet, counterpart.accountId, today);
+}
+
+/** The uncounted moves come first, because they do change the other account's balance today. */
+function writeMoves(records, moves, today) {
+    const movesByCounterpart = groupByField(moves, 'counterpart');
+    let changeSet = writeNewDates(records, movesByCounterpart.get(null) ?? []);
+    movesByCounterpart.delete(null);
+    movesByCounterpart.forEach((countedMoves, counterpart) => {
+        const nextRecords = applyChangeSet(records, changeSet);
+        changeSet = mergeChangeSets(
+            changeSet,
+            writeCountedMoves(nextRecords, counterpart, countedMoves, today),
+        );
+    });
+    return changeSet;
 }
 
 /**
@@ -89,20 +125,14 @@ export function saveReconciliation(records, input, { today }) {
     if (startDate > today) {
         throw new EditError('accountNotStarted', { date: startDate });
     }
-    const includedOccurrenceKeys = [];
-    const changeSets = [];
-    let nextRecords = records;
-    for (const item of listReconciliationItems(records, accountId, { today })) {
-        const hasGoneThrough = goneThroughByKey[item.key] ?? item.hasGoneThrough;
-        const changeSet = moveItem(nextRecords, accountId, item, hasGoneThrough, today);
-        changeSets.push(changeSet);
-        nextRecords = applyChangeSet(nextRecords, changeSet);
-        if (hasGoneThrough && item.date >= today) {
-            includedOccurrenceKeys.push(item.key);
-        }
-    }
+    const items = listReconciliationItems(records, accountId, { today });
+    const hasGoneThrough = (item) => goneThroughByKey[item.key] ?? item.hasGoneThrough;
+    const moves = listMoves(records, accountId, items, hasGoneThrough, today);
+    const includedOccurrenceKeys = items
+        .filter((item) => hasGoneThrough(item) && item.date >= today)
+        .map(({ key }) => key);
     const fields = { accountId, date: today, reportedBalance, includedOccurrenceKeys };
-    return mergeChangeSets(...changeSets, writeReconciliation(records, fields));
+    return mergeChangeSets(writeMoves(records, moves, today), writeReconciliation(records, fields));
 }
 
 /** Lists the items on the day of the stored update `id`, with its answers as `hasGoneThrough`. */

@@ -157,3 +157,21 @@ describe('an earlier update', () => {
         expect(applyEdit(records, deleteReconciliation, { id }, '2027-03-10')).toEqual(buildRent());
     });
 });
+
+test('an update moves several transfers, of which the other account has counted one', () => {
+    const buildTransfer = (id, anchorDate, amount) =>
+        buildExpenseTables({ id, type: 'transfer', toAccountId: 'business', anchorDate, amount });
+    const transfers = buildRecords(
+        ACCOUNTS,
+        buildTransfer('late', '2027-03-01', 100),
+        buildTransfer('early', '2027-03-05', 30),
+    );
+    const records = updateBalance(
+        updateBalance(transfers, '2027-03-01', 100, {}, 'business'),
+        '2027-03-03',
+        1970,
+        { 'late:2027-03-01': false, 'early:2027-03-05': true },
+    );
+    expect(getBalance(records, '2027-03-31')).toBe(1870);
+    expect(getBalance(records, '2027-03-31', 'business')).toBe(130);
+});

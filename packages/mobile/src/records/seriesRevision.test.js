@@ -98,3 +98,21 @@ describe('a changed type, goal or destination', () => {
         ]);
     });
 });
+
+describe('a new date for a one-time bill that is past', () => {
+    const records = buildRent({ frequency: 'once', anchorDate: '2027-03-10' });
+
+    test('can only replace the old date, so that the bill is not paid twice', () => {
+        expect(previewEdit(records, { nextDate: '2027-03-25' }).applyToOptions).toEqual(['all']);
+    });
+
+    test('moves the payment', () => {
+        const moved = editSeries(records, { nextDate: '2027-03-25', applyTo: 'all' });
+        expect(listPayments(moved, 'rent', '2027-12-31')).toEqual(['03-25 900']);
+    });
+});
+
+test('a later date of the same schedule, applied to all, becomes the first date', () => {
+    const records = editSeries(buildRent(), { nextDate: '2027-06-01', applyTo: 'all' });
+    expect(listPayments(records, 'rent', '2027-07-31')).toEqual(['06-01 900', '07-01 900']);
+});

@@ -22,6 +22,7 @@ import {
 import { getLatestDate, listAllOccurrences } from './seriesState';
 
 const MEAN_MONTH_LENGTH = 365.25 / MONTHS_PER_YEAR;
+const RECURRENCE_FIELDS = ['frequency', 'dayA', 'dayB', 'intervalCount', 'weekendShift'];
 
 function setSchedules(state, schedule, previousSchedules) {
     const record = { ...state.record, ...schedule };
@@ -61,13 +62,24 @@ function findBackdatedAnchor(schedule, firstDate) {
         : backdatedDate;
 }
 
-/** Replaces every schedule of `state` with `schedule`, extended back to where its past begins. */
+/** Checks whether `schedule` is the schedule of `record` started at another of its own dates. */
+function isSameRecurrence(record, schedule) {
+    return (
+        RECURRENCE_FIELDS.every((field) => record[field] === schedule[field]) &&
+        hasScheduledDate({ ...record, endDate: null }, schedule.anchorDate)
+    );
+}
+
+/**
+ * Replaces every schedule of `state` with `schedule`, extended back to where its past begins. If
+ * only the first date differs, extending would undo the edit, so `schedule` starts as given.
+ */
 export function replaceAllSchedules(state, schedule, today) {
     if (schedule.frequency === 'irregular') {
         return setSchedules(state, { ...schedule, anchorDate: today }, []);
     }
     const anchorDate =
-        listPastOccurrences(state, today).length > 0
+        listPastOccurrences(state, today).length > 0 && !isSameRecurrence(state.record, schedule)
             ? findBackdatedAnchor(schedule, listAllOccurrences(state)[0].scheduledDate)
             : schedule.anchorDate;
     return setSchedules(
@@ -90,6 +102,16 @@ function findUpcomingAnchor(state, schedule, today) {
     );
 }
 
+/** Checks whether `state` consists of one one-time occurrence, which is past. */
+function isPastOneTimeSeries(state, today) {
+    const { frequency, previousSchedules } = state.record;
+    return (
+        frequency === 'once' &&
+        previousSchedules.length === 0 &&
+        listPastOccurrences(state, today).length > 0
+    );
+}
+
 /**
  * Moves the past of `state` into `previousSchedules` and continues with `schedule`.
  *
@@ -98,7 +120,8 @@ function findUpcomingAnchor(state, schedule, today) {
 export function replaceFutureSchedule(state, schedule, today) {
     const anchorDate =
         schedule.frequency === 'irregular' ? today : findUpcomingAnchor(state, schedule, today);
-    if (!anchorDate) {
+    // A new date for a past one-time item is a correction; continuing it would add a payment.
+    if (!anchorDate || (schedule.frequency === 'once' && isPastOneTimeSeries(state, today))) {
         throw new EditError('noUpcomingOccurrence');
     }
     return setSchedules(state, { ...schedule, anchorDate }, listPastSchedules(state, today));
