@@ -31,7 +31,8 @@ module.exports = defineConfig({
     },
     webServer: [
         {
-            command: `npx expo export dev --platform web && npx expo serve dev --port ${APP_PORT}`,
+            command: `npx expo export --platform web && npx expo serve --port ${APP_PORT}`,
+            cwd: 'dev',
             env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
             port: APP_PORT,
             reuseExistingServer: !process.env.CI,

@@ -18,11 +18,11 @@ function waitForStableLayout(page) {
     });
 }
 
-/** Lists each text that extends past the window, and each amount that is cut off or split. */
+/** Lists each text that extends past the window, each split word and each cut-off amount. */
 function findLayoutDefects(page) {
     return page.evaluate(() => {
         const TOLERANCE = 1;
-        const AMOUNT = /[$€£¥₹][\d,.]+/g;
+        const WORD_OR_AMOUNT = /[A-Za-z]+|[$€£¥₹][\d,.]+/g;
         const defects = [];
         if (document.documentElement.scrollWidth > window.innerWidth) {
             defects.push('the page scrolls horizontally');
@@ -49,14 +49,14 @@ function findLayoutDefects(page) {
             if (box.left < -TOLERANCE || box.right > window.innerWidth + TOLERANCE) {
                 defects.push(`outside the window: ${node.data}`);
             }
-            for (const { 0: amount, index } of node.data.matchAll(AMOUNT)) {
-                const lines = measureText(node, index, index + amount.length);
-                if (
-                    lines.some(
-                        (line) => line.top !== lines[0].top || line.right > box.right + TOLERANCE,
-                    )
-                ) {
-                    defects.push(`amount split or cut off: ${node.data}`);
+            for (const { 0: token, index } of node.data.matchAll(WORD_OR_AMOUNT)) {
+                const lines = measureText(node, index, index + token.length);
+                const isSplit = lines.some((line) => line.top !== lines[0].top);
+                // A long name may end in an ellipsis, but an amount may not.
+                const isCutOff =
+                    /\d/.test(token) && lines.some((line) => line.right > box.right + TOLERANCE);
+                if (isSplit || isCutOff) {
+                    defects.push(`"${token}" is split or cut off: ${node.data}`);
                 }
             }
         }

@@ -1,5 +1,6 @@
 import {
     act,
+    fireEvent,
     render,
     screen,
     userEvent,
@@ -40,6 +41,15 @@ export async function fillField(label, text) {
 export async function pickDate(label, date) {
     const [year, month, day] = date.split('-').map(Number);
     await pressButton(new RegExp(`^${label}, `));
+    // The calendar renders its months once it knows its size.
+    const dialog = await screen.findByLabelText(label);
+    for (const view of dialog.findAll(
+        (node) => typeof node.type === 'string' && node.props.onLayout,
+    )) {
+        fireEvent(view, 'layout', {
+            nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 426 } },
+        });
+    }
     await userEvent.press(
         await screen.findByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`),
     );

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COLORS, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+
+/** A `trailing` element that leaves the text less than this width moves under it. */
+const MIN_TEXT_WIDTH = 88;
 
 /**
  * A title and subtitle between an icon (or any `leading` element) and a `trailing` element. With
@@ -23,21 +26,24 @@ function ListRow({
     style,
     ...props
 }) {
+    const { fontScale } = useWindowDimensions();
     const Container = props.onPress ? Touchable : View;
     return (
         <Container style={[styles.row, style]} {...props}>
             {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
-            <View style={styles.text}>
-                <AppText variant="row" numberOfLines={3} style={titleStyle}>
-                    {title}
-                </AppText>
-                {Boolean(subtitle) && (
-                    <AppText variant="caption" color={subtitleColor}>
-                        {subtitle}
+            <View style={styles.content}>
+                <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+                    <AppText variant="row" numberOfLines={3} style={titleStyle}>
+                        {title}
                     </AppText>
-                )}
+                    {Boolean(subtitle) && (
+                        <AppText variant="caption" color={subtitleColor}>
+                            {subtitle}
+                        </AppText>
+                    )}
+                </View>
+                {trailing}
             </View>
-            {trailing}
             {hasChevron && <Icon name="chevron-forward" size={18} color={COLORS.textSecondary} />}
         </Container>
     );
@@ -51,7 +57,16 @@ const styles = StyleSheet.create({
         minHeight: 60,
         paddingVertical: SPACING.sm + 2,
     },
-    text: { flex: 1 },
+    content: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        columnGap: SPACING.sm,
+        rowGap: 2,
+    },
+    text: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default ListRow;

@@ -42,7 +42,7 @@ function HeroAmountField({
     const fontSize = useFittedFontSize({
         characterCount: prefix.length + digits.length + 1,
         maxFontSize: 44,
-        inset: SPACING.xl + (hasSignControl ? MIN_TOUCH_SIZE + SPACING.md : 0),
+        inset: SPACING.xl + SPACING.lg + (hasSignControl ? MIN_TOUCH_SIZE + SPACING.md : 0),
     });
     const textStyle = [styles.text, { fontSize }, sign && { color: COLORS.negative }];
 
@@ -95,7 +95,8 @@ function HeroAmountField({
 
 const styles = StyleSheet.create({
     field: { alignItems: 'center', paddingVertical: SPACING.sm },
-    row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+    // The padding balances the sizer's, so that the figure is centred under its label.
+    row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', paddingLeft: SPACING.lg },
     signControl: {
         alignItems: 'center',
         justifyContent: 'center',

@@ -4,6 +4,7 @@ import { buildAccount, buildExpenseTables, buildRecords } from '../../../testing
 import {
     fillField,
     listStoredRecords,
+    pickDate,
     pressButton,
     pressControl,
     renderApp,
@@ -55,6 +56,18 @@ test("a new account takes the device's currency and number format", async () => 
 
     expect(await listStoredRecords(services, 'accounts')).toMatchObject([
         { currency: 'EUR', startBalance: 123456 },
+    ]);
+});
+
+test('the picked balance date is stored', async () => {
+    const { services } = await openNewAccount();
+    await fillField('Name', 'Personal');
+    await pickDate('Balance date', '2027-01-04');
+
+    await pressButton('Save account');
+
+    expect(await listStoredRecords(services, 'accounts')).toMatchObject([
+        { startDate: '2027-01-04' },
     ]);
 });
 

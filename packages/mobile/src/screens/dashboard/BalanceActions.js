@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AccountAvatar from '../../components/AccountAvatar';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import ColumnRow from '../../components/ColumnRow';
 import OptionDialog from '../../components/overlays/OptionDialog';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { findLatestCheckpoint } from '../../records';
 import { selectActiveAccounts, selectRecords, selectScope } from '../../store/selectors';
@@ -39,20 +39,22 @@ function BalanceActions() {
 
     return (
         <>
-            <ColumnRow minColumnWidth={132}>
+            <View style={styles.buttons}>
                 <Button
                     icon="add"
+                    style={styles.addButton}
                     label={t('common.add')}
                     onPress={() => navigation.navigate('AddSeries')}
                 />
                 <Button
                     variant="secondary"
+                    style={styles.updateButton}
                     label={t('balance.title')}
                     onPress={() =>
                         scope.account ? updateBalance(scope.id) : setIsChoosingAccount(true)
                     }
                 />
-            </ColumnRow>
+            </View>
             {scope.account && (
                 <AppText variant="caption" style={styles.lastUpdate}>
                     {describeLastUpdate(scope.account)}
@@ -78,6 +80,9 @@ function BalanceActions() {
 }
 
 const styles = StyleSheet.create({
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm + 2 },
+    addButton: { flexGrow: 3 },
+    updateButton: { flexGrow: 1 },
     lastUpdate: { marginTop: -2, marginBottom: -6, textAlign: 'center' },
 });
 

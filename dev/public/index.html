@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Paytide</title>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+            }
+            body {
+                margin: 0;
+                overflow: hidden;
+                background: black;
+                color-scheme: dark;
+            }
+            /* A desktop window shows the app at the width of a phone. */
+            #root {
+                display: flex;
+                max-width: 430px;
+                margin: 0 auto;
+                overflow: hidden;
+            }
+            ::selection {
+                background: rgb(201 162 39 / 35%);
+            }
+        </style>
+    </head>
+    <body>
+        <div id="root"></div>
+    </body>
+</html>
