@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
 
+import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import SaveFooter from '../../components/fields/SaveFooter';
@@ -60,7 +61,7 @@ function JoinSyncForm() {
         >
             <ScreenScrollView gap={SPACING.md}>
                 <Banner message={t('sync.join.keepsData')} />
-                {wasConnected && <Banner message={t('sync.join.leavesGroup')} />}
+                {wasConnected && <AppText variant="caption">{t('sync.join.leavesGroup')}</AppText>}
                 <TextField
                     control={editor.control}
                     name="syncCode"

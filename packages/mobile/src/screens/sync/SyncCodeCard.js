@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import AppText from '../../components/AppText';
@@ -10,17 +10,19 @@ import Card from '../../components/Card';
 import ColumnRow from '../../components/ColumnRow';
 import ErrorBanner from '../../components/ErrorBanner';
 import { showToast } from '../../components/overlays/ToastHost';
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { readSyncCode } from '../../store/sync/connection';
 import { describeSyncError } from './describeSyncError';
 
 const HIDDEN_GROUPS = Array(6).fill('••••');
+const MIN_GROUP_WIDTH = 72;
 
 /** The sync code, hidden until asked for. It is read from the secure store only then. */
 function SyncCodeCard() {
     const { t } = useTranslation();
     const dispatch = useDispatch();
+    const { fontScale } = useWindowDimensions();
     const [visibleCode, setVisibleCode] = useState(null);
     const { runAction, errorMessage } = useAsyncAction(describeSyncError);
 
@@ -33,6 +35,7 @@ function SyncCodeCard() {
         showToast({ message: t(isCopied ? 'sync.code.copied' : 'sync.code.copyFailed') });
     }
 
+    const minWidth = MIN_GROUP_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
     const groups = visibleCode?.split('-') ?? HIDDEN_GROUPS;
     // Spaces make a screen reader spell each group instead of pronouncing it.
     const spelledCode = groups.map((group) => Array.from(group).join(' ')).join(', ');
@@ -46,7 +49,7 @@ function SyncCodeCard() {
                 style={styles.groups}
             >
                 {groups.map((group, index) => (
-                    <View key={index} style={styles.group}>
+                    <View key={index} style={[styles.group, { minWidth }]}>
                         <AppText variant="title" style={styles.characters}>
                             {group}
                         </AppText>
@@ -77,7 +80,7 @@ const styles = StyleSheet.create({
     // At a large font size a group outgrows a third of the row, and the rest wrap.
     group: {
         flexGrow: 1,
-        minWidth: '30%',
+        flexBasis: '30%',
         paddingVertical: SPACING.sm + SPACING.xs,
         borderRadius: RADII.input,
         backgroundColor: COLORS.well,
