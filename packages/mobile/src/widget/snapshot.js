@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { buildOutlook } from '../forecast';
 import { createFormatters } from '../locales/formatters';
 import { i18n } from '../locales/i18n';
-import { addDays } from '../utils/calendar';
+import { addDays, countDaysBetween } from '../utils/calendar';
 
 /** A snapshot lasts 24 hours, which span three dates when one of them is a 23-hour day. */
 const DAY_OFFSETS = [0, 1, 2];
@@ -43,42 +43,60 @@ export function getScopeName({ account }) {
     return account?.name ?? i18n.t('common.allAccounts');
 }
 
+/** An outlook also serves the later dates of its week, up to the day before its payday. */
+function listDayFigures(records, { accountIds, today, weekStart }) {
+    let outlook = null;
+    return DAY_OFFSETS.map((offset) => {
+        const date = addDays(today, offset);
+        if (outlook === null || date > outlook.week.toDate || date === outlook.nextPayday?.date) {
+            outlook = buildOutlook(records, { accountIds, today: date, weekStart });
+        }
+        const { projection, week, nextPayday } = outlook;
+        return {
+            date,
+            balance: projection.balances[countDaysBetween(projection.fromDate, date)],
+            weekNet: week.net,
+            payday: nextPayday?.date ?? null,
+        };
+    });
+}
+
 /** With `hideAmounts` the flags are false, as a colour would reveal the sign. */
-function formatDay({ todayBalance, week, nextPayday }, options) {
-    const { formatDate, formatMoney, splitMoney } = createFormatters(options);
-    const { whole, fraction } = splitMoney(todayBalance);
-    const paydayText = nextPayday ? formatDate(nextPayday.date) : i18n.t('widget.noPayday');
+function formatDay({ date, balance, weekNet, payday }, { locale, currency, hideAmounts }) {
+    const { formatDate, formatMoney, splitMoney } = createFormatters({
+        locale,
+        currency,
+        hideAmounts,
+        today: date,
+    });
+    const { whole, fraction } = splitMoney(balance);
+    const paydayText = payday ? formatDate(payday) : i18n.t('widget.noPayday');
     return {
-        date: options.today,
+        date,
         balanceWhole: whole,
         balanceFraction: fraction,
-        isBalanceNegative: !options.hideAmounts && todayBalance < 0,
-        weekNetText: formatMoney(week.net, { showPlus: true }),
-        isWeekNetPositive: !options.hideAmounts && week.net > 0,
+        isBalanceNegative: !hideAmounts && balance < 0,
+        weekNetText: formatMoney(weekNet, { showPlus: true }),
+        isWeekNetPositive: !hideAmounts && weekNet > 0,
         paydayText,
-        paydayCaption: nextPayday ? i18n.t('widget.paydayOn', { date: paydayText }) : paydayText,
+        paydayCaption: payday ? i18n.t('widget.paydayOn', { date: paydayText }) : paydayText,
     };
 }
 
 /** Builds the snapshot entry of `scope`, an element of the store's selectScopes. */
 export function buildEntry(scope, { records, today, weekStart, locale, hideAmounts }) {
     const { id, account, accountIds, currency } = scope;
-    const dates = DAY_OFFSETS.map((offset) => addDays(today, offset));
-    const outlooks = dates.map((date) =>
-        buildOutlook(records, { accountIds, today: date, weekStart }),
-    );
-    const [{ todayBalance, week, nextPayday }] = outlooks;
+    const dayFigures = listDayFigures(records, { accountIds, today, weekStart });
+    const [{ balance, weekNet, payday }] = dayFigures;
     const getVisibleAmount = (amount) =>
         hideAmounts || !Number.isSafeInteger(amount) ? null : amount;
     return {
         id,
         name: getScopeName(scope),
         colour: account?.colour ?? null,
-        balanceToday: getVisibleAmount(todayBalance),
-        weekNet: getVisibleAmount(week.net),
-        nextPayday: nextPayday?.date ?? null,
-        days: outlooks.map((outlook, index) =>
-            formatDay(outlook, { locale, currency, hideAmounts, today: dates[index] }),
-        ),
+        balanceToday: getVisibleAmount(balance),
+        weekNet: getVisibleAmount(weekNet),
+        nextPayday: payday,
+        days: dayFigures.map((figures) => formatDay(figures, { locale, currency, hideAmounts })),
     };
 }
