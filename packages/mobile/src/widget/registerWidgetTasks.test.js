@@ -12,6 +12,8 @@ jest.mock('expo-background-task', () => ({
     registerTaskAsync: jest.fn(),
 }));
 
+jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+
 async function registerTasks(options) {
     const services = await createTestServices({ records: buildWidgetRecords(), ...options });
     registerWidgetTasks(services);

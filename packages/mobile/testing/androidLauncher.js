@@ -1,0 +1,37 @@
+import { NativeModules } from 'react-native';
+
+/** Importing this module first installs a native side for react-native-android-widget. */
+
+const INSTANCES = [
+    { widgetId: 1, widgetName: 'MediumBalance', width: 340, height: 170 },
+    { widgetId: 2, widgetName: 'SmallBalance', width: 160, height: 170 },
+];
+
+const treesByWidgetId = new Map();
+
+NativeModules.AndroidWidget = {
+    drawWidgetById: ({ light }, _widgetName, widgetId) => treesByWidgetId.set(widgetId, light),
+    finishWidgetConfiguration: jest.fn(),
+    getWidgetInfo: async (name) => INSTANCES.filter(({ widgetName }) => widgetName === name),
+};
+
+export function getWidgetInfo(widgetId) {
+    return INSTANCES.find((instance) => instance.widgetId === widgetId);
+}
+
+/** Returns the tree that the library last sent to the native side for `widgetId`. */
+export function getWidgetTree(widgetId) {
+    return treesByWidgetId.get(widgetId);
+}
+
+function listTextProps({ type, props, children }) {
+    return type === 'TextWidget' ? [props] : children.flatMap(listTextProps);
+}
+
+export function listWidgetTexts(widgetId) {
+    return listTextProps(getWidgetTree(widgetId)).map(({ text }) => text);
+}
+
+export function getTextColor(widgetId, text) {
+    return listTextProps(getWidgetTree(widgetId)).find((props) => props.text === text).color;
+}
