@@ -1,6 +1,6 @@
 import { toDateString } from '../utils/calendar';
+import { compareStrings, groupByField } from '../utils/collections';
 import { subtractAmounts } from './amounts';
-import { compareStrings, groupByField } from './collections';
 import { isInScope } from './plan';
 import { findOverride, getOccurrenceKey, listOccurrences } from './traversal';
 

@@ -1,4 +1,4 @@
-import { compareStrings, groupByField } from './collections';
+import { compareStrings, groupByField } from '../utils/collections';
 import { listOccurrences, visitOccurrences } from './traversal';
 
 /** Sums `seriesList` per day from `fromDay` to `toDay`. Index 0 also holds every earlier day. */

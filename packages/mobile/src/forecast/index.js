@@ -45,6 +45,9 @@ export { compareScenario, findOrphanedChanges, projectScenarioBaseline } from '.
  */
 export { listScheduledDates, shiftWeekendDate } from './schedules';
 
+/** Queries of series records that the edits share with the engine. */
+export { getSeriesType, indexChildRecords, listSeries, listSeriesAccountIds } from './series';
+
 /**
  * listSeriesOccurrences(records, seriesId, {fromDate, toDate}): SeriesOccurrence[]
  * findNextOccurrences(records, {today}): {[seriesId]: SeriesOccurrence|null}

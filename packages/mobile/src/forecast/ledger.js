@@ -1,6 +1,6 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
+import { groupByField } from '../utils/collections';
 import { addAmounts } from './amounts';
-import { groupByField } from './collections';
 import { indexGoalBills } from './goalPayments';
 import { compilePlan } from './plan';
 import { getOccurrenceKey, visitOccurrences } from './traversal';
@@ -26,7 +26,7 @@ function createDailyArray(fromDay, toDay) {
 /** Finds the latest checkpoint on or before `fromDay`; no earlier day affects the balance. */
 function findReplayDay(account, fromDay) {
     const earlierDays = Array.from(account.checkpoints.keys()).filter((day) => day <= fromDay);
-    return earlierDays.length > 0 ? earlierDays.reduce((a, b) => Math.max(a, b)) : fromDay;
+    return earlierDays.length > 0 ? Math.max(...earlierDays) : fromDay;
 }
 
 /** Calls `visit` with the part of each occurrence that the account, and not a goal, pays. */
@@ -124,7 +124,9 @@ export function summarizeBalances(balances, fromDay) {
     }
     const lowest = { balance: balances[lowestIndex], date: toDateString(fromDay + lowestIndex) };
     const firstNegativeDate =
-        lowest.balance < 0 ? toDateString(fromDay + balances.findIndex((b) => b < 0)) : null;
+        lowest.balance < 0
+            ? toDateString(fromDay + balances.findIndex((balance) => balance < 0))
+            : null;
     return { lowest, firstNegativeDate };
 }
 

@@ -1,6 +1,6 @@
 import { addMonths, toDateString, toDayNumber } from '../utils/calendar';
+import { groupByField } from '../utils/collections';
 import { subtractAmounts, sumAmounts } from './amounts';
-import { groupByField } from './collections';
 import { searchForward } from './horizon';
 import { projectPeriods } from './periods';
 import { compilePlan, getStartDay } from './plan';

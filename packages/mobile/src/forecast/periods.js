@@ -35,10 +35,11 @@ function buildPeriod(ledger, fromDay, toDay, entries) {
     const [openingBalance] = sliceBalances(ledger, fromDay - 1, fromDay - 1);
     const balances = sliceBalances(ledger, fromDay, toDay);
     const closingBalance = balances[balances.length - 1];
-    entries.reduce((balance, entry) => {
-        entry.balance = addAmounts(balance, entry.delta);
-        return entry.balance;
-    }, openingBalance);
+    let runningBalance = openingBalance;
+    for (const entry of entries) {
+        runningBalance = addAmounts(runningBalance, entry.delta);
+        entry.balance = runningBalance;
+    }
     return {
         fromDate: toDateString(fromDay),
         toDate: toDateString(toDay),

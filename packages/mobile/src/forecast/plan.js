@@ -1,6 +1,6 @@
 import { toDayNumber } from '../utils/calendar';
-import { groupByField } from './collections';
-import { compileSeries, indexChildRecords } from './series';
+import { groupByField } from '../utils/collections';
+import { compileSeries, indexChildRecords, listSeries, listSeriesAccountIds } from './series';
 
 /**
  * The records that decide the forecast of a set of accounts (the scope), in day numbers.
@@ -62,7 +62,9 @@ export function linkSeries(series, accountsById, goal) {
 
 /** @returns {Plan} */
 export function compilePlan(records, accountIds) {
-    const startDays = new Map(records.accounts.map((a) => [a.id, toDayNumber(a.startDate)]));
+    const startDays = new Map(
+        records.accounts.map(({ id, startDate }) => [id, toDayNumber(startDate)]),
+    );
     const reconciliations = groupByField(records.reconciliations, 'accountId');
     const accounts = records.accounts
         .filter(({ id }) => accountIds.includes(id))
@@ -74,12 +76,11 @@ export function compilePlan(records, accountIds) {
     const goals = validGoals.filter(({ accountId }) => accountsById.has(accountId));
     const findGoal = ({ type, goalId }) => (type !== 'transfer' && goalsById.get(goalId)) || null;
 
-    const listScopeAccountIds = ({ type, accountId, toAccountId }) =>
-        (type === 'transfer' ? [accountId, toAccountId] : [accountId]).filter((id) =>
-            accountsById.has(id),
-        );
-    const seriesRecords = records.incomeSources.concat(records.expenses);
-    const scopeRecords = seriesRecords.filter((record) => listScopeAccountIds(record).length > 0);
+    const listScopeAccountIds = (record) =>
+        listSeriesAccountIds(record).filter((id) => accountsById.has(id));
+    const scopeRecords = listSeries(records).filter(
+        (record) => listScopeAccountIds(record).length > 0,
+    );
     const relevantGoals = new Set(goals.concat(scopeRecords.map(findGoal).filter(Boolean)));
     const goalRecords = records.expenses.filter(
         (record) =>

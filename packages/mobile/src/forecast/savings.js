@@ -1,6 +1,6 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
+import { groupByField } from '../utils/collections';
 import { addAmounts } from './amounts';
-import { groupByField } from './collections';
 import { calculateMonthlyAmount, findReachDate, projectSavedAmounts } from './goals';
 import { addYears } from './horizon';
 import { projectLedger } from './ledger';
@@ -34,7 +34,8 @@ import { compilePlan } from './plan';
 
 function buildGoalProgress(goal, linkedSeries, savedAmounts, options) {
     const [savedAmount] = savedAmounts;
-    const listIds = (type) => linkedSeries.filter((s) => s.type === type).map(({ id }) => id);
+    const listIds = (type) =>
+        linkedSeries.filter((series) => series.type === type).map(({ id }) => id);
     return {
         goalId: goal.id,
         savedAmount,

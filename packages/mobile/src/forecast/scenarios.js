@@ -1,11 +1,11 @@
-import { DAYS_PER_WEEK, addDays, countDaysBetween, toDayNumber } from '../utils/calendar';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, toDayNumber } from '../utils/calendar';
+import { compareStrings } from '../utils/collections';
 import { addAmounts, subtractAmounts } from './amounts';
-import { compareStrings } from './collections';
 import { findReachDate, projectSavedAmounts } from './goals';
 import { addYears } from './horizon';
 import { projectLedger, summarizeBalances } from './ledger';
 import { compilePlan, linkSeries } from './plan';
-import { compileSeries, indexChildRecords } from './series';
+import { compileSeries, indexChildRecords, listSeries } from './series';
 import { listOccurrences } from './traversal';
 
 /**
@@ -172,6 +172,6 @@ export function compareScenario(baseline, changes) {
 
 /** Returns those of `changes` that refer to a series that is not in `records`. */
 export function findOrphanedChanges(records, changes) {
-    const seriesIds = new Set(records.incomeSources.concat(records.expenses).map(({ id }) => id));
+    const seriesIds = new Set(listSeries(records).map(({ id }) => id));
     return changes.filter(({ seriesId }) => seriesId !== null && !seriesIds.has(seriesId));
 }

@@ -1,5 +1,5 @@
 import { toDayNumber } from '../utils/calendar';
-import { groupByField } from './collections';
+import { groupByField } from '../utils/collections';
 import { compileSchedule } from './schedules';
 
 /**
@@ -18,6 +18,21 @@ import { compileSchedule } from './schedules';
  * @property {number} replacementDay From this final day on, `replacementAmount` is the amount.
  * @property {number} replacementAmount
  */
+
+/** Lists the income sources and the expenses. */
+export function listSeries(records) {
+    return records.incomeSources.concat(records.expenses);
+}
+
+/** @returns {'income'|'bill'|'allocation'|'transfer'} */
+export function getSeriesType(series) {
+    return series.type ?? 'income';
+}
+
+/** Lists the accounts that `series` belongs to: two for a transfer, otherwise one. */
+export function listSeriesAccountIds({ type, accountId, toAccountId }) {
+    return type === 'transfer' ? [accountId, toAccountId] : [accountId];
+}
 
 /** Groups the child tables of `records` by series id. */
 export function indexChildRecords(records) {
@@ -63,7 +78,7 @@ export function compileSeries(record, childRecords) {
     return {
         id: record.id,
         record,
-        type: record.type ?? 'income',
+        type: getSeriesType(record),
         schedules,
         segments: compileSegments(childRecords.segments.get(record.id)),
         overrides: compileOverrides(childRecords.overrides.get(record.id)),

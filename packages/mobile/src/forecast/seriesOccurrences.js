@@ -1,6 +1,6 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
 import { searchForward } from './horizon';
-import { compileSeries, indexChildRecords } from './series';
+import { compileSeries, indexChildRecords, listSeries } from './series';
 import { findOverride, getOccurrenceKey, listOccurrences } from './traversal';
 
 /**
@@ -34,10 +34,6 @@ function toSeriesOccurrence(occurrence) {
     };
 }
 
-function listSeriesRecords(records) {
-    return records.incomeSources.concat(records.expenses);
-}
-
 /**
  * Lists the occurrences of one series whose final date is in the range, ascending. It includes
  * skipped occurrences and those before the account's start date. An unknown `seriesId` has none.
@@ -45,7 +41,7 @@ function listSeriesRecords(records) {
  * @returns {SeriesOccurrence[]}
  */
 export function listSeriesOccurrences(records, seriesId, { fromDate, toDate }) {
-    const record = listSeriesRecords(records).find(({ id }) => id === seriesId);
+    const record = listSeries(records).find(({ id }) => id === seriesId);
     if (!record) {
         return [];
     }
@@ -63,7 +59,7 @@ export function findNextOccurrences(records, { today }) {
     const childRecords = indexChildRecords(records);
     const tomorrow = toDayNumber(today) + 1;
     return Object.fromEntries(
-        listSeriesRecords(records).map((record) => {
+        listSeries(records).map((record) => {
             const series = compileSeries(record, childRecords);
             const [occurrence] = searchForward(tomorrow, 1, (fromDay, toDay) =>
                 listOccurrences(series, fromDay, toDay),

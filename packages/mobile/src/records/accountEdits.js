@@ -1,4 +1,5 @@
 import { MAX_ACCOUNT_COUNT } from '../constants/limits';
+import { sortByField } from '../utils/collections';
 import { getCurrencyDecimals } from '../utils/currencies';
 import { createDeletions, createUpserts, mergeChangeSets } from './changeSet';
 import { EditError } from './EditError';
@@ -10,7 +11,7 @@ import {
     requireRecord,
 } from './recordQueries';
 import { deleteScenario } from './scenarioEdits';
-import { readSeriesStates, sortByField, writeSeriesState } from './seriesState';
+import { readSeriesStates, writeSeriesState } from './seriesState';
 
 /** Lists all accounts in the user's order. Two phones can assign one `sortOrder`; ids break ties. */
 export function listSortedAccounts(records) {

@@ -10,6 +10,7 @@
  */
 import { projectDailyBalances } from '../forecast';
 import { MAX_DATE } from '../utils/calendar';
+import { sortByField } from '../utils/collections';
 import { applyChangeSet, createUpserts, mergeChangeSets } from './changeSet';
 import { deriveRecordId } from './recordIds';
 import {
@@ -18,12 +19,7 @@ import {
     listAccountSeries,
     listSeriesAccountIds,
 } from './recordQueries';
-import {
-    listAllOccurrences,
-    listOccurrencesInRange,
-    readSeriesStates,
-    sortByField,
-} from './seriesState';
+import { listAllOccurrences, listOccurrencesInRange, readSeriesStates } from './seriesState';
 
 /** @returns {Checkpoint|null} The account's latest checkpoint on or before `toDate`. */
 export function findLatestCheckpoint(records, accountId, toDate = MAX_DATE) {

@@ -6,6 +6,7 @@ import {
     buildReconciliation,
     buildRecords,
 } from '../../testing/recordFactories';
+import { applyChangeSet, invertChangeSet } from './changeSet';
 import {
     findOccurrence,
     listOverriddenOccurrences,
@@ -15,6 +16,7 @@ import {
     skipOccurrence,
 } from './index';
 import { applyEdit, getBalance, getErrorCode, listPayments } from './testing/editHelpers';
+import { buildRent, editSeries } from './testing/seriesFixtures';
 
 const TODAY = '2027-01-20';
 const RECORDS = buildRecords(buildExpenseTables({ amount: 900 }), {
@@ -87,4 +89,13 @@ test('irregular pay moved past the end date still counts', () => {
 
 test('skipped irregular pay is deleted', () => {
     expect(applyEdit(RECORDS, skipOccurrence, INVOICE, TODAY).irregularPays).toEqual([]);
+});
+
+test('undoing a skip keeps an edit of the series that came after it', () => {
+    const records = buildRent();
+    const input = { seriesId: 'rent', key: 'rent:2027-04-01' };
+    const changeSet = skipOccurrence(records, input);
+    const renamed = editSeries(applyChangeSet(records, changeSet), { name: 'Lease' });
+    const undone = applyChangeSet(renamed, invertChangeSet(records, changeSet));
+    expect(undone).toMatchObject({ expenses: [{ name: 'Lease' }], overrides: [] });
 });

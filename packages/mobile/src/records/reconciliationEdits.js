@@ -1,6 +1,6 @@
 /** "Update balance": states what the bank shows today, and which items have gone through. */
-import { groupByField } from '../forecast/collections';
-import { addDays } from '../utils/calendar';
+import { addDays, getLatestDate } from '../utils/calendar';
+import { groupByField } from '../utils/collections';
 import { applyChangeSet, createDeletions, createUpserts, mergeChangeSets } from './changeSet';
 import {
     findLatestCheckpoint,
@@ -13,7 +13,7 @@ import {
 import { EditError } from './EditError';
 import { changeOccurrence } from './occurrenceEdits';
 import { listSeries, requireRecord } from './recordQueries';
-import { getLatestDate, readSeriesStates, writeSeriesState } from './seriesState';
+import { readSeriesStates, writeSeriesState } from './seriesState';
 
 const PAST_DAY_COUNT = 7;
 const FUTURE_DAY_COUNT = 3;

@@ -1,4 +1,7 @@
+import { getSeriesType, listSeries, listSeriesAccountIds } from '../forecast';
 import { EditError } from './EditError';
+
+export { getSeriesType, listSeries, listSeriesAccountIds };
 
 const NOT_FOUND_CODES = {
     accounts: 'accountNotFound',
@@ -28,23 +31,8 @@ export function findEditedRecord(records, table, { id, isExisting }) {
     return isExisting ? requireRecord(records, table, id) : findRecord(records, table, id);
 }
 
-/** Lists the income sources and the expenses. */
-export function listSeries(records) {
-    return records.incomeSources.concat(records.expenses);
-}
-
 export function findSeries(records, seriesId) {
     return listSeries(records).find(({ id }) => id === seriesId);
-}
-
-/** @returns {'income'|'bill'|'allocation'|'transfer'} */
-export function getSeriesType(series) {
-    return series.type ?? 'income';
-}
-
-/** Lists the accounts that `series` belongs to: two for a transfer, otherwise one. */
-export function listSeriesAccountIds({ type, accountId, toAccountId }) {
-    return type === 'transfer' ? [accountId, toAccountId] : [accountId];
 }
 
 /** Lists the series of an account, including the transfers into it. */

@@ -1,7 +1,9 @@
 /** Applies the amount, adjustments and irregular pay of the editor to a series state. */
+import { getEarliestDate, getLatestDate } from '../utils/calendar';
+import { sortByField } from '../utils/collections';
 import { EditError } from './EditError';
 import { listPastOccurrences, splitScheduledDates } from './seriesHistory';
-import { getEarliestDate, getLatestDate, listSchedules, sortByField } from './seriesState';
+import { listSchedules } from './seriesState';
 import { getAmountOnDate } from './seriesValues';
 
 /** Replaces the segments from `fromDate` to `toDate` with one of `amount` at `fromDate`. */

@@ -1,9 +1,7 @@
 /** Separates the past of a series from its future, and keeps the past fixed across an edit. */
 import { listScheduledDates } from '../forecast';
-import { addDays, MIN_DATE } from '../utils/calendar';
+import { addDays, getEarliestDate, getLatestDate, MIN_DATE } from '../utils/calendar';
 import {
-    getEarliestDate,
-    getLatestDate,
     listAllOccurrences,
     listSchedules,
     removeUnusedChildren,

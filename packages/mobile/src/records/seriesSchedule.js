@@ -5,6 +5,7 @@ import {
     addMonths,
     countDaysBetween,
     DAYS_PER_WEEK,
+    getLatestDate,
     getMonthStartDate,
     MIN_DATE,
     MONTHS_PER_YEAR,
@@ -19,7 +20,7 @@ import {
     splitScheduledDates,
     stopSeries,
 } from './seriesHistory';
-import { getLatestDate, listAllOccurrences } from './seriesState';
+import { listAllOccurrences } from './seriesState';
 
 const MEAN_MONTH_LENGTH = 365.25 / MONTHS_PER_YEAR;
 const RECURRENCE_FIELDS = ['frequency', 'dayA', 'dayB', 'intervalCount', 'weekendShift'];

@@ -8,28 +8,17 @@
  * @property {object[]} overrides
  * @property {{id: string, date: string, amount: number}[]} irregularPays
  */
-import { listSeriesOccurrences } from '../forecast';
-import { compareStrings } from '../forecast/collections';
-import { indexChildRecords } from '../forecast/series';
-import { addMonths, MIN_DATE, MONTHS_PER_YEAR } from '../utils/calendar';
+import { indexChildRecords, listSeriesOccurrences } from '../forecast';
+import { addMonths, getLatestDate, MIN_DATE, MONTHS_PER_YEAR } from '../utils/calendar';
+import { sortByField } from '../utils/collections';
 import { createDeletions, createUpserts, mergeChangeSets } from './changeSet';
 import { EditError } from './EditError';
 import { deriveRecordId } from './recordIds';
 import { findSeries, getSeriesType } from './recordQueries';
 
+export { sortByField };
+
 export const EMPTY_OVERRIDE = { newDate: null, newAmount: null, skipped: false };
-
-export function sortByField(items, field) {
-    return [...items].sort((left, right) => compareStrings(left[field], right[field]));
-}
-
-export function getLatestDate(dates) {
-    return dates.reduce((latestDate, date) => (date > latestDate ? date : latestDate));
-}
-
-export function getEarliestDate(dates) {
-    return dates.reduce((earliestDate, date) => (date < earliestDate ? date : earliestDate));
-}
 
 export function listSchedules(record) {
     return [...record.previousSchedules, record];
@@ -120,20 +109,26 @@ export function removeUnusedChildren(state) {
 
 const ID_DATE_FIELDS = { amountSegments: 'effectiveFrom', overrides: 'originalDate' };
 
-/** Returns the change set that replaces `storedState` with `state`. Either can be null. */
+/**
+ * Returns the change set that replaces `storedState` with `state`. Either can be null. It omits
+ * unchanged records, so that undoing it does not revert their later edits.
+ */
 export function writeSeriesState(storedState, state) {
     const storedTables = storedState && toTables(storedState);
     const tables = state && toTables(state);
     const changeSets = Object.keys(tables ?? storedTables).flatMap((table) => {
-        const tableRecords = (tables?.[table] ?? []).map((record) => ({
+        const storedRecords = storedTables?.[table] ?? [];
+        const nextRecords = (tables?.[table] ?? []).map((record) => ({
             ...record,
             id: record.id ?? deriveRecordId(table, record.seriesId, record[ID_DATE_FIELDS[table]]),
         }));
-        // The merge keeps the last change, so only the records that are not rewritten are deleted.
-        return [
-            createDeletions(table, storedTables?.[table] ?? []),
-            createUpserts(table, tableRecords),
-        ];
+        const nextIds = new Set(nextRecords.map(({ id }) => id));
+        const storedJson = new Set(storedRecords.map((record) => JSON.stringify(record)));
+        const removedRecords = storedRecords.filter(({ id }) => !nextIds.has(id));
+        const changedRecords = nextRecords.filter(
+            (record) => !storedJson.has(JSON.stringify(record)),
+        );
+        return [createDeletions(table, removedRecords), createUpserts(table, changedRecords)];
     });
     return mergeChangeSets(...changeSets);
 }

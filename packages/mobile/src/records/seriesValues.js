@@ -23,10 +23,11 @@
  */
 import { listScheduledDates } from '../forecast';
 import { getDayOfMonth } from '../utils/calendar';
+import { sortByField } from '../utils/collections';
 import { EditError } from './EditError';
 import { findRecord, getSeriesType, requireRecord } from './recordQueries';
 import { hasScheduledDate, splitScheduledDates } from './seriesHistory';
-import { readSeriesState, removeUnusedChildren, sortByField } from './seriesState';
+import { readSeriesState, removeUnusedChildren } from './seriesState';
 
 export const DEFAULT_SERIES_VALUES = {
     amount: null,

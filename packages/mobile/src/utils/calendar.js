@@ -56,6 +56,14 @@ export function countDaysBetween(fromDate, toDate) {
     return toDayNumber(toDate) - toDayNumber(fromDate);
 }
 
+export function getLatestDate(dates) {
+    return dates.reduce((latestDate, date) => (date > latestDate ? date : latestDate));
+}
+
+export function getEarliestDate(dates) {
+    return dates.reduce((earliestDate, date) => (date < earliestDate ? date : earliestDate));
+}
+
 /** Returns the weekday of `date`, from 0 (Sunday) to 6 (Saturday). */
 export function getWeekday(date) {
     return toWeekday(toDayNumber(date));
