@@ -2,6 +2,7 @@ const { expect, test } = require('@playwright/test');
 
 const { addAccount, createFirstAccount, switchAccount } = require('./support/accounts');
 const { getText, openApp, openTab } = require('./support/app');
+const { addGoal, getGoalCard } = require('./support/planning');
 const { addExpense, addIncome, openSeriesList, skipOccurrence } = require('./support/series');
 const { readCycle, readWeek } = require('./support/timeline');
 
@@ -77,4 +78,28 @@ test('transfers: a draw adds nothing to the combined totals, and a skip affects 
     expect(await readClosingBalance('Personal')).toBe('$500.00');
     expect(await readClosingBalance('Business')).toBe('$10,000.00');
     expect((await readWeek(page, '2027-02-15')).closingBalance).toBe('$7,000.00');
+});
+
+test('transfers: a tax bill paid from a goal leaves the balance unchanged and the goal at 0', async ({
+    page,
+}) => {
+    await openApp(page);
+    await createFirstAccount(page, { name: 'Business', balance: '2000', startDate: '2027-01-11' });
+    await addGoal(page, { name: 'Tax', target: '3600', startAmount: '3600' });
+    await expect(getGoalCard(page, 'Tax')).toContainText('$3,600.00 of $3,600.00');
+
+    await addExpense(page, {
+        name: 'Tax bill',
+        amount: '3600',
+        schedule: 'Once',
+        date: '2027-01-13',
+        goal: 'Tax',
+    });
+
+    await expect(getGoalCard(page, 'Tax')).toContainText('$0.00 of $3,600.00');
+    expect(await readWeek(page, '2027-01-13')).toMatchObject({
+        openingBalance: '$2,000.00',
+        rows: [{ name: 'Tax bill', balance: '$2,000.00' }],
+        closingBalance: '$2,000.00',
+    });
 });

@@ -7,6 +7,7 @@ const {
     getControl,
     getDialog,
     getText,
+    openTab,
     pickDate,
     pressButton,
     toggleSwitch,
@@ -19,7 +20,6 @@ const {
     skipOccurrence,
     stopSeries,
 } = require('../support/series');
-const { pressWeekRow } = require('../support/timeline');
 
 const TYPICAL = { example: 'typical' };
 const EMPTY = { example: 'empty' };
@@ -47,6 +47,12 @@ async function openIncomeSetup(page) {
     await fillField(page, 'Name', 'Personal');
     await pressButton(page, 'Save account');
     await waitForButton(page, 'Skip for now');
+}
+
+async function openEntryActions(page) {
+    await openTab(page, 'Weekly');
+    await pressButton(page, /^Electric.*Jan 14/);
+    await waitForButton(page, /^Edit the series/);
 }
 
 module.exports = [
@@ -135,6 +141,15 @@ module.exports = [
         },
     },
     {
+        name: 'stopped-bill-editor',
+        parameters: TYPICAL,
+        async open(page) {
+            await stopSeries(page, 'bill', 'Car loan');
+            await openSeries(page, 'bill', 'Car loan');
+            await expect(getText(page, /^This has stopped/)).toBeVisible();
+        },
+    },
+    {
         name: 'transfer-editor',
         parameters: LONG_NAMES,
         open: (page) => openSeries(page, 'transfer', 'Owner draw'),
@@ -189,14 +204,15 @@ module.exports = [
             await waitForButton(page, 'Stop from now on');
         },
     },
+    { name: 'entry-actions', open: openEntryActions },
     {
-        name: 'entry-actions',
+        name: 'occurrence-override',
         async open(page) {
-            await pressWeekRow(page, '2027-01-14', 'Electric');
-            await waitForButton(page, /^Edit the series/);
+            await openEntryActions(page);
+            await pressButton(page, /^Change only this one/);
+            await waitForButton(page, 'Save');
         },
     },
-    { name: 'occurrence-override', open: (page) => openOccurrence(page, '2027-01-14', 'Electric') },
     {
         name: 'occurrence-override-changed',
         parameters: TYPICAL,

@@ -24,6 +24,9 @@ function IncomeSetupScreen({ navigation, route }) {
     const accountIds = useMemo(() => [accountId], [accountId]);
     const itemsByType = useSelector((state) => selectSeriesItems(state, accountIds));
     const hasItems = Object.values(itemsByType).some((items) => items.length > 0);
+    const types = Object.keys(itemsByType).filter(
+        (type) => SETUP_TYPES.includes(type) || itemsByType[type].length > 0,
+    );
     const hasEverydaySpending = itemsByType.bill.some(
         ({ series }) => series.name === t('series.everyday.name'),
     );
@@ -41,7 +44,7 @@ function IncomeSetupScreen({ navigation, route }) {
         >
             <ScreenScrollView>
                 <AppText color={COLORS.textSecondary}>{t('series.setup.intro')}</AppText>
-                {SETUP_TYPES.map((type) => (
+                {types.map((type) => (
                     <Section key={type} title={t(`series.types.${type}.plural`)}>
                         <ListGroup>
                             {itemsByType[type].map((item) => (

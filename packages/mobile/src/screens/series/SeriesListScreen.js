@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -21,7 +20,7 @@ function SeriesListScreen({ navigation, route }) {
     const scope = useSelector(selectScope);
     const addableTypes = useSelector(selectAddableTypes);
     const itemsByType = useSelector((state) => selectSeriesItems(state, scope.accountIds));
-    const [chosenType, setChosenType] = useState(route.params?.type);
+    const chosenType = route.params?.type;
     const types = Object.keys(itemsByType).filter(
         (value) => addableTypes.includes(value) || itemsByType[value].length > 0,
     );
@@ -46,7 +45,7 @@ function SeriesListScreen({ navigation, route }) {
                         label: t(`series.types.${value}.plural`),
                     }))}
                     value={type}
-                    onChange={setChosenType}
+                    onChange={(value) => navigation.setParams({ type: value })}
                 />
             </View>
             {items.length > 0 ? (

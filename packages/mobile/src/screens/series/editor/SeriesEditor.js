@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import Banner from '../../../components/Banner';
 import HeroAmountField from '../../../components/fields/HeroAmountField';
 import SaveFooter from '../../../components/fields/SaveFooter';
 import SegmentedField from '../../../components/fields/SegmentedField';
@@ -25,6 +27,7 @@ import { useSeriesRemoval } from './useSeriesRemoval';
 /** The form of an income source, bill, allocation or transfer. `draft` is selectSeriesDraft's. */
 function SeriesEditor({ draft, isEverydaySpending = false }) {
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const commit = useCommit();
     const askSaveQuestions = useSaveQuestions();
     const removeSeries = useSeriesRemoval();
@@ -42,11 +45,21 @@ function SeriesEditor({ draft, isEverydaySpending = false }) {
         initialValues.adjustments.length > 0 || (isExisting && pattern !== 'once');
     const typeKey = `series.types.${type}`;
 
+    /** The form can change the type, so a list returns to the segment that holds the series. */
+    function returnToOrigin() {
+        const { routes, index } = navigation.getState();
+        if (routes[index - 1].name === 'SeriesList') {
+            navigation.popTo('SeriesList', { type });
+        } else {
+            navigation.goBack();
+        }
+    }
+
     async function saveValues(values) {
         const input = await askSaveQuestions(toSeriesInput(values, initialValues), values.name);
         if (input) {
             await commit(saveSeries, input);
-            editor.closeEditor();
+            editor.closeEditor(returnToOrigin);
         }
     }
 
@@ -73,6 +86,9 @@ function SeriesEditor({ draft, isEverydaySpending = false }) {
             footer={<SaveFooter editor={editor} label={t(`${typeKey}.save`)} onSave={saveValues} />}
         >
             <ScreenScrollView>
+                {draft.isStopped && pattern !== 'once' && (
+                    <Banner message={t('series.editor.ended')} />
+                )}
                 {!isIncome && !isEverydaySpending && (
                     <SegmentedField
                         control={control}

@@ -8,7 +8,12 @@ import {
     toScheduleFormValues,
 } from '../../../components/schedule/scheduleForm';
 import { i18n } from '../../../locales/i18n';
-import { DEFAULT_SERIES_VALUES, findSeries, getSeriesValues } from '../../../records';
+import {
+    DEFAULT_SERIES_VALUES,
+    findSeries,
+    getSeriesStatus,
+    getSeriesValues,
+} from '../../../records';
 import { amountSchema, nameSchema } from '../../../records/fieldSchemas';
 import { readSeriesState } from '../../../records/seriesState';
 import { selectAccountById, selectRecords, selectScope } from '../../../store/selectors';
@@ -47,7 +52,7 @@ function findOriginalAmount(records, { id, adjustments, nextDate }) {
  *
  * @returns {{
  *     values: object, accounts: object[], expenseTypes: string[], originalAmount: number|null,
- *     locale: string, currency: string,
+ *     isStopped: boolean, locale: string, currency: string,
  * }|null} `accounts` are those that the series can belong to. They share `currency`, so the typed
  *     amounts keep their meaning when the account changes.
  */
@@ -56,8 +61,9 @@ export function selectSeriesDraft(state, params) {
     if (params.seriesId && !findSeries(records, params.seriesId)) {
         return null;
     }
+    const today = selectToday(state);
     const values = params.seriesId
-        ? getSeriesValues(records, params.seriesId, { today: selectToday(state) })
+        ? getSeriesValues(records, params.seriesId, { today })
         : selectNewValues(state, params);
     const linkedAccounts = [values.accountId, values.toAccountId]
         .map((id) => selectAccountById(state, id))
@@ -72,6 +78,8 @@ export function selectSeriesDraft(state, params) {
         values,
         accounts,
         expenseTypes: ['bill', 'allocation', ...(allowsTransfer ? ['transfer'] : [])],
+        isStopped:
+            values.endDate !== null && !getSeriesStatus(records, values.id, { today }).hasUpcoming,
         originalAmount: findOriginalAmount(records, values),
         locale: selectLocale(state),
         currency,

@@ -3,7 +3,7 @@ import { useStore } from 'react-redux';
 
 import { useDialog } from '../../../components/overlays/DialogProvider';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { previewSeriesSave } from '../../../records';
+import { findSeries, previewSeriesSave } from '../../../records';
 import { selectRecords } from '../../../store/selectors';
 import { selectToday } from '../../../store/sessionSlice';
 import { describeOverride } from '../describeOverride';
@@ -29,11 +29,12 @@ export function useSaveQuestions() {
         return previewSeriesSave(selectRecords(state), input, context);
     }
 
-    function askApplyTo(options, name) {
+    function askApplyTo(options, input, name) {
+        const { frequency } = findSeries(selectRecords(store.getState()), input.id);
         const key = options.includes('future') ? 'apply' : 'applyAllOnly';
         return showDialog({
             title: t(`series.questions.${key}Title`),
-            message: t(`series.questions.${key}Message`, { name }),
+            message: t(`series.questions.${key}Message`, { name, context: frequency }),
             choices: options.map((value) => ({
                 value,
                 label: t(`series.questions.applyTo.${value}`),
@@ -60,7 +61,7 @@ export function useSaveQuestions() {
         const defaultPreview = previewSave(input);
         const { applyToOptions } = defaultPreview;
         const applyTo =
-            applyToOptions.length > 0 ? await askApplyTo(applyToOptions, name) : 'future';
+            applyToOptions.length > 0 ? await askApplyTo(applyToOptions, input, name) : 'future';
         if (!applyTo) {
             return null;
         }

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
 import { z } from 'zod';
 
@@ -14,6 +15,7 @@ import IconTile from '../../../components/IconTile';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import Sheet from '../../../components/layout/Sheet';
 import { ENTRY_KINDS } from '../../../constants/entryKinds';
+import { COLORS } from '../../../constants/theme';
 import { useCommit } from '../../../hooks/useCommit';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -129,6 +131,7 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
                         label={t('series.amount')}
                         currency={currency}
                         readOnly={isSkipSelected}
+                        style={isSkipSelected && styles.unusedAmount}
                     />
                     <DateField
                         control={control}
@@ -148,5 +151,9 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create({
+    unusedAmount: { color: COLORS.textSecondary, textDecorationLine: 'line-through' },
+});
 
 export default OccurrenceEditor;
