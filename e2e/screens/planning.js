@@ -114,7 +114,7 @@ module.exports = [
             await startScenario(page);
             await toggleSwitch(page, /^Include Car loan/);
             await chooseOption(page, '12 weeks');
-            await getText(page, 'New scenario').scrollIntoViewIfNeeded();
+            await getText(page, 'Unsaved scenario').scrollIntoViewIfNeeded();
         },
     },
     {

@@ -41,8 +41,7 @@ function YearRow({ yearNumber, toDate, incoming, outgoing, setAside, closingBala
                     label={t('savings.setAside')}
                     value={setAside}
                     color={COLORS.savings}
-                    variant="captionStrong"
-                    style={styles.closing}
+                    {...totalProps}
                 />
             </View>
         </View>
@@ -51,9 +50,14 @@ function YearRow({ yearNumber, toDate, incoming, outgoing, setAside, closingBala
 
 const styles = StyleSheet.create({
     year: { gap: SPACING.sm, paddingVertical: SPACING.sm + SPACING.xs },
-    line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-    total: { flexGrow: 1, minWidth: '28%' },
-    closing: { flexGrow: 1, minWidth: '28%', alignItems: 'flex-end' },
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        gap: SPACING.sm,
+    },
+    total: { minWidth: '28%' },
+    closing: { alignItems: 'flex-end' },
 });
 
 export default memo(YearRow);
