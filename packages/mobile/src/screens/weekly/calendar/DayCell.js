@@ -46,7 +46,7 @@ function DayCell({ day, balanceText, isToday, isSelected, disabled, formatters, 
                     maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
                     numberOfLines={1}
                     adjustsFontSizeToFit
-                    style={balance < 0 && styles.negative}
+                    style={balance < 0 && [styles.negative, isSelected && styles.selectedNegative]}
                 >
                     {balanceText}
                 </AppText>
@@ -82,6 +82,8 @@ const styles = StyleSheet.create({
         color: COLORS.negative,
         backgroundColor: applyOpacity(COLORS.negative, TINT_OPACITY),
     },
+    // The red tint over the selection's tint has less than 4.5:1 contrast with the text.
+    selectedNegative: { backgroundColor: COLORS.surface },
     markers: { flexDirection: 'row', alignItems: 'center', gap: 2, height: SPACING.sm },
 });
 
