@@ -53,35 +53,38 @@ function computeStates(records, edit, applyTo, context) {
     return [state, successor];
 }
 
-function canApplyToFuture(edit, context) {
+/** New irregular pay gets one fixed id, so that the results for both options can compare equal. */
+function draftRevision(edit, applyTo, today) {
+    return reviseSeries(edit, applyTo, { today, createId: () => 'draft' })[0];
+}
+
+/** Returns the series revised from the next occurrence on, or null when there is none. */
+function draftFutureRevision(edit, today) {
     try {
-        reviseSeries(edit, 'future', context);
-        return true;
+        return draftRevision(edit, 'future', today);
     } catch (error) {
         if (error.code !== 'noUpcomingOccurrence') {
             throw error;
         }
-        return false;
+        return null;
     }
 }
 
-function listApplyToOptions(edit, context) {
+function listApplyToOptions(edit, { today }) {
     const { storedState, changes } = edit;
-    const { today } = context;
     if (!storedState) {
         return [];
     }
-    if (!canApplyToFuture(edit, context)) {
+    const futureState = draftFutureRevision(edit, today);
+    if (!futureState) {
         return ['all'];
     }
     const isHistoryAffected =
         (changes.isAmountChanged || changes.isRecurrenceChanged || changes.isLinkChanged) &&
         listPastOccurrences(storedState, today).length > 0;
-    // New irregular pay needs the same ids in both results for them to compare equal.
-    const [futureState, allState] = ['future', 'all'].map(
-        (applyTo) => reviseSeries(edit, applyTo, { today, createId: () => 'draft' })[0],
-    );
-    return isHistoryAffected || !hasSamePast(futureState, allState, today) ? ['future', 'all'] : [];
+    const hasChoice =
+        isHistoryAffected || !hasSamePast(futureState, draftRevision(edit, 'all', today), today);
+    return hasChoice ? ['future', 'all'] : [];
 }
 
 function listDroppedOverrides(storedState, states) {
