@@ -276,3 +276,23 @@ describe('a series with a past', () => {
         ]);
     });
 });
+
+test('clearing the end date restarts a stopped series without its missed dates', async () => {
+    const services = await openBills([
+        buildExpenseTables({ amount: 90000, anchorDate: '2026-10-01', endDate: '2026-11-15' }),
+    ]);
+    await pressButton(/Rent/);
+    await pressButton(/^Ends, /);
+    await pressButton('Never');
+
+    await pressButton('Save bill');
+    await pressButton('From the next one on');
+
+    expect(await listStoredRecords(services, 'expenses')).toMatchObject([
+        {
+            anchorDate: '2027-02-01',
+            endDate: null,
+            previousSchedules: [{ anchorDate: '2026-10-01' }],
+        },
+    ]);
+});
