@@ -2,6 +2,7 @@ import { buildTimeline } from '../forecast';
 import { createFormatters } from '../locales/formatters';
 import { i18n } from '../locales/i18n';
 import { addDays, toLocalDate, toLocalDateString } from '../utils/calendar';
+import { groupByField } from '../utils/collections';
 
 /** iOS keeps at most this many pending notifications per app. */
 const MAX_REMINDER_COUNT = 64;
@@ -19,18 +20,15 @@ export function getReminderTime(date) {
 
 /** Lists `[dueDate, entries]` for the unpaid bills from `firstDate` on, in date order. */
 function listBillsByDate(records, accountIds, firstDate) {
-    const billsByDate = new Map();
-    for (let index = 0; index < RANGE_COUNT && billsByDate.size < MAX_REMINDER_COUNT; index += 1) {
+    const billDays = [];
+    for (let index = 0; index < RANGE_COUNT && billDays.length < MAX_REMINDER_COUNT; index += 1) {
         const fromDate = addDays(firstDate, index * RANGE_DAY_COUNT);
         const toDate = addDays(fromDate, RANGE_DAY_COUNT - 1);
         const { entries } = buildTimeline(records, { accountIds, fromDate, toDate });
-        for (const bill of entries.filter(
-            ({ kind, isIncluded }) => kind === 'bill' && !isIncluded,
-        )) {
-            billsByDate.set(bill.date, [...(billsByDate.get(bill.date) ?? []), bill]);
-        }
+        const bills = entries.filter(({ kind, isIncluded }) => kind === 'bill' && !isIncluded);
+        billDays.push(...groupByField(bills, 'date'));
     }
-    return Array.from(billsByDate).slice(0, MAX_REMINDER_COUNT);
+    return billDays.slice(0, MAX_REMINDER_COUNT);
 }
 
 function describeBills(bills, { accounts, hideAmounts, formatMoney }) {
