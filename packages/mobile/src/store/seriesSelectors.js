@@ -1,10 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findNextOccurrences } from '../forecast';
-import { compareStrings, groupByField } from '../forecast/collections';
 import { findSeries, getSeriesType, listOverriddenOccurrences } from '../records';
 import { listSeries, listSeriesAccountIds } from '../records/recordQueries';
-import { sortByField } from '../records/seriesState';
+import { compareStrings, groupByField, sortByField } from '../utils/collections';
 import { selectActiveAccounts, selectRecords, selectScope } from './selectors';
 import { selectToday } from './sessionSlice';
 

@@ -9,7 +9,7 @@ import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
 import { COLORS } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { sortByField } from '../../../records/seriesState';
+import { sortByField } from '../../../utils/collections';
 import AddRow from '../AddRow';
 import DatedAmountDialog from './DatedAmountDialog';
 import { useLatestItems } from './useLatestItems';
