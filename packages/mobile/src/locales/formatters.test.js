@@ -30,6 +30,10 @@ test('a date in another year has its year', () => {
     expect(buildFormatters().formatDate('2028-04-01')).toBe('Sat, Apr 1, 2028');
 });
 
+test('a locale with a Buddhist calendar still shows the Gregorian year', () => {
+    expect(buildFormatters({ locale: 'th-TH' }).formatDate('2028-04-01')).toMatch(/2028$/);
+});
+
 test.each([
     ['2027-01-10', '3 days ago'],
     ['2027-01-12', 'yesterday'],

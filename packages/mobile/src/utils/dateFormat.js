@@ -28,7 +28,8 @@ function getDateFormatter(locale, style) {
     const cacheKey = `${locale}:${style}`;
     if (!formatterCache.has(cacheKey)) {
         // A formatter keeps the time zone of its creation, so UTC keeps cached ones valid.
-        const options = { ...DATE_STYLES[style], timeZone: 'UTC' };
+        // Schedules are Gregorian, whichever calendar the locale prefers.
+        const options = { ...DATE_STYLES[style], timeZone: 'UTC', calendar: 'gregory' };
         formatterCache.set(cacheKey, new Intl.DateTimeFormat(locale, options));
     }
     return formatterCache.get(cacheKey);
