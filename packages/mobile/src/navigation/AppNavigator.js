@@ -2,26 +2,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
 
 import { NAVIGATION_THEME } from '../constants/libraryThemes';
-import * as accountRoutes from '../screens/accounts/routes';
-import * as timelineRoutes from '../screens/dashboard/routes';
-import * as planningRoutes from '../screens/sandbox/routes';
-import * as seriesRoutes from '../screens/series/routes';
-import * as settingsRoutes from '../screens/settings/routes';
-import * as syncRoutes from '../screens/sync/routes';
 import HomeRoute from './HomeRoute';
+import { SCREENS, SHEETS } from './routes';
 
 const Stack = createStackNavigator();
-
-const ROUTES = [
-    accountRoutes,
-    timelineRoutes,
-    planningRoutes,
-    seriesRoutes,
-    settingsRoutes,
-    syncRoutes,
-];
-const SCREENS = Object.assign({}, ...ROUTES.map((routes) => routes.SCREENS));
-const SHEETS = Object.assign({}, ...ROUTES.map((routes) => routes.SHEETS));
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
