@@ -1,6 +1,6 @@
 import { listSeriesOccurrences } from '@paytide/mobile/src/forecast';
-import { groupByField } from '@paytide/mobile/src/forecast/collections';
 import { listSeries } from '@paytide/mobile/src/records/recordQueries';
+import { groupByField } from '@paytide/mobile/src/utils/collections';
 
 import { freezeDebounceTimers } from './testing/phones';
 import { runSimulation } from './testing/simulation';

@@ -16,8 +16,6 @@ import { EditError } from './EditError';
 import { deriveRecordId } from './recordIds';
 import { findSeries, getSeriesType } from './recordQueries';
 
-export { sortByField };
-
 export const EMPTY_OVERRIDE = { newDate: null, newAmount: null, skipped: false };
 
 export function listSchedules(record) {

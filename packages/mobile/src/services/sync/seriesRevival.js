@@ -2,8 +2,7 @@
  * When one phone deletes a series and another edits it later, the series record wins but its
  * children's tombstones are unopposed. A phone that still has those children keeps them.
  */
-import { groupByField } from '../../forecast/collections';
-import { sortByField } from '../../records/seriesState';
+import { groupByField, sortByField } from '../../utils/collections';
 import { getRowKey } from '../localChanges';
 
 /** The field that names the series, in each table of children. */

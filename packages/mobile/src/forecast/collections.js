@@ -1,1 +1,0 @@
-export { compareStrings, groupByField } from '../utils/collections';
