@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findNextOccurrences } from '../forecast';
-import { findSeries, getSeriesType, listOverriddenOccurrences } from '../records';
+import { findSeries, getSeriesType, getSeriesValues, listOverriddenOccurrences } from '../records';
 import { listSeries, listSeriesAccountIds } from '../records/recordQueries';
 import { compareStrings, groupByField, sortByField } from '../utils/collections';
 import { selectActiveAccounts, selectRecords, selectScope } from './selectors';
@@ -9,6 +9,10 @@ import { selectToday } from './sessionSlice';
 
 const SERIES_TYPES = ['income', 'bill', 'allocation', 'transfer'];
 const TYPES_WITHOUT_TRANSFER = SERIES_TYPES.filter((type) => type !== 'transfer');
+
+function isOpenIrregular({ frequency, endDate }, today) {
+    return frequency === 'irregular' && (endDate === null || endDate > today);
+}
 
 /**
  * One row of a list of series.
@@ -21,13 +25,12 @@ const TYPES_WITHOUT_TRANSFER = SERIES_TYPES.filter((type) => type !== 'transfer'
  */
 function createSeriesItem(series, nextOccurrence, segments, today) {
     const isIrregular = series.frequency === 'irregular';
-    const isOpenIrregular = isIrregular && (series.endDate === null || series.endDate > today);
     const latestSegment = isIrregular ? undefined : sortByField(segments, 'effectiveFrom').pop();
     return {
         series,
         nextDate: nextOccurrence?.date ?? null,
         amount: (nextOccurrence ?? latestSegment)?.amount ?? null,
-        isEnded: !nextOccurrence && !isOpenIrregular,
+        isEnded: !nextOccurrence && !isOpenIrregular(series, today),
     };
 }
 
@@ -86,6 +89,27 @@ export const selectLinkableGoals = createSelector(
             goals.filter((goal) => goal.accountId === accountId),
             'name',
         ),
+);
+
+/** The active scope's irregular income sources that can take a new payment, by name. */
+export const selectIrregularSources = createSelector(
+    [(state) => selectRecords(state).incomeSources, selectScope, selectToday],
+    (sources, { accountIds }, today) =>
+        sortByField(
+            sources.filter(
+                (source) => accountIds.includes(source.accountId) && isOpenIrregular(source, today),
+            ),
+            'name',
+        ),
+);
+
+/** `(state, seriesId)`: the `nextDate` of its SeriesValues, or null for a deleted series. */
+export const selectSeriesNextDate = createSelector(
+    [selectRecords, selectToday, (_state, seriesId) => seriesId],
+    (records, today, seriesId) =>
+        findSeries(records, seriesId)
+            ? getSeriesValues(records, seriesId, { today }).nextDate
+            : null,
 );
 
 /** `(state, seriesId)`: the changed and skipped occurrences. A deleted series has none. */

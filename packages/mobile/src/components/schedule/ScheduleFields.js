@@ -27,8 +27,15 @@ const WEEKEND_SHIFTS = ['none', 'before', 'after'];
 /**
  * The fields of a form's `schedule` object (see scheduleForm), with a preview of the next dates.
  * `isIncome` selects the patterns that show before "More…". `children` follow the patterns.
+ * `overriddenOccurrences` are the changed and skipped SeriesOccurrences of a stored series.
  */
-function ScheduleFields({ control, isIncome = false, allowsIrregular = false, children }) {
+function ScheduleFields({
+    control,
+    isIncome = false,
+    allowsIrregular = false,
+    overriddenOccurrences = [],
+    children,
+}) {
     const { t } = useTranslation();
     const [pattern, weekendShift] = useWatch({
         control,
@@ -107,7 +114,7 @@ function ScheduleFields({ control, isIncome = false, allowsIrregular = false, ch
                     }))}
                 />
             )}
-            <SchedulePreview control={control} />
+            <SchedulePreview control={control} overriddenOccurrences={overriddenOccurrences} />
         </>
     );
 }

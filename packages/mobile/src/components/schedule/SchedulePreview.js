@@ -3,28 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, COLORS, RADII, SPACING } from '../../constants/theme';
-import { shiftWeekendDate } from '../../forecast';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeSchedule } from '../../locales/describeSchedule';
 import { createSchedule } from '../../records';
 import AppText from '../AppText';
 import Icon from '../Icon';
-import { listNextDates, scheduleSchema } from './scheduleForm';
+import { listPreviewDates, scheduleSchema } from './scheduleForm';
 
 const PREVIEW_DATE_COUNT = 3;
 
 /** The form's schedule in words, with its next dates. It renders nothing while that is invalid. */
-function SchedulePreview({ control }) {
+function SchedulePreview({ control, overriddenOccurrences }) {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
     const { data: values } = scheduleSchema.safeParse(useWatch({ control, name: 'schedule' }));
-    const dates = values ? listNextDates(values, PREVIEW_DATE_COUNT + 1) : [];
+    const dates = values
+        ? listPreviewDates(values, overriddenOccurrences, PREVIEW_DATE_COUNT + 1)
+        : [];
     if (dates.length === 0) {
         return null;
     }
     const dateList = dates
         .slice(0, PREVIEW_DATE_COUNT)
-        .map((date) => formatDate(shiftWeekendDate(date, values.weekendShift)))
+        .map((date) => formatDate(date))
         .join(' · ');
 
     return (

@@ -4,7 +4,7 @@
  */
 import { z } from 'zod';
 
-import { listScheduledDates } from '../../forecast';
+import { listScheduledDates, shiftWeekendDate } from '../../forecast';
 import { LAST_DAY_OF_MONTH } from '../../locales/describeSchedule';
 import { createSchedule } from '../../records';
 import {
@@ -109,10 +109,27 @@ const scheduleValuesSchema = z
     });
 
 /** Lists the first `limit` scheduled dates of valid schedule `values`. */
-export function listNextDates(values, limit) {
+function listNextDates(values, limit) {
     return values.frequency === 'irregular'
         ? []
         : listScheduledDates(createSchedule(values), { fromDate: values.nextDate, limit });
+}
+
+/** Lists the first `limit` final dates of valid schedule `values`, without the skipped ones. */
+export function listPreviewDates(values, overriddenOccurrences, limit) {
+    return listNextDates(values, limit + overriddenOccurrences.length)
+        .flatMap((date) => {
+            const occurrence = overriddenOccurrences.find(
+                ({ scheduledDate }) => scheduledDate === date,
+            );
+            if (occurrence?.isSkipped) {
+                return [];
+            }
+            const isMoved = occurrence && occurrence.date !== occurrence.usualDate;
+            return isMoved ? occurrence.date : shiftWeekendDate(date, values.weekendShift);
+        })
+        .sort()
+        .slice(0, limit);
 }
 
 /**

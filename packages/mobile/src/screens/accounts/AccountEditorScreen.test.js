@@ -130,3 +130,19 @@ test('Undo restores a deleted account with its bills', async () => {
 
     expect(await screen.findByTestId('today-balance')).toHaveTextContent('−$1,250.00');
 });
+
+test("a later balance date states the change to today's balance", async () => {
+    await openPersonalAccount(
+        buildRecords(
+            { accounts: [buildAccount({ startBalance: 200000 })] },
+            buildExpenseTables({ amount: 125000 }),
+        ),
+    );
+    expect(screen.queryByText(/^Saving changes/)).not.toBeOnTheScreen();
+
+    await pickDate('Balance date', '2027-01-04');
+
+    expect(
+        screen.getByText("Saving changes today's balance from $750.00 to $2,000.00."),
+    ).toBeOnTheScreen();
+});

@@ -17,6 +17,7 @@ import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 import { archiveAccount, reorderAccounts, restoreAccount } from '../../records';
 import { selectAccountBalances } from '../../store/outlookSelectors';
 import { selectAccounts, selectActiveAccounts, selectScope } from '../../store/selectors';
+import AccountOrderList from './AccountOrderList';
 import CombinedScopeRow from './CombinedScopeRow';
 import ScopeRow from './ScopeRow';
 
@@ -55,12 +56,6 @@ function AccountSwitcherSheet({ navigation }) {
         }
     }
 
-    function moveAccount(fromIndex, toIndex) {
-        const accountIds = activeAccounts.map(({ id }) => id);
-        accountIds.splice(toIndex, 0, ...accountIds.splice(fromIndex, 1));
-        runAction(() => commit(reorderAccounts, { accountIds }));
-    }
-
     function renderAccount(account) {
         const { id, name, kind, currency, archived } = account;
         return (
@@ -79,28 +74,6 @@ function AccountSwitcherSheet({ navigation }) {
                     color={COLORS.textSecondary}
                     size={18}
                     onPress={() => runAction(() => showAccountOptions(account))}
-                />
-            </ScopeRow>
-        );
-    }
-
-    function renderMovableAccount(account, index) {
-        const { id, name } = account;
-        return (
-            <ScopeRow key={id} account={account} title={name}>
-                <IconButton
-                    icon="arrow-up"
-                    label={t('accounts.moveUp', { name })}
-                    size={20}
-                    disabled={index === 0}
-                    onPress={() => moveAccount(index, index - 1)}
-                />
-                <IconButton
-                    icon="arrow-down"
-                    label={t('accounts.moveDown', { name })}
-                    size={20}
-                    disabled={index === activeAccounts.length - 1}
-                    onPress={() => moveAccount(index, index + 1)}
                 />
             </ScopeRow>
         );
@@ -131,9 +104,12 @@ function AccountSwitcherSheet({ navigation }) {
             }
         >
             {isReordering ? (
-                <ScreenScrollView gap={SPACING.sm}>
-                    {activeAccounts.map(renderMovableAccount)}
-                </ScreenScrollView>
+                <AccountOrderList
+                    accounts={activeAccounts}
+                    onReorder={(accountIds) =>
+                        runAction(() => commit(reorderAccounts, { accountIds }))
+                    }
+                />
             ) : (
                 <ScreenScrollView gap={SPACING.sm}>
                     {activeAccounts.map(renderAccount)}

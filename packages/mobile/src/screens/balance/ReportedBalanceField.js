@@ -48,6 +48,7 @@ function ReportedBalanceField({ control, records, update, label }) {
             hint={hint}
             currency={currency}
             hasSignControl
+            autoFocus={!update.stored}
         />
     );
 }

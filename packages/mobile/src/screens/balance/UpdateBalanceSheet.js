@@ -1,123 +1,33 @@
-import { useState } from 'react';
-import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { useSelector, useStore } from 'react-redux';
-import { z } from 'zod';
-
-import Button from '../../components/Button';
-import { createAmountTextSchema } from '../../components/fields/amountTextSchema';
-import SaveFooter from '../../components/fields/SaveFooter';
-import ScreenList from '../../components/layout/ScreenList';
-import Sheet from '../../components/layout/Sheet';
-import ListGroupItem from '../../components/ListGroupItem';
-import OccurrenceCheckRow from '../../components/OccurrenceCheckRow';
-import Section from '../../components/Section';
-import { useCommit } from '../../hooks/useCommit';
-import { useEditor } from '../../hooks/useEditor';
-import { useFormatters } from '../../hooks/useFormatters';
-import { deleteReconciliation } from '../../records';
-import { balanceSchema } from '../../records/fieldSchemas';
+import ClosingNotice from '../../components/ClosingNotice';
+import { useInitialSelection } from '../../hooks/useInitialSelection';
+import { describeSaveError } from '../../locales/describeSaveError';
+import { EditError } from '../../records';
 import { selectRecords } from '../../store/selectors';
-import { selectLocale, selectToday } from '../../store/sessionSlice';
-import { formatAmountInput } from '../../utils/moneyFormat';
-import { describeBalanceUpdate } from './balanceUpdate';
-import ReportedBalanceField from './ReportedBalanceField';
+import { selectToday } from '../../store/sessionSlice';
+import BalanceEditor from './BalanceEditor';
+import { readBalanceUpdate } from './balanceUpdate';
 
-/** Records what the bank shows today, or edits or removes an earlier update. */
-function UpdateBalanceSheet({ route }) {
-    const { t } = useTranslation();
-    const { formatDate } = useFormatters();
-    const commit = useCommit();
-    const store = useStore();
-    const locale = useSelector(selectLocale);
-    const today = useSelector(selectToday);
+function selectDraft(state, params) {
+    const records = selectRecords(state);
+    try {
+        return { records, update: readBalanceUpdate(records, params, selectToday(state)) };
+    } catch (error) {
+        if (!(error instanceof EditError)) {
+            throw error;
+        }
+        return { error };
+    }
+}
+
+/** Takes `{accountId}` for today's update of an account, or `{reconciliationId}` for a stored one. */
+function UpdateBalanceSheet({ route: { params } }) {
     // The answers refer to the items as they were listed, so later changes do not reach the sheet.
-    const [records] = useState(() => selectRecords(store.getState()));
-    const [update] = useState(() => describeBalanceUpdate(records, route.params, today));
-    const { account, stored, date, items } = update;
-    const { currency } = account;
-    const editor = useEditor({
-        schema: z.object({
-            reportedBalance: createAmountTextSchema(balanceSchema, { locale, currency }),
-            goneThroughByKey: z.record(z.string(), z.boolean()),
-        }),
-        defaultValues: {
-            reportedBalance: stored
-                ? formatAmountInput(stored.reportedBalance, { locale, currency })
-                : '',
-            goneThroughByKey: Object.fromEntries(
-                items.map((item) => [item.key, item.hasGoneThrough]),
-            ),
-        },
-    });
-    const { field: answers } = useController({ control: editor.control, name: 'goneThroughByKey' });
+    const { records, update, error } = useInitialSelection((state) => selectDraft(state, params));
 
-    async function saveBalance(values) {
-        await commit(
-            update.edit,
-            { ...update.target, ...values },
-            { undoMessage: t('balance.saved') },
-        );
-        editor.closeEditor();
-    }
-
-    async function removeUpdate() {
-        await commit(
-            deleteReconciliation,
-            { id: stored.id },
-            { undoMessage: t('balance.removed') },
-        );
-        editor.closeEditor();
-    }
-
-    return (
-        <Sheet
-            title={t(stored ? 'balance.editTitle' : 'balance.title')}
-            subtitle={account.name}
-            footer={
-                <SaveFooter editor={editor} label={t('balance.save')} onSave={saveBalance}>
-                    {stored && (
-                        <Button
-                            variant="danger"
-                            label={t('balance.remove')}
-                            onPress={() => editor.runAction(removeUpdate)}
-                        />
-                    )}
-                </SaveFooter>
-            }
-        >
-            <ScreenList
-                data={items}
-                keyExtractor={(item) => item.key}
-                ListHeaderComponent={
-                    <>
-                        <ReportedBalanceField
-                            control={editor.control}
-                            records={records}
-                            update={update}
-                            label={
-                                date === today
-                                    ? t('balance.bankShowsNow')
-                                    : t('balance.bankShowedOn', { date: formatDate(date) })
-                            }
-                        />
-                        {items.length > 0 && <Section title={t('balance.goneThrough')} />}
-                    </>
-                }
-                renderItem={({ item, index }) => (
-                    <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-                        <OccurrenceCheckRow
-                            occurrence={item}
-                            currency={currency}
-                            isChecked={answers.value[item.key]}
-                            onChange={(key, isChecked) =>
-                                answers.onChange({ ...answers.value, [key]: isChecked })
-                            }
-                        />
-                    </ListGroupItem>
-                )}
-            />
-        </Sheet>
+    return error ? (
+        <ClosingNotice message={describeSaveError(error)} />
+    ) : (
+        <BalanceEditor records={records} update={update} />
     );
 }
 

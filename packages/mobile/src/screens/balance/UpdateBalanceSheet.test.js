@@ -97,3 +97,12 @@ test('an earlier update can be removed', async () => {
 
     expect(await listStoredRecords(services, 'reconciliations')).toEqual([]);
 });
+
+test('an account that starts later names its start date', async () => {
+    const accounts = [buildAccount({ startDate: '2027-02-01' })];
+    await renderApp({ records: buildRecords({ accounts }) });
+
+    await pressButton('Update balance');
+
+    expect(await screen.findByText(/^This account starts on Feb 1, 2027/)).toBeOnTheScreen();
+});

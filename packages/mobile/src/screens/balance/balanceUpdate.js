@@ -1,18 +1,24 @@
 import {
+    EditError,
     listReconciliationItems,
     listStoredReconciliationItems,
     saveReconciliation,
     updateReconciliation,
 } from '../../records';
-import { findRecord } from '../../records/recordQueries';
+import { requireRecord } from '../../records/recordQueries';
 
 /**
- * Describes what the sheet edits: today's update of `accountId`, or the stored `reconciliationId`.
+ * Reads what the sheet edits: today's update of `accountId`, or the stored `reconciliationId`.
  * Only today's update can move items, so an earlier one lists just the items of its own day.
+ *
+ * @throws {EditError} reconciliationNotFound, accountNotFound, accountNotStarted
  */
-export function describeBalanceUpdate(records, { accountId, reconciliationId }, today) {
-    const stored = findRecord(records, 'reconciliations', reconciliationId);
-    const account = findRecord(records, 'accounts', stored?.accountId ?? accountId);
+export function readBalanceUpdate(records, { accountId, reconciliationId }, today) {
+    const stored = reconciliationId && requireRecord(records, 'reconciliations', reconciliationId);
+    const account = requireRecord(records, 'accounts', stored?.accountId ?? accountId);
+    if (account.startDate > today) {
+        throw new EditError('accountNotStarted', { date: account.startDate });
+    }
     if (stored && stored.date !== today) {
         const items = listStoredReconciliationItems(records, stored.id);
         return {

@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import AccountAvatar from '../../components/AccountAvatar';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import { createAccountOption } from '../../components/createAccountOption';
 import OptionDialog from '../../components/overlays/OptionDialog';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { findLatestCheckpoint } from '../../records';
-import { selectActiveAccounts, selectRecords, selectScope } from '../../store/selectors';
+import { selectScopeAccounts } from '../../store/savingsSelectors';
+import { selectRecords, selectScope } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
 
 /** "Add" and "Update balance", and when the balance was last updated. */
@@ -22,7 +23,7 @@ function BalanceActions() {
     const records = useSelector(selectRecords);
     const today = useSelector(selectToday);
     const scope = useSelector(selectScope);
-    const accounts = useSelector(selectActiveAccounts);
+    const accounts = useSelector(selectScopeAccounts);
     const [isChoosingAccount, setIsChoosingAccount] = useState(false);
 
     function describeLastUpdate({ id, startDate }) {
@@ -63,14 +64,10 @@ function BalanceActions() {
             {isChoosingAccount && (
                 <OptionDialog
                     title={t('dashboard.whichAccount')}
-                    options={accounts
-                        .filter(({ id }) => scope.accountIds.includes(id))
-                        .map((account) => ({
-                            value: account.id,
-                            label: account.name,
-                            description: describeLastUpdate(account),
-                            leading: <AccountAvatar account={account} />,
-                        }))}
+                    options={accounts.map((account) => ({
+                        ...createAccountOption(account),
+                        description: describeLastUpdate(account),
+                    }))}
                     onSelect={updateBalance}
                     onDismiss={() => setIsChoosingAccount(false)}
                 />

@@ -71,7 +71,8 @@ function DashboardScreen({ navigation }) {
                         ) : (
                             <ListRow
                                 icon="add"
-                                title={t('dashboard.addBill')}
+                                aria-label={t('series.types.bill.add')}
+                                title={t('series.types.bill.add')}
                                 subtitle={t('dashboard.noBills')}
                                 onPress={() => addSeries('bill')}
                             />

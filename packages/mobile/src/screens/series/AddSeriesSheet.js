@@ -7,14 +7,20 @@ import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import { ENTRY_KINDS } from '../../constants/entryKinds';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectAddableTypes } from '../../store/seriesSelectors';
+import { selectAddableTypes, selectIrregularSources } from '../../store/seriesSelectors';
+import AddPaymentRow from './AddPaymentRow';
 
-/** Asks which type of series to add. The `date` parameter becomes its next date. */
+/** The Income list leads to the other irregular sources. */
+const MAX_PAYMENT_ROW_COUNT = 3;
+
+/** Asks what to add: a series, or a payment of irregular income. `date` is an optional param. */
 function AddSeriesSheet({ navigation, route }) {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
     const types = useSelector(selectAddableTypes);
+    const irregularSources = useSelector(selectIrregularSources);
     const date = route.params?.date;
+    const openEditor = (params) => navigation.replace('SeriesEditor', params);
 
     return (
         <Sheet
@@ -25,6 +31,18 @@ function AddSeriesSheet({ navigation, route }) {
             }
         >
             <ScreenScrollView>
+                {irregularSources.length > 0 && (
+                    <ListGroup>
+                        {irregularSources.slice(0, MAX_PAYMENT_ROW_COUNT).map((source) => (
+                            <AddPaymentRow
+                                key={source.id}
+                                source={source}
+                                date={date}
+                                onOpen={openEditor}
+                            />
+                        ))}
+                    </ListGroup>
+                )}
                 <ListGroup>
                     {types.map((type) => (
                         <ListRow
@@ -34,7 +52,7 @@ function AddSeriesSheet({ navigation, route }) {
                             title={t(`series.types.${type}.name`)}
                             subtitle={t(`series.types.${type}.description`)}
                             hasChevron
-                            onPress={() => navigation.replace('SeriesEditor', { type, date })}
+                            onPress={() => openEditor({ type, date })}
                         />
                     ))}
                 </ListGroup>

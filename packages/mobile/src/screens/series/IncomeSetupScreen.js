@@ -4,12 +4,14 @@ import { useSelector } from 'react-redux';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ClosingNotice from '../../components/ClosingNotice';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import ListGroup from '../../components/ListGroup';
 import Section from '../../components/Section';
 import { ENTRY_KINDS } from '../../constants/entryKinds';
 import { COLORS } from '../../constants/theme';
+import { selectAccountById } from '../../store/selectors';
 import { selectSeriesItems } from '../../store/seriesSelectors';
 import AddRow from './AddRow';
 import EverydaySpendingOffer from './EverydaySpendingOffer';
@@ -21,6 +23,7 @@ const SETUP_TYPES = ['income', 'bill'];
 function IncomeSetupScreen({ navigation, route }) {
     const { t } = useTranslation();
     const { accountId } = route.params;
+    const account = useSelector((state) => selectAccountById(state, accountId));
     const accountIds = useMemo(() => [accountId], [accountId]);
     const itemsByType = useSelector((state) => selectSeriesItems(state, accountIds));
     const hasItems = Object.values(itemsByType).some((items) => items.length > 0);
@@ -31,6 +34,9 @@ function IncomeSetupScreen({ navigation, route }) {
         ({ series }) => series.name === t('series.everyday.name'),
     );
 
+    if (!account) {
+        return <ClosingNotice message={t('editErrors.accountNotFound')} />;
+    }
     return (
         <Screen
             title={t('series.setup.title')}

@@ -3,7 +3,8 @@ import { useStore } from 'react-redux';
 
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectAccountById } from '../../store/selectors';
+import { requireRecord } from '../../records/recordQueries';
+import { selectRecords } from '../../store/selectors';
 
 /**
  * Returns `askBalanceQuestions(preview, name)`, which asks about the `sameDayBalances` and
@@ -18,7 +19,7 @@ export function useBalanceQuestions() {
     return async function askBalanceQuestions({ sameDayBalances, laterBalances }, name) {
         const describeBalance = (key, { accountId, date }) =>
             t(key, {
-                account: selectAccountById(store.getState(), accountId).name,
+                account: requireRecord(selectRecords(store.getState()), 'accounts', accountId).name,
                 date: formatDate(date),
                 name,
             });

@@ -2,8 +2,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import AccountAvatar from '../../../components/AccountAvatar';
 import ColumnRow from '../../../components/ColumnRow';
+import { createAccountOption } from '../../../components/createAccountOption';
 import SelectField from '../../../components/fields/SelectField';
 import { selectScope } from '../../../store/selectors';
 
@@ -15,11 +15,7 @@ function AccountFields({ control, accounts, type }) {
 
     /** A transfer outlives one of its accounts, so `selectedId` can be a deleted one. */
     function renderSelect(name, label, selectedId) {
-        const options = accounts.map((account) => ({
-            value: account.id,
-            label: account.name,
-            leading: <AccountAvatar account={account} />,
-        }));
+        const options = accounts.map(createAccountOption);
         if (selectedId !== null && !accounts.some(({ id }) => id === selectedId)) {
             options.push({ value: selectedId, label: t('series.deletedAccount') });
         }

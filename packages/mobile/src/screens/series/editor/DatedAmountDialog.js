@@ -14,7 +14,7 @@ import AppDialog from '../../../components/overlays/AppDialog';
 import { SPACING } from '../../../constants/theme';
 import { amountSchema, dateSchema } from '../../../records/fieldSchemas';
 import { selectLocale } from '../../../store/sessionSlice';
-import { formatAmountInput } from '../../../utils/moneyFormat';
+import { toAmountText } from './seriesForm';
 
 /** Edits one amount and its date, which are null for a new item. `onRemove` is optional. */
 function DatedAmountDialog({
@@ -38,10 +38,7 @@ function DatedAmountDialog({
     });
     const { control, handleSubmit } = useForm({
         resolver: zodResolver(schema),
-        defaultValues: {
-            amount: amount === null ? '' : formatAmountInput(amount, { locale, currency }),
-            date,
-        },
+        defaultValues: { amount: toAmountText(amount, { locale, currency }), date },
     });
 
     return (
@@ -52,6 +49,7 @@ function DatedAmountDialog({
                     name="amount"
                     label={t(`${stringsKey}.amountLabel`)}
                     currency={currency}
+                    autoFocus={amount === null}
                 />
                 <DateField control={control} name="date" label={t(`${stringsKey}.dateLabel`)} />
                 <ColumnRow minColumnWidth={110} style={styles.actions}>

@@ -17,7 +17,7 @@ import { useLatestItems } from './useLatestItems';
 /**
  * A form's list of `{[dateField], amount}` items, with add, edit and remove. `name` is
  * 'adjustments' or 'irregularPays', and also selects the strings. `originalAmount` is shown
- * before the first item, and is not editable.
+ * before the first item, and is not editable. The dialog starts open on `initialEditedItem`.
  */
 function DatedAmountsField({
     control,
@@ -25,13 +25,14 @@ function DatedAmountsField({
     dateField,
     currency,
     originalAmount = null,
+    initialEditedItem = null,
     requiresDistinctDates = false,
 }) {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
     const { field, fieldState } = useController({ control, name });
     const { visibleItems, action } = useLatestItems(field.value);
-    const [editedItem, setEditedItem] = useState(null);
+    const [editedItem, setEditedItem] = useState(initialEditedItem);
     const otherItems = field.value.filter((item) => item !== editedItem);
 
     function applyItems(items) {

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button';
 import ListGroup from '../../../components/ListGroup';
@@ -8,16 +7,14 @@ import Section from '../../../components/Section';
 import { showSaveError, useCommit } from '../../../hooks/useCommit';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { resetOccurrence } from '../../../records';
-import { selectOverriddenOccurrences } from '../../../store/seriesSelectors';
 import { describeOverride } from '../describeOverride';
 import { useLatestItems } from './useLatestItems';
 
-/** The changed and skipped occurrences of a series. Reset saves at once, with Undo. */
-function OverrideList({ seriesId }) {
+/** The changed and skipped `occurrences` of a series. Reset saves at once, with Undo. */
+function OverrideList({ seriesId, occurrences }) {
     const { t } = useTranslation();
     const commit = useCommit();
     const formatters = useFormatters();
-    const occurrences = useSelector((state) => selectOverriddenOccurrences(state, seriesId));
     const { visibleItems, action } = useLatestItems(occurrences);
 
     function renderRow(occurrence) {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import Banner from '../../../components/Banner';
 import HeroAmountField from '../../../components/fields/HeroAmountField';
@@ -16,55 +17,58 @@ import { COLORS } from '../../../constants/theme';
 import { useCommit } from '../../../hooks/useCommit';
 import { useEditor } from '../../../hooks/useEditor';
 import { saveSeries } from '../../../records';
+import { selectOverriddenOccurrences } from '../../../store/seriesSelectors';
 import AccountFields from './AccountFields';
+import AdjustmentsField from './AdjustmentsField';
 import DatedAmountsField from './DatedAmountsField';
 import GoalField from './GoalField';
 import OverrideList from './OverrideList';
 import { createSeriesSchema, toSeriesFormValues, toSeriesInput } from './seriesForm';
+import { useBaselineValues } from './useBaselineValues';
 import { useSaveQuestions } from './useSaveQuestions';
 import { useSeriesRemoval } from './useSeriesRemoval';
 
 /** The form of an income source, bill, allocation or transfer. `draft` is selectSeriesDraft's. */
-function SeriesEditor({ draft, isEverydaySpending = false }) {
+function SeriesEditor({ draft, isEverydaySpending = false, newPayment }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const commit = useCommit();
     const askSaveQuestions = useSaveQuestions();
     const removeSeries = useSeriesRemoval();
-    const { values: initialValues, accounts, currency } = draft;
-    const { isExisting } = initialValues;
+    const { accounts, currency } = draft;
+    const { id: seriesId, isExisting } = draft.values;
     const editor = useEditor({
         schema: (formValues) => createSeriesSchema(formValues, draft),
         defaultValues: toSeriesFormValues(draft),
     });
     const { control } = editor;
+    const baseline = useBaselineValues(editor.form, draft);
+    const overriddenOccurrences = useSelector((state) =>
+        selectOverriddenOccurrences(state, seriesId),
+    );
     const [type, pattern] = useWatch({ control, name: ['type', 'schedule.pattern'] });
     const isIncome = type === 'income';
     const isIrregular = pattern === 'irregular';
-    const hasAdjustments =
-        initialValues.adjustments.length > 0 || (isExisting && pattern !== 'once');
     const typeKey = `series.types.${type}`;
 
-    /** The form can change the type, so a list returns to the segment that holds the series. */
-    function returnToOrigin() {
-        const { routes, index } = navigation.getState();
-        if (routes[index - 1].name === 'SeriesList') {
-            navigation.popTo('SeriesList', { type });
-        } else {
-            navigation.goBack();
-        }
-    }
-
     async function saveValues(values) {
-        const input = await askSaveQuestions(toSeriesInput(values, initialValues), values.name);
-        if (input) {
-            await commit(saveSeries, input);
-            editor.closeEditor(returnToOrigin);
+        const input = await askSaveQuestions(toSeriesInput(values, baseline), values.name);
+        if (!input) {
+            return;
         }
+        const { routes, index } = navigation.getState();
+        const originName = routes[index - 1].name;
+        // A list shows the saved series. A tab often does not, so a notice confirms the save.
+        const undoMessage = originName === 'Home' && t('series.savedNotice', { name: values.name });
+        await commit(saveSeries, input, { undoMessage });
+        // The form can change the type, so the list returns to the segment that holds the series.
+        editor.closeEditor(
+            originName === 'SeriesList' ? () => navigation.popTo(originName, { type }) : undefined,
+        );
     }
 
     async function removeAndClose() {
-        if (await removeSeries(initialValues)) {
+        if (await removeSeries(draft.values)) {
             editor.closeEditor();
         }
     }
@@ -119,12 +123,18 @@ function SeriesEditor({ draft, isEverydaySpending = false }) {
                     placeholder={t(`${typeKey}.namePlaceholder`)}
                 />
                 <AccountFields control={control} accounts={accounts} type={type} />
-                <ScheduleFields control={control} isIncome={isIncome} allowsIrregular={isIncome}>
+                <ScheduleFields
+                    control={control}
+                    isIncome={isIncome}
+                    allowsIrregular={isIncome}
+                    overriddenOccurrences={overriddenOccurrences}
+                >
                     {isIrregular && (
                         <DatedAmountsField
                             control={control}
                             name="irregularPays"
                             dateField="date"
+                            initialEditedItem={newPayment}
                             currency={currency}
                         />
                     )}
@@ -140,17 +150,15 @@ function SeriesEditor({ draft, isEverydaySpending = false }) {
                 {(type === 'bill' || type === 'allocation') && (
                     <GoalField form={editor.form} type={type} />
                 )}
-                {hasAdjustments && !isIrregular && (
-                    <DatedAmountsField
+                {!isIrregular && !isEverydaySpending && (
+                    <AdjustmentsField
                         control={control}
-                        name="adjustments"
-                        dateField="effectiveFrom"
                         currency={currency}
-                        originalAmount={draft.originalAmount}
-                        requiresDistinctDates
+                        firstSegment={draft.firstSegment}
+                        nextDate={baseline.nextDate}
                     />
                 )}
-                {isExisting && <OverrideList seriesId={initialValues.id} />}
+                <OverrideList seriesId={seriesId} occurrences={overriddenOccurrences} />
             </ScreenScrollView>
         </Screen>
     );

@@ -1,19 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
-import MissingItemNotice from '../MissingItemNotice';
-import { useInitialSelection } from '../useInitialSelection';
+import ClosingNotice from '../../../components/ClosingNotice';
+import { useInitialSelection } from '../../../hooks/useInitialSelection';
+import { selectSeriesDraft } from './seriesDraft';
 import SeriesEditor from './SeriesEditor';
-import { selectSeriesDraft } from './seriesForm';
 
-/** Takes `{seriesId}`, or `{type, accountId?, date?, goalId?, isEverydaySpending?}` to add one. */
+/**
+ * Takes `{type, accountId?, date?, goalId?, isEverydaySpending?}` to add a series, or `{seriesId}`
+ * to edit one. With `{seriesId, isAddingPayment, date?}`, irregular income opens on a new payment.
+ */
 function SeriesEditorScreen({ route: { params } }) {
     const { t } = useTranslation();
     const draft = useInitialSelection((state) => selectSeriesDraft(state, params));
 
     return draft ? (
-        <SeriesEditor draft={draft} isEverydaySpending={params.isEverydaySpending} />
+        <SeriesEditor
+            draft={draft}
+            isEverydaySpending={params.isEverydaySpending}
+            newPayment={params.isAddingPayment ? { date: params.date ?? null, amount: null } : null}
+        />
     ) : (
-        <MissingItemNotice message={t('editErrors.seriesNotFound')} />
+        <ClosingNotice
+            message={t(`editErrors.${params.seriesId ? 'seriesNotFound' : 'accountNotFound'}`)}
+        />
     );
 }
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import ClosingNotice from '../../../components/ClosingNotice';
+import { useInitialSelection } from '../../../hooks/useInitialSelection';
 import { findOccurrence, findSeries } from '../../../records';
 import { selectRecords, selectScope } from '../../../store/selectors';
 import { selectLocale } from '../../../store/sessionSlice';
-import MissingItemNotice from '../MissingItemNotice';
-import { useInitialSelection } from '../useInitialSelection';
 import OccurrenceEditor from './OccurrenceEditor';
 
 /** Takes `{seriesId, key}`, an occurrence of the active scope. */
@@ -20,7 +20,7 @@ function OccurrenceOverrideSheet({ route: { params } }) {
     return draft.occurrence ? (
         <OccurrenceEditor {...draft} />
     ) : (
-        <MissingItemNotice message={t('editErrors.occurrenceNotFound')} />
+        <ClosingNotice message={t('editErrors.occurrenceNotFound')} />
     );
 }
 

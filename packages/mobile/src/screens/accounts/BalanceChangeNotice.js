@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import Banner from '../../components/Banner';
+import { useFormatters } from '../../hooks/useFormatters';
+import { previewTodayBalance } from '../../records/accountPreview';
+import { selectAccountById, selectRecords } from '../../store/selectors';
+import { selectLocale, selectToday } from '../../store/sessionSlice';
+import { parseAmount } from '../../utils/money';
+
+/** States how the form's starting balance, its date and its included items change today's balance. */
+function BalanceChangeNotice({ control, accountId }) {
+    const { t } = useTranslation();
+    const { formatMoney } = useFormatters();
+    const records = useSelector(selectRecords);
+    const account = useSelector((state) => selectAccountById(state, accountId));
+    const locale = useSelector(selectLocale);
+    const today = useSelector(selectToday);
+    const [balanceText, startDate, includedOccurrenceKeys, currency] = useWatch({
+        control,
+        name: ['startBalance', 'startDate', 'includedOccurrenceKeys', 'currency'],
+    });
+    const startBalance = parseAmount(balanceText, { locale, currency });
+    const preview = useMemo(() => {
+        const fields = { startBalance, startDate, includedOccurrenceKeys };
+        return account && startBalance !== null
+            ? previewTodayBalance(records, account, fields, today)
+            : null;
+    }, [records, account, startBalance, startDate, includedOccurrenceKeys, today]);
+
+    if (!preview || preview.storedBalance === preview.editedBalance) {
+        return null;
+    }
+    return (
+        <Banner
+            aria-live="polite"
+            message={t('accounts.balanceChange', {
+                storedBalance: formatMoney(preview.storedBalance, { currency: account.currency }),
+                editedBalance: formatMoney(preview.editedBalance, { currency }),
+            })}
+        />
+    );
+}
+
+export default BalanceChangeNotice;

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import ListRow from '../../components/ListRow';
+import { COLORS } from '../../constants/theme';
+
+/** Offers a new payment of the irregular income `source`. `onOpen` takes the editor's params. */
+function AddPaymentRow({ source, date, onOpen }) {
+    const { t } = useTranslation();
+    return (
+        <ListRow
+            icon="add"
+            iconColor={COLORS.income}
+            title={t('series.irregularPays.add')}
+            subtitle={source.name}
+            hasChevron
+            onPress={() => onOpen({ seriesId: source.id, isAddingPayment: true, date })}
+        />
+    );
+}
+
+export default AddPaymentRow;
