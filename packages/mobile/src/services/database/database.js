@@ -9,15 +9,18 @@ export const DATABASE_NAME = 'paytide.db';
  */
 export function createDatabase(openConnection) {
     let connection = null;
+    let isMigrated = false;
     let queue = Promise.resolve();
 
     async function getConnection() {
-        if (connection === null) {
-            const openedConnection = await openConnection();
+        // A retry reuses the connection. expo-sqlite shares one native handle between the objects
+        // for a file, and releasing an abandoned object can close that handle.
+        connection ??= await openConnection();
+        if (!isMigrated) {
             // secure_delete overwrites deleted content, so that erased data leaves the file.
-            await openedConnection.execAsync('PRAGMA secure_delete = ON');
-            await migrateDatabase(openedConnection);
-            connection = openedConnection;
+            await connection.execAsync('PRAGMA secure_delete = ON');
+            await migrateDatabase(connection);
+            isMigrated = true;
         }
         return connection;
     }

@@ -57,6 +57,18 @@ test('a failed open is repeated by the next transaction', async () => {
     expect(await listAccountNames(database)).toEqual([]);
 });
 
+test('a failed migration is repeated on the same connection', async () => {
+    const connection = await openSqliteConnection();
+    jest.spyOn(connection, 'getFirstAsync').mockRejectedValueOnce(new Error('locked'));
+    const openConnection = jest.fn(async () => connection);
+    const database = createDatabase(openConnection);
+
+    await expect(listAccountNames(database)).rejects.toThrow('locked');
+
+    expect(await listAccountNames(database)).toEqual([]);
+    expect(openConnection).toHaveBeenCalledTimes(1);
+});
+
 test('a database from a later release is refused', async () => {
     const connection = await openSqliteConnection();
     await connection.execAsync('PRAGMA user_version = 99');
