@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -35,6 +36,7 @@ function HeroAmountField({
         field: { ref, value, onChange, onBlur },
         fieldState: { error },
     } = useController({ control, name });
+    const [isFocused, setIsFocused] = useState(false);
 
     const sign = hasSignControl && LEADING_MINUS.test(value) ? MINUS_SIGN : '';
     const digits = sign ? value.replace(LEADING_MINUS, '') : value;
@@ -63,12 +65,16 @@ function HeroAmountField({
                         <AppText variant="title">±</AppText>
                     </Touchable>
                 )}
-                <AppText aria-hidden style={textStyle}>
+                <AppText aria-hidden style={[textStyle, styles.line]}>
                     {prefix}
                 </AppText>
                 {/* An invisible copy of the text sizes the input, which keeps the figure centred. */}
                 <View style={styles.inputFrame}>
-                    <AppText aria-hidden numberOfLines={1} style={[textStyle, styles.sizer]}>
+                    <AppText
+                        aria-hidden
+                        numberOfLines={1}
+                        style={[textStyle, styles.line, styles.sizer]}
+                    >
                         {digits || PLACEHOLDER}
                     </AppText>
                     <TextInput
@@ -77,13 +83,18 @@ function HeroAmountField({
                         aria-label={label}
                         inputMode="decimal"
                         placeholder={PLACEHOLDER}
-                        selectTextOnFocus
+                        // With this on, Android also selects all when a typed digit resizes the input.
+                        selectTextOnFocus={!isFocused}
                         style={[fieldStyles.input, textStyle, styles.input]}
                         value={digits}
                         onChangeText={(text) =>
                             onChange(LEADING_MINUS.test(text) ? text : sign + text)
                         }
-                        onBlur={onBlur}
+                        onFocus={() => setIsFocused(true)}
+                        onBlur={() => {
+                            setIsFocused(false);
+                            onBlur();
+                        }}
                         {...inputProps}
                     />
                 </View>
@@ -105,7 +116,9 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderColor: COLORS.inputBorder,
     },
-    text: { fontFamily: FONT_FAMILIES.bold, lineHeight: 56 },
+    text: { fontFamily: FONT_FAMILIES.bold },
+    // The input has no line height, which on iOS would push its text below the prefix.
+    line: { lineHeight: 56 },
     inputFrame: { flexShrink: 1, minWidth: MIN_TOUCH_SIZE },
     // The padding holds the next character until the frame has grown.
     sizer: { opacity: 0, paddingRight: SPACING.lg },

@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { COLORS, MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
+import { applyOpacity, COLORS, MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
 
 /** Props that every TextInput shares. */
 export const TEXT_INPUT_PROPS = {
@@ -9,7 +9,12 @@ export const TEXT_INPUT_PROPS = {
     maxFontSizeMultiplier: MAX_FONT_SCALE,
     placeholderTextColor: COLORS.textSecondary,
     returnKeyType: 'done',
-    selectionColor: COLORS.accent,
+    // iOS lightens this colour for the highlight, and Android paints it as given, under white text.
+    selectionColor: Platform.select({
+        android: applyOpacity(COLORS.accent, 0.4),
+        default: COLORS.accent,
+    }),
+    selectionHandleColor: COLORS.accent,
 };
 
 /** The box that text inputs and pickers share. */
