@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -13,19 +13,27 @@ function ScreenScrollView({ gap = SPACING.sm + SPACING.xs, children }) {
     const scrollViewRef = useRef(null);
     const contentRef = useRef(null);
     const scrollOffsetRef = useRef(0);
+    const viewportHeightRef = useRef(0);
 
-    function revealFocusedInput({ nativeEvent: { layout } }) {
-        if (!Keyboard.isVisible()) {
+    const revealFocusedInput = useCallback(() => {
+        if (!Keyboard.isVisible() || !contentRef.current) {
             return;
         }
+        // `measureLayout` skips the callback for an input outside `contentRef`.
         const input = TextInput.State.currentlyFocusedInput();
         input?.measureLayout(contentRef.current, (_x, y, _width, height) => {
-            const requiredOffset = y + height + FOCUSED_INPUT_MARGIN - layout.height;
+            const requiredOffset = y + height + FOCUSED_INPUT_MARGIN - viewportHeightRef.current;
             if (requiredOffset > scrollOffsetRef.current) {
                 scrollViewRef.current?.scrollTo({ y: requiredOffset });
             }
         });
-    }
+    }, []);
+
+    // On iOS the viewport shrinks before the keyboard counts as visible, and on Android after.
+    useEffect(() => {
+        const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
+        return () => subscription.remove();
+    }, [revealFocusedInput]);
 
     return (
         <ScrollView
@@ -34,12 +42,20 @@ function ScreenScrollView({ gap = SPACING.sm + SPACING.xs, children }) {
             indicatorStyle="white"
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={100}
-            onLayout={revealFocusedInput}
+            onLayout={({ nativeEvent }) => {
+                viewportHeightRef.current = nativeEvent.layout.height;
+                revealFocusedInput();
+            }}
             onScroll={({ nativeEvent }) => {
                 scrollOffsetRef.current = nativeEvent.contentOffset.y;
             }}
         >
-            <View ref={contentRef} collapsable={false} style={[contentStyle, { gap }]}>
+            <View
+                ref={contentRef}
+                collapsable={false}
+                style={[contentStyle, { gap }]}
+                onFocus={revealFocusedInput}
+            >
                 {children}
             </View>
         </ScrollView>
