@@ -5,6 +5,14 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React Navigation's stack imports this deprecated module, which would warn in every screen test.
+const { warn } = console;
+console.warn = (message, ...details) => {
+    if (!String(message).startsWith('InteractionManager has been deprecated')) {
+        warn(message, ...details);
+    }
+};
+
 // React reports missing keys and invalid props through console.error, so such a report fails the test.
 beforeEach(() => {
     jest.spyOn(console, 'error');
