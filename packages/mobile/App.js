@@ -10,6 +10,7 @@ import { Provider } from 'react-redux';
 
 import Icon from './src/components/Icon';
 import ErrorBoundary from './src/components/layout/ErrorBoundary';
+import DialogHost from './src/components/overlays/DialogHost';
 import DialogProvider from './src/components/overlays/DialogProvider';
 import ToastHost from './src/components/overlays/ToastHost';
 import { PAPER_THEME } from './src/constants/libraryThemes';
@@ -35,17 +36,19 @@ function App({ services }) {
     return (
         <GestureHandlerRootView style={styles.root}>
             <StatusBar style="light" />
-            <NavigationBar style="dark" />
+            <NavigationBar style="light" />
             <SafeAreaProvider>
                 <Provider store={store}>
                     <I18nextProvider i18n={i18n}>
                         <StartupGate>
                             <ErrorBoundary>
                                 <PaperProvider theme={PAPER_THEME} settings={PAPER_SETTINGS}>
-                                    <DialogProvider>
-                                        <AppNavigator />
-                                    </DialogProvider>
-                                    <ToastHost />
+                                    <DialogHost>
+                                        <DialogProvider>
+                                            <AppNavigator />
+                                        </DialogProvider>
+                                        <ToastHost />
+                                    </DialogHost>
                                 </PaperProvider>
                             </ErrorBoundary>
                         </StartupGate>

@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 
 import { useDialog } from '../components/overlays/DialogProvider';
 import { useAsyncAction } from './useAsyncAction';
+import { useGoBack } from './useGoBack';
 
 /**
  * The behaviour that every editor route shares: validation, one save at a time, a failure that
@@ -16,6 +17,7 @@ import { useAsyncAction } from './useAsyncAction';
 export function useEditor({ schema, defaultValues, describeError }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const goBack = useGoBack();
     const showDialog = useDialog();
     const { runAction, isBusy, errorMessage } = useAsyncAction(describeError);
     const isClosedRef = useRef(false);
@@ -28,13 +30,17 @@ export function useEditor({ schema, defaultValues, describeError }) {
             ),
     });
 
-    function confirmDiscard() {
-        return showDialog({
+    async function confirmDiscard() {
+        // After a prevented back swipe the stack refocuses the input, which is behind the dialog.
+        navigation.setOptions({ keyboardHandlingEnabled: false });
+        const isConfirmed = await showDialog({
             title: t('editor.discardTitle'),
             message: t('editor.discardMessage'),
             choices: [{ value: true, label: t('editor.discard'), variant: 'danger' }],
             cancelLabel: t('editor.keepEditing'),
         });
+        navigation.setOptions({ keyboardHandlingEnabled: true });
+        return isConfirmed;
     }
 
     usePreventRemove(form.formState.isDirty, async ({ data }) => {
@@ -59,7 +65,7 @@ export function useEditor({ schema, defaultValues, describeError }) {
         submitForm: (onValid) => runEditorAction(form.handleSubmit(onValid)),
 
         /** Leaves without the question, through `navigate` or by going back. */
-        closeEditor(navigate = navigation.goBack) {
+        closeEditor(navigate = goBack) {
             isClosedRef.current = true;
             Keyboard.dismiss();
             navigate();

@@ -1,13 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
-import AppText from '../AppText';
+import { useGoBack } from '../../hooks/useGoBack';
 import IconButton from '../IconButton';
 import { useToastDismissal } from '../overlays/ToastHost';
 import Footer from './Footer';
+import FrameTitle from './FrameTitle';
+import KeyboardAvoidingFrame from './KeyboardAvoidingFrame';
 
 /**
  * The frame of a stacked screen: insets, a header with Back, and a `footer` that stays above the
@@ -15,27 +16,26 @@ import Footer from './Footer';
  */
 function Screen({ title, headerAction, footer, children }) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const goBack = useGoBack();
     const insets = useSafeAreaInsets();
     useToastDismissal();
     return (
-        // Android draws edge to edge and does not resize the window, so it needs padding as iOS does.
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <KeyboardAvoidingFrame style={styles.screen} onAccessibilityEscape={goBack}>
             <View style={[styles.header, { marginTop: insets.top }]}>
                 <IconButton
                     icon="arrow-back"
                     label={t('common.back')}
                     color={COLORS.text}
-                    onPress={() => navigation.goBack()}
+                    onPress={goBack}
                 />
-                <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+                <FrameTitle numberOfLines={1} style={styles.title}>
                     {title}
-                </AppText>
+                </FrameTitle>
                 <View style={styles.action}>{headerAction}</View>
             </View>
             {children}
             <Footer>{footer}</Footer>
-        </KeyboardAvoidingView>
+        </KeyboardAvoidingFrame>
     );
 }
 

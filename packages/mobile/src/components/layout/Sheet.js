@@ -1,29 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-    Animated,
-    KeyboardAvoidingView,
-    PanResponder,
-    Pressable,
-    StyleSheet,
-    View,
-} from 'react-native';
+import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
+import { useGoBack } from '../../hooks/useGoBack';
 import AppText from '../AppText';
 import { useToastDismissal } from '../overlays/ToastHost';
 import Footer from './Footer';
+import FrameTitle from './FrameTitle';
+import KeyboardAvoidingFrame from './KeyboardAvoidingFrame';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 0.8;
 
-/** Tracks a downward drag, and calls `onDismiss` when it is long or fast enough. */
-function useDragToDismiss(onDismiss) {
+/** Tracks a downward drag, and goes back when it is long or fast enough. */
+function useDragToDismiss() {
+    const navigation = useNavigation();
+    const goBack = useGoBack();
     const [translateY] = useState(() => new Animated.Value(0));
     const { panHandlers } = useMemo(() => {
-        // A sheet with unsaved edits stays open after onDismiss, so the offset always returns to 0.
         const resetOffset = () =>
             Animated.spring(translateY, {
                 toValue: 0,
@@ -35,13 +32,16 @@ function useDragToDismiss(onDismiss) {
             onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(dy, 0)),
             onPanResponderRelease: (_event, { dy, vy }) => {
                 if (dy > DISMISS_DISTANCE || vy > DISMISS_VELOCITY) {
-                    onDismiss();
+                    goBack();
                 }
-                resetOffset();
+                // A closing sheet continues from its offset. One with unsaved edits stays focused.
+                if (navigation.isFocused()) {
+                    resetOffset();
+                }
             },
             onPanResponderTerminate: resetOffset,
         });
-    }, [onDismiss, translateY]);
+    }, [goBack, navigation, translateY]);
     return { translateY, panHandlers };
 }
 
@@ -51,32 +51,30 @@ function useDragToDismiss(onDismiss) {
  */
 function Sheet({ title, subtitle, leading, headerAction, footer, children }) {
     const { t } = useTranslation();
-    const { goBack } = useNavigation();
+    const goBack = useGoBack();
     const { top } = useSafeAreaInsets();
-    const { translateY, panHandlers } = useDragToDismiss(goBack);
+    const { translateY, panHandlers } = useDragToDismiss();
     useToastDismissal();
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <KeyboardAvoidingFrame style={styles.container}>
             <Pressable
                 role="button"
                 aria-label={t('common.close')}
                 style={[styles.backdrop, { minHeight: top + MIN_TOUCH_SIZE }]}
-                onPress={() => goBack()}
+                onPress={goBack}
             />
             <Animated.View
                 role="dialog"
                 aria-label={title}
                 style={[styles.sheet, { transform: [{ translateY }] }]}
-                onAccessibilityEscape={() => goBack()}
+                onAccessibilityEscape={goBack}
             >
                 <View {...panHandlers}>
                     <View style={styles.handle} />
                     <View style={styles.header}>
                         {leading}
                         <View style={styles.titles}>
-                            <AppText role="heading" variant="title" numberOfLines={2}>
-                                {title}
-                            </AppText>
+                            <FrameTitle numberOfLines={2}>{title}</FrameTitle>
                             {subtitle && <AppText variant="caption">{subtitle}</AppText>}
                         </View>
                         {headerAction}
@@ -85,7 +83,7 @@ function Sheet({ title, subtitle, leading, headerAction, footer, children }) {
                 {children}
                 <Footer>{footer}</Footer>
             </Animated.View>
-        </KeyboardAvoidingView>
+        </KeyboardAvoidingFrame>
     );
 }
 

@@ -1,28 +1,33 @@
 import { useEffect } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
-import AppText from '../AppText';
+import FrameTitle from '../layout/FrameTitle';
+import KeyboardAvoidingFrame from '../layout/KeyboardAvoidingFrame';
+import { useDialogRegistration } from './DialogHost';
+
+const MAX_WIDTH = 380;
+const WINDOW_WIDTH_RATIO = 0.94;
 
 /** A modal dialog, open for as long as it is mounted. A tap outside or Back calls `onDismiss`. */
 function AppDialog({ title, onDismiss, contentStyle, children }) {
+    const isCovered = useDialogRegistration();
+    const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_RATIO, MAX_WIDTH);
     useEffect(() => Keyboard.dismiss(), []);
 
     return (
         <Portal>
-            <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+            <KeyboardAvoidingFrame aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
                 <View style={styles.container}>
-                    <Dialog visible style={styles.dialog} onDismiss={onDismiss}>
+                    <Dialog visible style={[styles.dialog, { width }]} onDismiss={onDismiss}>
                         <View role="alertdialog" aria-modal aria-label={title} style={styles.body}>
-                            <AppText role="heading" variant="title" style={styles.title}>
-                                {title}
-                            </AppText>
+                            <FrameTitle style={styles.title}>{title}</FrameTitle>
                             <View style={[styles.content, contentStyle]}>{children}</View>
                         </View>
                     </Dialog>
                 </View>
-            </KeyboardAvoidingView>
+            </KeyboardAvoidingFrame>
         </Portal>
     );
 }
@@ -31,13 +36,14 @@ const PADDING = SPACING.md + SPACING.xs;
 
 const styles = StyleSheet.create({
     container: { flex: 1 },
+    // On iOS, Paper splits these over two views: `width` and `flexShrink` go to the outer one, and
+    // each maximum to the inner one, where a percentage refers to the outer.
     dialog: {
-        maxHeight: '98%',
-        marginVertical: 0,
+        flexShrink: 1,
+        maxHeight: '100%',
+        marginVertical: SPACING.xs,
         marginHorizontal: SPACING.sm,
         alignSelf: 'center',
-        width: '94%',
-        maxWidth: 380,
         borderRadius: RADII.card,
         borderWidth: 1,
         borderColor: COLORS.cardBorder,

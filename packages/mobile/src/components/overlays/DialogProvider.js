@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -26,9 +26,12 @@ function DialogProvider({ children }) {
         [],
     );
 
+    // A request that another one replaces is cancelled, so that its caller does not wait forever.
+    useEffect(() => () => request?.resolve(null), [request]);
+
     function closeDialog(value) {
-        setRequest(null);
         request.resolve(value);
+        setRequest(null);
     }
 
     return (

@@ -27,11 +27,11 @@ function OptionDialog({ title, options, value, onSelect, onDismiss }) {
     return (
         <AppDialog title={title} onDismiss={onDismiss}>
             {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
+                // Uncontrolled, because a Portal passes `value` on one commit late, which moves the caret.
                 <Input
                     aria-label={t('common.search')}
                     placeholder={t('common.search')}
                     autoCorrect={false}
-                    value={query}
                     onChangeText={setQuery}
                 />
             )}
