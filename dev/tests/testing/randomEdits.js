@@ -44,6 +44,13 @@ export function pickEdit(records, today, { nextInteger, pickItem }, editId) {
     };
     const changeSeries = (fields) => [saveSeries, { id: series.id, applyTo, ...fields }];
     const renameSeries = () => changeSeries({ name: `${series.name.split(' ')[0]} ${editId}` });
+    // From the next occurrence on, each of these continues the series in a successor.
+    const changeLink = () =>
+        changeSeries(
+            series.type && nextInteger(2) === 0
+                ? { type: series.type === 'bill' ? 'allocation' : 'bill' }
+                : { accountId: account.id },
+        );
     const changeOccurrence = () => {
         const range = { fromDate: addDays(today, -10), toDate: addDays(today, 40) };
         const occurrence = pickItem(listSeriesOccurrences(records, series.id, range));
@@ -67,6 +74,8 @@ export function pickEdit(records, today, { nextInteger, pickItem }, editId) {
         addSeries,
         renameSeries,
         renameSeries,
+        changeLink,
+        changeLink,
         changeOccurrence,
         () => changeSeries({ amount }),
         () => changeSeries(schedule),

@@ -1,4 +1,5 @@
 import { listSeriesAccountIds } from './recordQueries';
+import { applyMissedSplits } from './seriesLineage';
 
 function collectField(tableRecords, field) {
     return new Set(tableRecords.map((record) => record[field]));
@@ -26,8 +27,8 @@ function unlinkMissingGoals(expenses, goals) {
 
 /**
  * Returns `records` without those whose parent is missing, without scheduled series that have no
- * amount, and without links to missing goals. A sync can leave any of these. Scenario changes whose
- * series is missing remain, because the sandbox reports them.
+ * amount, without links to missing goals, and with no series running past a split. A sync can leave
+ * any of these. Scenario changes whose series is missing remain, because the sandbox reports them.
  *
  * It runs in linear time. An unaffected table keeps its array, and unaffected `records` their object.
  */
@@ -41,8 +42,8 @@ export function removeOrphans(records) {
 
     const savingsGoals = filterByParent(records.savingsGoals, 'accountId', accounts);
     const scenarios = filterByParent(records.scenarios, 'accountId', accounts);
-    const incomeSources = filterTable(records.incomeSources, isSeriesComplete);
-    const expenses = filterTable(records.expenses, isSeriesComplete);
+    const incomeSources = applyMissedSplits(filterTable(records.incomeSources, isSeriesComplete));
+    const expenses = applyMissedSplits(filterTable(records.expenses, isSeriesComplete));
     const series = incomeSources.concat(expenses);
     const tables = {
         accounts,

@@ -39,6 +39,12 @@ const incomeScheduleShape = {
     frequency: z.enum([...SCHEDULED_FREQUENCIES, 'irregular']),
 };
 
+const lineageSchema = z.object({
+    originId: idSchema,
+    afterDate: dateSchema.nullable(),
+    throughDate: dateSchema.nullable(),
+});
+
 const REQUIRED_FIELDS_BY_ACTION = {
     modifyAmount: ['seriesId', 'amount'],
     disable: ['seriesId'],
@@ -55,6 +61,7 @@ function createSeriesSchema(seriesScheduleShape, shape) {
         name: nameSchema,
         ...seriesScheduleShape,
         previousSchedules: z.array(z.object(seriesScheduleShape).superRefine(checkScheduleDays)),
+        lineage: lineageSchema.optional(),
         ...shape,
     }).superRefine(checkScheduleDays);
 }

@@ -8,8 +8,9 @@ import { MAX_SERIES_COUNT } from '../constants/limits';
 import { createUpserts, mergeChangeSets } from './changeSet';
 import { previewCheckpointOverlaps, writeIncludedAnswers } from './checkpoints';
 import { EditError } from './EditError';
-import { findSeries, listSeries } from './recordQueries';
+import { findSeries, getSeriesType, listSeries } from './recordQueries';
 import { hasSamePast, listPastOccurrences, stopSeries } from './seriesHistory';
+import { listRelatedSeries } from './seriesLineage';
 import { compareSeriesValues, createSeriesState, reviseSeries } from './seriesRevision';
 import { listAllOccurrences, readSeriesState, writeSeriesState } from './seriesState';
 import { checkSeriesLinks, DEFAULT_SERIES_VALUES, getSeriesValues } from './seriesValues';
@@ -182,5 +183,9 @@ export function endSeries(records, { id }, { today }) {
 
 /** Deletes the series `id` with its history: segments, overrides and irregular pay. */
 export function deleteSeries(records, { id }) {
-    return writeSeriesState(readSeriesState(records, id), null);
+    const state = readSeriesState(records, id);
+    const table = getSeriesType(state.record) === 'income' ? 'incomeSources' : 'expenses';
+    // This stores an end date that so far only follows from the series being deleted.
+    const relatedSeries = createUpserts(table, listRelatedSeries(records[table], state.record));
+    return mergeChangeSets(writeSeriesState(state, null), relatedSeries);
 }

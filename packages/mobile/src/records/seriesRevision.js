@@ -9,6 +9,7 @@ import {
     splitScheduledDates,
     truncateSeries,
 } from './seriesHistory';
+import { splitLineage } from './seriesLineage';
 import {
     changeFutureEndDate,
     replaceAllSchedules,
@@ -88,8 +89,8 @@ function applySchedule(state, { values, changes }, keepsPast, today) {
     return state;
 }
 
-/** Returns the upcoming part of `state` as a new series with `linkFields`. */
-function createSuccessor(state, linkFields, today) {
+/** Returns the upcoming part of `state` as a new series with `fields`. */
+function createSuccessor(state, fields, today) {
     const { record, segments, overrides } = state;
     const { earlyDates, upcomingDates } = splitScheduledDates(state, today);
     const anchorDate = upcomingDates.find((date) => hasScheduledDate(record, date));
@@ -98,7 +99,7 @@ function createSuccessor(state, linkFields, today) {
     }
     const id = deriveRecordId('series', record.id, anchorDate);
     const successor = {
-        record: { ...record, ...linkFields, id, anchorDate, previousSchedules: [] },
+        record: { ...record, ...fields, id, anchorDate, previousSchedules: [] },
         segments: [
             { effectiveFrom: anchorDate, amount: getAmountOnDate(segments, anchorDate) },
             ...segments
@@ -151,8 +152,10 @@ export function reviseSeries(edit, applyTo, context) {
     if (!changes.isLinkChanged || !keepsPast || !hasPast) {
         return [setRecordFields(state, linkFields)];
     }
+    const predecessor = preservePast(storedState, truncateSeries(labeledState, today), today);
+    const [lineage, successorLineage] = splitLineage(predecessor.record);
     return [
-        preservePast(storedState, truncateSeries(labeledState, today), today),
-        createSuccessor(state, linkFields, today),
+        setRecordFields(predecessor, { lineage }),
+        createSuccessor(state, { ...linkFields, lineage: successorLineage }, today),
     ];
 }
