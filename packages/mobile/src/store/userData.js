@@ -54,19 +54,20 @@ export function pickBackup() {
 }
 
 /**
- * Replaces every stored row with `records` in one transaction. Sync is disconnected first, so the
- * replacement neither reaches other phones nor merges with their data.
+ * Replaces every stored row with `records` and disconnects sync, in one transaction. The replacement
+ * neither reaches other phones nor merges with their data, and a failure changes nothing.
  */
 export function replaceAllRecords(records) {
-    return async (dispatch, _getState, { database }) => {
-        await dispatch(disconnectSync());
+    return (dispatch) => {
         const rows = toPendingRows(records);
-        await database.runTransaction(
-            async (queries) => {
-                await queries.deleteAllRows();
-                await queries.writeRows(rows);
-            },
-            () => dispatch(recordsLoaded({ rows })),
+        return dispatch(
+            disconnectSync({
+                async writeRows(queries) {
+                    await queries.deleteAllRows();
+                    await queries.writeRows(rows);
+                },
+                onCommit: () => dispatch(recordsLoaded({ rows })),
+            }),
         );
     };
 }

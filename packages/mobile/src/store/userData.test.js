@@ -2,7 +2,7 @@ import { readBackupFixture } from '../../testing/fixtures/readFixture';
 import { buildAccount, buildRecords, buildSegment } from '../../testing/recordFactories';
 import { createTestStore } from '../../testing/testServices';
 import { DEFAULT_SETTINGS, readSettings } from '../services/settings';
-import { writeConnection } from '../services/sync/connectionStorage';
+import { readCredentials, writeConnection } from '../services/sync/connectionStorage';
 import { selectRecords } from './selectors';
 import { eraseAllData, exportBackup, pickBackup, replaceAllRecords } from './userData';
 
@@ -59,6 +59,32 @@ test('a restore whose write fails keeps the previous records', async () => {
 
     expect(selectRecords(store.getState())).toEqual(STORED_RECORDS);
     expect(await listStoredIds(services)).toEqual(['old']);
+});
+
+test('a restore whose commit fails stays connected to sync', async () => {
+    const { store, services } = await createConnectedStore({ settings: { syncEnabled: true } });
+    const { connection, database, secureStore } = services;
+    // A deferred constraint fails at COMMIT, as a full disk does.
+    await connection.execAsync(`
+        PRAGMA foreign_keys = ON;
+        CREATE TABLE fault (id PRIMARY KEY, parent REFERENCES fault DEFERRABLE INITIALLY DEFERRED);
+        CREATE TRIGGER fault AFTER INSERT ON records BEGIN INSERT INTO fault VALUES (NULL, 1); END`);
+
+    await expect(store.dispatch(replaceAllRecords(BACKUP_RECORDS))).rejects.toThrow('FOREIGN KEY');
+
+    expect(
+        await database.runTransaction((queries) => readCredentials(queries, secureStore)),
+    ).toMatchObject({ syncCode: 'SECRET-CODE' });
+    expect(store.getState().settings.syncEnabled).toBe(true);
+});
+
+test('a restore succeeds when only the sync settings cannot be stored', async () => {
+    const { store, services } = await createConnectedStore();
+    jest.spyOn(services.settingsStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
+
+    await store.dispatch(replaceAllRecords(BACKUP_RECORDS));
+
+    expect(selectRecords(store.getState())).toEqual(BACKUP_RECORDS);
 });
 
 test('a restore disconnects sync', async () => {

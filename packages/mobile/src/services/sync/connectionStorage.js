@@ -51,8 +51,9 @@ export async function writeConnection(queries, secureStore, credentials) {
     await secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
 }
 
-/** Credentials that cannot be deleted now are never read again, and each start-up retries. */
-export async function deleteConnection(queries, secureStore) {
-    await queries.deleteSyncState();
-    await secureStore.deleteItem(CREDENTIALS_KEY).catch(() => {});
+/** Deletes the credentials when the database has no sync state. */
+export async function deleteUnusedCredentials(queries, secureStore) {
+    if (!(await queries.readSyncState())) {
+        await secureStore.deleteItem(CREDENTIALS_KEY);
+    }
 }

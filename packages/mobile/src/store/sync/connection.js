@@ -1,6 +1,6 @@
 /** Starting, pausing and ending this phone's membership of a sync group. */
 import {
-    deleteConnection,
+    deleteUnusedCredentials,
     readCredentials,
     requireCredentials,
     writeConnection,
@@ -17,22 +17,25 @@ import {
     syncStatusChanged,
 } from './syncSlice';
 
+/** Credentials that cannot be deleted now are never read again, and each start-up retries. */
+function removeUnusedCredentials() {
+    return (_dispatch, _getState, { database, secureStore }) =>
+        database
+            .runTransaction((queries) => deleteUnusedCredentials(queries, secureStore))
+            .catch(() => {});
+}
+
 /** Reads whether this phone is connected, and removes credentials left by an earlier install. */
 export function loadConnection() {
-    return (dispatch, _getState, { database, secureStore, syncClient }) => {
+    return async (dispatch, _getState, { database, syncClient }) => {
         const isAvailable = syncClient !== null;
         dispatch(syncStatusChanged({ isAvailable }));
-        return database.runTransaction(
-            async (queries) => {
-                const syncState = await queries.readSyncState();
-                if (!syncState) {
-                    await deleteConnection(queries, secureStore);
-                }
-                return syncState;
-            },
+        await database.runTransaction(
+            (queries) => queries.readSyncState(),
             (syncState) =>
                 dispatch(syncStatusChanged({ isConnected: isAvailable && syncState !== null })),
         );
+        await dispatch(removeUnusedCredentials());
     };
 }
 
@@ -108,19 +111,31 @@ export function setSyncEnabled(syncEnabled) {
 }
 
 /**
- * Forgets the code, the key and the cursor, and leaves all records as they are. It never waits on
- * the network, and no response to an earlier request is applied after it.
+ * Forgets the code, the key and the cursor. It never waits on the network, and no response to an
+ * earlier request is applied after it. When it rejects, the phone is still connected.
+ *
+ * @param {{writeRows?: Function, onCommit?: Function}} [options] `writeRows(queries)` shares the
+ *     transaction, and `onCommit()` runs before the next one starts.
  */
-export function disconnectSync() {
-    return async (dispatch, _getState, { secureStore }) => {
+export function disconnectSync({ writeRows, onCommit } = {}) {
+    return async (dispatch) => {
         dispatch(requestsCancelled());
         await dispatch(
             replaceConnection(
-                (queries) => deleteConnection(queries, secureStore),
-                () => dispatch(connectionChanged(false)),
+                async (queries) => {
+                    await queries.deleteSyncState();
+                    await writeRows?.(queries);
+                },
+                () => {
+                    dispatch(connectionChanged(false));
+                    onCommit?.();
+                },
             ),
         );
-        await dispatch(updateSettings({ syncEnabled: false, lastSyncAt: null }));
+        // The secure store cannot roll back, so it changes only after the commit.
+        await dispatch(removeUnusedCredentials());
+        // Stale values have no effect without a connection, and the next connection resets them.
+        await dispatch(updateSettings({ syncEnabled: false, lastSyncAt: null })).catch(() => {});
     };
 }
 
