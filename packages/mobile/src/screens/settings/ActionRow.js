@@ -5,9 +5,9 @@ import ListRow from '../../components/ListRow';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
-/** A row that runs the asynchronous `onPress`, and shows `failureMessage` when that rejects. */
-function ActionRow({ onPress, failureMessage, ...rowProps }) {
-    const { runAction, isBusy, errorMessage } = useAsyncAction(() => failureMessage);
+/** A row that runs the asynchronous `onPress`, and shows `describeError(error)` if it rejects. */
+function ActionRow({ onPress, describeError, ...rowProps }) {
+    const { runAction, isBusy, errorMessage } = useAsyncAction(describeError);
     return (
         <>
             <ListRow

@@ -6,6 +6,7 @@ import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import { COLORS } from '../../constants/theme';
+import { BackupError } from '../../services/backup/BackupError';
 import { selectScope } from '../../store/selectors';
 import { eraseAllData, exportBackup, exportForecastCsv } from '../../store/userData';
 import ActionRow from './ActionRow';
@@ -18,6 +19,12 @@ function DataSection() {
     const navigation = useNavigation();
     const confirmReplacement = useReplacementConfirmation();
     const scopeName = useSelector(selectScope).account?.name ?? t('common.allAccounts');
+
+    function describeExportError(error) {
+        return error instanceof BackupError
+            ? t(`exportErrors.${error.code}`, error.params)
+            : t('settings.exportFailed');
+    }
 
     async function eraseAfterConfirmation() {
         const isConfirmed = await confirmReplacement({
@@ -38,14 +45,14 @@ function DataSection() {
                     icon="share-outline"
                     title={t('settings.exportBackup')}
                     subtitle={t('settings.exportBackupDetail')}
-                    failureMessage={t('settings.exportFailed')}
+                    describeError={describeExportError}
                     onPress={() => dispatch(exportBackup())}
                 />
                 <ActionRow
                     icon="document-text-outline"
                     title={t('settings.exportCsv')}
                     subtitle={t('settings.exportCsvDetail', { scopeName })}
-                    failureMessage={t('settings.exportFailed')}
+                    describeError={describeExportError}
                     onPress={() => dispatch(exportForecastCsv())}
                 />
                 <ListRow
@@ -58,7 +65,7 @@ function DataSection() {
                     icon="trash-outline"
                     iconColor={COLORS.negative}
                     title={t('settings.erase')}
-                    failureMessage={t('settings.eraseFailed')}
+                    describeError={() => t('settings.eraseFailed')}
                     onPress={eraseAfterConfirmation}
                 />
             </ListGroup>

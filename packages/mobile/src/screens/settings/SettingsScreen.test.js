@@ -61,16 +61,41 @@ test('a failed export is reported', async () => {
     expect(await screen.findByText(/^Couldn't export/)).toBeOnTheScreen();
 });
 
-test('the erase confirmation says that a connected phone is disconnected', async () => {
-    const services = await createTestServices({ records: RECORDS, syncClient: {} });
-    await services.database.runTransaction((queries) =>
-        writeConnection(queries, services.secureStore, { connectionId: 'id' }),
-    );
-    await openSettings({ services });
+test('an export past a limit names the limit and shares no file', async () => {
+    const accounts = Array.from({ length: 51 }, (_, index) => buildAccount({ id: `a${index}` }));
+    const { files } = await openSettings({ records: { accounts } });
 
-    await pressButton('Erase all data');
+    await pressButton(/^Export all data/);
 
-    expect(await screen.findByText(/This phone is disconnected from sync first/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^A backup holds up to 50 accounts/)).toBeOnTheScreen();
+    expect(files.cachedFiles).toEqual([]);
+});
+
+describe('on a connected phone, the erase confirmation', () => {
+    async function openEraseConfirmation({ isPending }) {
+        const services = await createTestServices({ records: RECORDS, syncClient: {} });
+        await services.database.runTransaction((queries) =>
+            writeConnection(queries, services.secureStore, { connectionId: 'id' }),
+        );
+        await services.connection.runAsync('UPDATE records SET is_pending = ?', [
+            Number(isPending),
+        ]);
+        await openSettings({ services });
+        await pressButton('Erase all data');
+    }
+
+    test('says that the phone forgets its sync code', async () => {
+        await openEraseConfirmation({ isPending: false });
+
+        expect(await screen.findByText(/forgets its sync code/)).toBeOnTheScreen();
+        expect(screen.queryByText(/haven't reached the cloud copy/)).not.toBeOnTheScreen();
+    });
+
+    test('says that changes are not synced yet', async () => {
+        await openEraseConfirmation({ isPending: true });
+
+        expect(await screen.findByText(/haven't reached the cloud copy/)).toBeOnTheScreen();
+    });
 });
 
 test("a confirmed restore opens the Dashboard with the backup's settings", async () => {

@@ -1,4 +1,7 @@
-/** A file that cannot be restored. `code` is a key of `backupErrors`, which `params` fill in. */
+/**
+ * A backup that cannot be restored. `code` is a key of `backupErrors` for a picked file and of
+ * `exportErrors` for an export, and `params` fill that message in.
+ */
 export class BackupError extends Error {
     constructor(code, params = {}) {
         super(`Backup rejected with code ${code} and params ${JSON.stringify(params)}`);

@@ -6,7 +6,7 @@ import { SCHEMA_VERSION } from '../../records/schemas';
 import { MAX_DATE, toLocalDateString } from '../../utils/calendar';
 import { settingsSchema } from '../settings';
 import { BackupError } from './BackupError';
-import { parseBackupRecords } from './backupRecords';
+import { checkCounts, parseBackupRecords } from './backupRecords';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
@@ -31,17 +31,30 @@ const metadataSchema = z.object({
     settings: portableSettingsSchema.catch(portableSettingsSchema.parse({})),
 });
 
-/** Returns the `{name, mimeType, text}` of a backup of `records`, which must hold no orphans. */
+function checkByteCount(byteCount) {
+    if (byteCount > MAX_BACKUP_BYTES) {
+        throw new BackupError('tooLarge', { limit: MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE });
+    }
+}
+
+/**
+ * Returns the `{name, mimeType, text}` of a backup of `records`, which must hold no orphans.
+ *
+ * @throws {BackupError} Past a limit of readBackupFile. A sync can merge more than an editor allows.
+ */
 export function createBackupFile({ records, settings, now }) {
+    checkCounts(records);
+    const text = JSON.stringify({
+        schemaVersion: SCHEMA_VERSION,
+        exportedAt: now,
+        settings: portableSettingsSchema.parse(settings),
+        records,
+    });
+    checkByteCount(new TextEncoder().encode(text).length);
     return {
         name: `paytide-backup-${toLocalDateString(now)}.json`,
         mimeType: 'application/json',
-        text: JSON.stringify({
-            schemaVersion: SCHEMA_VERSION,
-            exportedAt: now,
-            settings: portableSettingsSchema.parse(settings),
-            records,
-        }),
+        text,
     };
 }
 
@@ -72,9 +85,7 @@ export async function readBackupFile({ size, readBytes }) {
     if (size === 0) {
         throw new BackupError('emptyFile');
     }
-    if (size > MAX_BACKUP_BYTES) {
-        throw new BackupError('tooLarge', { limit: MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE });
-    }
+    checkByteCount(size);
     const backup = parseJson(decodeText(await readBytes()));
     if (!envelopeSchema.safeParse(backup).success) {
         throw new BackupError('foreign');

@@ -1,5 +1,10 @@
 import { readBackupFixture, readFixture } from '../../../testing/fixtures/readFixture';
-import { buildAccount, buildExpense } from '../../../testing/recordFactories';
+import {
+    buildAccount,
+    buildExpense,
+    buildReconciliation,
+    buildRecords,
+} from '../../../testing/recordFactories';
 import { i18n } from '../../locales/i18n';
 import { DEFAULT_SETTINGS } from '../settings';
 import { createBackupFile, readBackupFile } from './backupFile';
@@ -46,6 +51,28 @@ describe('createBackupFile', () => {
             widgetScopeId: null,
             reminderLeadDays: 1,
         });
+    });
+
+    test.each([
+        ['no accounts', { accounts: [] }, 'noAccounts'],
+        ['51 accounts', { accounts: buildCopies(51, buildAccount) }, 'tooManyAccounts'],
+        ['2,001 series', { expenses: buildCopies(2001, buildExpense) }, 'tooManySeries'],
+        [
+            '21 MB in 7 million characters',
+            {
+                reconciliations: [
+                    buildReconciliation({ includedOccurrenceKeys: ['旅'.repeat(7 * 1024 * 1024)] }),
+                ],
+            },
+            'tooLarge',
+        ],
+    ])('refuses %s, which a restore would reject', (_name, tables, code) => {
+        const records = { ...buildRecords({ accounts: [buildAccount()] }), ...tables };
+
+        expect(() => createBackupFile({ records, settings: DEFAULT_SETTINGS, now: 0 })).toThrow(
+            expect.objectContaining({ code }),
+        );
+        expect(i18n.exists(`exportErrors.${code}`)).toBe(true);
     });
 });
 

@@ -26,7 +26,8 @@ function parseTable(table, values) {
     });
 }
 
-function checkCounts({ accounts, incomeSources, expenses }) {
+/** @throws {BackupError} When the records have no account, or exceed a count limit. */
+export function checkCounts({ accounts, incomeSources, expenses }) {
     if (accounts.length === 0) {
         throw new BackupError('noAccounts');
     }

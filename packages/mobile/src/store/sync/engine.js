@@ -66,3 +66,9 @@ export function dismissSkippedRows() {
             () => dispatch(syncStatusChanged({ skippedRowCount: 0 })),
         );
 }
+
+/** Resolves to whether this phone has a change that the server lacks. */
+export function hasPendingChanges() {
+    return async (_dispatch, _getState, { database }) =>
+        (await database.runTransaction((queries) => queries.listPendingRows(1))).length > 0;
+}
