@@ -7,6 +7,7 @@ const {
     getDialog,
     getText,
     openPicker,
+    pickDate,
     pressButton,
     selectOption,
 } = require('../support/app');
@@ -92,6 +93,14 @@ module.exports = [
         },
     },
     {
+        name: 'account-editor-balance-change',
+        async open(page) {
+            await chooseAccountOption(page, 'Personal', 'Edit account');
+            await pickDate(page, 'Balance date', '2027-01-14');
+            await expect(page.getByText(/^Saving changes today's balance/)).toBeVisible();
+        },
+    },
+    {
         name: 'delete-account-dialog',
         parameters: { example: 'longNames' },
         async open(page) {
@@ -156,6 +165,17 @@ module.exports = [
         async open(page) {
             await pressButton(page, 'Hide amounts');
             await waitForButton(page, 'Show amounts');
+        },
+    },
+    {
+        name: 'dashboard-today-items',
+        async open(page) {
+            await pressButton(page, 'Update balance');
+            await fillField(page, 'What your bank shows now', '521.75');
+            await page.getByRole('checkbox', { checked: true }).first().click();
+            await pressButton(page, 'Save balance');
+            await page.getByRole('dialog').waitFor({ state: 'detached' });
+            await expect(page.getByTestId('today-items')).toBeVisible();
         },
     },
     {

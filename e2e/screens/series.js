@@ -56,6 +56,15 @@ async function openEntryActions(page) {
 }
 
 module.exports = [
+    {
+        name: 'add-series-with-irregular-income',
+        parameters: { example: 'typical' },
+        async open(page) {
+            await switchAccount(page, 'Studio');
+            await pressButton(page, 'Add');
+            await getControl(page.getByRole('dialog'), 'button', /^Add a payment/).waitFor();
+        },
+    },
     { name: 'income-setup', parameters: {}, open: openIncomeSetup },
     {
         name: 'everyday-spending',

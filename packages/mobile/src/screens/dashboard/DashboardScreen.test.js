@@ -4,9 +4,10 @@ import {
     buildAccount,
     buildExpenseTables,
     buildIncomeTables,
+    buildIncomeSource,
     buildRecords,
 } from '../../../testing/recordFactories';
-import { pressButton, renderApp } from '../../../testing/renderApp';
+import { fillField, pickDate, pressButton, renderApp } from '../../../testing/renderApp';
 import { COLORS } from '../../constants/theme';
 
 const ACCOUNT = { accounts: [buildAccount({ startBalance: 50000 })] };
@@ -59,4 +60,29 @@ test('hiding amounts removes every figure', async () => {
     await pressButton('Hide amounts');
 
     expect(screen.queryAllByText(/\$/, { includeHiddenElements: true })).toEqual([]);
+});
+
+test("payday and a bill due today are listed as part of today's balance", async () => {
+    const pay = buildIncomeTables({ amount: 90000, anchorDate: '2027-01-13' });
+    const rent = buildExpenseTables({ amount: 65000, anchorDate: '2027-01-13' });
+
+    await renderApp({ records: buildRecords(ACCOUNT, pay, rent) });
+
+    expect(screen.getByTestId('today-items')).toHaveTextContent(
+        /Payday today\+\$900\.00.*Due today−\$650\.00/,
+    );
+});
+
+test('irregular income with no pay ahead takes a payment from the Dashboard', async () => {
+    const incomeSources = [buildIncomeSource({ name: 'Invoices', frequency: 'irregular' })];
+    await renderApp({ records: buildRecords(ACCOUNT, { incomeSources }) });
+
+    await pressButton(/^Add a payment/);
+    await fillField('Amount', '4200');
+    await pickDate('Date', '2027-01-28');
+    await pressButton('Done');
+    await pressButton('Save income');
+
+    expect(await screen.findByText('Invoices saved')).toBeOnTheScreen();
+    expect(await screen.findByTestId('next-payday')).toHaveTextContent(/Jan 28.*\$4,200\.00/);
 });

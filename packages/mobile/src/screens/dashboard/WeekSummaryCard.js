@@ -14,6 +14,7 @@ import Stat from '../../components/Stat';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
+import { selectToday } from '../../store/sessionSlice';
 import { selectSettings } from '../../store/settingsSlice';
 import BalanceActions from './BalanceActions';
 
@@ -24,6 +25,7 @@ function WeekSummaryCard({ outlook }) {
     const { formatDate } = useFormatters();
     const changeSettings = useSettingsUpdate();
     const hideAmounts = useSelector((state) => selectSettings(state).hideAmounts);
+    const today = useSelector(selectToday);
     const { week, todayBalance, lowestBeforePayday } = outlook;
     const { firstNegativeDate } = outlook.projection;
     return (
@@ -68,12 +70,15 @@ function WeekSummaryCard({ outlook }) {
                 <>
                     <Divider />
                     <View accessible testID="lowest-before-payday" style={styles.lowest}>
+                        <AppText variant="caption">{t('dashboard.lowestBeforePayday')}</AppText>
                         <AppText variant="caption">
-                            {t('dashboard.lowestBeforePayday', {
-                                date: formatDate(lowestBeforePayday.date),
-                            })}
+                            <Amount variant="strong" value={lowestBeforePayday.balance} isBalance />{' '}
+                            {lowestBeforePayday.date === today
+                                ? t('calendar.today')
+                                : t('dashboard.onDate', {
+                                      date: formatDate(lowestBeforePayday.date),
+                                  })}
                         </AppText>
-                        <Amount variant="strong" value={lowestBeforePayday.balance} isBalance />
                     </View>
                 </>
             )}
@@ -81,7 +86,7 @@ function WeekSummaryCard({ outlook }) {
                 <Banner
                     icon="trending-down"
                     color={COLORS.negative}
-                    message={t('dashboard.belowZeroFrom', { date: formatDate(firstNegativeDate) })}
+                    message={t('timeline.belowZeroFrom', { date: formatDate(firstNegativeDate) })}
                     action={{
                         label: t('dashboard.view'),
                         onPress: () => navigation.navigate('Weekly', { date: firstNegativeDate }),

@@ -11,7 +11,7 @@ function AddPaymentRow({ source, date, onOpen }) {
             icon="add"
             iconColor={COLORS.income}
             title={t('series.irregularPays.add')}
-            subtitle={source.name}
+            subtitle={`${t('series.types.income.name')} · ${source.name}`}
             hasChevron
             onPress={() => onOpen({ seriesId: source.id, isAddingPayment: true, date })}
         />

@@ -1,25 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import Amount from '../../components/Amount';
 import ListRow from '../../components/ListRow';
 import { ENTRY_KINDS } from '../../constants/entryKinds';
-import { useFormatters } from '../../hooks/useFormatters';
 import { selectAccountById, selectScope } from '../../store/selectors';
 
-/** A coming payday or bill, which opens its series' editor. */
-function UpcomingRow({ entry }) {
+const SIGNS_BY_KIND = { income: 1, transferIn: 1, bill: -1, allocation: -1, transferOut: -1 };
+
+/** A forecast `entry` at its face value. `detail` starts the subtitle. */
+function DashboardRow({ entry, detail, onPress }) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { formatDate, formatRelativeDate } = useFormatters();
     const isCombined = useSelector(selectScope).account === null;
     const account = useSelector((state) => selectAccountById(state, entry.accountId));
     const { icon, color, amountColor } = ENTRY_KINDS[entry.kind];
-    const isBill = entry.kind === 'bill';
+    // A transfer within the scope has no sign.
+    const sign = SIGNS_BY_KIND[entry.kind];
     const details = [
-        formatDate(entry.date),
-        !isBill && formatRelativeDate(entry.date),
+        detail,
         entry.paidFromGoal > 0 && t('dashboard.paidFromGoal'),
         isCombined && account?.name,
     ];
@@ -31,14 +29,14 @@ function UpcomingRow({ entry }) {
             subtitle={details.filter(Boolean).join(' · ')}
             trailing={
                 <Amount
-                    value={isBill ? -entry.amount : entry.amount}
-                    showPlus
+                    value={entry.amount * (sign ?? 1)}
+                    showPlus={sign !== undefined}
                     color={amountColor}
                 />
             }
-            onPress={() => navigation.navigate('SeriesEditor', { seriesId: entry.seriesId })}
+            onPress={onPress}
         />
     );
 }
 
-export default UpcomingRow;
+export default DashboardRow;
