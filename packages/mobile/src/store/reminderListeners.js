@@ -1,13 +1,8 @@
 import { planReminders } from '../services/reminderPlan';
 import { selectRecords } from './selectors';
-import {
-    appForegrounded,
-    selectIsInBackground,
-    selectLocale,
-    selectStatus,
-    selectToday,
-} from './sessionSlice';
+import { appForegrounded, selectLocale, selectStatus, selectToday } from './sessionSlice';
 import { selectSettings } from './settingsSlice';
+import { waitInForeground } from './waitInForeground';
 
 const DEBOUNCE_MS = 1000;
 
@@ -56,13 +51,12 @@ export function addReminderListeners(startListening) {
 
     startListening({
         predicate: shouldUpdateReminders,
-        async effect(_action, { cancelActiveListeners, condition, extra: services, getState }) {
-            cancelActiveListeners();
-            // Timers pause in the background, so entering it ends the debounce.
-            if (selectIsActive(getState()) && !selectIsInBackground(getState())) {
-                await condition((_nextAction, state) => selectIsInBackground(state), DEBOUNCE_MS);
+        async effect(_action, listener) {
+            listener.cancelActiveListeners();
+            if (selectIsActive(listener.getState())) {
+                await waitInForeground(listener, DEBOUNCE_MS);
             }
-            const update = queue.then(() => updateReminders(getState, services));
+            const update = queue.then(() => updateReminders(listener.getState, listener.extra));
             // The middleware logs a failure through `update`; the next change or foreground retries.
             queue = update.catch(() => {});
             await update;

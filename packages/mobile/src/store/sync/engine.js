@@ -14,7 +14,12 @@ function executeRun() {
         }
         const generation = selectSyncGeneration(getState());
         const isStale = () => selectSyncGeneration(getState()) !== generation;
-        const reportStatus = (status) => isStale() || dispatch(syncStatusChanged(status));
+
+        function reportStatus(status) {
+            if (!isStale()) {
+                dispatch(syncStatusChanged(status));
+            }
+        }
 
         reportStatus({ isSyncing: true });
         try {

@@ -1,5 +1,6 @@
 import { recordsLoaded, rowsCommitted } from '../recordsSlice';
-import { appBackgrounded, appForegrounded } from '../sessionSlice';
+import { appForegrounded } from '../sessionSlice';
+import { waitInForeground } from '../waitInForeground';
 import { loadConnection } from './connection';
 import { syncNow } from './engine';
 import { selectIsSyncOn } from './syncSlice';
@@ -24,11 +25,10 @@ export function addSyncListeners(startListening) {
             rowsCommitted.match(action) &&
             action.payload.origin === 'local' &&
             selectIsSyncOn(state),
-        async effect(_action, { cancelActiveListeners, condition, dispatch }) {
-            cancelActiveListeners();
-            // Timers stop in the background, so leaving the app ends the debounce.
-            await condition(appBackgrounded.match, DEBOUNCE_MS);
-            dispatch(syncNow());
+        async effect(_action, listener) {
+            listener.cancelActiveListeners();
+            await waitInForeground(listener, DEBOUNCE_MS);
+            listener.dispatch(syncNow());
         },
     });
 }
