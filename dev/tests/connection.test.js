@@ -1,7 +1,8 @@
-import { saveSeries } from '@paytide/mobile/src/records';
+import { deleteAccount, saveSeries } from '@paytide/mobile/src/records';
 import { appBackgrounded, appForegrounded } from '@paytide/mobile/src/store/sessionSlice';
 import { loadStoredData } from '@paytide/mobile/src/store/startup';
 import {
+    createCloudCopy,
     deleteCloudCopy,
     disconnectSync,
     joinCloudCopy,
@@ -9,10 +10,11 @@ import {
     readSyncCode,
     setSyncEnabled,
 } from '@paytide/mobile/src/store/sync/connection';
+import { replaceAllRecords } from '@paytide/mobile/src/store/userData';
 import { buildAccount, buildRecords } from '@paytide/mobile/testing/recordFactories';
 
 import { createPhone, syncInOrder } from './testing/phones';
-import { createSyncedPhones, listExpenseNames } from './testing/syncedPhones';
+import { createSyncedPhones, listExpenseNames, RENT_RECORDS } from './testing/syncedPhones';
 
 const RENAME_INPUT = { id: 'rent', name: 'Flat' };
 
@@ -45,6 +47,17 @@ describe('a sync starts', () => {
         await first.commitEdit(saveSeries, RENAME_INPUT);
 
         first.dispatch(appBackgrounded());
+        await jest.advanceTimersByTimeAsync(1);
+
+        expect(exchangeSpy).toHaveBeenCalledTimes(1);
+    });
+
+    test('at once when a change commits after the app was left', async () => {
+        const { first } = await createSyncedPhones();
+        const exchangeSpy = spyOnExchanges(first);
+        first.dispatch(appBackgrounded());
+
+        await first.commitEdit(saveSeries, RENAME_INPUT);
         await jest.advanceTimersByTimeAsync(1);
 
         expect(exchangeSpy).toHaveBeenCalledTimes(1);
@@ -89,6 +102,45 @@ test("joining keeps this phone's data and shares it", async () => {
     for (const phone of [first, third]) {
         expect(Object.keys(phone.getState().records.accounts).sort()).toEqual(['personal', 'shop']);
     }
+});
+
+describe('a deleted account', () => {
+    const deletePersonal = (phone) => phone.commitEdit(deleteAccount, { id: 'personal' });
+
+    test('comes back on joining, when it was deleted on a disconnected phone', async () => {
+        const { first, second, syncCode } = await createSyncedPhones();
+        await second.dispatch(disconnectSync());
+        await deletePersonal(second);
+
+        await second.dispatch(joinCloudCopy(syncCode));
+        await first.syncNow();
+
+        expect([first, second].map(listExpenseNames)).toEqual([['Rent'], ['Rent']]);
+    });
+
+    test('reaches both phones again from a backup and a new cloud copy', async () => {
+        const { first, second } = await createSyncedPhones();
+        await deletePersonal(first);
+        await syncInOrder(first, second);
+        await first.dispatch(replaceAllRecords(RENT_RECORDS));
+        await first.dispatch(createCloudCopy());
+        await first.syncNow();
+
+        await second.dispatch(joinCloudCopy(await first.dispatch(readSyncCode())));
+        await first.syncNow();
+
+        expect([first, second].map(listExpenseNames)).toEqual([['Rent'], ['Rent']]);
+    });
+
+    test('stays deleted when its phone reconnects with the same code', async () => {
+        const { first, second, syncCode } = await createSyncedPhones();
+        await deletePersonal(second);
+
+        await second.dispatch(joinCloudCopy(syncCode));
+        await first.syncNow();
+
+        expect([first, second].map(listExpenseNames)).toEqual([[], []]);
+    });
 });
 
 test('an unknown code leaves the current connection as it was', async () => {

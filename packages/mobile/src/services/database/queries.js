@@ -101,6 +101,8 @@ export function createQueries(connection) {
 
         deleteSyncState: () => connection.execAsync('DELETE FROM sync_state'),
 
+        deleteTombstones: () => connection.execAsync('DELETE FROM records WHERE data IS NULL'),
+
         /** Removes all records, tombstones and sync state. */
         deleteAllRows: () => connection.execAsync('DELETE FROM records; DELETE FROM sync_state;'),
     };

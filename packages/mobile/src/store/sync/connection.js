@@ -40,14 +40,14 @@ export function loadConnection() {
 }
 
 /**
- * Runs `writeChange(queries)`, then asks the server to revoke the key that it replaced. That request
- * is not awaited: if it fails, the other phones merely go on listing this one.
+ * Runs `writeChange(queries, previousCredentials)`, then asks the server to revoke the previous key.
+ * That request is not awaited: if it fails, the other phones merely go on listing this one.
  */
 function replaceConnection(writeChange, onCommit) {
     return async (_dispatch, _getState, { database, secureStore, syncClient }) => {
         const previousCredentials = await database.runTransaction(async (queries) => {
             const credentials = await readCredentials(queries, secureStore).catch(() => null);
-            await writeChange(queries);
+            await writeChange(queries, credentials);
             return credentials;
         }, onCommit);
         if (previousCredentials) {
@@ -70,7 +70,13 @@ function connectSync(syncCode, registrationMode) {
         const credentials = { connectionId: createId(), syncCode, syncKey };
         await dispatch(
             replaceConnection(
-                (queries) => writeConnection(queries, secureStore, credentials),
+                async (queries, previousCredentials) => {
+                    // A deletion made outside a group must not remove that group's records.
+                    if (previousCredentials?.syncCode !== syncCode) {
+                        await queries.deleteTombstones();
+                    }
+                    await writeConnection(queries, secureStore, credentials);
+                },
                 () => dispatch(connectionChanged(true)),
             ),
         );
