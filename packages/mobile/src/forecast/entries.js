@@ -26,6 +26,7 @@ import { findOverride, getOccurrenceKey, listOccurrences } from './traversal';
  * @property {boolean} isOverridden
  * @property {boolean} isIrregular Then `key` is the id of the irregular pay record.
  * @property {boolean} isIncluded The day's starting or reported balance already holds it.
+ * @property {boolean} isPending The day has a starting or reported balance that does not hold it.
  * @property {string|null} reconciliationId Of a balance update.
  * @property {number|null} reportedBalance Of a balance update.
  */
@@ -37,10 +38,11 @@ const KIND_ORDER = ['income', 'transferIn', 'allocation', 'bill', 'transferOut',
  * includes has none, because the days before the start date already show that balance.
  */
 function getPosting(account, day, key, signedAmount) {
-    const isIncluded = account.checkpoints.get(day)?.keys.has(key) ?? false;
+    const checkpoint = account.checkpoints.get(day);
+    const isIncluded = checkpoint?.keys.has(key) ?? false;
     const isInStartBalance = isIncluded && day === account.startDay && account.startKeys.has(key);
     const delta = day < account.startDay || isInStartBalance ? 0 : signedAmount;
-    return { account, isIncluded, delta };
+    return { account, isIncluded, isPending: checkpoint !== undefined && !isIncluded, delta };
 }
 
 function listPostings({ series, day, amount, paidFromGoal }, key) {
@@ -79,6 +81,7 @@ function buildOccurrenceRow(occurrence) {
         isOverridden: findOverride(occurrence) !== undefined,
         isIrregular: irregularPayId !== null,
         isIncluded: postings.some(({ isIncluded }) => isIncluded),
+        isPending: postings.some(({ isPending }) => isPending),
         reconciliationId: null,
         reportedBalance: null,
     };
@@ -114,6 +117,7 @@ function buildBalanceUpdateRow(ledger, account, day, dayRows = []) {
         isOverridden: false,
         isIrregular: false,
         isIncluded: false,
+        isPending: false,
         reconciliationId,
         reportedBalance,
     };

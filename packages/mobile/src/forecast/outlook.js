@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK, getWeekStartDate, toDateString, toDayNumber } from '../utils/calendar';
+import { groupByField } from '../utils/collections';
 import { sumAmounts } from './amounts';
 import { listSeriesEntries } from './entries';
 import { searchForward } from './horizon';
@@ -18,7 +19,8 @@ import { listOccurrenceDays } from './traversal';
  * @property {boolean} hasIncome The scope has an income source or receives a transfer.
  * @property {{date: string, amount: number, entries: import('./entries').Entry[]}|null} nextPayday
  *     The start of the next pay cycle or, without one, the next income of any kind.
- * @property {import('./entries').Entry[]} nextBills Up to three, however far ahead.
+ * @property {import('./entries').Entry[]} nextBills Up to three, by date, however far ahead. A bill
+ *     repeats only when fewer than three different bills are upcoming.
  * @property {{balance: number, date: string}|null} lowestBeforePayday From today on.
  * @property {{
  *     fromDate: string, toDate: string, balances: number[],
@@ -33,6 +35,23 @@ function listNextDays(seriesList, todayDay, count) {
     return searchForward(todayDay + 1, count, (fromDay, toDay) =>
         listOccurrenceDays(seriesList, fromDay, toDay),
     );
+}
+
+/** Returns the day by which the next three different bills, and three occurrences, are due. */
+function findLastBillDay(billSeries, todayDay) {
+    const firstDays = searchForward(todayDay + 1, NEXT_BILL_COUNT, (fromDay, toDay) =>
+        billSeries
+            .flatMap((series) => listOccurrenceDays([series], fromDay, toDay).slice(0, 1))
+            .sort((left, right) => left - right),
+    );
+    return Math.max(todayDay, ...firstDays, ...listNextDays(billSeries, todayDay, NEXT_BILL_COUNT));
+}
+
+/** Picks the first of `entries` from each series, then repeats, and keeps their order. */
+function pickNextBills(entries) {
+    const firstEntries = Array.from(groupByField(entries, 'seriesId').values(), ([first]) => first);
+    const pickedEntries = [...new Set([...firstEntries, ...entries])].slice(0, NEXT_BILL_COUNT);
+    return entries.filter((entry) => pickedEntries.includes(entry));
 }
 
 function buildPayday(ledger, incomeSeries, day) {
@@ -69,7 +88,7 @@ export function buildOutlook(records, { accountIds, today, weekStart }) {
     const [cycleStartDay] = listNextDays(cycleSeries, todayDay, 1);
     const paydaySeries = cycleStartDay === undefined ? incomeSeries : cycleSeries;
     const payday = cycleStartDay ?? listNextDays(incomeSeries, todayDay, 1)[0] ?? null;
-    const lastBillDay = listNextDays(billSeries, todayDay, NEXT_BILL_COUNT).pop() ?? todayDay;
+    const lastBillDay = findLastBillDay(billSeries, todayDay);
 
     const projectionEndDay = todayDay + PROJECTION_DAY_COUNT;
     const toDay = Math.max(projectionEndDay, lastBillDay, payday ?? todayDay);
@@ -81,7 +100,7 @@ export function buildOutlook(records, { accountIds, today, weekStart }) {
         todayBalance: projection.balances[0],
         hasIncome: incomeSeries.length > 0,
         nextPayday: payday === null ? null : buildPayday(ledger, paydaySeries, payday),
-        nextBills: bills.slice(0, NEXT_BILL_COUNT),
+        nextBills: pickNextBills(bills),
         lowestBeforePayday:
             payday === null ? null : buildProjection(ledger, todayDay, payday - 1).lowest,
         projection,

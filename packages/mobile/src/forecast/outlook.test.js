@@ -75,3 +75,20 @@ test('the projection covers today and the next 90 days', () => {
         firstNegativeDate: '2027-03-01',
     });
 });
+
+test('a weekly bill does not displace other bills from the next three', () => {
+    const { nextBills } = buildOutlookOf(
+        buildExpenseTables({
+            id: 'food',
+            frequency: 'weekly',
+            anchorDate: '2027-01-14',
+            amount: 1,
+        }),
+        buildExpenseTables({ id: 'rent', anchorDate: '2027-02-01', amount: 1 }),
+    );
+    expect(nextBills.map(({ key }) => key)).toEqual([
+        'food:2027-01-14',
+        'food:2027-01-21',
+        'rent:2027-02-01',
+    ]);
+});

@@ -1,4 +1,4 @@
-import { applyChangeSet, createDeletions, createUpserts, mergeChangeSets } from './changeSet';
+import { createDeletions, createUpserts, mergeChangeSets } from './changeSet';
 import { preserveTodayBalance } from './checkpoints';
 import { findEditedRecord, requireRecord } from './recordQueries';
 
@@ -16,7 +16,8 @@ function linkAllocations(records, goal, allocationIds) {
 
 /**
  * Creates or updates a goal. A linked allocation counts with its past occurrences. If a changed
- * link alters what a goal has paid of a past bill, a reconciliation keeps today's balance.
+ * link or starting amount alters what a goal has paid of a past bill, a reconciliation keeps
+ * today's balance.
  *
  * @param {object} records
  * @param {{
@@ -39,15 +40,11 @@ export function saveGoal(records, input, { today, createId }) {
         targetDate,
         growthRatePct,
     };
-    const changeSet = createUpserts('savingsGoals', [goal]);
-    if (!input.allocationIds) {
-        return changeSet;
-    }
-    const links = linkAllocations(records, goal, input.allocationIds);
-    return mergeChangeSets(
-        changeSet,
-        preserveTodayBalance(applyChangeSet(records, changeSet), links, goal.accountId, today),
+    const changeSet = mergeChangeSets(
+        createUpserts('savingsGoals', [goal]),
+        ...(input.allocationIds ? [linkAllocations(records, goal, input.allocationIds)] : []),
     );
+    return preserveTodayBalance(records, changeSet, goal.accountId, today);
 }
 
 /**

@@ -64,3 +64,12 @@ test("deleting a goal that pays a pending bill today keeps today's balance", () 
     const records = applyEdit({ ...TAX_PAID, reconciliations }, deleteGoal, GOAL, today);
     expect(getBalance(records, today)).toBe(700);
 });
+
+test("a new starting amount of a goal that paid a bill keeps today's balance", () => {
+    const records = applyEdit(TAX_PAID, saveGoal, { ...GOAL, allocationIds: [] }, '2027-01-01');
+    expect(getBalance(records, TODAY)).toBe(-2300);
+
+    const editedRecords = applyEdit(records, saveGoal, { ...GOAL, startAmount: 3600 }, TODAY);
+
+    expect(getBalance(editedRecords, TODAY)).toBe(-2300);
+});

@@ -17,6 +17,7 @@ export { deleteGoal, saveGoal } from './goalEdits';
 export {
     findOccurrence,
     listOverriddenOccurrences,
+    previewOccurrenceReset,
     previewOccurrenceSave,
     resetOccurrence,
     saveOccurrence,

@@ -11,9 +11,14 @@
  * @property {string[]} [includedAccountIds] The answer for the preview's `sameDayBalances`.
  */
 import { mergeChangeSets } from './changeSet';
-import { previewCheckpointOverlaps, writeIncludedAnswers } from './checkpoints';
+import {
+    findLatestCheckpoint,
+    isCoveredByCheckpoint,
+    previewCheckpointOverlaps,
+    writeIncludedAnswers,
+} from './checkpoints';
 import { EditError } from './EditError';
-import { findSeries } from './recordQueries';
+import { findSeries, listSeriesAccountIds } from './recordQueries';
 import {
     EMPTY_OVERRIDE,
     listAllOccurrences,
@@ -122,6 +127,30 @@ export function saveOccurrence(records, input) {
 /** Skips one scheduled occurrence, or deletes one irregular pay. */
 export function skipOccurrence(records, { seriesId, key }) {
     return saveOccurrence(records, { seriesId, key, isSkipped: true });
+}
+
+/**
+ * Finds a latest stated balance that the reset of an occurrence would contradict: one that includes
+ * it although its usual date is later, or one that excludes it although its usual date is earlier.
+ *
+ * @returns {{balanceDate: string, isIncluded: boolean}|null}
+ */
+export function previewOccurrenceReset(records, { seriesId, key }) {
+    const state = readSeriesState(records, seriesId);
+    const { date, usualDate, isSkipped } = requireOccurrence(state, key);
+    const checkpoint = listSeriesAccountIds(state.record)
+        .map((accountId) => findLatestCheckpoint(records, accountId))
+        .find(
+            (candidate) =>
+                isCoveredByCheckpoint(candidate, { key, date }) !==
+                isCoveredByCheckpoint(candidate, { key, date: usualDate }),
+        );
+    return checkpoint && !isSkipped
+        ? {
+              balanceDate: checkpoint.date,
+              isIncluded: isCoveredByCheckpoint(checkpoint, { key, date }),
+          }
+        : null;
 }
 
 /** Removes the override of one scheduled occurrence. */

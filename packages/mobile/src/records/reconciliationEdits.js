@@ -23,7 +23,7 @@ const FUTURE_DAY_COUNT = 3;
  * earlier day covers, and those of the next 3. A second update on one day replaces the first, so
  * it lists the same items and starts from the first one's answers.
  *
- * @returns {object[]} The results of `listAccountOccurrences`, with the preset `hasGoneThrough`.
+ * @returns {object[]} The results of `listAccountOccurrences`, with the preset `isCleared`.
  */
 export function listReconciliationItems(records, accountId, { today }) {
     const { startDate } = requireRecord(records, 'accounts', accountId);
@@ -38,20 +38,20 @@ export function listReconciliationItems(records, accountId, { today }) {
         .filter((item) => !isCoveredByCheckpoint(previousCheckpoint, item))
         .map((item) => ({
             ...item,
-            hasGoneThrough: isSecondUpdate
+            isCleared: isSecondUpdate
                 ? isCoveredByCheckpoint(checkpoint, item)
                 : item.date <= today,
         }));
 }
 
-/** Returns the date that the answer `hasGoneThrough` gives to `item`, or null if it stays. */
-function findNewDate(item, hasGoneThrough, isCountedByOtherAccount, today) {
-    if (hasGoneThrough ? item.date > today : item.date < today) {
+/** Returns the date that the answer `isCleared` gives to `item`, or null if it stays. */
+function findNewDate(item, isCleared, isCountedByOtherAccount, today) {
+    if (isCleared ? item.date > today : item.date < today) {
         return today;
     }
     // Unticking an item that an update of today brought forward returns it to its usual date.
     const isWithdrawn =
-        item.hasGoneThrough && !hasGoneThrough && item.date === today && item.usualDate > today;
+        item.isCleared && !isCleared && item.date === today && item.usualDate > today;
     return isWithdrawn && !isCountedByOtherAccount ? item.usualDate : null;
 }
 
@@ -59,7 +59,7 @@ function findNewDate(item, hasGoneThrough, isCountedByOtherAccount, today) {
  * Lists the items whose date contradicts their answer, as `{seriesId, key, date, counterpart}`.
  * `counterpart` is the checkpoint of a transfer's other account if it includes the item, or null.
  */
-function listMoves(records, accountId, items, hasGoneThrough, today) {
+function listMoves(records, accountId, items, isCleared, today) {
     const otherCheckpoints = new Map(
         records.accounts
             .filter(({ id }) => id !== accountId)
@@ -68,7 +68,7 @@ function listMoves(records, accountId, items, hasGoneThrough, today) {
     return items.flatMap((item) => {
         const checkpoint = otherCheckpoints.get(item.otherAccountId) ?? null;
         const counterpart = isCoveredByCheckpoint(checkpoint, item) ? checkpoint : null;
-        const date = findNewDate(item, hasGoneThrough(item), counterpart !== null, today);
+        const date = findNewDate(item, isCleared(item), counterpart !== null, today);
         return date ? [{ seriesId: item.seriesId, key: item.key, date, counterpart }] : [];
     });
 }
@@ -114,28 +114,28 @@ function writeMoves(records, moves, today) {
  * pending, and a future item that has gone through moves to today as included.
  *
  * @param {object} records
- * @param {{accountId: string, reportedBalance: number, goneThroughByKey?: Object<string, boolean>}}
- *     input An item of `listReconciliationItems` that `goneThroughByKey` omits takes its preset.
+ * @param {{accountId: string, reportedBalance: number, isClearedByKey?: Object<string, boolean>}}
+ *     input An item of `listReconciliationItems` that `isClearedByKey` omits takes its preset.
  * @param {import('./changeSet').EditContext} context
  * @throws {EditError} accountNotFound, accountNotStarted
  */
 export function saveReconciliation(records, input, { today }) {
-    const { accountId, reportedBalance, goneThroughByKey = {} } = input;
+    const { accountId, reportedBalance, isClearedByKey = {} } = input;
     const { startDate } = requireRecord(records, 'accounts', accountId);
     if (startDate > today) {
         throw new EditError('accountNotStarted', { date: startDate });
     }
     const items = listReconciliationItems(records, accountId, { today });
-    const hasGoneThrough = (item) => goneThroughByKey[item.key] ?? item.hasGoneThrough;
-    const moves = listMoves(records, accountId, items, hasGoneThrough, today);
+    const isCleared = (item) => isClearedByKey[item.key] ?? item.isCleared;
+    const moves = listMoves(records, accountId, items, isCleared, today);
     const includedOccurrenceKeys = items
-        .filter((item) => hasGoneThrough(item) && item.date >= today)
+        .filter((item) => isCleared(item) && item.date >= today)
         .map(({ key }) => key);
     const fields = { accountId, date: today, reportedBalance, includedOccurrenceKeys };
     return mergeChangeSets(writeMoves(records, moves, today), writeReconciliation(records, fields));
 }
 
-/** Lists the items on the day of the stored update `id`, with its answers as `hasGoneThrough`. */
+/** Lists the items on the day of the stored update `id`, with its answers as `isCleared`. */
 export function listStoredReconciliationItems(records, id) {
     const { accountId, date, includedOccurrenceKeys } = requireRecord(
         records,
@@ -143,7 +143,7 @@ export function listStoredReconciliationItems(records, id) {
         id,
     );
     return listAccountOccurrences(records, accountId, { fromDate: date, toDate: date }).map(
-        (item) => ({ ...item, hasGoneThrough: includedOccurrenceKeys.includes(item.key) }),
+        (item) => ({ ...item, isCleared: includedOccurrenceKeys.includes(item.key) }),
     );
 }
 
@@ -151,12 +151,12 @@ export function listStoredReconciliationItems(records, id) {
  * Corrects the balance and the answers of the stored update `id`. No item moves.
  *
  * @param {object} records
- * @param {{id: string, reportedBalance: number, goneThroughByKey?: Object<string, boolean>}} input
+ * @param {{id: string, reportedBalance: number, isClearedByKey?: Object<string, boolean>}} input
  */
-export function updateReconciliation(records, { id, reportedBalance, goneThroughByKey = {} }) {
+export function updateReconciliation(records, { id, reportedBalance, isClearedByKey = {} }) {
     const stored = requireRecord(records, 'reconciliations', id);
     const includedOccurrenceKeys = listStoredReconciliationItems(records, id)
-        .filter(({ key, hasGoneThrough }) => goneThroughByKey[key] ?? hasGoneThrough)
+        .filter(({ key, isCleared }) => isClearedByKey[key] ?? isCleared)
         .map(({ key }) => key);
     return createUpserts('reconciliations', [
         { ...stored, reportedBalance, includedOccurrenceKeys },

@@ -24,15 +24,16 @@ function buildRent(fields) {
     return buildRecords(ACCOUNTS, rent);
 }
 
-function updateBalance(records, today, reportedBalance, goneThroughByKey, accountId = 'personal') {
-    const input = { accountId, reportedBalance, goneThroughByKey };
+function updateBalance(records, today, reportedBalance, isClearedByKey, accountId = 'personal') {
+    const input = { accountId, reportedBalance, isClearedByKey };
     return applyEdit(records, saveReconciliation, input, today);
 }
 
 function listPresets(records, today) {
-    return listReconciliationItems(records, 'personal', { today }).map(
-        ({ date, hasGoneThrough }) => [date, hasGoneThrough],
-    );
+    return listReconciliationItems(records, 'personal', { today }).map(({ date, isCleared }) => [
+        date,
+        isCleared,
+    ]);
 }
 
 describe('the items of an update', () => {
@@ -148,7 +149,7 @@ describe('an earlier update', () => {
     const { id } = records.reconciliations[0];
 
     test('can get another balance and other answers', () => {
-        const input = { id, reportedBalance: 1500, goneThroughByKey: { [RENT_KEY]: false } };
+        const input = { id, reportedBalance: 1500, isClearedByKey: { [RENT_KEY]: false } };
         const result = applyEdit(records, updateReconciliation, input, '2027-03-10');
         expect(getBalance(result, '2027-03-10')).toBe(250);
     });

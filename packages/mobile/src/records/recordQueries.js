@@ -39,3 +39,8 @@ export function findSeries(records, seriesId) {
 export function listAccountSeries(records, accountId) {
     return listSeries(records).filter((series) => listSeriesAccountIds(series).includes(accountId));
 }
+
+/** Checks whether a series is irregular income that can take pay after `today`. */
+export function isOpenIrregular({ frequency, endDate }, today) {
+    return frequency === 'irregular' && (endDate === null || endDate > today);
+}

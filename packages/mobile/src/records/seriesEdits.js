@@ -1,19 +1,26 @@
 /**
  * @typedef {import('./seriesValues').SeriesValues & {
- *     applyTo?: 'future'|'all', includedAccountIds?: string[],
+ *     applyTo?: 'future'|'today'|'all', includedAccountIds?: string[],
  * }} SeriesInput `includedAccountIds` are the accounts of the preview's `sameDayBalances` whose
- *     balance already includes the item. An omitted field keeps its stored value.
+ *     balance already includes the item. An omitted field keeps its stored value. 'today' is
+ *     'future' with today counted as upcoming.
  */
 import { MAX_SERIES_COUNT } from '../constants/limits';
+import { addDays } from '../utils/calendar';
 import { createUpserts, mergeChangeSets } from './changeSet';
 import { previewCheckpointOverlaps, writeIncludedAnswers } from './checkpoints';
 import { EditError } from './EditError';
-import { findSeries, getSeriesType, listSeries } from './recordQueries';
-import { hasSamePast, listPastOccurrences, stopSeries } from './seriesHistory';
+import { findSeries, isOpenIrregular, getSeriesType, listSeries } from './recordQueries';
+import { hasSamePast, hasScheduledDate, listPastOccurrences, stopSeries } from './seriesHistory';
 import { listRelatedSeries } from './seriesLineage';
 import { compareSeriesValues, createSeriesState, reviseSeries } from './seriesRevision';
 import { listAllOccurrences, readSeriesState, writeSeriesState } from './seriesState';
-import { checkSeriesLinks, DEFAULT_SERIES_VALUES, getSeriesValues } from './seriesValues';
+import {
+    checkSeriesLinks,
+    createSchedule,
+    DEFAULT_SERIES_VALUES,
+    getSeriesValues,
+} from './seriesValues';
 
 function mergeValues(baseValues, input) {
     const definedEntries = Object.entries(input).filter(([, value]) => value !== undefined);
@@ -41,6 +48,12 @@ function readEdit(records, input, context) {
 }
 
 function computeStates(records, edit, applyTo, context) {
+    if (applyTo === 'today') {
+        return computeStates(records, edit, 'future', {
+            ...context,
+            today: addDays(context.today, -1),
+        });
+    }
     const [state, successor] = edit.storedState
         ? reviseSeries(edit, applyTo, context)
         : [createSeriesState(edit.values, context)];
@@ -71,6 +84,26 @@ function draftFutureRevision(edit, today) {
     }
 }
 
+/** Returns the first date of a new schedule in `state`, if that is later than the entered one. */
+function findDeferredDate({ storedState, values, changes }, { record }, today) {
+    const isDeferred =
+        storedState &&
+        changes.isRecurrenceChanged &&
+        values.nextDate <= today &&
+        record.anchorDate > today;
+    return isDeferred ? record.anchorDate : null;
+}
+
+/** Checks whether the new schedule has a date `today` that the past of the series leaves free. */
+function canStartToday({ storedState, values, changes }, today) {
+    return (
+        changes.isRecurrenceChanged &&
+        values.frequency !== 'irregular' &&
+        hasScheduledDate(createSchedule(values), today) &&
+        listPastOccurrences(storedState, today).every(({ date }) => date < today)
+    );
+}
+
 function listApplyToOptions(edit, { today }) {
     const { storedState, changes } = edit;
     if (!storedState) {
@@ -85,7 +118,10 @@ function listApplyToOptions(edit, { today }) {
         listPastOccurrences(storedState, today).length > 0;
     const hasChoice =
         isHistoryAffected || !hasSamePast(futureState, draftRevision(edit, 'all', today), today);
-    return hasChoice ? ['future', 'all'] : [];
+    if (!hasChoice) {
+        return [];
+    }
+    return canStartToday(edit, today) ? ['future', 'today', 'all'] : ['future', 'all'];
 }
 
 function listDroppedOverrides(storedState, states) {
@@ -105,11 +141,12 @@ function listDroppedOverrides(storedState, states) {
  * @param {SeriesInput} input
  * @param {import('./changeSet').EditContext} context
  * @returns {{
- *     applyToOptions: ('future'|'all')[], droppedOverrides: object[], createsSuccessor: boolean,
- *     sameDayBalances: object[], laterBalances: object[],
+ *     applyToOptions: ('future'|'today'|'all')[], deferredDate: string|null,
+ *     droppedOverrides: object[], sameDayBalances: object[], laterBalances: object[],
  * }} `applyToOptions` is empty when there is nothing to ask, and `['all']` when no occurrence is
  *     left to apply the change to. `droppedOverrides` are SeriesOccurrences. The balances are those
- *     of `previewCheckpointOverlaps`.
+ *     of `previewCheckpointOverlaps`. `deferredDate` is where a new schedule starts instead of a
+ *     `nextDate` that is today or earlier.
  */
 export function previewSeriesSave(records, input, context) {
     const edit = readEdit(records, input, context);
@@ -118,10 +155,10 @@ export function previewSeriesSave(records, input, context) {
     const [state, successor] = computeStates(records, edit, applyTo, context);
     return {
         applyToOptions,
+        deferredDate: findDeferredDate(edit, successor ?? state, context.today),
         droppedOverrides: edit.storedState
             ? listDroppedOverrides(edit.storedState, [state, successor])
             : [],
-        createsSuccessor: successor !== undefined,
         ...previewCheckpointOverlaps(records, edit.storedState, state),
     };
 }
@@ -163,12 +200,10 @@ export function saveSeries(records, input, context) {
  */
 export function getSeriesStatus(records, seriesId, { today }) {
     const state = readSeriesState(records, seriesId);
-    const { frequency, endDate } = state.record;
-    const isOpenIrregular = frequency === 'irregular' && (endDate === null || endDate > today);
     return {
         hasPast: listPastOccurrences(state, today).length > 0,
         hasUpcoming:
-            isOpenIrregular ||
+            isOpenIrregular(state.record, today) ||
             listAllOccurrences(state, today).some(
                 ({ date, isSkipped }) => date > today && !isSkipped,
             ),

@@ -120,7 +120,21 @@ function runSave(records, id, step, today) {
         fromDate: '2026-01-01',
         toDate: today,
     }).some(({ isSkipped }) => !isSkipped);
-    const { sameDayBalances } = previewSeriesSave(records, input, createContext(today));
+    const { applyToOptions, sameDayBalances } = previewSeriesSave(
+        records,
+        input,
+        createContext(today),
+    );
+    if (hasPast && applyToOptions.includes('today')) {
+        const yesterday = addDays(today, -1);
+        const startedRecords = applyEdit(
+            records,
+            saveSeries,
+            { ...input, applyTo: 'today' },
+            today,
+        );
+        expect(projectPast(startedRecords, yesterday)).toEqual(projectPast(records, yesterday));
+    }
     if (applyTo === 'future' && (hasPast || input.nextDate === values.nextDate)) {
         expect(projectPast(nextRecords, today)).toEqual(projectPast(records, today));
         expect(sameDayBalances).toEqual([]);
@@ -144,10 +158,10 @@ function runStop(records, id, today) {
 
 function runReconcile(records, { amount, index }, today) {
     const items = listReconciliationItems(records, 'personal', { today });
-    const goneThroughByKey = Object.fromEntries(
+    const isClearedByKey = Object.fromEntries(
         items.map(({ key }, itemIndex) => [key, (index + itemIndex) % 2 === 0]),
     );
-    const input = { accountId: 'personal', reportedBalance: amount, goneThroughByKey };
+    const input = { accountId: 'personal', reportedBalance: amount, isClearedByKey };
     return applyEdit(records, saveReconciliation, input, today);
 }
 

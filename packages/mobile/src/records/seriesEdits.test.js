@@ -1,5 +1,6 @@
 import {
     buildExpense,
+    buildOverride,
     buildReconciliation,
     buildRecords,
     buildSavingsGoal,
@@ -182,5 +183,36 @@ describe('removing a series', () => {
         expect(applyEdit(rent, deleteSeries, { id: 'rent' }, TODAY)).toEqual(
             buildRecords(ACCOUNTS),
         );
+    });
+});
+
+test('the next date is the first one that is not skipped', () => {
+    const overrides = [buildOverride({ originalDate: '2027-04-01', skipped: true })];
+    const values = getSeriesValues(buildRent({}, { overrides }), 'rent', { today: TODAY });
+    expect(values.nextDate).toBe('2027-05-01');
+});
+
+describe('a new schedule with a date today', () => {
+    const SCHEDULE = { nextDate: TODAY, dayA: 20 };
+
+    test('offers to start today, and names the date on which the default starts', () => {
+        expect(previewEdit(buildRent(), SCHEDULE)).toMatchObject({
+            applyToOptions: ['future', 'today', 'all'],
+            deferredDate: '2027-04-20',
+        });
+    });
+
+    test('starting today adds that date and keeps the earlier ones', () => {
+        const records = editSeries(buildRent(), { ...SCHEDULE, amount: 950, applyTo: 'today' });
+        expect(listPayments(records, 'rent', '2027-04-30')).toEqual([
+            ...PAID_RENT,
+            '03-20 950',
+            '04-20 950',
+        ]);
+    });
+
+    test('cannot start today when the old schedule has been paid today', () => {
+        const records = buildRent({}, buildMove('2027-03-01', TODAY));
+        expect(previewEdit(records, SCHEDULE).applyToOptions).toEqual(['future', 'all']);
     });
 });

@@ -80,13 +80,17 @@ export function createLinkFields({ type, accountId, goalId, toAccountId }) {
         : { accountId, type, goalId, toAccountId: null };
 }
 
-/** Returns the next date of the current schedule, or its last date when it has ended. */
+/** Returns the current schedule's next date that is not skipped, or its last date if it has ended. */
 function findNextDate(state, today) {
-    const { record } = state;
+    const { record, overrides } = state;
+    const isSkipped = (date) =>
+        overrides.some(({ originalDate, skipped }) => skipped && originalDate === date);
     const { upcomingDates } = splitScheduledDates(state, today);
+    const currentDates = upcomingDates.filter((date) => hasScheduledDate(record, date));
     const pastRange = { fromDate: record.anchorDate, toDate: record.endDate ?? today };
     return (
-        upcomingDates.find((date) => hasScheduledDate(record, date)) ??
+        currentDates.find((date) => !isSkipped(date)) ??
+        currentDates[0] ??
         listScheduledDates(record, pastRange).pop() ??
         record.anchorDate
     );

@@ -107,6 +107,7 @@ function AccountEditor({ account, defaultValues, hasOtherAccounts }) {
                     hasSignControl
                     autoFocus={!account}
                     returnKeyType="next"
+                    submitBehavior="submit"
                     onSubmitEditing={() => editor.form.setFocus('name')}
                 />
                 <TextField

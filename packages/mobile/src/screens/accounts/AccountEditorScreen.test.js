@@ -143,6 +143,8 @@ test("a later balance date states the change to today's balance", async () => {
     await pickDate('Balance date', '2027-01-04');
 
     expect(
-        screen.getByText("Saving changes today's balance from $750.00 to $2,000.00."),
+        screen.getByText(
+            "Saving changes today's balance from $750.00 to $2,000.00. Anything before Mon, Jan 4 stops counting, also toward savings goals.",
+        ),
     ).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ import Section from '../../components/Section';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCommit } from '../../hooks/useCommit';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 import { archiveAccount, reorderAccounts, restoreAccount } from '../../records';
 import { selectAccountBalances } from '../../store/outlookSelectors';
@@ -24,6 +25,7 @@ import ScopeRow from './ScopeRow';
 /** Selects the active scope, and adds, edits, reorders, archives and restores accounts. */
 function AccountSwitcherSheet({ navigation }) {
     const { t } = useTranslation();
+    const goBack = useGoBack();
     const commit = useCommit();
     const changeSettings = useSettingsUpdate();
     const showDialog = useDialog();
@@ -36,7 +38,7 @@ function AccountSwitcherSheet({ navigation }) {
 
     function openScope(activeScopeId) {
         changeSettings({ activeScopeId });
-        navigation.goBack();
+        goBack();
     }
 
     async function showAccountOptions({ id, name, archived }) {

@@ -10,10 +10,10 @@ import { selectAccountById, selectRecords } from '../../store/selectors';
 import { selectLocale, selectToday } from '../../store/sessionSlice';
 import { parseAmount } from '../../utils/money';
 
-/** States how the form's starting balance, its date and its included items change today's balance. */
+/** States how an edit of the starting balance changes today's balance and the account's history. */
 function BalanceChangeNotice({ control, accountId }) {
     const { t } = useTranslation();
-    const { formatMoney } = useFormatters();
+    const { formatDate, formatMoney } = useFormatters();
     const records = useSelector(selectRecords);
     const account = useSelector((state) => selectAccountById(state, accountId));
     const locale = useSelector(selectLocale);
@@ -30,18 +30,22 @@ function BalanceChangeNotice({ control, accountId }) {
             : null;
     }, [records, account, startBalance, startDate, includedOccurrenceKeys, today]);
 
-    if (!preview || preview.storedBalance === preview.editedBalance) {
+    if (!preview) {
         return null;
     }
-    return (
-        <Banner
-            aria-live="polite"
-            message={t('accounts.balanceChange', {
-                storedBalance: formatMoney(preview.storedBalance, { currency: account.currency }),
-                editedBalance: formatMoney(preview.editedBalance, { currency }),
-            })}
-        />
-    );
+    const { storedBalance, editedBalance } = preview;
+    const message = [
+        editedBalance !== storedBalance &&
+            t('accounts.balanceChange', {
+                storedBalance: formatMoney(storedBalance, { currency: account.currency }),
+                editedBalance: formatMoney(editedBalance, { currency }),
+            }),
+        startDate > account.startDate &&
+            t('accounts.historyChange', { date: formatDate(startDate) }),
+    ]
+        .filter(Boolean)
+        .join(' ');
+    return message === '' ? null : <Banner aria-live="polite" message={message} />;
 }
 
 export default BalanceChangeNotice;

@@ -32,18 +32,16 @@ function BalanceEditor({ records, update }) {
     const editor = useEditor({
         schema: z.object({
             reportedBalance: createAmountTextSchema(balanceSchema, { locale, currency }),
-            goneThroughByKey: z.record(z.string(), z.boolean()),
+            isClearedByKey: z.record(z.string(), z.boolean()),
         }),
         defaultValues: {
             reportedBalance: stored
                 ? formatAmountInput(stored.reportedBalance, { locale, currency })
                 : '',
-            goneThroughByKey: Object.fromEntries(
-                items.map((item) => [item.key, item.hasGoneThrough]),
-            ),
+            isClearedByKey: Object.fromEntries(items.map((item) => [item.key, item.isCleared])),
         },
     });
-    const { field: answers } = useController({ control: editor.control, name: 'goneThroughByKey' });
+    const { field: answers } = useController({ control: editor.control, name: 'isClearedByKey' });
 
     async function saveBalance(values) {
         await commit(

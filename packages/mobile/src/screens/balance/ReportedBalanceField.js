@@ -15,18 +15,18 @@ function ReportedBalanceField({ control, records, update, label }) {
     const { formatMoney } = useFormatters();
     const locale = useSelector(selectLocale);
     const text = useWatch({ control, name: 'reportedBalance' });
-    const goneThroughByKey = useWatch({ control, name: 'goneThroughByKey' });
+    const isClearedByKey = useWatch({ control, name: 'isClearedByKey' });
     const { account, date, edit, target } = update;
     const { currency } = account;
     const expectedBalance = useMemo(
         () =>
             projectExpectedBalance(records, {
                 edit,
-                input: { ...target, goneThroughByKey },
+                input: { ...target, isClearedByKey },
                 accountId: account.id,
                 date,
             }),
-        [records, edit, target, goneThroughByKey, account, date],
+        [records, edit, target, isClearedByKey, account, date],
     );
     const reportedBalance = parseAmount(text, { locale, currency });
     const forecast = formatMoney(expectedBalance, { currency });

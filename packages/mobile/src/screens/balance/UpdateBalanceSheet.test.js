@@ -106,3 +106,13 @@ test('an account that starts later names its start date', async () => {
 
     expect(await screen.findByText(/^This account starts on Feb 1, 2027/)).toBeOnTheScreen();
 });
+
+test('the Dashboard lists an unticked item as pending', async () => {
+    await openSheet();
+    await fillField('What your bank shows now', '500');
+    await pressControl('checkbox', /Phone/);
+
+    await pressButton('Save balance');
+
+    expect(await screen.findByTestId('today-items')).toHaveTextContent(/PhoneNot gone through yet/);
+});

@@ -4,28 +4,22 @@ import Button from '../../../components/Button';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
-import { showSaveError, useCommit } from '../../../hooks/useCommit';
+import { showSaveError } from '../../../hooks/useCommit';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { resetOccurrence } from '../../../records';
 import { describeOverride } from '../describeOverride';
+import { useOccurrenceReset } from '../useOccurrenceReset';
 import { useLatestItems } from './useLatestItems';
 
 /** The changed and skipped `occurrences` of a series. Reset saves at once, with Undo. */
 function OverrideList({ seriesId, occurrences }) {
     const { t } = useTranslation();
-    const commit = useCommit();
+    const resetOverride = useOccurrenceReset();
     const formatters = useFormatters();
     const { visibleItems, action } = useLatestItems(occurrences);
 
     function renderRow(occurrence) {
         const { key, usualDate } = occurrence;
         const date = formatters.formatDate(usualDate);
-        const resetOverride = () =>
-            commit(
-                resetOccurrence,
-                { seriesId, key },
-                { undoMessage: t('series.overrides.resetNotice', { date }) },
-            ).catch(showSaveError);
         return (
             <ListRow
                 key={key}
@@ -36,7 +30,7 @@ function OverrideList({ seriesId, occurrences }) {
                         variant="link"
                         label={t('series.reset')}
                         aria-label={t('series.overrides.resetLabel', { date })}
-                        onPress={resetOverride}
+                        onPress={() => resetOverride(seriesId, occurrence).catch(showSaveError)}
                     />
                 }
             />

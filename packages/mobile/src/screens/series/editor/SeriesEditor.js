@@ -113,6 +113,7 @@ function SeriesEditor({ draft, isEverydaySpending = false, newPayment }) {
                         currency={currency}
                         autoFocus={!isExisting && !editor.form.formState.isDirty}
                         returnKeyType="next"
+                        submitBehavior="submit"
                         onSubmitEditing={() => editor.form.setFocus('name')}
                     />
                 )}

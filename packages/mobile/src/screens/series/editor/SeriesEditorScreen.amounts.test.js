@@ -84,6 +84,17 @@ test('a new bill is saved with an adjustment', async () => {
 });
 
 describe('overridden dates', () => {
+    test('the next date passes over a skipped date until that is reset', async () => {
+        await openAdjustedRent([buildOverride({ originalDate: '2027-02-01', skipped: true })]);
+        expect(screen.getByRole('button', { name: 'Next date, Mar 1, 2027' })).toBeOnTheScreen();
+
+        await pressButton('Reset Mon, Feb 1');
+
+        expect(
+            await screen.findByRole('button', { name: 'Next date, Feb 1, 2027' }),
+        ).toBeOnTheScreen();
+    });
+
     test('the preview omits a skipped date and shows a moved one', async () => {
         await openAdjustedRent([
             buildOverride({ originalDate: '2027-02-01', newDate: '2027-02-03' }),

@@ -4,6 +4,7 @@ import {
     buildAccount,
     buildExpenseTables,
     buildOverride,
+    buildReconciliation,
     buildRecords,
     buildSavingsGoal,
     buildSegment,
@@ -216,6 +217,51 @@ describe('a series with a past', () => {
 
         expect(await listStoredRecords(services, 'overrides')).toEqual([]);
     });
+
+    test('a new schedule says that it removes a postponed payment', async () => {
+        await openRent({
+            overrides: [buildOverride({ originalDate: '2027-01-01', newDate: '2027-01-20' })],
+        });
+        await pickDate('Next date', '2027-02-05');
+
+        await pressButton('Save bill');
+
+        expect(await screen.findByText(/Jan 20\. This late payment is removed/)).toBeOnTheScreen();
+    });
+
+    test('a new schedule can start today', async () => {
+        await openRent();
+        await pickDate('Next date', '2027-01-13');
+
+        await pressButton('Save bill');
+        expect(await screen.findByText(/on” starts on Sat, Feb 13\./)).toBeOnTheScreen();
+        await pressButton('Starting today');
+
+        expect(await screen.findByText('Next Feb 13')).toBeOnTheScreen();
+        await pressButton('Back');
+        expect(await screen.findByTestId('today-balance')).toHaveTextContent('−$1,800.00');
+    });
+
+    test.each([
+        ['paid early', '2027-02-01', ['rent:2027-02-01'], /it counts a second time/],
+        ['still pending', '2027-01-01', [], /it no longer counts/],
+    ])(
+        'Reset asks first for an item that is %s',
+        async (_state, originalDate, keys, expectedText) => {
+            const services = await openRent({
+                overrides: [buildOverride({ originalDate, newDate: '2027-01-13' })],
+                reconciliations: [
+                    buildReconciliation({ date: '2027-01-13', includedOccurrenceKeys: keys }),
+                ],
+            });
+
+            await pressButton(/^Reset /);
+            expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+            await pressButton('Cancel');
+
+            expect(await listStoredRecords(services, 'overrides')).toHaveLength(1);
+        },
+    );
 
     test('Reset removes an override', async () => {
         const services = await openRent(SKIPPED_FEBRUARY);

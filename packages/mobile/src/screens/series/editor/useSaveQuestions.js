@@ -29,12 +29,19 @@ export function useSaveQuestions() {
         return previewSeriesSave(selectRecords(state), input, context);
     }
 
-    function askApplyTo(options, input, name) {
+    function askApplyTo({ applyToOptions: options, deferredDate }, input, name) {
         const { frequency } = findSeries(selectRecords(store.getState()), input.id);
         const key = options.includes('future') ? 'apply' : 'applyAllOnly';
+        const paragraphs = [
+            t(`series.questions.${key}Message`, { name, context: frequency }),
+            deferredDate &&
+                t('series.questions.deferredMessage', {
+                    date: formatters.formatDate(deferredDate),
+                }),
+        ];
         return showDialog({
             title: t(`series.questions.${key}Title`),
-            message: t(`series.questions.${key}Message`, { name, context: frequency }),
+            message: paragraphs.filter(Boolean).join('\n\n'),
             choices: options.map((value) => ({
                 value,
                 label: t(`series.questions.applyTo.${value}`),
@@ -44,8 +51,11 @@ export function useSaveQuestions() {
     }
 
     function confirmDroppedOverrides(occurrences) {
+        const today = selectToday(store.getState());
+        const isOverdue = ({ usualDate, date, isSkipped }) =>
+            !isSkipped && usualDate <= today && date > today;
         const lines = occurrences.map((occurrence) =>
-            t('series.questions.droppedLine', {
+            t(`series.questions.${isOverdue(occurrence) ? 'droppedOverdueLine' : 'droppedLine'}`, {
                 date: formatters.formatDate(occurrence.usualDate),
                 change: describeOverride(occurrence, formatters),
             }),
@@ -61,7 +71,7 @@ export function useSaveQuestions() {
         const defaultPreview = previewSave(input);
         const { applyToOptions } = defaultPreview;
         const applyTo =
-            applyToOptions.length > 0 ? await askApplyTo(applyToOptions, input, name) : 'future';
+            applyToOptions.length > 0 ? await askApplyTo(defaultPreview, input, name) : 'future';
         if (!applyTo) {
             return null;
         }

@@ -22,7 +22,6 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import {
     getSeriesType,
     previewOccurrenceSave,
-    resetOccurrence,
     saveOccurrence,
     skipOccurrence,
 } from '../../../records';
@@ -30,6 +29,7 @@ import { amountSchema, dateSchema } from '../../../records/fieldSchemas';
 import { selectRecords } from '../../../store/selectors';
 import { formatAmountInput } from '../../../utils/moneyFormat';
 import { useBalanceQuestions } from '../useBalanceQuestions';
+import { useOccurrenceReset } from '../useOccurrenceReset';
 
 /** A skip ignores the amount and the date, so they are not validated then. */
 function createOccurrenceSchema({ isSkipped }, moneyOptions) {
@@ -49,6 +49,7 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
     const commit = useCommit();
     const { formatDate, formatMoney } = useFormatters();
     const askBalanceQuestions = useBalanceQuestions();
+    const resetOverride = useOccurrenceReset();
     const editor = useEditor({
         schema: (formValues) => createOccurrenceSchema(formValues, { locale, currency }),
         defaultValues: {
@@ -74,9 +75,10 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
         return commitAndClose(skipOccurrence, target, notice);
     }
 
-    function commitReset() {
-        const notice = t('series.overrides.resetNotice', { date: formatDate(usualDate) });
-        return commitAndClose(resetOccurrence, target, notice);
+    async function commitReset() {
+        if (await resetOverride(series.id, occurrence)) {
+            editor.closeEditor();
+        }
     }
 
     async function commitChange({ amount, date }) {
