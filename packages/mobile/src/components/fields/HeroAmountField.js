@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { COLORS, FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
@@ -37,6 +37,8 @@ function HeroAmountField({
         fieldState: { error },
     } = useController({ control, name });
     const [isFocused, setIsFocused] = useState(false);
+    const inputRef = useRef(null);
+    useImperativeHandle(ref, () => inputRef.current);
 
     const sign = hasSignControl && LEADING_MINUS.test(value) ? MINUS_SIGN : '';
     const digits = sign ? value.replace(LEADING_MINUS, '') : value;
@@ -49,7 +51,13 @@ function HeroAmountField({
     const textStyle = [styles.text, { fontSize }, sign && { color: COLORS.negative }];
 
     return (
-        <View style={styles.field}>
+        // The input is only as wide as its digits, so a tap anywhere on the field focuses it.
+        <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={styles.field}
+            onPress={() => inputRef.current.focus()}
+        >
             <AppText aria-hidden variant="label">
                 {label}
             </AppText>
@@ -79,7 +87,7 @@ function HeroAmountField({
                     </AppText>
                     <TextInput
                         {...TEXT_INPUT_PROPS}
-                        ref={ref}
+                        ref={inputRef}
                         aria-label={label}
                         inputMode="decimal"
                         placeholder={PLACEHOLDER}
@@ -100,7 +108,7 @@ function HeroAmountField({
                 </View>
             </View>
             <FieldMessage hint={hint} error={error} style={styles.message} />
-        </View>
+        </Pressable>
     );
 }
 
