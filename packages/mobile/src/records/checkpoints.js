@@ -140,16 +140,12 @@ function findOverlaps(records, storedState, state) {
  * Describes how replacing `storedState` (null for a new series) with `state` meets stated balances.
  *
  * @returns {{sameDayBalances: object[], laterBalances: object[]}} Each entry is
- *     `{accountId, date, isStartingBalance}`. For `sameDayBalances`, ask whether that balance
- *     already includes the item. `laterBalances` follow a date, which cannot change today's balance.
+ *     `{accountId, date}`. For `sameDayBalances`, ask whether that balance already includes the
+ *     item. `laterBalances` follow a date, which cannot change today's balance.
  */
 export function previewCheckpointOverlaps(records, storedState, state) {
     const overlaps = findOverlaps(records, storedState, state);
-    const describeBalance = ({ checkpoint: { accountId, date, table } }) => ({
-        accountId,
-        date,
-        isStartingBalance: table === 'accounts',
-    });
+    const describeBalance = ({ checkpoint: { accountId, date } }) => ({ accountId, date });
     return {
         sameDayBalances: overlaps
             .filter(({ sameDayKeys }) => sameDayKeys.length > 0)

@@ -63,7 +63,7 @@ describe('a date on or before a stated balance', () => {
     const records = buildRecords(ACCOUNTS, {
         reconciliations: [buildReconciliation({ date: TODAY, reportedBalance: 300 })],
     });
-    const balance = { accountId: 'personal', date: TODAY, isStartingBalance: false };
+    const balance = { accountId: 'personal', date: TODAY };
 
     test('on the same day it asks whether the balance includes the item', () => {
         const input = { ...NEW_BILL, nextDate: TODAY };

@@ -1,32 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-    buildAccount,
     buildExpenseTables,
     buildOverride,
-    buildRecords,
     buildSegment,
 } from '../../../../testing/recordFactories';
-import {
-    fillField,
-    listStoredRecords,
-    pickDate,
-    pressButton,
-    pressControl,
-    renderApp,
-} from '../../../../testing/renderApp';
-
-const ACCOUNT = { accounts: [buildAccount()] };
+import { fillField, pressButton } from '../../../../testing/renderApp';
+import { listSegments, openBills } from './testing/editorSteps';
 
 /** Rent is 900.00 on January 1 and 950.00 from its next date, February 1. */
 async function openAdjustedRent(overrides = []) {
-    const records = buildRecords(ACCOUNT, buildExpenseTables({ amount: 90000 }), {
-        amountSegments: [buildSegment({ effectiveFrom: '2027-01-20', amount: 95000 })],
-        overrides,
-    });
-    const { services } = await renderApp({ records });
-    await pressButton('Income and bills');
-    await pressControl('radio', 'Bills');
+    const services = await openBills([
+        buildExpenseTables({ amount: 90000 }),
+        {
+            amountSegments: [buildSegment({ effectiveFrom: '2027-01-20', amount: 95000 })],
+            overrides,
+        },
+    ]);
     await pressButton(/Rent/);
     return services;
 }
@@ -35,11 +25,6 @@ async function editAdjustment(buttonName) {
     await pressButton(/From Wed, Jan 20/);
     await fillField('New amount', '990');
     await pressButton(buttonName);
-}
-
-async function listSegments(services) {
-    const segments = await listStoredRecords(services, 'amountSegments');
-    return segments.map(({ effectiveFrom, amount }) => `${effectiveFrom} ${amount}`).sort();
 }
 
 describe('the adjustment in effect', () => {
@@ -65,22 +50,6 @@ describe('the adjustment in effect', () => {
 
         expect(await listSegments(services)).toEqual(['2027-01-01 90000', '2027-02-01 95000']);
     });
-});
-
-test('a new bill is saved with an adjustment', async () => {
-    const { services } = await renderApp({ records: buildRecords(ACCOUNT) });
-    await pressButton('Add bill');
-    await fillField('Amount', '40');
-    await fillField('Name', 'Gym');
-    await pickDate('Next date', '2027-01-20');
-    await pressButton('Add an amount change');
-    await fillField('New amount', '45');
-    await pickDate('Starting', '2027-02-15');
-    await pressButton('Done');
-
-    await pressButton('Save bill');
-
-    expect(await listSegments(services)).toEqual(['2027-01-20 4000', '2027-02-15 4500']);
 });
 
 describe('overridden dates', () => {
