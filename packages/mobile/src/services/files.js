@@ -1,10 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 
-/** The cache directory into which expo-document-picker copies a picked file. */
+/** The cache directory into which expo-document-picker copies a picked file on Android. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 /** iOS identifies a shared file by its uniform type identifier, and Android by its MIME type. */
@@ -37,7 +38,10 @@ export const files = {
     /** Resolves to `{name, size, readBytes(), deleteCopy()}`, or to null when the user cancels. */
     async pickFile() {
         // No type filter, because storage providers report various MIME types for a JSON file.
-        const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+        // The iOS picker already returns a copy, and a second one would hide that copy's address.
+        const { canceled, assets } = await getDocumentAsync({
+            copyToCacheDirectory: Platform.OS === 'android',
+        });
         if (canceled) {
             return null;
         }
@@ -47,7 +51,7 @@ export const files = {
             name,
             size: file.size,
             readBytes: () => file.bytes(),
-            deleteCopy: () => deleteCacheDirectory(PICKER_DIRECTORY_NAME),
+            deleteCopy: () => file.delete(),
         };
     },
 
