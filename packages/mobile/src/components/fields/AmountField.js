@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { selectLocale } from '../../store/sessionSlice';
-import { getCurrencySymbol } from '../../utils/moneyFormat';
+import { getCurrencyAffixes } from './amountDisplay';
 import TextField from './TextField';
 
 /** An amount as typed text, which createAmountTextSchema converts to minor units. */
@@ -10,7 +10,7 @@ function AmountField({ currency, ...fieldProps }) {
     return (
         <TextField
             inputMode="decimal"
-            prefix={getCurrencySymbol({ locale, currency })}
+            {...getCurrencyAffixes({ locale, currency })}
             selectTextOnFocus
             {...fieldProps}
         />

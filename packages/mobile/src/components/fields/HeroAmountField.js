@@ -4,12 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { COLORS, FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
+import {
+    applyOpacity,
+    COLORS,
+    FONT_FAMILIES,
+    MIN_TOUCH_SIZE,
+    RADII,
+    SPACING,
+} from '../../constants/theme';
 import { useFittedFontSize } from '../../hooks/useFittedFontSize';
 import { selectLocale } from '../../store/sessionSlice';
-import { getCurrencySymbol } from '../../utils/moneyFormat';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
+import { formatTypedAmount, getCurrencyAffixes } from './amountDisplay';
 import FieldMessage from './FieldMessage';
 import { fieldStyles, TEXT_INPUT_PROPS } from './fieldStyles';
 
@@ -42,9 +49,11 @@ function HeroAmountField({
 
     const sign = hasSignControl && LEADING_MINUS.test(value) ? MINUS_SIGN : '';
     const digits = sign ? value.replace(LEADING_MINUS, '') : value;
-    const prefix = sign + getCurrencySymbol({ locale, currency });
+    const { prefix, suffix } = getCurrencyAffixes({ locale, currency });
+    const formattedDigits = isFocused ? null : formatTypedAmount(digits, { locale, currency });
+    const figure = formattedDigits ?? (digits || PLACEHOLDER);
     const fontSize = useFittedFontSize({
-        characterCount: prefix.length + digits.length + 1,
+        characterCount: sign.length + (prefix ?? suffix).length + figure.length + 1,
         maxFontSize: 44,
         inset: SPACING.xl + SPACING.lg + (hasSignControl ? MIN_TOUCH_SIZE + SPACING.md : 0),
     });
@@ -61,7 +70,7 @@ function HeroAmountField({
             <AppText aria-hidden variant="label">
                 {label}
             </AppText>
-            <View style={styles.row}>
+            <View style={[styles.row, !suffix && styles.balancedRow]}>
                 {hasSignControl && (
                     <Touchable
                         role="switch"
@@ -74,16 +83,23 @@ function HeroAmountField({
                     </Touchable>
                 )}
                 <AppText aria-hidden style={[textStyle, styles.line]}>
+                    {sign}
                     {prefix}
                 </AppText>
-                {/* An invisible copy of the text sizes the input, which keeps the figure centred. */}
+                {/* A copy of the text sizes the input, which keeps the figure centred. Without the
+                    focus, that copy is formatted and shows in place of the input's own text. */}
                 <View style={styles.inputFrame}>
                     <AppText
                         aria-hidden
                         numberOfLines={1}
-                        style={[textStyle, styles.line, styles.sizer]}
+                        style={[
+                            textStyle,
+                            styles.line,
+                            styles.sizer,
+                            !formattedDigits && styles.hidden,
+                        ]}
                     >
-                        {digits || PLACEHOLDER}
+                        {figure}
                     </AppText>
                     <TextInput
                         {...TEXT_INPUT_PROPS}
@@ -93,7 +109,12 @@ function HeroAmountField({
                         placeholder={PLACEHOLDER}
                         // With this on, Android also selects all when a typed digit resizes the input.
                         selectTextOnFocus={!isFocused}
-                        style={[fieldStyles.input, textStyle, styles.input]}
+                        style={[
+                            fieldStyles.input,
+                            textStyle,
+                            styles.input,
+                            formattedDigits && styles.transparentText,
+                        ]}
                         value={digits}
                         onChangeText={(text) =>
                             onChange(LEADING_MINUS.test(text) ? text : sign + text)
@@ -106,6 +127,11 @@ function HeroAmountField({
                         {...inputProps}
                     />
                 </View>
+                {suffix && (
+                    <AppText aria-hidden style={[textStyle, styles.line, styles.suffix]}>
+                        {suffix}
+                    </AppText>
+                )}
             </View>
             <FieldMessage hint={hint} error={error} style={styles.message} />
         </Pressable>
@@ -114,8 +140,9 @@ function HeroAmountField({
 
 const styles = StyleSheet.create({
     field: { alignItems: 'center', paddingVertical: SPACING.sm },
+    row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
     // The padding balances the sizer's, so that the figure is centred under its label.
-    row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', paddingLeft: SPACING.lg },
+    balancedRow: { paddingLeft: SPACING.lg },
     signControl: {
         alignItems: 'center',
         justifyContent: 'center',
@@ -129,7 +156,11 @@ const styles = StyleSheet.create({
     line: { lineHeight: 56 },
     inputFrame: { flexShrink: 1, minWidth: MIN_TOUCH_SIZE },
     // The padding holds the next character until the frame has grown.
-    sizer: { opacity: 0, paddingRight: SPACING.lg },
+    sizer: { paddingRight: SPACING.lg },
+    hidden: { opacity: 0 },
+    suffix: { marginLeft: -SPACING.md },
+    // Screen readers skip a view without opacity, so only the input's text is hidden.
+    transparentText: { color: applyOpacity(COLORS.text, 0) },
     input: { position: 'absolute', width: '100%', height: '100%' },
     message: { textAlign: 'center' },
 });

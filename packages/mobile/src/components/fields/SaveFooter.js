@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../Button';
 import ColumnRow from '../ColumnRow';
 import ErrorBanner from '../ErrorBanner';
+import { useIsDialogOpen } from '../overlays/DialogHost';
 
 /**
  * The footer of a useEditor form: its error, and a button that submits the values to `onSave`.
@@ -10,6 +11,7 @@ import ErrorBanner from '../ErrorBanner';
  */
 function SaveFooter({ editor, label, onSave, children }) {
     const { t } = useTranslation();
+    const isAwaitingAnswer = useIsDialogOpen();
     const hasFieldErrors = Object.keys(editor.form.formState.errors).length > 0;
     return (
         <>
@@ -21,7 +23,7 @@ function SaveFooter({ editor, label, onSave, children }) {
                 {children}
                 <Button
                     label={label}
-                    isBusy={editor.isBusy}
+                    isBusy={editor.isBusy && !isAwaitingAnswer}
                     onPress={() => editor.submitForm(onSave)}
                 />
             </ColumnRow>

@@ -4,6 +4,11 @@ import { Portal } from 'react-native-paper';
 
 const DialogStackContext = createContext(null);
 
+export function useIsDialogOpen() {
+    const [dialogIds] = useContext(DialogStackContext);
+    return dialogIds.length > 0;
+}
+
 /** Registers a dialog while it is mounted, and returns whether a later one covers it. */
 export function useDialogRegistration() {
     const id = useId();
