@@ -1,3 +1,4 @@
+import { generateRecords, spreadOverAccounts } from '@paytide/mobile/bench/generateRecords';
 import { addDays, addMonths } from '@paytide/mobile/src/utils/calendar';
 import {
     buildAccount,
@@ -102,4 +103,9 @@ export const EXAMPLES = {
     series20: (today) => buildLargePlan(today, 20),
     series200: (today) => buildLargePlan(today, 200),
     series2000: (today) => buildLargePlan(today, 2000),
+    random200: (today) =>
+        spreadOverAccounts(
+            generateRecords({ seed: 7, seriesCount: 200, today, historyYearCount: 5 }),
+            2,
+        ),
 };
