@@ -7,7 +7,8 @@ import { SCREENS, SHEETS } from './routes';
 
 const Stack = createStackNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+/** Without `presentation`, the stack presents a screen that follows a sheet as a modal. */
+const SCREEN_OPTIONS = { presentation: 'card', headerShown: false, cardStyle: { flex: 1 } };
 
 /** Slides a sheet up from the bottom edge while the screen behind it dims. */
 function interpolateSheetStyle({ current: { progress }, layouts: { screen } }) {
@@ -29,9 +30,9 @@ const SHEET_OPTIONS = {
     gestureEnabled: false,
 };
 
-function renderScreens(componentsByName) {
-    return Object.entries(componentsByName).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+function renderScreens(routes) {
+    return Object.entries(routes).map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
     ));
 }
 

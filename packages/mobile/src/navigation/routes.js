@@ -1,46 +1,29 @@
-import AccountEditorScreen from '../screens/accounts/AccountEditorScreen';
-import AccountSwitcherSheet from '../screens/accounts/AccountSwitcherSheet';
-import UpdateBalanceSheet from '../screens/balance/UpdateBalanceSheet';
-import ScenarioChangeSheet from '../screens/sandbox/ScenarioChangeSheet';
-import ScenarioItemEditorScreen from '../screens/sandbox/ScenarioItemEditorScreen';
-import ScenarioNameSheet from '../screens/sandbox/ScenarioNameSheet';
-import GoalEditorScreen from '../screens/savings/GoalEditorScreen';
-import AddSeriesSheet from '../screens/series/AddSeriesSheet';
-import IncomeSetupScreen from '../screens/series/IncomeSetupScreen';
-import SeriesListScreen from '../screens/series/SeriesListScreen';
-import SeriesEditorScreen from '../screens/series/editor/SeriesEditorScreen';
-import EntryActionsSheet from '../screens/series/occurrence/EntryActionsSheet';
-import OccurrenceOverrideSheet from '../screens/series/occurrence/OccurrenceOverrideSheet';
-import RestoreBackupScreen from '../screens/settings/RestoreBackupScreen';
-import SettingsScreen from '../screens/settings/SettingsScreen';
-import JoinSyncScreen from '../screens/sync/JoinSyncScreen';
-import ReconnectSyncSheet from '../screens/sync/ReconnectSyncSheet';
-import SyncCodeScreen from '../screens/sync/SyncCodeScreen';
-import ReturningUserSheet from '../screens/welcome/ReturningUserSheet';
+// Each route is a `getComponent` function, so that start-up evaluates none of these screens.
 
 /** The routes that cover the whole window, by name. */
 export const SCREENS = {
-    AccountEditor: AccountEditorScreen,
-    GoalEditor: GoalEditorScreen,
-    IncomeSetup: IncomeSetupScreen,
-    JoinSync: JoinSyncScreen,
-    RestoreBackup: RestoreBackupScreen,
-    ScenarioItemEditor: ScenarioItemEditorScreen,
-    SeriesEditor: SeriesEditorScreen,
-    SeriesList: SeriesListScreen,
-    Settings: SettingsScreen,
-    SyncCode: SyncCodeScreen,
+    AccountEditor: () => require('../screens/accounts/AccountEditorScreen').default,
+    GoalEditor: () => require('../screens/savings/GoalEditorScreen').default,
+    IncomeSetup: () => require('../screens/series/IncomeSetupScreen').default,
+    JoinSync: () => require('../screens/sync/JoinSyncScreen').default,
+    RestoreBackup: () => require('../screens/settings/RestoreBackupScreen').default,
+    ScenarioItemEditor: () => require('../screens/sandbox/ScenarioItemEditorScreen').default,
+    SeriesEditor: () => require('../screens/series/editor/SeriesEditorScreen').default,
+    SeriesList: () => require('../screens/series/SeriesListScreen').default,
+    Settings: () => require('../screens/settings/SettingsScreen').default,
+    SyncCode: () => require('../screens/sync/SyncCodeScreen').default,
 };
 
 /** The routes that slide up as a sheet, by name. */
 export const SHEETS = {
-    AccountSwitcher: AccountSwitcherSheet,
-    AddSeries: AddSeriesSheet,
-    EntryActions: EntryActionsSheet,
-    OccurrenceOverride: OccurrenceOverrideSheet,
-    ReconnectSync: ReconnectSyncSheet,
-    ReturningUser: ReturningUserSheet,
-    ScenarioChange: ScenarioChangeSheet,
-    ScenarioName: ScenarioNameSheet,
-    UpdateBalance: UpdateBalanceSheet,
+    AccountSwitcher: () => require('../screens/accounts/AccountSwitcherSheet').default,
+    AddSeries: () => require('../screens/series/AddSeriesSheet').default,
+    EntryActions: () => require('../screens/series/occurrence/EntryActionsSheet').default,
+    OccurrenceOverride: () =>
+        require('../screens/series/occurrence/OccurrenceOverrideSheet').default,
+    ReconnectSync: () => require('../screens/sync/ReconnectSyncSheet').default,
+    ReturningUser: () => require('../screens/welcome/ReturningUserSheet').default,
+    ScenarioChange: () => require('../screens/sandbox/ScenarioChangeSheet').default,
+    ScenarioName: () => require('../screens/sandbox/ScenarioNameSheet').default,
+    UpdateBalance: () => require('../screens/balance/UpdateBalanceSheet').default,
 };
