@@ -23,6 +23,15 @@
                 margin: 0 auto;
                 overflow: hidden;
             }
+            /*
+             * On a phone, react-native-screens detaches an inactive tab or a covered screen and
+             * keeps its layout. In a browser it leaves the first drawn and collapses the second.
+             */
+            #root [style*='z-index: -1'] > [aria-hidden='true'],
+            #root div[style*='display: none'] {
+                display: flex !important;
+                content-visibility: hidden;
+            }
             ::selection {
                 background: rgb(201 162 39 / 35%);
             }

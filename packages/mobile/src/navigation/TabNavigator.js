@@ -1,34 +1,39 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import DashboardScreen from '../screens/dashboard/DashboardScreen';
-import PayCycleScreen from '../screens/payCycle/PayCycleScreen';
-import SandboxScreen from '../screens/sandbox/SandboxScreen';
-import SavingsScreen from '../screens/savings/SavingsScreen';
-import WeeklyScreen from '../screens/weekly/WeeklyScreen';
-import TabActivity from './TabActivity';
 import TabBar from './TabBar';
+import TabStoreProvider from './TabStoreProvider';
 
 const Tab = createBottomTabNavigator();
 
 const TABS = [
     {
         name: 'Dashboard',
-        component: DashboardScreen,
+        getComponent: () => require('../screens/dashboard/DashboardScreen').default,
         titleKey: 'tabs.dashboard',
         icon: 'home-outline',
     },
-    { name: 'Weekly', component: WeeklyScreen, titleKey: 'tabs.weekly', icon: 'calendar-outline' },
+    {
+        name: 'Weekly',
+        getComponent: () => require('../screens/weekly/WeeklyScreen').default,
+        titleKey: 'tabs.weekly',
+        icon: 'calendar-outline',
+    },
     {
         name: 'PayCycle',
-        component: PayCycleScreen,
+        getComponent: () => require('../screens/payCycle/PayCycleScreen').default,
         titleKey: 'tabs.payCycle',
         icon: 'sync-outline',
     },
-    { name: 'Sandbox', component: SandboxScreen, titleKey: 'tabs.sandbox', icon: 'flask-outline' },
+    {
+        name: 'Sandbox',
+        getComponent: () => require('../screens/sandbox/SandboxScreen').default,
+        titleKey: 'tabs.sandbox',
+        icon: 'flask-outline',
+    },
     {
         name: 'Savings',
-        component: SavingsScreen,
+        getComponent: () => require('../screens/savings/SavingsScreen').default,
         titleKey: 'tabs.savings',
         icon: 'trending-up-outline',
     },
@@ -41,15 +46,15 @@ function TabNavigator() {
         <Tab.Navigator
             screenOptions={{ headerShown: false }}
             screenLayout={({ route, children }) => (
-                <TabActivity route={route}>{children}</TabActivity>
+                <TabStoreProvider route={route}>{children}</TabStoreProvider>
             )}
             tabBar={(props) => <TabBar {...props} />}
         >
-            {TABS.map(({ name, component, titleKey, icon }) => (
+            {TABS.map(({ name, getComponent, titleKey, icon }) => (
                 <Tab.Screen
                     key={name}
                     name={name}
-                    component={component}
+                    getComponent={getComponent}
                     options={{ title: t(titleKey), tabBarIconName: icon }}
                 />
             ))}

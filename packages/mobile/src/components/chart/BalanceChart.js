@@ -54,8 +54,7 @@ function BalanceChart({ fromDate, series, height, summary, markerDate, currency 
             accessible
             role="img"
             aria-label={summary}
-            // A hidden tab can report a width of 0.
-            onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+            onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
         >
             <View style={{ height: plotHeight }}>
                 {axis.ticks.map((tick, index) => (
