@@ -47,14 +47,21 @@ async function scanCard(list, { date, timeoutMs }) {
         await new Promise((resolve) => setTimeout(resolve, 200));
     }
     const header = await scrollUntil('header', () => list.clientHeight);
-    const labelByRow = new Map();
+    // The list recycles its elements, so only the offset identifies and orders a row.
+    const labelByOffset = new Map();
     const collectRows = () =>
         findSlices('row').forEach(({ element }) =>
-            labelByRow.set(element, element.firstElementChild.getAttribute('aria-label')),
+            labelByOffset.set(
+                element.parentElement.offsetTop,
+                element.firstElementChild.getAttribute('aria-label'),
+            ),
         );
     const footer = await scrollUntil('footer', () => list.clientHeight / 2, collectRows);
     findSlices('header')[0]?.element.scrollIntoView();
-    return { ...header, ...footer, rowLabels: Array.from(labelByRow.values()) };
+    const rowLabels = Array.from(labelByOffset)
+        .sort(([leftOffset], [rightOffset]) => leftOffset - rightOffset)
+        .map(([, label]) => label);
+    return { ...header, ...footer, rowLabels };
 }
 
 /** Selects the list's tab unless it is selected, as a second press scrolls to the top. */

@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
     '@noble',
     '@reduxjs',
     '@scure',
+    '@shopify',
     'color',
     'immer',
     'react-redux',
@@ -20,7 +21,7 @@ function createProject(platform, testMatch) {
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+        setupFilesAfterEnv: ['@shopify/flash-list/jestSetup', '<rootDir>/testing/setup.js'],
         testMatch,
         transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     };

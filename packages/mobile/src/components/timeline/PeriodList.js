@@ -1,14 +1,21 @@
 import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectToday } from '../../store/sessionSlice';
-import ScreenList from '../layout/ScreenList';
+import { useContentStyle } from '../layout/useContentStyle';
 import CardSlice from './CardSlice';
 import EntryRow from './EntryRow';
 
-/** Items per render pass, which keeps each pass short on a slow phone. */
-const BATCH_SIZE = 7;
+/** The distance beyond the viewport within which rows are rendered. */
+const DRAW_DISTANCE = 250;
+
+/** The default follows a row, and so would scroll past the rows that an edit inserts above it. */
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+const getItemKey = ({ key }) => key;
+const getItemType = ({ part }) => part;
 
 function listCardItems(period, hasRows) {
     const createItem = (part, id, entry) => ({
@@ -22,12 +29,15 @@ function listCardItems(period, hasRows) {
 }
 
 /**
- * A list of period cards, virtualized by row because one period can hold hundreds of entries.
+ * A list of period cards, virtualized by row because one period can hold hundreds of entries. It
+ * recycles rows and skips those that a fling passes, so no item may keep state of its own.
+ *
  * `renderHeader`, `renderFooter` and `isExpanded` take a period and must keep their identity between
  * renders. Without `isExpanded` every card shows its rows.
  */
 function PeriodList({ periods, renderHeader, renderFooter, isExpanded, ...listProps }) {
     const today = useSelector(selectToday);
+    const contentStyle = useContentStyle();
     const listRef = useRef(null);
     useScrollToTop(listRef);
 
@@ -52,13 +62,16 @@ function PeriodList({ periods, renderHeader, renderFooter, isExpanded, ...listPr
     );
 
     return (
-        <ScreenList
+        <FlashList
             ref={listRef}
             data={items}
             renderItem={renderItem}
-            strictMode
-            initialNumToRender={BATCH_SIZE}
-            maxToRenderPerBatch={BATCH_SIZE}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            contentContainerStyle={contentStyle}
+            indicatorStyle="white"
+            drawDistance={DRAW_DISTANCE}
+            maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
             onEndReachedThreshold={2}
             {...listProps}
         />
