@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII } from '../constants/theme';
@@ -31,4 +32,4 @@ const styles = StyleSheet.create({
     },
 });
 
-export default AccountAvatar;
+export default memo(AccountAvatar);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COLORS } from '../constants/theme';
@@ -35,4 +36,4 @@ const styles = StyleSheet.create({
     amount: { fontVariant: ['tabular-nums'] },
 });
 
-export default Amount;
+export default memo(Amount);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { COLORS, MAX_FONT_SCALE, TYPOGRAPHY } from '../constants/theme';
@@ -18,4 +19,4 @@ const styles = StyleSheet.create({
     ...TYPOGRAPHY,
 });
 
-export default AppText;
+export default memo(AppText);

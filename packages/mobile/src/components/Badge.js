@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, COLORS, RADII, SPACING, TINT_OPACITY } from '../constants/theme';
@@ -23,4 +24,4 @@ const styles = StyleSheet.create({
     },
 });
 
-export default Badge;
+export default memo(Badge);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../constants/theme';
@@ -11,4 +12,4 @@ const styles = StyleSheet.create({
     divider: { height: 1, backgroundColor: COLORS.divider },
 });
 
-export default Divider;
+export default memo(Divider);

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { COLORS } from '../constants/theme';
 
@@ -7,4 +8,4 @@ function Icon({ name, size = 20, color = COLORS.accentText }) {
     return <Ionicons aria-hidden name={name} size={size} color={color} />;
 }
 
-export default Icon;
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, COLORS, RADII, TINT_OPACITY } from '../constants/theme';
@@ -17,4 +18,4 @@ const styles = StyleSheet.create({
     tile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.input },
 });
 
-export default IconTile;
+export default memo(IconTile);

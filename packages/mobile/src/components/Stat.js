@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import Amount from './Amount';
@@ -13,4 +14,4 @@ function Stat({ label, style, testID, ...amountProps }) {
     );
 }
 
-export default Stat;
+export default memo(Stat);
