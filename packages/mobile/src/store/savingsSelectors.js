@@ -1,7 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { projectSavings } from '../forecast';
-import { selectAccounts, selectRecords, selectScope } from './selectors';
+import { compareNames } from '../utils/collation';
+import { selectRecords, selectScope } from './selectors';
 import { selectToday } from './sessionSlice';
 
 /**
@@ -28,16 +29,10 @@ export const selectSavingsProjection = createSelector(
                     .filter(({ id }) => progress.billIds.includes(id))
                     .map(({ name }) => name),
             }))
-            .sort((left, right) => left.goal.name.localeCompare(right.goal.name));
+            .sort((left, right) => compareNames(left.goal, right.goal));
         return { ...projection, goals };
     },
     { memoize: lruMemoize, argsMemoize: lruMemoize },
-);
-
-/** The accounts of the active scope, in the user's order. */
-export const selectScopeAccounts = createSelector(
-    [selectAccounts, selectScope],
-    (accounts, { accountIds }) => accounts.filter(({ id }) => accountIds.includes(id)),
 );
 
 export const selectGoalById = (state, goalId) => state.records.savingsGoals[goalId];
@@ -48,5 +43,5 @@ export const selectAccountAllocations = createSelector(
     (records, accountId) =>
         records.expenses
             .filter((expense) => expense.type === 'allocation' && expense.accountId === accountId)
-            .sort((left, right) => left.name.localeCompare(right.name)),
+            .sort(compareNames),
 );

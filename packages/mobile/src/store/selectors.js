@@ -67,6 +67,12 @@ export function selectScope(state) {
     return chosenScope ?? scopes[0] ?? selectFallbackScope(state);
 }
 
+/** The accounts of the active scope, in the user's order. */
+export const selectScopeAccounts = createSelector(
+    [selectAccounts, selectScope],
+    (accounts, { accountIds }) => accounts.filter(({ id }) => accountIds.includes(id)),
+);
+
 export const selectWeekStart = (state) => state.settings.weekStart ?? state.session.weekStart;
 
 export const selectFormatters = createSelector(

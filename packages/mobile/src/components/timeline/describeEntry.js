@@ -2,7 +2,11 @@ import { ENTRY_KINDS } from '../../constants/entryKinds';
 import { COLORS } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 
-function listNotes(entry, { accounts, goals, isCombined }, formatMoney) {
+function isPendingToday({ date, isPending }, today) {
+    return date === today && isPending;
+}
+
+function listNotes(entry, { accounts, goals, isCombined, today }, formatMoney) {
     const { kind, amount, delta, paidFromGoal } = entry;
     const account = accounts[entry.accountId].name;
     const notes = isCombined && kind !== 'transfer' ? [account] : [];
@@ -22,6 +26,9 @@ function listNotes(entry, { accounts, goals, isCombined }, formatMoney) {
     } else if (entry.isIncluded && delta === 0 && kind !== 'transfer') {
         notes.push(i18n.t('timeline.inStartingBalance'));
     }
+    if (isPendingToday(entry, today)) {
+        notes.push(i18n.t('timeline.pending'));
+    }
     return notes;
 }
 
@@ -31,7 +38,8 @@ function listNotes(entry, { accounts, goals, isCombined }, formatMoney) {
  */
 export function describeEntry(entry, context, { formatDate, formatMoney }) {
     const { kind, date, delta } = entry;
-    const isTicked = date <= context.today && kind !== 'balanceUpdate';
+    const isTicked =
+        date <= context.today && kind !== 'balanceUpdate' && !isPendingToday(entry, context.today);
     const title = entry.name ?? i18n.t('timeline.balanceUpdate');
     const note = listNotes(entry, context, formatMoney).join(' · ');
     const amountText =

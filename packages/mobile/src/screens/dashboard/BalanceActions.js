@@ -11,8 +11,7 @@ import OptionDialog from '../../components/overlays/OptionDialog';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { findLatestCheckpoint } from '../../records';
-import { selectScopeAccounts } from '../../store/savingsSelectors';
-import { selectRecords, selectScope } from '../../store/selectors';
+import { selectRecords, selectScope, selectScopeAccounts } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
 
 /** "Add" and "Update balance", and when the balance was last updated. */

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import AccountAvatar from '../../components/AccountAvatar';
 import Button from '../../components/Button';
 import ColumnRow from '../../components/ColumnRow';
+import { createAccountOption } from '../../components/createAccountOption';
 import AmountField from '../../components/fields/AmountField';
 import DateField from '../../components/fields/DateField';
 import HeroAmountField from '../../components/fields/HeroAmountField';
@@ -16,13 +15,10 @@ import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { useCommit } from '../../hooks/useCommit';
 import { useEditor } from '../../hooks/useEditor';
+import { useInitialSelection } from '../../hooks/useInitialSelection';
 import { deleteGoal, saveGoal } from '../../records';
-import {
-    selectAccountAllocations,
-    selectGoalById,
-    selectScopeAccounts,
-} from '../../store/savingsSelectors';
-import { selectScope } from '../../store/selectors';
+import { selectAccountAllocations, selectGoalById } from '../../store/savingsSelectors';
+import { selectScope, selectScopeAccounts } from '../../store/selectors';
 import { selectLocale, selectToday } from '../../store/sessionSlice';
 import { addDays } from '../../utils/calendar';
 import AllocationLinksField from './AllocationLinksField';
@@ -45,13 +41,12 @@ function readInitialState(state, goalId) {
 /** Creates a savings goal, or edits the one with `goalId`. */
 function GoalEditorScreen({ route }) {
     const { t } = useTranslation();
-    const store = useStore();
     const commit = useCommit();
     const showDialog = useDialog();
     const today = useSelector(selectToday);
     const accounts = useSelector(selectScopeAccounts);
-    const [{ goal, currency, schema, defaultValues }] = useState(() =>
-        readInitialState(store.getState(), route.params?.goalId),
+    const { goal, currency, schema, defaultValues } = useInitialSelection((state) =>
+        readInitialState(state, route.params?.goalId),
     );
     const editor = useEditor({ schema, defaultValues });
     const { control } = editor;
@@ -87,6 +82,7 @@ function GoalEditorScreen({ route }) {
                     name="target"
                     label={t('goal.target')}
                     currency={currency}
+                    autoFocus={!goal}
                 />
                 <TextField control={control} name="name" label={t('common.name')} />
                 {!goal && accounts.length > 1 && (
@@ -94,11 +90,7 @@ function GoalEditorScreen({ route }) {
                         control={control}
                         name="accountId"
                         label={t('goal.account')}
-                        options={accounts.map((account) => ({
-                            value: account.id,
-                            label: account.name,
-                            leading: <AccountAvatar account={account} />,
-                        }))}
+                        options={accounts.map(createAccountOption)}
                     />
                 )}
                 <ColumnRow minColumnWidth={150}>

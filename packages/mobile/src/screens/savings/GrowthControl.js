@@ -64,6 +64,9 @@ function GrowthControl({ goalRates, onChange }) {
                 aria-valuemin={0}
                 aria-valuemax={MAX_GROWTH_RATE_PCT}
                 aria-valuetext={rateText}
+                // The native slider does not translate the aria-* props.
+                accessibilityLabel={t('savings.growth')}
+                accessibilityValue={{ text: rateText }}
                 value={lowestGoalRate}
                 maximumValue={MAX_GROWTH_RATE_PCT}
                 step={RATE_STEP_PCT}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Chip from '../../components/Chip';
@@ -16,12 +16,16 @@ import UpcomingWeeks from './UpcomingWeeks';
 
 const SEGMENTS = ['weeks', 'calendar'];
 
+/** Without a flex basis, Yoga gives the segments the whole line and wraps the chip. */
+const MIN_SEGMENTS_WIDTH = 150;
+
 /**
  * The Weekly Breakdown tab. With the route parameter `date` the list starts at that date's week, so
  * that the rows before it need no layout. Pressing the tab clears the parameter.
  */
 function WeeklyScreen({ navigation, route: { params } }) {
     const { t } = useTranslation();
+    const { fontScale } = useWindowDimensions();
     const scope = useSelector(selectScope);
     const weekStart = useSelector(selectWeekStart);
     const { currentWeekDate } = useSelector(selectTimelineRange);
@@ -45,7 +49,7 @@ function WeeklyScreen({ navigation, route: { params } }) {
                     options={SEGMENTS.map((value) => ({ value, label: t(`weekly.${value}`) }))}
                     value={isHistory ? 'weeks' : view}
                     onChange={setView}
-                    style={styles.segments}
+                    style={[styles.segments, { flexBasis: MIN_SEGMENTS_WIDTH * fontScale }]}
                 />
                 {view !== 'calendar' && (
                     <Chip
@@ -80,7 +84,7 @@ const styles = StyleSheet.create({
         paddingTop: SPACING.xs,
         paddingBottom: SPACING.sm,
     },
-    segments: { flexGrow: 1 },
+    segments: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default WeeklyScreen;
