@@ -83,6 +83,16 @@ function buildLargePlan(today, seriesCount) {
     );
 }
 
+/** The forecast benchmark's plan, which has overrides, changing amounts and ten goals. */
+function buildRandomPlan(today, seriesCount) {
+    const records = generateRecords({ seed: 7, seriesCount, today, historyYearCount: 5 });
+    const {
+        accounts: [personal, business],
+        ...tables
+    } = spreadOverAccounts(records, 2);
+    return { ...tables, accounts: [personal, { ...business, name: 'Business', sortOrder: 1 }] };
+}
+
 /** The data sets that `?example=` names. Each builds its records from today's date. */
 export const EXAMPLES = {
     empty: (today) =>
@@ -103,9 +113,5 @@ export const EXAMPLES = {
     series20: (today) => buildLargePlan(today, 20),
     series200: (today) => buildLargePlan(today, 200),
     series2000: (today) => buildLargePlan(today, 2000),
-    random200: (today) =>
-        spreadOverAccounts(
-            generateRecords({ seed: 7, seriesCount: 200, today, historyYearCount: 5 }),
-            2,
-        ),
+    random200: (today) => buildRandomPlan(today, 200),
 };
