@@ -1,9 +1,5 @@
-import {
-    appBackgrounded,
-    appForegrounded,
-    selectIsInBackground,
-    selectStatus,
-} from './sessionSlice';
+import { appForegrounded, selectStatus } from './sessionSlice';
+import { waitInForeground } from './waitInForeground';
 import { publishSnapshot, selectSnapshotInputs } from './widgetSnapshot';
 
 /** Outlasts the screen transition that follows a save. */
@@ -18,14 +14,6 @@ function isSnapshotOutdated(action, state, previousState) {
         appForegrounded.match(action) ||
         selectSnapshotInputs(previousState) !== selectSnapshotInputs(state)
     );
-}
-
-/** Waits `delayMs`, but only in the foreground: the system suspends timers in the background. */
-async function waitInForeground(listener, delayMs) {
-    listener.throwIfCancelled();
-    if (!selectIsInBackground(listener.getState())) {
-        await listener.condition(appBackgrounded.match, delayMs);
-    }
 }
 
 /** Publishes a new snapshot after each change to its inputs, and on each foreground. */
