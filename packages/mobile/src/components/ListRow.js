@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
         columnGap: SPACING.sm,
         rowGap: 2,
     },
-    text: { flexGrow: 1, flexShrink: 1 },
+    // With flexShrink, Yoga ignores the basis of a row's only flexible child, and nothing wraps.
+    text: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export default ListRow;

@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     },
     description: {
         flexGrow: 1,
-        flexShrink: 1,
+        maxWidth: '100%',
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
         paddingTop: SPACING.xs,
         paddingBottom: SPACING.sm,
     },
-    segments: { flexGrow: 1, flexShrink: 1 },
+    segments: { flexGrow: 1 },
 });
 
 export default WeeklyScreen;
