@@ -85,7 +85,7 @@ export function pickEdit(records, today, { nextInteger, pickItem }, editId) {
         () => [saveAccount, { ...account, startBalance: amount }],
         () => [
             saveReconciliation,
-            { accountId: account.id, reportedBalance: amount, goneThroughByKey: {} },
+            { accountId: account.id, reportedBalance: amount, isClearedByKey: {} },
         ],
     ])();
 }
