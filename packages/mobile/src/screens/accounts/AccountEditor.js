@@ -79,11 +79,14 @@ function AccountEditor({ account, defaultValues, hasOtherAccounts }) {
         <Screen
             title={t(account ? 'accounts.editTitle' : 'accounts.newTitle')}
             footer={
-                <SaveFooter
-                    editor={editor}
-                    label={t('accounts.save')}
-                    onSave={account ? updateAccount : createAccount}
-                />
+                <>
+                    {account && <BalanceChangeNotice control={control} accountId={account.id} />}
+                    <SaveFooter
+                        editor={editor}
+                        label={t('accounts.save')}
+                        onSave={account ? updateAccount : createAccount}
+                    />
+                </>
             }
         >
             <ScreenScrollView>
@@ -129,7 +132,7 @@ function AccountEditor({ account, defaultValues, hasOtherAccounts }) {
                         options={CURRENCY_OPTIONS}
                     />
                 </ColumnRow>
-                {account && <BalanceChangeNotice control={control} accountId={account.id} />}
+
                 <ColorField control={control} name="colour" label={t('accounts.color')} />
                 {hasOtherAccounts && (
                     <SwitchField

@@ -51,7 +51,7 @@ test('the difference follows the typed balance', async () => {
 
     await fillField('What your bank shows now', '440');
 
-    expect(screen.getByText('Forecast $445.00 · difference −$5.00')).toBeOnTheScreen();
+    expect(screen.getByText('Forecast $445.00\nDifference −$5.00')).toBeOnTheScreen();
 });
 
 test('the forecast follows the ticked items', async () => {
