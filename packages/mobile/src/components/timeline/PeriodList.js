@@ -14,6 +14,9 @@ const DRAW_DISTANCE = 250;
 /** The default follows a row, and so would scroll past the rows that an edit inserts above it. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+/** Items per layout pass of the first render. The default of 2 takes seven passes per screen. */
+const FIRST_RENDER_PROPS = { initialDrawBatchSize: 12 };
+
 const getItemKey = ({ key }) => key;
 const getItemType = ({ part }) => part;
 
@@ -70,6 +73,7 @@ function PeriodList({ periods, renderHeader, renderFooter, isExpanded, ...listPr
             getItemType={getItemType}
             contentContainerStyle={contentStyle}
             indicatorStyle="white"
+            overrideProps={FIRST_RENDER_PROPS}
             drawDistance={DRAW_DISTANCE}
             maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
             onEndReachedThreshold={2}
