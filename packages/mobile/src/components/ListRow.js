@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { COLORS, SPACING } from '../constants/theme';
+import { COLORS, MAX_FONT_SCALE, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
@@ -27,12 +27,13 @@ function ListRow({
     ...props
 }) {
     const { fontScale } = useWindowDimensions();
+    const minTextWidth = MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
     const Container = props.onPress ? Touchable : View;
     return (
         <Container style={[styles.row, style]} {...props}>
             {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
             <View style={styles.content}>
-                <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+                <View style={[styles.text, { flexBasis: minTextWidth }]}>
                     <AppText variant="row" numberOfLines={3} style={titleStyle}>
                         {title}
                     </AppText>

@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         columnGap: SPACING.sm,
     },
+    // With flexShrink, Yoga would ignore the flex basis and never wrap the figures.
     description: {
         flexGrow: 1,
         maxWidth: '100%',
