@@ -12,7 +12,7 @@ import { createFakeWidgetBridge } from './fakes/widgetBridge';
 import { openSqliteConnection } from './sqliteConnection';
 
 /** A Wednesday. */
-export const TEST_TODAY = '2027-01-13';
+const TEST_TODAY = '2027-01-13';
 
 /** A clock that stands still at a local time, such as '2027-01-13T09:00', until it is set. */
 function createTestClock(localTime) {

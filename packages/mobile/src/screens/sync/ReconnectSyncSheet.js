@@ -11,6 +11,7 @@ import ListRow from '../../components/ListRow';
 import { showToast } from '../../components/overlays/ToastHost';
 import { COLORS } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { createCloudCopy, joinCloudCopy, readSyncCode } from '../../store/sync/connection';
 import { describeSyncError } from './describeSyncError';
 import { useDisconnect } from './useDisconnect';
@@ -19,6 +20,7 @@ import { useDisconnect } from './useDisconnect';
 function ReconnectSyncSheet({ navigation }) {
     const { t } = useTranslation();
     const dispatch = useDispatch();
+    const goBack = useGoBack();
     const confirmDisconnect = useDisconnect();
     const { runAction, isBusy, errorMessage } = useAsyncAction((error) =>
         describeSyncError(error, 'sync.reconnect.sameCodeFailed'),
@@ -27,9 +29,7 @@ function ReconnectSyncSheet({ navigation }) {
     async function joinWithStoredCode() {
         await dispatch(joinCloudCopy(await dispatch(readSyncCode())));
         showToast({ message: t('sync.join.joined') });
-        if (navigation.isFocused()) {
-            navigation.goBack();
-        }
+        goBack();
     }
 
     async function startNewCloudCopy() {

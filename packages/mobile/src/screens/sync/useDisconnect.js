@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useDialog } from '../../components/overlays/DialogProvider';
+import { useGoBack } from '../../hooks/useGoBack';
 import { disconnectSync } from '../../store/sync/connection';
 
 /** Returns a function that asks for confirmation, disconnects this phone and leaves the route. */
 export function useDisconnect() {
     const { t } = useTranslation();
     const dispatch = useDispatch();
-    const navigation = useNavigation();
+    const goBack = useGoBack();
     const showDialog = useDialog();
     return async () => {
         const isConfirmed = await showDialog({
@@ -19,7 +19,7 @@ export function useDisconnect() {
         });
         if (isConfirmed) {
             await dispatch(disconnectSync());
-            navigation.goBack();
+            goBack();
         }
     };
 }
