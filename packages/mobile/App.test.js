@@ -6,7 +6,7 @@ import { buildAccount, buildExpenseTables, buildRecords } from './testing/record
 import { pressButton, renderApp } from './testing/renderApp';
 import { createTestServices } from './testing/testServices';
 
-/** 500.00, and a bill of 100.00 on the day after TEST_TODAY. */
+/** 500.00, and a bill of 100.00 tomorrow. */
 const RECORDS = buildRecords(
     { accounts: [buildAccount({ startBalance: 50000 })] },
     buildExpenseTables({ amount: 10000, anchorDate: '2027-01-14' }),
