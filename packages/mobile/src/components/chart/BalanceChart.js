@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,6 +27,10 @@ function BalanceChart({ fromDate, series, height, summary, markerDate, currency 
     const { t } = useTranslation();
     const { formatCompactMoney } = useFormatters();
     const [width, setWidth] = useState(0);
+    const chartRef = useRef(null);
+    // onLayout follows the first paint, which would then lack the plot.
+    useLayoutEffect(() => setWidth(chartRef.current?.clientWidth ?? 0), []);
+
     const extent = findExtent(series.map(({ values }) => values));
     if (!extent) {
         return (
@@ -51,6 +55,7 @@ function BalanceChart({ fromDate, series, height, summary, markerDate, currency 
 
     return (
         <View
+            ref={chartRef}
             accessible
             role="img"
             aria-label={summary}
