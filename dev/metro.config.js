@@ -3,7 +3,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.resolveRequest = appConfig.resolver.resolveRequest;
 config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 // In a browser, expo-sqlite runs SQLite as WebAssembly.
