@@ -15,8 +15,6 @@ const PICKER_LOCALE = 'en';
 /** Holds a month that spans six weeks. */
 const CALENDAR_HEIGHT = 426;
 
-registerTranslation(PICKER_LOCALE, en);
-
 /** A month calendar in which one tap selects. With `clearLabel`, a button selects null. */
 function DatePickerDialog({
     title,
@@ -30,6 +28,8 @@ function DatePickerDialog({
     const { t } = useTranslation();
     const today = useSelector(selectToday);
     const weekStart = useSelector(selectWeekStart);
+    // At module level, this call would load the library with every screen that has a date field.
+    registerTranslation(PICKER_LOCALE, en);
     return (
         <AppDialog title={title} contentStyle={styles.content} onDismiss={onDismiss}>
             <View style={styles.calendar}>
