@@ -97,7 +97,7 @@ test('backup: a file that an editor re-saved restores the same', async ({ page }
 
 test('backup: a bad file or a cancelled restore changes nothing', async ({ page }) => {
     const { text } = BACKUP_FIXTURE;
-    const badFiles = [
+    const invalidFiles = [
         [text.slice(0, 2000), 'This backup is incomplete'],
         ['{"name": "Notes"}', "This file isn't a Paytide backup"],
         [text.replace('"schemaVersion":1', '"schemaVersion":2'), 'from a newer version'],
@@ -113,8 +113,8 @@ test('backup: a bad file or a cancelled restore changes nothing', async ({ page 
     await expect(getText(page, '旅行')).toBeVisible();
     await pressButton(page, 'Restore this backup');
     await pressButton(getDialog(page), 'Cancel');
-    for (const [badText, expectedMessage] of badFiles) {
-        await chooseBackupFile(page, { text: badText });
+    for (const [invalidText, expectedMessage] of invalidFiles) {
+        await chooseBackupFile(page, { text: invalidText });
         await expect(page.getByRole('alert')).toContainText(expectedMessage);
         await expect(getControl(page, 'button', 'Restore this backup')).toHaveCount(0);
     }

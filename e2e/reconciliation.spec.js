@@ -17,7 +17,7 @@ async function updateBalance(page, balance, toggledNames = []) {
 }
 
 /** 500.00 on Monday, March 1, a bill of 650 on Tuesday and pay of 900 on Friday. */
-async function enterTightWeek(page) {
+async function enterWeekWithNegativeDay(page) {
     await openApp(page, { now: '2027-03-01' });
     await createFirstAccount(page, { name: 'Personal', balance: '500' });
     await addExpense(page, { name: 'Repair', amount: '650', date: '2027-03-02' });
@@ -49,7 +49,7 @@ test('reconciliation: rent that the starting balance includes is not subtracted'
 });
 
 test('reconciliation: a week that closes above zero states its negative day', async ({ page }) => {
-    await enterTightWeek(page);
+    await enterWeekWithNegativeDay(page);
 
     await expect(page.getByTestId('week-closing-balance')).toHaveText('$750.00');
     await expect(page.getByTestId('lowest-before-payday')).toHaveText(/−\$150\.00 on Tue, Mar 2$/);
@@ -60,7 +60,7 @@ test('reconciliation: a week that closes above zero states its negative day', as
 });
 
 test('reconciliation: an update sets today and leaves earlier days', async ({ page }) => {
-    await enterTightWeek(page);
+    await enterWeekWithNegativeDay(page);
     await openApp(page, { now: '2027-03-06' });
 
     await updateBalance(page, '785.00');

@@ -159,7 +159,7 @@ test.each([
     },
 );
 
-test('an edit to a child alone does not revive a deleted series', async () => {
+test('a series stays deleted when only its child record is edited', async () => {
     const { first, second } = await createSyncedPhones();
     await first.commitEdit(deleteSeries, { id: 'rent' });
     second.services.clock.setLocalTime('2027-01-13T10:00');
@@ -184,7 +184,7 @@ test('a 422 holds back only the row that it names', async () => {
     });
 });
 
-test('large rows are uploaded in requests of at most 512 KB', async () => {
+test('large rows are uploaded in requests of at most 512 KiB', async () => {
     const { first, second } = await createSyncedPhones();
     await addReconciliations(first, 25, 400);
     const changeCounts = [];

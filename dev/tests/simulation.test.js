@@ -41,7 +41,7 @@ function listLostEdits(finalRows, writtenRows) {
     return [...groupByField(writtenRows, 'id')].filter(isLost).map(([id]) => id);
 }
 
-/** Lists the stored series that have an account and are hidden for want of an amount. */
+/** Lists the stored series that have an account but no amount segment. */
 function listHiddenSeries(phone) {
     const { accounts, incomeSources, expenses } = phone.getState().records;
     const visibleSeries = listSeries(phone.getRecords());

@@ -8,8 +8,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
-KILOBYTE = 1024
-MEGABYTE = 1024 * KILOBYTE
+KIBIBYTE = 1024
+MEBIBYTE = 1024 * KIBIBYTE
 
 
 class DatabaseSettings(BaseSettings):
@@ -46,10 +46,10 @@ class Settings(DatabaseSettings):
     log_level: Literal['DEBUG', 'INFO', 'WARNING', 'ERROR'] = 'INFO'
 
     max_request_rows: PositiveInt = 1000
-    max_request_bytes: PositiveInt = 5 * MEGABYTE
+    max_request_bytes: PositiveInt = 5 * MEBIBYTE
     max_page_rows: PositiveInt = 1000
-    max_page_bytes: PositiveInt = 5 * MEGABYTE
-    max_data_bytes: PositiveInt = 32 * KILOBYTE
+    max_page_bytes: PositiveInt = 5 * MEBIBYTE
+    max_data_bytes: PositiveInt = 32 * KIBIBYTE
     max_group_records: PositiveInt = 100_000
-    max_group_bytes: PositiveInt = 100 * MEGABYTE
+    max_group_bytes: PositiveInt = 100 * MEBIBYTE
     max_registrations_per_hour: PositiveInt = 60

@@ -7,7 +7,7 @@ import { dismissSkippedRows, syncNow } from '../store/sync/engine';
 import { selectIsSyncOn, selectSyncStatus } from '../store/sync/syncSlice';
 import Banner from './Banner';
 
-/** States why sync is incomplete, with the way forward. It renders nothing while all is well. */
+/** Shows the sync error or the held or skipped row count, with its action; otherwise nothing. */
 function SyncBanner({ style }) {
     const { t } = useTranslation();
     const dispatch = useDispatch();

@@ -1,4 +1,4 @@
-/** The design tokens. No other file holds a colour value. */
+/** The design tokens. app.json repeats the background and accent colours. */
 
 /** Returns `color`, a six-digit hex value, at `opacity` from 0 to 1. */
 export function applyOpacity(color, opacity) {

@@ -103,15 +103,17 @@ export function preserveTodayBalance(records, changeSet, accountId, today) {
         checkpoint.date === today
             ? checkpoint.record.includedOccurrenceKeys
             : listAccountOccurrences(nextRecords, accountId, range).map(({ key }) => key);
-    const reconcile = (reportedBalance) =>
+    const buildReconciliationChangeSet = (reportedBalance) =>
         writeReconciliation(records, {
             accountId,
             date: today,
             reportedBalance,
             includedOccurrenceKeys,
         });
-    const pendingTotal = projectBalance(applyChangeSet(nextRecords, reconcile(0)));
-    return mergeChangeSets(changeSet, reconcile(balance - pendingTotal));
+    const pendingTotal = projectBalance(
+        applyChangeSet(nextRecords, buildReconciliationChangeSet(0)),
+    );
+    return mergeChangeSets(changeSet, buildReconciliationChangeSet(balance - pendingTotal));
 }
 
 /** For each account of `state`, finds the occurrences that it adds up to the latest checkpoint. */

@@ -135,10 +135,12 @@ export function reviseSeries(edit, applyTo, context) {
         applyTo === 'future' && (hasPast || values.nextDate === storedValues.nextDate);
 
     const labeledState = setRecordFields(storedState, createLabelFields(values));
-    const protectPast = (nextState) =>
+    const preservePastOccurrences = (nextState) =>
         keepsPast ? preservePast(storedState, nextState, today) : nextState;
     // The past is settled after each step, because the amount starts at the next occurrence.
-    const scheduledState = protectPast(applySchedule(labeledState, edit, keepsPast, today));
+    const scheduledState = preservePastOccurrences(
+        applySchedule(labeledState, edit, keepsPast, today),
+    );
     const amountState =
         values.frequency === 'irregular'
             ? applyIrregularPays(scheduledState, values, context)
@@ -146,7 +148,7 @@ export function reviseSeries(edit, applyTo, context) {
                   keepsPast: keepsPast && hasPast,
                   today,
               });
-    const state = removeUnusedChildren(protectPast(amountState));
+    const state = removeUnusedChildren(preservePastOccurrences(amountState));
 
     const linkFields = createLinkFields(values);
     if (!changes.isLinkChanged || !keepsPast || !hasPast) {

@@ -16,7 +16,7 @@ import { createCloudCopy, joinCloudCopy, readSyncCode } from '../../store/sync/c
 import { describeSyncError } from './describeSyncError';
 import { useDisconnect } from './useDisconnect';
 
-/** The ways forward when the server does not recognise this phone's sync key. */
+/** The recovery actions after the server rejects `syncKey` with a 401. */
 function ReconnectSyncSheet({ navigation }) {
     const { t } = useTranslation();
     const dispatch = useDispatch();

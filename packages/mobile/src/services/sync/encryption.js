@@ -14,12 +14,12 @@ const SPACE_BYTE = 0x20;
 /** Rows per turn of the event loop. Their nonces must fit expo-crypto's 1,024 bytes per call. */
 const CHUNK_SIZE = 25;
 
-/** The associated data stops the server from passing a ciphertext off as another row or version. */
+/** The associated data binds the ciphertext to `table`, `id` and `updatedAt`. */
 function createCipher(key, nonce, { table, id, updatedAt }) {
     return gcm(key, nonce, utf8ToBytes(JSON.stringify([table, id, updatedAt])));
 }
 
-/** Appends spaces, which JSON ignores, so that the length does not give away an amount's digits. */
+/** Appends spaces, which JSON ignores, so that the length does not leak an amount's digit count. */
 function padJson(bytes) {
     const blockCount = Math.ceil(bytes.length / PADDING_BLOCK_BYTE_COUNT);
     const paddedBytes = new Uint8Array(blockCount * PADDING_BLOCK_BYTE_COUNT).fill(SPACE_BYTE);

@@ -23,7 +23,7 @@ function hasSameRecord(row, otherRow) {
 }
 
 /**
- * Replaces each stored row with its received one, unless a newer local version is pending.
+ * Writes the received rows, except those whose stored row is pending and newer.
  *
  * @returns {Promise<import('../database/queries').Row[]>} The rows whose record changed.
  */

@@ -32,7 +32,7 @@ test.each([
     expect(syncCodeSchema.safeParse(text).error.issues[0].message).toBe(message);
 });
 
-// A change to either derivation would cut users off from their cloud copies.
+// A change to either derivation would make existing cloud copies inaccessible.
 test("the join token and the key agree with Node's HKDF-SHA-256", () => {
     const deriveHex = (purpose) =>
         Buffer.from(hkdfSync('sha256', CODE_BYTES, 'paytide-sync', purpose, 32)).toString('hex');

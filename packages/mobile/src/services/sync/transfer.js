@@ -3,7 +3,7 @@ import { TABLE_NAMES } from '../../records/schemas';
 import { getRowKey } from '../localChanges';
 import { decryptChanges, encryptRows } from './encryption';
 
-/** Well under the server's 5 MB, so that a slow connection sends it within the timeout. */
+/** Well under the server's 5 MiB, so that a slow connection sends it within the timeout. */
 const MAX_UPLOAD_BYTE_COUNT = 512 * 1024;
 
 /** Returns the leading `changes` that fit one request, and always the first. */
