@@ -39,8 +39,15 @@ function WeeklyScreen({ navigation, route: { params } }) {
     }
 
     const firstWeekDate = params?.date ? getWeekStartDate(params.date, weekStart) : currentWeekDate;
-    const showWeek = (date) => navigation.setParams({ date });
     const isHistory = view === 'history';
+
+    /** The current week takes no `date`, so that the list moves on when that week ends. */
+    function showWeek(date) {
+        const isCurrentWeek = getWeekStartDate(date, weekStart) === currentWeekDate;
+        setView('weeks');
+        navigation.setParams({ date: isCurrentWeek ? undefined : date });
+    }
+
     return (
         <TabScreen title={t('weekly.title')}>
             <View style={styles.toolbar}>

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import {
     buildAccount,
@@ -20,8 +20,9 @@ const RECORDS = buildRecords(
 );
 
 async function renderWeekly(options) {
-    await renderApp({ records: RECORDS, ...options });
+    const { services } = await renderApp({ records: RECORDS, ...options });
     await pressControl('tab', 'Weekly');
+    return services;
 }
 
 async function renderCalendar(options) {
@@ -91,6 +92,17 @@ describe('weeks', () => {
         await pressControl('switch', 'Past weeks');
 
         expect(screen.getByText('No past weeks yet')).toBeOnTheScreen();
+    });
+
+    test('after "Back to this week" the list follows the current week at midnight', async () => {
+        const { clock } = await renderWeekly({ today: '2027-01-17' });
+        await pressControl('switch', 'Past weeks');
+        await pressButton('Back to this week');
+
+        clock.setLocalTime('2027-01-18T00:00');
+        await act(() => jest.advanceTimersByTimeAsync(5000));
+
+        expect(listWeekTitles()[0]).toBe('Jan 18 – Jan 24');
     });
 
     test('the hidden tab recomputes no week until it is selected again', async () => {
