@@ -22,6 +22,13 @@ function GrowthControl({ goalRates, onChange }) {
     const locale = useSelector(selectLocale);
     const [trialRatePct, setTrialRatePct] = useState(null);
     const [resetCount, setResetCount] = useState(0);
+    const isTrial = trialRatePct !== null;
+    const lowestGoalRate = goalRates.length > 0 ? Math.min(...goalRates) : 0;
+    // A new `value` moves the thumb, so the goals' rates are not followed during a trial.
+    const [sliderValue, setSliderValue] = useState(lowestGoalRate);
+    if (!isTrial && sliderValue !== lowestGoalRate) {
+        setSliderValue(lowestGoalRate);
+    }
 
     function changeRate(ratePct) {
         setTrialRatePct(ratePct);
@@ -33,8 +40,6 @@ function GrowthControl({ goalRates, onChange }) {
         setResetCount(resetCount + 1);
     }
 
-    const isTrial = trialRatePct !== null;
-    const lowestGoalRate = goalRates.length > 0 ? Math.min(...goalRates) : 0;
     const rates = isTrial ? [trialRatePct] : [lowestGoalRate, Math.max(0, ...goalRates)];
     const rateTexts = [...new Set(rates)].map((ratePct) => formatGrowthRate(ratePct, locale));
     const rateText = `${rateTexts.join('–')}%`;
@@ -56,7 +61,7 @@ function GrowthControl({ goalRates, onChange }) {
                     {rateText}
                 </AppText>
             </View>
-            {/* The slider's `value` is only its initial position, so a reset mounts a new one. */}
+            {/* An unchanged `value` does not move the thumb, so a reset mounts a new slider. */}
             <Slider
                 key={resetCount}
                 aria-label={t('savings.growth')}
@@ -67,7 +72,7 @@ function GrowthControl({ goalRates, onChange }) {
                 // The native slider does not translate the aria-* props.
                 accessibilityLabel={t('savings.growth')}
                 accessibilityValue={{ text: rateText }}
-                value={lowestGoalRate}
+                value={sliderValue}
                 maximumValue={MAX_GROWTH_RATE_PCT}
                 step={RATE_STEP_PCT}
                 tapToSeek

@@ -89,3 +89,16 @@ it('keeps the allocations of a deleted goal, and links them again on Undo', asyn
     await pressButton('Undo');
     expect(await screen.findByText('Projected to reach on Aug 1, 2027')).toBeOnTheScreen();
 });
+
+it("does not move the slider to a goal's edited rate during a trial", async () => {
+    await openSavings(buildGoalTables({ growthRatePct: 2 }));
+    fireEvent(screen.getByLabelText('Yearly growth'), 'valueChange', 6);
+    await pressButton(/^Emergency fund/);
+    await fillField('Yearly growth', '4');
+    await pressButton('Save goal');
+    await screen.findByRole('button', { name: 'Reset' });
+    // The thumb stays at the trial rate for as long as `value` does not change.
+    expect(screen.getByLabelText('Yearly growth')).toHaveProp('value', 2);
+    await pressButton('Reset');
+    expect(screen.getByLabelText('Yearly growth')).toHaveProp('value', 4);
+});
