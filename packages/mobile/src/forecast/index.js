@@ -35,7 +35,7 @@ export { projectSavings } from './savings';
 /**
  * projectScenarioBaseline(records, {accountId, today, horizon}): a baseline to memoize
  * compareScenario(baseline, changes): ScenarioComparison
- * findOrphanedChanges(records, changes): the changes whose series is deleted
+ * findOrphanedChanges(records, changes, accountId): the changes whose series left the account
  */
 export { compareScenario, findOrphanedChanges, projectScenarioBaseline } from './scenarios';
 

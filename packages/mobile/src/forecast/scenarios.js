@@ -5,7 +5,7 @@ import { findReachDate, projectSavedAmounts } from './goals';
 import { addYears } from './horizon';
 import { projectLedger, summarizeBalances } from './ledger';
 import { compilePlan, linkSeries } from './plan';
-import { compileSeries, indexChildRecords, listSeries } from './series';
+import { compileSeries, indexChildRecords, listSeries, listSeriesAccountIds } from './series';
 import { listOccurrences } from './traversal';
 
 /**
@@ -170,8 +170,12 @@ export function compareScenario(baseline, changes) {
     return { fromDate: today, toDate, real, scenario, difference, goals };
 }
 
-/** Returns those of `changes` that refer to a series that is not in `records`. */
-export function findOrphanedChanges(records, changes) {
-    const seriesIds = new Set(listSeries(records).map(({ id }) => id));
+/** Returns those of `changes` whose series is deleted or no longer belongs to `accountId`. */
+export function findOrphanedChanges(records, changes, accountId) {
+    const seriesIds = new Set(
+        listSeries(records)
+            .filter((series) => listSeriesAccountIds(series).includes(accountId))
+            .map(({ id }) => id),
+    );
     return changes.filter(({ seriesId }) => seriesId !== null && !seriesIds.has(seriesId));
 }

@@ -164,6 +164,8 @@ describe('a change whose series is deleted', () => {
 
     test('is found among the other changes', () => {
         const changes = [disableRent, orphanedChange, buildScenarioChange({ action: 'add' })];
-        expect(findOrphanedChanges(buildRecords(rent), changes)).toEqual([orphanedChange]);
+        expect(findOrphanedChanges(buildRecords(rent), changes, 'personal')).toEqual([
+            orphanedChange,
+        ]);
     });
 });

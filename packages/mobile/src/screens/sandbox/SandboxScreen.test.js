@@ -8,7 +8,13 @@ import {
     buildScenario,
     buildScenarioChange,
 } from '../../../testing/recordFactories';
-import { fillField, pressButton, pressControl, renderApp } from '../../../testing/renderApp';
+import {
+    fillField,
+    listStoredRecords,
+    pressButton,
+    pressControl,
+    renderApp,
+} from '../../../testing/renderApp';
 
 const PLAN = buildRecords(
     { accounts: [buildAccount({ startBalance: 2000000 })] },
@@ -101,10 +107,77 @@ it('drops a change whose series was deleted, with a notice', async () => {
     await openSandbox(SAVED_SCENARIO, { scenarioChanges: [change] });
     await pressButton(/^Smaller apartment/);
     expect(
-        screen.getByText('1 change was dropped because its item was deleted.'),
+        screen.getByText(
+            '1 change was dropped because its item was deleted or moved to another account.',
+        ),
     ).toBeOnTheScreen();
     await pressButton('OK');
     await pressButton('Save scenario');
     await pressButton('Close');
     expect(screen.getByText('1 change · 1 year')).toBeOnTheScreen();
+});
+
+describe('when a widget link switches the account behind an edited form', () => {
+    /** Starts a scenario for Personal. `switchAccount` opens a yen account and keeps the form. */
+    async function startScenarioWithWidget() {
+        let sendEvent;
+        const linking = {
+            getInitialURL: async () => null,
+            addEventListener(_type, listener) {
+                sendEvent = listener;
+                return { remove() {} };
+            },
+        };
+        const yenAccount = buildAccount({ id: 'yen', name: 'Yen', currency: 'JPY', sortOrder: 1 });
+        const records = buildRecords(PLAN, { accounts: [yenAccount] });
+        const { services } = await renderApp({ records, linking });
+        await pressControl('tab', 'Sandbox');
+        await pressButton('Start scenario');
+
+        const sendLink = (scopeId) =>
+            act(async () => sendEvent({ url: `paytide://dashboard?widgetScope=${scopeId}` }));
+        return {
+            services,
+            async switchAccount() {
+                await sendLink('yen');
+                await pressButton('Keep editing');
+            },
+            async reopenScenario() {
+                await sendLink('personal');
+                await pressControl('tab', 'Sandbox');
+            },
+        };
+    }
+
+    it('saves the scenario that was being named', async () => {
+        const { services, switchAccount } = await startScenarioWithWidget();
+        await pressButton('Save scenario');
+        await fillField('Name', 'Move home');
+        await switchAccount();
+        await pressButton('Save');
+        expect(await listStoredRecords(services, 'scenarios')).toMatchObject([
+            { accountId: 'personal', name: 'Move home' },
+        ]);
+    });
+
+    it("parses a new amount in the currency of the scenario's account", async () => {
+        const { switchAccount, reopenScenario } = await startScenarioWithWidget();
+        await pressButton(/^Rent/);
+        await fillField('New amount', '900');
+        await switchAccount();
+        await pressButton('Try it');
+        await reopenScenario();
+        await expectDifference('+$1,200.00');
+    });
+
+    it("parses an added item in the currency of the scenario's account", async () => {
+        const { switchAccount, reopenScenario } = await startScenarioWithWidget();
+        await pressButton('Add item');
+        await fillField('Amount', '50');
+        await fillField('Name', 'Gym');
+        await switchAccount();
+        await pressButton('Try it');
+        await reopenScenario();
+        await expectDifference('−$600.00');
+    });
 });

@@ -1,6 +1,6 @@
 import { buildAccount, buildExpenseTables, buildRecords } from '../../../testing/recordFactories';
 import { createTestStore } from '../../../testing/testServices';
-import { deleteAccount, deleteSeries } from '../../records';
+import { deleteAccount, deleteSeries, saveSeries } from '../../records';
 import { COMBINED_SCOPE_ID } from '../../services/settings';
 import { commitLocalChanges } from '../commits';
 import { settingsChanged } from '../settingsSlice';
@@ -77,4 +77,26 @@ it('restores a dropped change when the deletion of its series is undone', async 
 it('lists no row for a series that has ended', async () => {
     const { select } = await createStoreWithDraft();
     expect(select(selectSandboxRows).map(({ id }) => id)).toEqual(['rent']);
+});
+
+it('moves a change to the successor when an edit splits its series', async () => {
+    const { dispatch, select } = await createStoreWithDraft();
+    await dispatch(commitLocalChanges(saveSeries, { id: 'rent', type: 'allocation' }));
+    expect(select(selectComparison).difference).toBe(1200000);
+});
+
+it.each([
+    ['2027-01-13', null],
+    ['2027-01-14', '2027-01-14'],
+])('lists a change from %s with the effectiveFrom %s', async (effectiveFrom, expectedDate) => {
+    const { dispatch, select } = await createStoreWithDraft();
+    dispatch(replaceSeriesChanges('personal', 'rent', [{ action: 'disable', effectiveFrom }]));
+    expect(select(selectSandboxRows)[0].disableChange.effectiveFrom).toBe(expectedDate);
+});
+
+it('drops a change whose series moved to another account', async () => {
+    const { dispatch, select } = await createStoreWithDraft();
+    const input = { id: 'rent', accountId: 'studio', applyTo: 'all' };
+    await dispatch(commitLocalChanges(saveSeries, input));
+    expect(select(selectDroppedChanges)).toHaveLength(1);
 });
