@@ -163,6 +163,12 @@ export const RECORD_SCHEMAS = {
 
 export const TABLE_NAMES = Object.keys(RECORD_SCHEMAS);
 
+/** The tables whose records a `seriesId` can refer to. */
+export const SERIES_TABLES = ['incomeSources', 'expenses'];
+
+/** The results of getSeriesType, in display order. */
+export const SERIES_TYPES = ['income', 'bill', 'allocation', 'transfer'];
+
 /** Returns a `records` object with an empty array for each table. */
 export function createEmptyRecords() {
     return Object.fromEntries(TABLE_NAMES.map((table) => [table, []]));

@@ -2,12 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { findNextOccurrences } from '../forecast';
 import { findSeries, getSeriesType, getSeriesValues, listOverriddenOccurrences } from '../records';
+import { SERIES_TYPES } from '../records/schemas';
 import { isOpenIrregular, listSeries, listSeriesAccountIds } from '../records/recordQueries';
 import { compareStrings, groupByField, sortByField } from '../utils/collections';
 import { selectActiveAccounts, selectRecords, selectScope } from './selectors';
 import { selectToday } from './sessionSlice';
 
-const SERIES_TYPES = ['income', 'bill', 'allocation', 'transfer'];
 const TYPES_WITHOUT_TRANSFER = SERIES_TYPES.filter((type) => type !== 'transfer');
 
 /**

@@ -1,9 +1,7 @@
 import { MAX_ACCOUNT_COUNT, MAX_SERIES_COUNT } from '../../constants/limits';
 import { removeOrphans } from '../../records';
-import { RECORD_SCHEMAS, TABLE_NAMES } from '../../records/schemas';
+import { RECORD_SCHEMAS, SERIES_TABLES, TABLE_NAMES } from '../../records/schemas';
 import { BackupError } from './BackupError';
-
-const SERIES_TABLES = ['incomeSources', 'expenses'];
 
 /** `position` counts from 1, because the user reads it. */
 function createRecordError(code, table, index, params) {

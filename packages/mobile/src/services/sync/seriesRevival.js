@@ -2,6 +2,7 @@
  * When one phone deletes a series and another edits it later, the series record wins but its
  * children's tombstones are unopposed. A phone that still has those children keeps them.
  */
+import { SERIES_TABLES } from '../../records/schemas';
 import { groupByField, sortByField } from '../../utils/collections';
 import { getRowKey } from '../localChanges';
 
@@ -11,7 +12,6 @@ const PARENT_FIELDS = {
     irregularPays: 'incomeSourceId',
     overrides: 'seriesId',
 };
-const SERIES_TABLES = ['incomeSources', 'expenses'];
 
 /** Maps each series id to its children among `rows`. */
 function groupBySeries(rows) {
