@@ -1,4 +1,4 @@
-const { widget: WIDGET_STRINGS } = require('../src/locales/en.json');
+const { widget: WIDGET_STRINGS } = require('../src/locales/en/widget.json');
 
 /** The font files that the widgets embed, as they cannot load the app's at run time. */
 const FONT_PATHS = ['400Regular', '500Medium', '700Bold'].map((weight) =>
