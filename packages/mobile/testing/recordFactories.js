@@ -1,19 +1,24 @@
+import { SCHEDULE_FIELDS, TABLE_NAMES } from '../src/records/schemas';
 import { getDayOfMonth } from '../src/utils/calendar';
 
 /** Builders of valid records for tests. Each takes the fields that differ from its defaults. */
 
 const DEFAULT_DATE = '2027-01-01';
 
-/** `dayA` of a monthly schedule defaults to the day of `anchorDate`. */
+/** `dayA` of a monthly schedule without a weekday defaults to the day of `anchorDate`. */
 export function buildSchedule(fields = {}) {
-    const { frequency = 'monthly', anchorDate = DEFAULT_DATE } = fields;
+    const { frequency = 'monthly', anchorDate = DEFAULT_DATE, weekdayOrdinal = null } = fields;
     return {
         frequency,
         anchorDate,
-        dayA: frequency === 'monthly' ? getDayOfMonth(anchorDate) : null,
+        dayA: frequency === 'monthly' && weekdayOrdinal === null ? getDayOfMonth(anchorDate) : null,
         dayB: null,
+        weekdayOrdinal,
+        weekday: null,
         intervalCount: 1,
+        months: null,
         weekendShift: 'none',
+        holidayCalendar: null,
         endDate: null,
         ...fields,
     };
@@ -24,10 +29,14 @@ export function buildAccount(fields) {
         id: 'personal',
         name: 'Personal',
         kind: 'personal',
+        type: 'cash',
+        debtTerms: [],
         currency: 'USD',
         startBalance: 0,
         startDate: DEFAULT_DATE,
         includedOccurrenceKeys: [],
+        earlyOccurrenceKeys: [],
+        minimumBalance: 0,
         colour: '#C9A227',
         sortOrder: 0,
         archived: false,
@@ -43,6 +52,8 @@ export function buildIncomeSource(fields) {
         id: 'pay',
         accountId: 'personal',
         name: 'Pay',
+        icon: null,
+        previousLinks: [],
         previousSchedules: [],
         startsPayCycle: true,
         updatedAt: 1,
@@ -55,10 +66,14 @@ export function buildExpense(fields) {
         id: 'rent',
         accountId: 'personal',
         name: 'Rent',
+        icon: null,
         type: 'bill',
         previousSchedules: [],
         goalId: null,
         toAccountId: null,
+        paymentRule: 'fixed',
+        previousLinks: [],
+        isEverydaySpending: false,
         updatedAt: 1,
         ...fields,
     });
@@ -72,6 +87,7 @@ export function buildSegment(fields = {}) {
         seriesKind: 'expense',
         effectiveFrom,
         amount: 10000,
+        yearlyIncreasePct: 0,
         updatedAt: 1,
         ...fields,
     };
@@ -108,10 +124,24 @@ export function buildSavingsGoal(fields) {
         id: 'goal',
         accountId: 'personal',
         name: 'Emergency fund',
+        icon: null,
         target: 120000,
         startAmount: 0,
         targetDate: null,
         growthRatePct: 0,
+        closedDate: null,
+        updatedAt: 1,
+        ...fields,
+    };
+}
+
+export function buildGoalUpdate(fields = {}) {
+    const { goalId = 'goal', date = DEFAULT_DATE } = fields;
+    return {
+        id: `goal-update-${goalId}-${date}`,
+        goalId,
+        date,
+        savedAmount: 0,
         updatedAt: 1,
         ...fields,
     };
@@ -125,6 +155,8 @@ export function buildReconciliation(fields = {}) {
         date,
         reportedBalance: 0,
         includedOccurrenceKeys: [],
+        earlyOccurrenceKeys: [],
+        lateOccurrenceKeys: [],
         updatedAt: 1,
         ...fields,
     };
@@ -153,13 +185,9 @@ export function buildScenarioChange(fields = {}) {
         amount: null,
         name: null,
         type: null,
-        frequency: null,
-        anchorDate: null,
-        dayA: null,
-        dayB: null,
-        intervalCount: null,
-        weekendShift: null,
-        endDate: null,
+        goalId: null,
+        yearlyIncreasePct: null,
+        ...Object.fromEntries(SCHEDULE_FIELDS.map((field) => [field, null])),
         effectiveFrom: null,
         updatedAt: 1,
         ...fields,
@@ -185,17 +213,7 @@ export function buildExpenseTables({ amount, ...fields }) {
 
 /** Concatenates `parts`, each an object with some of the tables, into one array per table. */
 export function buildRecords(...parts) {
-    const concatenateTable = (table) => parts.flatMap((part) => part[table] ?? []);
-    return {
-        accounts: concatenateTable('accounts'),
-        incomeSources: concatenateTable('incomeSources'),
-        expenses: concatenateTable('expenses'),
-        amountSegments: concatenateTable('amountSegments'),
-        irregularPays: concatenateTable('irregularPays'),
-        overrides: concatenateTable('overrides'),
-        savingsGoals: concatenateTable('savingsGoals'),
-        reconciliations: concatenateTable('reconciliations'),
-        scenarios: concatenateTable('scenarios'),
-        scenarioChanges: concatenateTable('scenarioChanges'),
-    };
+    return Object.fromEntries(
+        TABLE_NAMES.map((table) => [table, parts.flatMap((part) => part[table] ?? [])]),
+    );
 }

@@ -3,7 +3,10 @@ export const MAX_SERIES_COUNT = 2000;
 export const MAX_BACKUP_BYTES = 20 * 1024 * 1024;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_INTERVAL_COUNT = 52;
+export const MAX_DAY_INTERVAL_COUNT = 365;
 export const MAX_GROWTH_RATE_PCT = 20;
+export const MAX_YEARLY_INCREASE_PCT = 20;
+export const MAX_INTEREST_RATE_PCT = 100;
 
 /** The largest amount, 999,999,999.99, in thousandths: the smallest minor unit of any currency. */
 export const MAX_AMOUNT_THOUSANDTHS = 999_999_999_990;

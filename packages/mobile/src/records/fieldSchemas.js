@@ -4,8 +4,9 @@ import { z } from 'zod';
 import {
     MAX_AMOUNT_THOUSANDTHS,
     MAX_GROWTH_RATE_PCT,
-    MAX_INTERVAL_COUNT,
+    MAX_INTEREST_RATE_PCT,
     MAX_NAME_LENGTH,
+    MAX_YEARLY_INCREASE_PCT,
 } from '../constants/limits';
 import { isValidDateString, MAX_DATE, MIN_DATE } from '../utils/calendar';
 
@@ -33,8 +34,14 @@ const boundedAmountSchema = balanceSchema.max(MAX_AMOUNT_THOUSANDTHS, 'amountToo
 /** A series amount or a goal's target, in minor units. */
 export const amountSchema = boundedAmountSchema.positive('amountNotPositive');
 
-/** A goal's starting amount, in minor units. */
+/** A goal's starting or saved amount, in minor units. */
 export const nonNegativeAmountSchema = boundedAmountSchema.nonnegative('amountNegative');
+
+/** An account's minimum balance, in minor units. It is negative for an overdraft limit. */
+export const minimumBalanceSchema = boundedAmountSchema.min(
+    -MAX_AMOUNT_THOUSANDTHS,
+    'amountTooLarge',
+);
 
 export const currencySchema = z.string('currencyInvalid').regex(/^[A-Z]{3}$/, 'currencyInvalid');
 
@@ -43,25 +50,26 @@ export const dayOfMonthSchema = z
     .min(1, 'dayOutOfRange')
     .max(31, 'dayOutOfRange');
 
-export const intervalCountSchema = z
-    .int('intervalOutOfRange')
-    .min(1, 'intervalOutOfRange')
-    .max(MAX_INTERVAL_COUNT, 'intervalOutOfRange');
+/** The range depends on the frequency, so `checkSchedule` checks it. */
+export const intervalCountSchema = z.number('intervalOutOfRange');
 
-export const growthRateSchema = z
-    .number('growthRateOutOfRange')
-    .min(0, 'growthRateOutOfRange')
-    .max(MAX_GROWTH_RATE_PCT, 'growthRateOutOfRange');
+function createPercentageSchema(maxPct, message) {
+    return z.number(message).min(0, message).max(maxPct, message);
+}
 
-/** A `superRefine` callback that checks `dayA` and `dayB` against `frequency`. */
-export function checkScheduleDays({ frequency, dayA, dayB }, refinement) {
-    const addIssue = (field, message) =>
-        refinement.addIssue({ code: 'custom', path: [field], message });
-    if ((frequency === 'monthly' || frequency === 'semimonthly') && dayA === null) {
-        addIssue('dayA', 'dayRequired');
-    } else if (frequency === 'semimonthly' && dayB === null) {
-        addIssue('dayB', 'dayRequired');
-    } else if (frequency === 'semimonthly' && dayA >= dayB) {
-        addIssue('dayB', 'daysOutOfOrder');
-    }
+export const growthRateSchema = createPercentageSchema(MAX_GROWTH_RATE_PCT, 'growthRateOutOfRange');
+
+export const yearlyIncreaseSchema = createPercentageSchema(
+    MAX_YEARLY_INCREASE_PCT,
+    'yearlyIncreaseOutOfRange',
+);
+
+export const interestRateSchema = createPercentageSchema(
+    MAX_INTEREST_RATE_PCT,
+    'interestRateOutOfRange',
+);
+
+/** Reports `message` for `field` from a `superRefine` callback. */
+export function addFieldIssue(refinement, field, message) {
+    refinement.addIssue({ code: 'custom', path: [field], message });
 }

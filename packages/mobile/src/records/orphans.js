@@ -1,6 +1,3 @@
-import { listSeriesAccountIds } from './recordQueries';
-import { applyMissedSplits } from './seriesLineage';
-
 function collectField(tableRecords, field) {
     return new Set(tableRecords.map((record) => record[field]));
 }
@@ -15,20 +12,15 @@ function filterByParent(tableRecords, parentField, parents) {
     return filterTable(tableRecords, (record) => parentIds.has(record[parentField]));
 }
 
-function unlinkMissingGoals(expenses, goals) {
-    const goalIds = collectField(goals, 'id');
-    const hasValidLink = ({ goalId }) => goalId === null || goalIds.has(goalId);
-    return expenses.every(hasValidLink)
-        ? expenses
-        : expenses.map((expense) =>
-              hasValidLink(expense) ? expense : { ...expense, goalId: null },
-          );
+function hasAccount({ accountId, type, toAccountId }, accountIds) {
+    return accountIds.has(accountId) || (type === 'transfer' && accountIds.has(toAccountId));
 }
 
 /**
- * Returns `records` without those whose parent is missing, without scheduled series that have no
- * amount, without links to missing goals, and with no series running past a split. A sync can leave
- * any of these. Scenario changes whose series is missing remain, because the sandbox reports them.
+ * Returns `records` without those whose parent is missing and without scheduled series that have no
+ * amount, which a sync can leave. It changes no record. A series remains while any account of its
+ * current or previous links exists. So does a scenario change whose series is missing, because the
+ * sandbox reports it.
  *
  * It runs in linear time. An unaffected table keeps its array, and unaffected `records` their object.
  */
@@ -37,22 +29,23 @@ export function removeOrphans(records) {
     const accountIds = collectField(accounts, 'id');
     const seriesIdsWithAmount = collectField(records.amountSegments, 'seriesId');
     const isSeriesComplete = (series) =>
-        listSeriesAccountIds(series).some((accountId) => accountIds.has(accountId)) &&
+        [series, ...series.previousLinks].some((links) => hasAccount(links, accountIds)) &&
         (series.frequency === 'irregular' || seriesIdsWithAmount.has(series.id));
 
     const savingsGoals = filterByParent(records.savingsGoals, 'accountId', accounts);
     const scenarios = filterByParent(records.scenarios, 'accountId', accounts);
-    const incomeSources = applyMissedSplits(filterTable(records.incomeSources, isSeriesComplete));
-    const expenses = applyMissedSplits(filterTable(records.expenses, isSeriesComplete));
+    const incomeSources = filterTable(records.incomeSources, isSeriesComplete);
+    const expenses = filterTable(records.expenses, isSeriesComplete);
     const series = incomeSources.concat(expenses);
     const tables = {
         accounts,
         incomeSources,
-        expenses: unlinkMissingGoals(expenses, savingsGoals),
+        expenses,
         amountSegments: filterByParent(records.amountSegments, 'seriesId', series),
         irregularPays: filterByParent(records.irregularPays, 'incomeSourceId', incomeSources),
         overrides: filterByParent(records.overrides, 'seriesId', series),
         savingsGoals,
+        goalUpdates: filterByParent(records.goalUpdates, 'goalId', savingsGoals),
         reconciliations: filterByParent(records.reconciliations, 'accountId', accounts),
         scenarios,
         scenarioChanges: filterByParent(records.scenarioChanges, 'scenarioId', scenarios),

@@ -2,7 +2,9 @@ import {
     buildAccount,
     buildExpense,
     buildExpenseTables,
+    buildGoalUpdate,
     buildIncomeSource,
+    buildIncomeTables,
     buildIrregularPay,
     buildOverride,
     buildReconciliation,
@@ -11,7 +13,7 @@ import {
     buildScenario,
     buildScenarioChange,
 } from '../../testing/recordFactories';
-import { removeOrphans } from './index';
+import { removeOrphans } from './orphans';
 
 const ACCOUNT = { accounts: [buildAccount()] };
 const RECORDS = buildRecords(ACCOUNT, buildExpenseTables({ amount: 900, goalId: 'goal' }), {
@@ -19,6 +21,7 @@ const RECORDS = buildRecords(ACCOUNT, buildExpenseTables({ amount: 900, goalId: 
     irregularPays: [buildIrregularPay()],
     overrides: [buildOverride({ skipped: true })],
     savingsGoals: [buildSavingsGoal()],
+    goalUpdates: [buildGoalUpdate()],
     reconciliations: [buildReconciliation()],
     scenarios: [buildScenario()],
     scenarioChanges: [buildScenarioChange()],
@@ -32,10 +35,26 @@ test('removes every descendant of a missing account', () => {
     expect(removeOrphans({ ...RECORDS, accounts: [] })).toEqual(buildRecords());
 });
 
-test('clears a link to a missing goal and keeps the other arrays', () => {
-    const records = removeOrphans({ ...RECORDS, savingsGoals: [] });
-    expect(records.expenses).toMatchObject([{ goalId: null }]);
-    expect(records.amountSegments).toBe(RECORDS.amountSegments);
+test('keeps a link to a missing goal', () => {
+    expect(removeOrphans({ ...RECORDS, savingsGoals: [] }).expenses).toBe(RECORDS.expenses);
+});
+
+test('removes the updates of a missing goal', () => {
+    expect(removeOrphans({ ...RECORDS, savingsGoals: [] }).goalUpdates).toEqual([]);
+});
+
+test('keeps a closed goal with its updates', () => {
+    const records = { ...RECORDS, savingsGoals: [buildSavingsGoal({ closedDate: '2027-02-01' })] };
+    expect(removeOrphans(records)).toBe(records);
+});
+
+test('keeps a series while an account of its previous links exists', () => {
+    const previousLinks = [{ accountId: 'personal', endDate: '2027-02-01' }];
+    const records = buildRecords(
+        ACCOUNT,
+        buildIncomeTables({ accountId: 'deleted', previousLinks, amount: 1 }),
+    );
+    expect(removeOrphans(records)).toBe(records);
 });
 
 test('keeps a scenario change whose series is missing', () => {

@@ -1,4 +1,5 @@
 import { RECORD_SCHEMAS } from '../records/schemas';
+import { upgradeRecord } from '../records/upgrade';
 
 /** Identifies a row or a `{table, id}` pair across tables. */
 export function getRowKey({ table, id }) {
@@ -29,7 +30,10 @@ export async function writeLocalChanges(queries, { upserts, deletions }, now) {
         const storedRow = storedRowsByKey.get(getRowKey(change)) ?? { updatedAt: 0, record: null };
         const updatedAt = Math.max(now, storedRow.updatedAt + 1);
         const record =
-            change.record && RECORD_SCHEMAS[change.table].parse({ ...change.record, updatedAt });
+            change.record &&
+            RECORD_SCHEMAS[change.table].parse(
+                upgradeRecord(change.table, { ...change.record, updatedAt }),
+            );
         return hasSameContent(record, storedRow.record)
             ? []
             : [{ ...change, updatedAt, record, isPending: true }];

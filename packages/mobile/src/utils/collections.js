@@ -24,3 +24,10 @@ export function compareStrings(left, right) {
 export function sortByField(items, field) {
     return [...items].sort((left, right) => compareStrings(left[field], right[field]));
 }
+
+/** Returns an object with those of `fields` that `object` has. */
+export function pickFields(object, fields) {
+    return Object.fromEntries(
+        fields.filter((field) => field in object).map((field) => [field, object[field]]),
+    );
+}

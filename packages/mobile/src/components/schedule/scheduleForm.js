@@ -8,11 +8,11 @@ import { listScheduledDates, shiftWeekendDate } from '../../forecast';
 import { LAST_DAY_OF_MONTH } from '../../locales/describeSchedule';
 import { createSchedule } from '../../records';
 import {
-    checkScheduleDays,
+    checkSchedule,
     dateSchema,
     dayOfMonthSchema,
     intervalCountSchema,
-} from '../../records/fieldSchemas';
+} from '../../records/schemas';
 import { getDayOfMonth, getMonthEndDate } from '../../utils/calendar';
 
 /** The schedule values that each pattern fixes. `findPattern` takes the first one that matches. */
@@ -102,7 +102,7 @@ const scheduleValuesSchema = z
         intervalCount: intervalCountSchema,
         endDate: dateSchema.nullable(),
     })
-    .superRefine(checkScheduleDays)
+    .superRefine(checkSchedule)
     .refine(({ frequency, nextDate }) => frequency === 'irregular' || nextDate !== null, {
         path: ['nextDate'],
         error: 'dateRequired',

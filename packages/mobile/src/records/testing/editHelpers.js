@@ -3,6 +3,7 @@ import { expect } from '@jest/globals';
 import { listSeriesOccurrences, projectDailyBalances } from '../../forecast';
 import { applyChangeSet } from '../changeSet';
 import { RECORD_SCHEMAS } from '../schemas';
+import { upgradeRecord } from '../upgrade';
 
 let idCount = 0;
 
@@ -18,7 +19,7 @@ export function createContext(today) {
 export function applyEdit(records, edit, input, today) {
     const { upserts, deletions } = edit(records, input, createContext(today));
     const validatedUpserts = upserts.map(({ table, record }) => {
-        const stampedRecord = { ...record, updatedAt: 1 };
+        const stampedRecord = upgradeRecord(table, { ...record, updatedAt: 1 });
         expect(RECORD_SCHEMAS[table].parse(stampedRecord)).toEqual(stampedRecord);
         return { table, record: stampedRecord };
     });

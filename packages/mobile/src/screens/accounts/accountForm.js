@@ -6,22 +6,23 @@ import { balanceSchema } from '../../records/fieldSchemas';
 import { RECORD_SCHEMAS } from '../../records/schemas';
 import { selectAccountById, selectAccounts, selectScope } from '../../store/selectors';
 import { selectLocale, selectToday } from '../../store/sessionSlice';
+import { pickFields } from '../../utils/collections';
 import { formatAmountInput } from '../../utils/moneyFormat';
 
-const EDITED_FIELDS = {
-    name: true,
-    kind: true,
-    currency: true,
-    startDate: true,
-    colour: true,
-    includeInCombined: true,
-    includedOccurrenceKeys: true,
-};
+const EDITED_FIELDS = [
+    'name',
+    'kind',
+    'currency',
+    'startDate',
+    'colour',
+    'includeInCombined',
+    'includedOccurrenceKeys',
+];
 
 /** An empty starting balance is zero. */
 export function createAccountFormSchema({ locale, currency }) {
     return z.object({
-        ...RECORD_SCHEMAS.accounts.pick(EDITED_FIELDS).shape,
+        ...pickFields(RECORD_SCHEMAS.accounts.shape, EDITED_FIELDS),
         startBalance: createAmountTextSchema(balanceSchema, { locale, currency, emptyAmount: 0 }),
     });
 }

@@ -93,5 +93,5 @@ export async function readBackupFile({ size, readBytes }) {
     if (backup.schemaVersion > SCHEMA_VERSION) {
         throw new BackupError('newerVersion');
     }
-    return { ...metadataSchema.parse(backup), records: parseBackupRecords(backup.records) };
+    return { ...metadataSchema.parse(backup), records: parseBackupRecords(backup) };
 }

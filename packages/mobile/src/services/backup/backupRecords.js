@@ -1,6 +1,7 @@
 import { MAX_ACCOUNT_COUNT, MAX_SERIES_COUNT } from '../../constants/limits';
-import { removeOrphans } from '../../records';
+import { removeOrphans } from '../../records/orphans';
 import { RECORD_SCHEMAS, SERIES_TABLES, TABLE_NAMES } from '../../records/schemas';
+import { endMissedSplits, upgradeRecord } from '../../records/upgrade';
 import { BackupError } from './BackupError';
 
 /** `position` counts from 1, because the user reads it. */
@@ -13,7 +14,9 @@ function parseTable(table, values) {
         throw new BackupError('missingTable', { table });
     }
     return values.map((value, index) => {
-        const { data: record, error } = RECORD_SCHEMAS[table].safeParse(value);
+        const { data: record, error } = RECORD_SCHEMAS[table].safeParse(
+            upgradeRecord(table, value),
+        );
         if (error) {
             const field = error.issues[0].path.join('.');
             throw createRecordError(field ? 'invalidField' : 'invalidRecord', table, index, {
@@ -51,7 +54,7 @@ function checkUniqueIds(records) {
     }
 }
 
-/** An export holds no orphans, so a record that removeOrphans changes has lost a related one. */
+/** An export holds no orphans, so a record that removeOrphans removes has lost a related one. */
 function checkReferences(records) {
     const linkedRecords = removeOrphans(records);
     for (const table of TABLE_NAMES) {
@@ -63,8 +66,7 @@ function checkReferences(records) {
     }
 }
 
-/** Returns the validated records of a backup's `tables`, or throws a BackupError. */
-export function parseBackupRecords(tables) {
+function parseTables(tables) {
     const records = Object.fromEntries(
         TABLE_NAMES.map((table) => [table, parseTable(table, tables[table])]),
     );
@@ -72,4 +74,18 @@ export function parseBackupRecords(tables) {
     checkUniqueIds(records);
     checkReferences(records);
     return records;
+}
+
+function parseVersion1Tables(tables) {
+    const records = parseTables({ ...tables, goalUpdates: [] });
+    for (const [table, endedSeries] of Object.entries(endMissedSplits(records))) {
+        const endedSeriesById = new Map(endedSeries.map((series) => [series.id, series]));
+        records[table] = records[table].map((series) => endedSeriesById.get(series.id) ?? series);
+    }
+    return records;
+}
+
+/** Returns the upgraded and validated records of a backup, or throws a BackupError. */
+export function parseBackupRecords({ schemaVersion, records }) {
+    return schemaVersion === 1 ? parseVersion1Tables(records) : parseTables(records);
 }

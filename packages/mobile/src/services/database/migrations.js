@@ -1,9 +1,12 @@
+import { upgradeRows } from './upgradeRows';
+
 /**
- * Migration N takes the database from `user_version` N - 1 to N. Append new migrations, and never
- * edit one that has been released.
+ * Migration N is a function of the connection that takes the database from `user_version` N - 1 to
+ * N. Append new migrations, and never edit one that has been released.
  */
 const MIGRATIONS = [
-    `CREATE TABLE records (
+    (connection) =>
+        connection.execAsync(`CREATE TABLE records (
         table_name TEXT NOT NULL,
         id TEXT NOT NULL,
         updated_at INTEGER NOT NULL,
@@ -15,7 +18,8 @@ const MIGRATIONS = [
     CREATE TABLE sync_state (
         name TEXT PRIMARY KEY NOT NULL,
         value TEXT NOT NULL
-    );`,
+    );`),
+    upgradeRows,
 ];
 
 /** The database was written by a later release, whose format this one cannot read. */
@@ -33,8 +37,9 @@ export async function migrateDatabase(connection) {
         throw new DatabaseVersionError(version);
     }
     for (let index = version; index < MIGRATIONS.length; index += 1) {
-        await connection.withTransactionAsync(() =>
-            connection.execAsync(`${MIGRATIONS[index]} PRAGMA user_version = ${index + 1};`),
-        );
+        await connection.withTransactionAsync(async () => {
+            await MIGRATIONS[index](connection);
+            await connection.execAsync(`PRAGMA user_version = ${index + 1}`);
+        });
     }
 }

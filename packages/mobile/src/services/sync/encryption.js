@@ -4,6 +4,7 @@ import { bytesToUtf8, concatBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
 
 import { RECORD_SCHEMAS, SCHEMA_VERSION, TABLE_NAMES } from '../../records/schemas';
+import { upgradeRecord } from '../../records/upgrade';
 import { mapChunks } from './mapChunks';
 import { SyncError } from './SyncError';
 
@@ -66,7 +67,7 @@ function decryptChange(change, key) {
         );
     }
     const record = TABLE_NAMES.includes(table)
-        ? RECORD_SCHEMAS[table].safeParse(payload?.record).data
+        ? RECORD_SCHEMAS[table].safeParse(upgradeRecord(table, payload?.record)).data
         : undefined;
     return record?.id === id && record.updatedAt === updatedAt
         ? [{ table, id, updatedAt, record, isPending: false }]

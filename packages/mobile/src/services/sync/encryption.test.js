@@ -22,7 +22,7 @@ test('the ciphertext is the nonce, AES-256-GCM output and tag, in base64', () =>
 
     const plaintext = Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()]);
 
-    expect(JSON.parse(plaintext)).toEqual({ schemaVersion: 1, record: buildRow().record });
+    expect(JSON.parse(plaintext)).toEqual({ schemaVersion: 2, record: buildRow().record });
 });
 
 test("every row gets its own nonce, within expo-crypto's 1,024 bytes per call", async () => {
@@ -71,7 +71,7 @@ test.each([
 
 test('a newer schemaVersion is an error', async () => {
     await expect(
-        decryptChanges([encryptRow(buildRow(), KEY, NONCE, 2)], KEY),
+        decryptChanges([encryptRow(buildRow(), KEY, NONCE, 3)], KEY),
     ).rejects.toMatchObject({
         code: 'newer_schema',
     });

@@ -1,0 +1,16 @@
+/** The values of a schedule's `holidayCalendar`: ISO 3166 country and subdivision codes. */
+export const HOLIDAY_CALENDAR_CODES = [
+    'US',
+    'CA',
+    'GB-ENG',
+    'GB-SCT',
+    'GB-NIR',
+    'IE',
+    'AU',
+    'NZ',
+    'DE',
+    'FR',
+    'NL',
+    'ES',
+    'IT',
+];
