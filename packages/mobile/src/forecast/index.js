@@ -41,9 +41,9 @@ export { compareScenario, findOrphanedChanges, projectScenarioBaseline } from '.
 
 /**
  * listScheduledDates(schedule, {fromDate, toDate?, limit?}): string[]
- * shiftWeekendDate(date, weekendShift): string
+ * shiftDate(schedule, scheduledDate): string
  */
-export { listScheduledDates, shiftWeekendDate } from './schedules';
+export { listScheduledDates, shiftDate } from './schedules';
 
 /** Queries of series records that the edits share with the engine. */
 export { getSeriesType, indexChildRecords, listSeries, listSeriesAccountIds } from './series';

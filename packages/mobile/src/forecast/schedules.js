@@ -1,13 +1,12 @@
 import {
     DAYS_PER_WEEK,
     MONTHS_PER_YEAR,
-    addDays,
     getDayOfMonth,
     getMonthStartDay,
-    getWeekday,
     toDateString,
     toDayNumber,
     toMonthNumber,
+    toWeekday,
 } from '../utils/calendar';
 import { searchForward } from './horizon';
 
@@ -17,12 +16,20 @@ const WEEKEND_OFFSETS = {
     before: [-2, 0, 0, 0, 0, 0, -1],
     after: [1, 0, 0, 0, 0, 0, 2],
 };
-export const MAX_WEEKEND_OFFSET = 2;
+
+/** The furthest that a shift moves a scheduled day. */
+export const MAX_SHIFT_DAY_COUNT = 2;
 
 /** The first day of each month from 1970 to 2200, by month number. No forecast reaches further. */
 const MONTH_START_DAYS = Array.from({ length: 231 * MONTHS_PER_YEAR }, (_, monthNumber) =>
     getMonthStartDay(monthNumber),
 );
+
+/** Returns the function from a scheduled day to its shifted day, or null when no day shifts. */
+function compileShift({ weekendShift }) {
+    const offsets = WEEKEND_OFFSETS[weekendShift];
+    return offsets ? (day) => day + offsets[toWeekday(day)] : null;
+}
 
 /** Converts the schedule fields of a record to day numbers. */
 export function compileSchedule(schedule) {
@@ -34,7 +41,7 @@ export function compileSchedule(schedule) {
         dayA: schedule.dayA,
         dayB: schedule.dayB,
         intervalCount: schedule.intervalCount,
-        weekendOffsets: WEEKEND_OFFSETS[schedule.weekendShift],
+        shiftDay: compileShift(schedule),
     };
 }
 
@@ -104,9 +111,10 @@ export function listScheduledDays(schedule, fromDay, toDay) {
     }
 }
 
-/** Moves a Saturday or Sunday `date` to the Friday 'before' or the Monday 'after'. */
-export function shiftWeekendDate(date, weekendShift) {
-    return addDays(date, WEEKEND_OFFSETS[weekendShift]?.[getWeekday(date)] ?? 0);
+/** Returns the date on which the shift of `schedule` puts `scheduledDate`. */
+export function shiftDate(schedule, scheduledDate) {
+    const shiftDay = compileShift(schedule);
+    return shiftDay ? toDateString(shiftDay(toDayNumber(scheduledDate))) : scheduledDate;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { buildSchedule } from '../../testing/recordFactories';
-import { listScheduledDates, shiftWeekendDate } from '.';
+import { listScheduledDates, shiftDate } from '.';
 
 const listDates = (fields, range) =>
     listScheduledDates(buildSchedule(fields), { fromDate: '2027-01-01', limit: 3, ...range });
@@ -56,5 +56,5 @@ test.each([
     ['2027-05-01', 'none', '2027-05-01'],
     ['2027-05-03', 'before', '2027-05-03'],
 ])('%s with the weekend shift "%s" is %s', (date, weekendShift, expectedDate) => {
-    expect(shiftWeekendDate(date, weekendShift)).toBe(expectedDate);
+    expect(shiftDate({ weekendShift }, date)).toBe(expectedDate);
 });

@@ -1,5 +1,5 @@
-import { toDateString, toWeekday } from '../utils/calendar';
-import { MAX_WEEKEND_OFFSET, listScheduledDays } from './schedules';
+import { toDateString } from '../utils/calendar';
+import { MAX_SHIFT_DAY_COUNT, listScheduledDays } from './schedules';
 
 /**
  * Receives one occurrence. `day` and `amount` are final; `usualDay` and `usualAmount` are the
@@ -16,7 +16,7 @@ import { MAX_WEEKEND_OFFSET, listScheduledDays } from './schedules';
 
 /** Returns a range that holds every scheduled day whose final day is in `fromDay` to `toDay`. */
 function getScheduledRange(series, fromDay, toDay) {
-    const range = { fromDay: fromDay - MAX_WEEKEND_OFFSET, toDay: toDay + MAX_WEEKEND_OFFSET };
+    const range = { fromDay: fromDay - MAX_SHIFT_DAY_COUNT, toDay: toDay + MAX_SHIFT_DAY_COUNT };
     series.overrides?.forEach(({ newDay }, scheduledDay) => {
         if (newDay !== null && newDay >= fromDay && newDay <= toDay) {
             range.fromDay = Math.min(range.fromDay, scheduledDay);
@@ -28,7 +28,7 @@ function getScheduledRange(series, fromDay, toDay) {
 
 function visitSchedule(series, schedule, fromDay, toDay, visit, includeSkipped) {
     const { segments, overrides, replacementDay, replacementAmount } = series;
-    const { weekendOffsets } = schedule;
+    const { shiftDay } = schedule;
     const scheduledRange = getScheduledRange(series, fromDay, toDay);
     const scheduledDays = listScheduledDays(schedule, scheduledRange.fromDay, scheduledRange.toDay);
     const dayCount = scheduledDays.length;
@@ -46,7 +46,7 @@ function visitSchedule(series, schedule, fromDay, toDay, visit, includeSkipped) 
             nextSegmentDay = segments[segmentIndex + 1]?.day ?? Infinity;
         }
         const usualAmount = segmentAmount * paymentCount;
-        const usualDay = scheduledDay + (weekendOffsets?.[toWeekday(scheduledDay)] ?? 0);
+        const usualDay = shiftDay === null ? scheduledDay : shiftDay(scheduledDay);
 
         let day = usualDay;
         let amount = usualAmount;

@@ -4,7 +4,7 @@
  */
 import { z } from 'zod';
 
-import { listScheduledDates, shiftWeekendDate } from '../../forecast';
+import { listScheduledDates, shiftDate } from '../../forecast';
 import { LAST_DAY_OF_MONTH } from '../../locales/describeSchedule';
 import { createSchedule } from '../../records';
 import {
@@ -126,7 +126,7 @@ export function listPreviewDates(values, overriddenOccurrences, limit) {
                 return [];
             }
             const isMoved = occurrence && occurrence.date !== occurrence.usualDate;
-            return isMoved ? occurrence.date : shiftWeekendDate(date, values.weekendShift);
+            return isMoved ? occurrence.date : shiftDate(values, date);
         })
         .sort()
         .slice(0, limit);
