@@ -2,29 +2,24 @@
 import { REQUEST_TIMEOUT_MS } from '@paytide/mobile/src/services/sync/syncClient';
 import { SyncError } from '@paytide/mobile/src/services/sync/SyncError';
 
-const DEFAULT_LIMITS = { maxRequestRows: 1000, maxPageRows: 1000, maxDataBytes: 32 * 1024 };
+import {
+    checkQuota,
+    checkRequestSize,
+    checkWinnerSize,
+    mergeUploads,
+    readPage,
+} from './fakeSyncRules';
+
+const DEFAULT_LIMITS = {
+    maxRequestRows: 1000,
+    maxPageRows: 1000,
+    maxPageBytes: 256 * 1024,
+    maxDataBytes: 32 * 1024,
+    maxGroupRecords: 100_000,
+    maxGroupBytes: 100 * 1024 * 1024,
+};
 
 const FAULT_ERROR_CODES = { offline: 'network_error', 401: 'unauthorized', 500: 'internal_error' };
-
-const getKey = ({ table, id }) => JSON.stringify([table, id]);
-const getTimestamp = (version) => version.updatedAt ?? version.deletedAt;
-
-/** At equal timestamps a tombstone beats a change, and otherwise the stored version stays. */
-function isWinningUpload(upload, stored) {
-    const difference = getTimestamp(upload) - getTimestamp(stored);
-    return difference > 0 || (difference === 0 && !upload.data && Boolean(stored.data));
-}
-
-function checkLimits({ changes, tombstones }, { maxRequestRows, maxDataBytes }) {
-    if (changes.length + tombstones.length > maxRequestRows) {
-        throw new SyncError('payload_too_large', `Request has more than ${maxRequestRows} rows`);
-    }
-    const index = changes.findIndex(({ data }) => JSON.stringify(data).length > maxDataBytes);
-    if (index >= 0) {
-        const message = `data exceeds ${maxDataBytes} bytes`;
-        throw new SyncError('invalid_request', message, `changes.${index}.data`);
-    }
-}
 
 /**
  * Creates a server and its `client`. Set `switches.delayMs`, or `switches.fault` to 'offline',
@@ -54,16 +49,19 @@ export function createFakeSync({ clock = Date, ...limitOverrides } = {}) {
     }
 
     /** Stores the uploads that win, and returns the entries that beat the others. */
-    function storeUploads(entriesByKey, uploads) {
-        return uploads.flatMap((version) => {
-            const storedEntry = entriesByKey[getKey(version)];
-            if (storedEntry && !isWinningUpload(version, storedEntry.version)) {
-                return [storedEntry];
-            }
-            lastRevision += 1;
-            entriesByKey[getKey(version)] = { version, revision: lastRevision };
-            return [];
-        });
+    function storeUploads(group, uploads, schemaVersion) {
+        const { entriesByKey, accepted, winners } = mergeUploads(
+            group.entriesByKey,
+            uploads,
+            lastRevision + 1,
+        );
+        checkWinnerSize(winners, limits);
+        if (accepted.length > 0) {
+            checkQuota(group.entriesByKey, entriesByKey, accepted, limits);
+            lastRevision = accepted.at(-1).revision;
+            Object.assign(group, { entriesByKey, lastRevision, schemaVersion });
+        }
+        return winners;
     }
 
     const routes = {
@@ -73,7 +71,7 @@ export function createFakeSync({ clock = Date, ...limitOverrides } = {}) {
             }
             deviceCount += 1;
             const syncKey = `fake-key-${deviceCount}`;
-            state.groups[joinToken] ??= {};
+            state.groups[joinToken] ??= { entriesByKey: {}, lastRevision: 0, schemaVersion: 1 };
             state.devices[syncKey] = {
                 joinToken,
                 name: deviceName,
@@ -94,18 +92,24 @@ export function createFakeSync({ clock = Date, ...limitOverrides } = {}) {
         },
 
         exchangeRows(syncKey, body) {
+            const { since, schemaVersion = 1, requireLatest = false } = body;
+            const uploads = [...body.changes, ...body.tombstones];
+            checkRequestSize(body, limits);
             const device = requireDevice(syncKey);
-            checkLimits(body, limits);
-            if (body.since > device.maxCursor) {
-                throw new SyncError('cursor_ahead', `since=${body.since} was never sent`);
+            const group = state.groups[device.joinToken];
+            if (since > device.maxCursor) {
+                throw new SyncError('cursor_ahead', `since=${since} was never sent`);
             }
-            const entriesByKey = state.groups[device.joinToken];
-            const winners = storeUploads(entriesByKey, [...body.changes, ...body.tombstones]);
-            const newEntries = Object.values(entriesByKey)
-                .filter(({ revision }) => revision > body.since)
-                .sort((left, right) => left.revision - right.revision);
-            const page = newEntries.slice(0, limits.maxPageRows);
-            const serverTime = page.at(-1)?.revision ?? body.since;
+            if (uploads.length > 0 && schemaVersion < group.schemaVersion) {
+                throw new SyncError(
+                    'newer_schema',
+                    `schemaVersion is below ${group.schemaVersion}`,
+                );
+            }
+            const isStored = !requireLatest || since === group.lastRevision;
+            const winners = isStored ? storeUploads(group, uploads, schemaVersion) : [];
+            const page = readPage(group.entriesByKey, since, winners, limits);
+            const serverTime = page.at(-1)?.revision ?? since;
             device.maxCursor = Math.max(device.maxCursor, serverTime);
             device.lastSyncAt = clock.now();
             const versions = [...new Set([...page, ...winners])].map(({ version }) => version);
@@ -113,7 +117,9 @@ export function createFakeSync({ clock = Date, ...limitOverrides } = {}) {
                 serverTime,
                 changes: versions.filter(({ data }) => data),
                 tombstones: versions.filter(({ data }) => !data),
-                hasMore: newEntries.length > page.length,
+                hasMore: serverTime < group.lastRevision,
+                isStored,
+                currentTime: clock.now(),
             };
         },
 

@@ -1,73 +1,42 @@
 import { randomUUID } from 'node:crypto';
 
-import { createFakeSync } from '../fakeSync';
-import { startFlaskServer } from './testing/flaskServer';
+import {
+    buildChange,
+    buildChanges,
+    buildTombstone,
+    CONTRACT_SERVERS,
+    setUpGroup,
+} from './testing/contractServers';
 
-function buildChange(id, updatedAt, ciphertext = 'first') {
-    return { table: 'expenses', id, updatedAt, data: { ciphertext } };
-}
-
-function buildTombstone(id, deletedAt) {
-    return { table: 'expenses', id, deletedAt };
-}
-
-function buildChanges(count, prefix) {
-    return Array.from({ length: count }, (_, index) => buildChange(`${prefix}${index}`, 1));
-}
-
-describe.each([
-    ['the fake', async () => createFakeSync()],
-    ['Flask', startFlaskServer],
-])('%s', (_name, startServer) => {
-    let server;
-    let joinToken;
-    let firstKey;
-    let secondKey;
-
-    async function registerDevice(body) {
-        return (await server.client.registerDevice({ joinToken, ...body })).syncKey;
-    }
-
-    function exchangeRows(syncKey, body) {
-        return server.client.exchangeRows(syncKey, {
-            since: 0,
-            changes: [],
-            tombstones: [],
-            ...body,
-        });
-    }
-
-    beforeAll(async () => {
-        server = await startServer();
-    });
-    afterAll(() => server.stopServer?.());
-    beforeEach(async () => {
-        joinToken = randomUUID();
-        firstKey = await registerDevice({ deviceName: 'First' });
-        secondKey = await registerDevice({ deviceName: 'Second', registrationMode: 'join' });
-    });
+describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
+    const group = setUpGroup(startServer);
+    const { exchangeRows, registerDevice } = group;
 
     test('an empty group answers with an empty page', async () => {
-        expect(await exchangeRows(firstKey)).toEqual({
+        expect(await exchangeRows(group.firstKey)).toEqual({
             serverTime: 0,
             changes: [],
             tombstones: [],
             hasMore: false,
+            isStored: true,
+            currentTime: expect.any(Number),
         });
     });
 
     test('changes and tombstones reach another device', async () => {
         const rows = { changes: [buildChange('a', 5)], tombstones: [buildTombstone('b', 6)] };
-        await exchangeRows(firstKey, rows);
+        await exchangeRows(group.firstKey, rows);
 
-        expect(await exchangeRows(secondKey)).toMatchObject(rows);
+        expect(await exchangeRows(group.secondKey)).toMatchObject(rows);
     });
 
     test('the cursor follows the time of upload, not updatedAt', async () => {
-        const { serverTime } = await exchangeRows(secondKey, { changes: [buildChange('a', 900)] });
-        await exchangeRows(firstKey, { changes: [buildChange('b', 1)] });
+        const { serverTime } = await exchangeRows(group.secondKey, {
+            changes: [buildChange('a', 900)],
+        });
+        await exchangeRows(group.firstKey, { changes: [buildChange('b', 1)] });
 
-        const { changes } = await exchangeRows(secondKey, { since: serverTime });
+        const { changes } = await exchangeRows(group.secondKey, { since: serverTime });
 
         expect(changes).toEqual([buildChange('b', 1)]);
     });
@@ -77,9 +46,11 @@ describe.each([
         ['a tie keeps the stored change', 5, buildChange('a', 5)],
         ['an earlier change gets the winner back', 4, buildChange('a', 5)],
     ])('%s', async (_rule, updatedAt, expectedChange) => {
-        const { serverTime } = await exchangeRows(firstKey, { changes: [buildChange('a', 5)] });
+        const { serverTime } = await exchangeRows(group.firstKey, {
+            changes: [buildChange('a', 5)],
+        });
 
-        const { changes } = await exchangeRows(firstKey, {
+        const { changes } = await exchangeRows(group.firstKey, {
             since: serverTime,
             changes: [buildChange('a', updatedAt, 'second')],
         });
@@ -88,27 +59,27 @@ describe.each([
     });
 
     test('a tombstone wins a tie', async () => {
-        await exchangeRows(firstKey, { changes: [buildChange('a', 5)] });
+        await exchangeRows(group.firstKey, { changes: [buildChange('a', 5)] });
 
-        const page = await exchangeRows(secondKey, { tombstones: [buildTombstone('a', 5)] });
+        const page = await exchangeRows(group.secondKey, { tombstones: [buildTombstone('a', 5)] });
 
         expect(page).toMatchObject({ changes: [], tombstones: [buildTombstone('a', 5)] });
     });
 
     test('a later change beats a tombstone', async () => {
-        await exchangeRows(firstKey, { tombstones: [buildTombstone('a', 5)] });
+        await exchangeRows(group.firstKey, { tombstones: [buildTombstone('a', 5)] });
 
-        const page = await exchangeRows(secondKey, { changes: [buildChange('a', 6)] });
+        const page = await exchangeRows(group.secondKey, { changes: [buildChange('a', 6)] });
 
         expect(page).toMatchObject({ changes: [buildChange('a', 6)], tombstones: [] });
     });
 
     test('a page holds 1,000 rows', async () => {
-        await exchangeRows(firstKey, { changes: buildChanges(1000, 'a') });
-        await exchangeRows(firstKey, { changes: buildChanges(2, 'b') });
+        await exchangeRows(group.firstKey, { changes: buildChanges(1000, 'a') });
+        await exchangeRows(group.firstKey, { changes: buildChanges(2, 'b') });
 
-        const firstPage = await exchangeRows(secondKey);
-        const secondPage = await exchangeRows(secondKey, { since: firstPage.serverTime });
+        const firstPage = await exchangeRows(group.secondKey);
+        const secondPage = await exchangeRows(group.secondKey, { since: firstPage.serverTime });
 
         expect([firstPage.changes.length, firstPage.hasMore]).toEqual([1000, true]);
         expect([secondPage.changes.length, secondPage.hasMore]).toEqual([2, false]);
@@ -116,7 +87,7 @@ describe.each([
 
     test('a request with 1,001 rows is too large', async () => {
         await expect(
-            exchangeRows(firstKey, { changes: buildChanges(1001, 'a') }),
+            exchangeRows(group.firstKey, { changes: buildChanges(1001, 'a') }),
         ).rejects.toMatchObject({
             code: 'payload_too_large',
         });
@@ -125,23 +96,25 @@ describe.each([
     test('oversized data is named in the error, and nothing is stored', async () => {
         const changes = [buildChange('a', 1), buildChange('b', 1, 'x'.repeat(33_000))];
 
-        await expect(exchangeRows(firstKey, { changes })).rejects.toMatchObject({
+        await expect(exchangeRows(group.firstKey, { changes })).rejects.toMatchObject({
             code: 'invalid_request',
             field: 'changes.1.data',
         });
-        expect((await exchangeRows(firstKey)).changes).toEqual([]);
+        expect((await exchangeRows(group.firstKey)).changes).toEqual([]);
     });
 
     test('a cursor that the device was never given is ahead', async () => {
-        const { serverTime } = await exchangeRows(firstKey, { changes: [buildChange('a', 1)] });
+        const { serverTime } = await exchangeRows(group.firstKey, {
+            changes: [buildChange('a', 1)],
+        });
 
-        await expect(exchangeRows(secondKey, { since: serverTime })).rejects.toMatchObject({
+        await expect(exchangeRows(group.secondKey, { since: serverTime })).rejects.toMatchObject({
             code: 'cursor_ahead',
         });
     });
 
     test('another group sees none of the rows', async () => {
-        await exchangeRows(firstKey, { changes: [buildChange('a', 1)] });
+        await exchangeRows(group.firstKey, { changes: [buildChange('a', 1)] });
 
         const otherKey = await registerDevice({ joinToken: randomUUID() });
 
@@ -149,7 +122,7 @@ describe.each([
     });
 
     test('create with a known token joins its group', async () => {
-        await exchangeRows(firstKey, { changes: [buildChange('a', 1)] });
+        await exchangeRows(group.firstKey, { changes: [buildChange('a', 1)] });
 
         const thirdKey = await registerDevice({ registrationMode: 'create' });
 
@@ -167,27 +140,27 @@ describe.each([
     });
 
     test('the device list has each name and last sync', async () => {
-        await exchangeRows(firstKey);
+        await exchangeRows(group.firstKey);
 
-        expect((await server.client.listDevices(secondKey)).devices).toEqual([
+        expect((await group.client.listDevices(group.secondKey)).devices).toEqual([
             { name: 'First', lastSyncAt: expect.any(Number) },
             { name: 'Second', lastSyncAt: null },
         ]);
     });
 
     test('a deleted device is unlisted and unauthorized', async () => {
-        await server.client.deleteDevice(firstKey);
+        await group.client.deleteDevice(group.firstKey);
 
-        expect((await server.client.listDevices(secondKey)).devices).toMatchObject([
+        expect((await group.client.listDevices(group.secondKey)).devices).toMatchObject([
             { name: 'Second' },
         ]);
-        await expect(exchangeRows(firstKey)).rejects.toMatchObject({ code: 'unauthorized' });
+        await expect(exchangeRows(group.firstKey)).rejects.toMatchObject({ code: 'unauthorized' });
     });
 
     test('deleting the group revokes every key and the join token', async () => {
-        await server.client.deleteGroup(firstKey);
+        await group.client.deleteGroup(group.firstKey);
 
-        await expect(exchangeRows(secondKey)).rejects.toMatchObject({ code: 'unauthorized' });
+        await expect(exchangeRows(group.secondKey)).rejects.toMatchObject({ code: 'unauthorized' });
         await expect(registerDevice({ registrationMode: 'join' })).rejects.toMatchObject({
             code: 'unauthorized',
         });

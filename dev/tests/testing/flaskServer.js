@@ -26,14 +26,28 @@ function waitForAddress(serverProcess) {
     });
 }
 
-/** Starts dev/server.py on a free loopback port, with its database in `dataDirectory`. */
-export async function startFlaskServer() {
+/** Converts `{maxPageRows: 5}` to `{MAX_PAGE_ROWS: '5'}`. */
+function toEnvironmentVariables(settings) {
+    return Object.fromEntries(
+        Object.entries(settings).map(([name, value]) => [
+            name.replace(/[A-Z]/g, '_$&').toUpperCase(),
+            String(value),
+        ]),
+    );
+}
+
+/**
+ * Starts dev/server.py on a free loopback port, with its database in `dataDirectory`. `limits`
+ * override the server's defaults, under the names that `createFakeSync` takes.
+ */
+export async function startFlaskServer(limits = {}) {
+    const variables = toEnvironmentVariables({ maxRegistrationsPerHour: 1000, ...limits });
     const dataDirectory = mkdtempSync(path.join(tmpdir(), 'paytide-test-'));
     const databasePath = path.join(dataDirectory, 'sync.sqlite3');
     const serverProcess = spawn(
         PYTHON_PATH,
         ['dev/server.py', '--port', '0', '--database', databasePath],
-        { cwd: ROOT_DIRECTORY, env: { ...process.env, MAX_REGISTRATIONS_PER_HOUR: '1000' } },
+        { cwd: ROOT_DIRECTORY, env: { ...process.env, ...variables } },
     );
     const baseUrl = await waitForAddress(serverProcess);
     return {

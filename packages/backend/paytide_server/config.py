@@ -10,6 +10,7 @@ from sqlalchemy.exc import ArgumentError
 
 KIBIBYTE = 1024
 MEBIBYTE = 1024 * KIBIBYTE
+CONNECT_TIMEOUT_SECONDS = 5
 
 
 class DatabaseSettings(BaseSettings):
@@ -27,7 +28,8 @@ class DatabaseSettings(BaseSettings):
         except ArgumentError:
             raise ValueError('DATABASE_URL is not a valid URL') from None
         if url.get_backend_name() in ('postgres', 'postgresql'):
-            url = url.set(drivername='postgresql+psycopg')
+            query = {'connect_timeout': str(CONNECT_TIMEOUT_SECONDS), **url.query}
+            url = url.set(drivername='postgresql+psycopg', query=query)
         elif url.get_backend_name() == 'sqlite' and url.database not in (None, '', ':memory:'):
             # Alembic and Flask-SQLAlchemy resolve a relative path against different directories.
             url = url.set(database=str(Path(str(url.database)).resolve()))
@@ -48,7 +50,7 @@ class Settings(DatabaseSettings):
     max_request_rows: PositiveInt = 1000
     max_request_bytes: PositiveInt = 5 * MEBIBYTE
     max_page_rows: PositiveInt = 1000
-    max_page_bytes: PositiveInt = 5 * MEBIBYTE
+    max_page_bytes: PositiveInt = 256 * KIBIBYTE
     max_data_bytes: PositiveInt = 32 * KIBIBYTE
     max_group_records: PositiveInt = 100_000
     max_group_bytes: PositiveInt = 100 * MEBIBYTE

@@ -47,6 +47,11 @@ class InvalidRequestError(ApiError):
         self.field = field
 
 
+class NewerSchemaError(ApiError):
+    status = 426
+    code = 'newer_schema'
+
+
 class RateLimitedError(ApiError):
     status = 429
     code = 'rate_limited'

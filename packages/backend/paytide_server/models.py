@@ -24,8 +24,11 @@ class SyncGroup(Base):
     id: Mapped[str] = mapped_column(String(32), primary_key=True)
     join_token_hash: Mapped[str | None] = mapped_column(String(64), unique=True)
     last_revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Tombstones are included in byte_count, but not in record_count.
     record_count: Mapped[int] = mapped_column(BigInteger, default=0)
     byte_count: Mapped[int] = mapped_column(BigInteger, default=0)
+    # The highest schemaVersion of a request that stored a row.
+    schema_version: Mapped[int] = mapped_column(BigInteger, server_default='1')
 
 
 class Device(Base):
@@ -41,7 +44,7 @@ class Device(Base):
 
 
 class Record(Base):
-    """The winning version of a record. A tombstone has NULL `data`."""
+    """The winning version of a record. A tombstone has NULL `data`, and may have a `proof`."""
 
     __tablename__ = 'records'
     __table_args__ = (Index(None, 'group_id', 'revision', unique=True),)
@@ -55,6 +58,7 @@ class Record(Base):
     revision: Mapped[int] = mapped_column(BigInteger)
     byte_count: Mapped[int] = mapped_column(BigInteger)
     data: Mapped[str | None] = mapped_column(Text)
+    proof: Mapped[str | None] = mapped_column(Text)
 
 
 class RegistrationWindow(Base):

@@ -14,8 +14,9 @@ OPENAPI_PATH = Path(__file__).resolve().parents[1] / 'openapi.json'
 ERROR_DESCRIPTIONS = {
     401: 'The sync key, or the join token in `join` mode, is not recognised.',
     409: '`cursor_ahead`: upload all records again with `since` 0.',
-    413: '`payload_too_large` for the request, or `quota_exceeded` for the group.',
+    413: '`payload_too_large` for the request or its winners, or `quota_exceeded` for the group.',
     422: 'The body is invalid and nothing was stored. `error.field` names the value.',
+    426: '`newer_schema`: the request has uploads, and the group has a higher `schemaVersion`.',
     429: 'Too many registrations from this address.',
     500: 'Unexpected server error.',
     503: 'The database is unavailable.',
@@ -82,7 +83,7 @@ def _describe_paths() -> dict[str, Any]:
                         'The page after `since`, and the winner over each rejected upload.',
                         schemas.SyncResponse,
                     ),
-                    **_describe_errors(401, 409, 413, 422),
+                    **_describe_errors(401, 409, 413, 422, 426),
                 },
             },
             'delete': {

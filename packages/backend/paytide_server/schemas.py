@@ -39,6 +39,8 @@ TableName = Annotated[str, Field(min_length=1, max_length=64, pattern=NO_NUL_PAT
 RecordId = Annotated[str, Field(min_length=1, max_length=200, pattern=NO_NUL_PATTERN)]
 DeviceName = Annotated[str, Field(max_length=200, pattern=NO_NUL_PATTERN)]
 JoinToken = Annotated[str, Field(min_length=16, max_length=256)]
+Proof = Annotated[str, Field(min_length=1, max_length=512, pattern=NO_NUL_PATTERN)]
+SchemaVersion = Annotated[int, Field(ge=1, le=MAX_SAFE_INTEGER)]
 RecordData = Annotated[dict[str, Any], AfterValidator(_validate_data)]
 ErrorCode = Literal[
     'bad_request',
@@ -49,6 +51,7 @@ ErrorCode = Literal[
     'payload_too_large',
     'quota_exceeded',
     'invalid_request',
+    'newer_schema',
     'rate_limited',
     'internal_error',
     'database_unavailable',
@@ -93,12 +96,23 @@ class Tombstone(Schema):
     table: TableName
     id: RecordId
     deleted_at: Timestamp
+    proof: Proof | None = Field(
+        default=None,
+        description='Opaque to the server. It lets other devices authenticate the deletion.',
+        exclude_if=lambda proof: proof is None,
+    )
 
 
 class SyncRequest(Schema):
     since: Timestamp = Field(description='The last `serverTime` applied, or 0.')
     changes: list[Change] = Field(fail_fast=True)
     tombstones: list[Tombstone] = Field(fail_fast=True)
+    schema_version: SchemaVersion = Field(
+        default=1, description="The version of the client's record schema."
+    )
+    require_latest: bool = Field(
+        default=False, description="Apply the uploads only if `since` is the group's last revision."
+    )
 
 
 class SyncResponse(Schema):
@@ -106,6 +120,14 @@ class SyncResponse(Schema):
     changes: list[Change]
     tombstones: list[Tombstone]
     has_more: bool
+    is_stored: bool | None = Field(
+        default=None,
+        description='False if `requireLatest` prevented the uploads. Server 1.0 omits it.',
+    )
+    current_time: Timestamp | None = Field(
+        default=None,
+        description="The server's clock when it received the request. Server 1.0 omits it.",
+    )
 
 
 class HealthResponse(Schema):

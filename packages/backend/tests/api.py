@@ -49,13 +49,13 @@ class DeviceClient:
         headers = {'Authorization': f'Bearer {self.sync_key}'}
         return self.client.open(path, method=method, headers=headers, **options)
 
-    def post_sync(self, since=0, changes=(), tombstones=()):
-        body = {'since': since, 'changes': changes, 'tombstones': tombstones}
+    def post_sync(self, since=0, changes=(), tombstones=(), **fields):
+        body = {'since': since, 'changes': changes, 'tombstones': tombstones, **fields}
         return self.send_request('POST', '/v1/sync', json=body)
 
-    def sync_records(self, since=0, changes=(), tombstones=()):
+    def sync_records(self, since=0, changes=(), tombstones=(), **fields):
         """Return the body of a sync that must succeed."""
-        response = self.post_sync(since, changes, tombstones)
+        response = self.post_sync(since, changes, tombstones, **fields)
         assert response.status_code == 200, response.json
         return response.json
 
@@ -69,8 +69,8 @@ def create_changes(record_ids, **options):
     return [create_change(record_id, **options) for record_id in record_ids]
 
 
-def create_tombstone(record_id='rent', deleted_at=100):
-    return {'table': 'expenses', 'id': record_id, 'deletedAt': deleted_at}
+def create_tombstone(record_id='rent', deleted_at=100, **fields):
+    return {'table': 'expenses', 'id': record_id, 'deletedAt': deleted_at, **fields}
 
 
 def get_change_ids(body):

@@ -14,6 +14,7 @@ class LockedGroup(NamedTuple):
     last_revision: int
     record_count: int
     byte_count: int
+    schema_version: int
     device_max_cursor: int
 
 
@@ -23,6 +24,7 @@ LOCK_GROUP = (
         SyncGroup.last_revision,
         SyncGroup.record_count,
         SyncGroup.byte_count,
+        SyncGroup.schema_version,
         Device.max_cursor,
     )
     .join(Device)

@@ -13,6 +13,7 @@ class RecordVersion(NamedTuple):
     record_id: str
     updated_at: int
     data: str | None
+    proof: str | None
     byte_count: int
     revision: int = 0
 
@@ -20,12 +21,20 @@ class RecordVersion(NamedTuple):
     def key(self) -> RecordKey:
         return self.table_name, self.record_id
 
+    @property
+    def is_tombstone(self) -> bool:
+        return self.data is None
+
 
 class MergeResult(NamedTuple):
     # Versions to store, in revision order.
     accepted: list[RecordVersion]
     # The current version of every record for which an upload was rejected.
     winners: list[RecordVersion]
+
+
+def count_bytes(versions: Iterable[RecordVersion]) -> int:
+    return sum(version.byte_count for version in versions)
 
 
 def merge_uploads(
@@ -48,6 +57,6 @@ def merge_uploads(
     return MergeResult(list(accepted.values()), winners)
 
 
-def _get_precedence(version: RecordVersion) -> tuple[int, bool]:
-    """Order versions by timestamp; at equal timestamps a tombstone outranks a change."""
-    return version.updated_at, version.data is None
+def _get_precedence(version: RecordVersion) -> tuple[int, bool, bool]:
+    """Order versions by timestamp, then a tombstone above a change, then a proof above none."""
+    return version.updated_at, version.is_tombstone, version.proof is not None

@@ -2,11 +2,9 @@
 
 from collections.abc import Sequence
 from functools import cache
-from typing import NamedTuple
 
-from sqlalchemy import Connection, Insert, bindparam, select
+from sqlalchemy import Connection, Insert, bindparam, func, or_, select
 
-from paytide_server.config import Settings
 from paytide_server.database import create_upsert
 from paytide_server.models import Record
 from paytide_server.services.merge import RecordKey, RecordVersion
@@ -16,6 +14,7 @@ SELECT_VERSIONS = select(
     Record.record_id,
     Record.updated_at,
     Record.data,
+    Record.proof,
     Record.byte_count,
     Record.revision,
 ).where(Record.group_id == bindparam('group_id'))
@@ -25,16 +24,29 @@ SELECT_BY_KEYS = SELECT_VERSIONS.where(
     Record.record_id.in_(bindparam('record_ids')), Record.table_name.in_(bindparam('table_names'))
 )
 
-SELECT_PAGE = (
-    SELECT_VERSIONS.where(Record.revision > bindparam('since'))
+# The page's end is computed from sizes alone, so that no `data` beyond it is read.
+ROW_SIZES = (
+    select(Record.revision, Record.byte_count)
+    .where(Record.group_id == bindparam('group_id'), Record.revision > bindparam('since'))
     .order_by(Record.revision)
-    .limit(bindparam('row_limit'))
+    .limit(bindparam('max_rows'))
+    .subquery()
 )
-
-
-class Page(NamedTuple):
-    versions: list[RecordVersion]
-    has_more: bool
+RUNNING_SIZES = select(
+    ROW_SIZES.c.revision,
+    func.row_number().over(order_by=ROW_SIZES.c.revision).label('row_number'),
+    func.sum(ROW_SIZES.c.byte_count).over(order_by=ROW_SIZES.c.revision).label('total_bytes'),
+).subquery()
+LAST_PAGE_REVISION = (
+    select(func.max(RUNNING_SIZES.c.revision))
+    .where(
+        or_(RUNNING_SIZES.c.row_number == 1, RUNNING_SIZES.c.total_bytes <= bindparam('max_bytes'))
+    )
+    .scalar_subquery()
+)
+SELECT_PAGE = SELECT_VERSIONS.where(
+    Record.revision > bindparam('since'), Record.revision <= LAST_PAGE_REVISION
+).order_by(Record.revision)
 
 
 def load_versions(
@@ -57,30 +69,24 @@ def save_versions(connection: Connection, group_id: str, versions: Sequence[Reco
     )
 
 
-def load_page(connection: Connection, group_id: str, since: int, settings: Settings) -> Page:
-    """Return the versions after revision `since`, up to the row and byte limits of a page."""
-    parameters = {'group_id': group_id, 'since': since, 'row_limit': settings.max_page_rows + 1}
-    versions: list[RecordVersion] = []
-    byte_count = 0
-    with connection.execute(SELECT_PAGE, parameters) as rows:
-        for row in rows:
-            version = RecordVersion(*row)
-            byte_count += version.byte_count
-            is_full = (
-                len(versions) == settings.max_page_rows or byte_count > settings.max_page_bytes
-            )
-            # The first row is always included, so that the cursor advances.
-            if is_full and versions:
-                return Page(versions, has_more=True)
-            versions.append(version)
-    return Page(versions, has_more=False)
+def load_page(
+    connection: Connection, group_id: str, since: int, max_rows: int, max_bytes: int
+) -> list[RecordVersion]:
+    """Return the versions after revision `since` that fit the limits, and always the first."""
+    parameters = {
+        'group_id': group_id,
+        'since': since,
+        'max_rows': max_rows,
+        'max_bytes': max_bytes,
+    }
+    return [RecordVersion(*row) for row in connection.execute(SELECT_PAGE, parameters)]
 
 
 @cache
 def _build_record_upsert(dialect_name: str) -> Insert:
     # Cached because building the statement costs more than executing it, under the group's lock.
     statement = create_upsert(dialect_name, Record)
-    updated_columns = ('updated_at', 'data', 'byte_count', 'revision')
+    updated_columns = ('updated_at', 'data', 'proof', 'byte_count', 'revision')
     return statement.on_conflict_do_update(
         index_elements=[Record.group_id, Record.record_id, Record.table_name],
         set_={name: statement.excluded[name] for name in updated_columns},

@@ -5,10 +5,10 @@ from collections.abc import Iterable
 
 from paytide_server.config import Settings
 from paytide_server.errors import InvalidRequestError, PayloadTooLargeError
-from paytide_server.schemas import Change, SyncRequest, SyncResponse, Tombstone, encode_json
+from paytide_server.schemas import Change, SyncRequest, Tombstone, encode_json
 from paytide_server.services.merge import RecordVersion
 
-# An upper bound on the JSON around a row's table, id and data: keys, timestamp and punctuation.
+# An upper bound on the JSON around a row's table, id, and data or proof.
 ROW_OVERHEAD_BYTES = 64
 
 
@@ -27,19 +27,20 @@ def extract_uploads(body: SyncRequest, settings: Settings) -> list[RecordVersion
                 f'size is {len(data)} bytes; the limit is {settings.max_data_bytes}',
                 f'changes.{index}.data',
             )
-        uploads.append(_create_version(change, change.updated_at, data))
-    uploads.extend(_create_version(row, row.deleted_at, None) for row in body.tombstones)
+        uploads.append(_create_version(change, change.updated_at, data=data))
+    uploads.extend(_create_version(row, row.deleted_at, proof=row.proof) for row in body.tombstones)
     return uploads
 
 
-def build_sync_response(
-    versions: Iterable[RecordVersion], server_time: int, has_more: bool
-) -> SyncResponse:
+def split_versions(versions: Iterable[RecordVersion]) -> tuple[list[Change], list[Tombstone]]:
+    """Return `versions` as the changes and the tombstones of a response."""
     changes = []
     tombstones = []
-    for table, record_id, updated_at, data, *_ in versions:
+    for table, record_id, updated_at, data, proof, *_ in versions:
         if data is None:
-            tombstones.append(Tombstone(table=table, id=record_id, deleted_at=updated_at))
+            tombstones.append(
+                Tombstone(table=table, id=record_id, deleted_at=updated_at, proof=proof)
+            )
         else:
             # Stored rows were validated on upload.
             changes.append(
@@ -47,11 +48,12 @@ def build_sync_response(
                     table=table, id=record_id, updated_at=updated_at, data=json.loads(data)
                 )
             )
-    return SyncResponse(
-        server_time=server_time, changes=changes, tombstones=tombstones, has_more=has_more
-    )
+    return changes, tombstones
 
 
-def _create_version(row: Change | Tombstone, updated_at: int, data: bytes | None) -> RecordVersion:
-    byte_count = ROW_OVERHEAD_BYTES + len(encode_json(row.table + row.id)) + len(data or b'')
-    return RecordVersion(row.table, row.id, updated_at, data.decode() if data else None, byte_count)
+def _create_version(
+    row: Change | Tombstone, updated_at: int, data: bytes = b'', proof: str | None = None
+) -> RecordVersion:
+    text_bytes = len(encode_json(row.table + row.id + (proof or '')))
+    byte_count = ROW_OVERHEAD_BYTES + text_bytes + len(data)
+    return RecordVersion(row.table, row.id, updated_at, data.decode() or None, proof, byte_count)

@@ -25,8 +25,12 @@ const deviceListSchema = z.object({
 const pageSchema = z.object({
     serverTime: z.int(),
     changes: z.array(z.object({ ...rowKeyShape, updatedAt: z.int(), data: z.looseObject({}) })),
-    tombstones: z.array(z.object({ ...rowKeyShape, deletedAt: z.int() })),
+    tombstones: z.array(
+        z.object({ ...rowKeyShape, deletedAt: z.int(), proof: z.string().optional() }),
+    ),
     hasMore: z.boolean(),
+    isStored: z.boolean().optional(),
+    currentTime: z.int().optional(),
 });
 const emptyBodySchema = z.literal('').transform(() => undefined);
 
