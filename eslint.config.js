@@ -29,6 +29,14 @@ const CLOCK_RESTRICTIONS = [
     'NewExpression[callee.name="Date"][arguments.length=0]',
 ].map((selector) => ({ selector, message: 'Take `today` or `now` as a parameter.' }));
 
+const COLOR_RESTRICTIONS = [
+    'Literal[value=/^#[0-9a-f]{3,8}$|^(white|black)$|(rgb|hsl)a?\\(/i]',
+    'TemplateElement[value.raw=/#[0-9a-f]{3,8}\\b|(rgb|hsl)a?\\(/i]',
+    'Property[key.name=/^(background|border.*|shadow)Color$/] > Literal.value[value!="transparent"]',
+    'CallExpression:matches([callee.name="createThemedStyles"], [callee.object.name="StyleSheet"]) Property[key.name="color"] > Literal.value',
+    'ImportSpecifier[imported.name="THEMES"]',
+].map((selector) => ({ selector, message: 'Read colours through hooks/useTheme.' }));
+
 module.exports = defineConfig([
     globalIgnores([
         '**/dist/',
@@ -78,6 +86,13 @@ module.exports = defineConfig([
                     ],
                 },
             ],
+        },
+    },
+    {
+        files: [`${SOURCE}/{${UI_LAYERS}}/**`],
+        ignores: [...TEST_FILES, '**/ThemeProvider.js', '**/useTheme.js'],
+        rules: {
+            'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS, ...COLOR_RESTRICTIONS],
         },
     },
     {

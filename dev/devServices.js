@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytesAsync, randomUUID } from 'expo-crypto';
 
+import { appearance } from './standIns/appearance';
 import { clock } from './standIns/clock';
 import { getAppDatabase } from './standIns/database';
 import { device } from './standIns/device';
@@ -13,6 +14,7 @@ import { widgetBridge } from './standIns/widgetBridge';
 
 /** The production services, with stand-ins for what a browser lacks. */
 export const devServices = {
+    appearance,
     clock,
     createId: randomUUID,
     database: getAppDatabase(),

@@ -13,8 +13,7 @@
             body {
                 margin: 0;
                 overflow: hidden;
-                background: black;
-                color-scheme: dark;
+                color-scheme: light dark;
             }
             /* A desktop window shows the app at the width of a phone. */
             #root {

@@ -1,5 +1,5 @@
 import Button from '@paytide/mobile/src/components/Button';
-import { COLORS, SPACING } from '@paytide/mobile/src/constants/theme';
+import { SPACING } from '@paytide/mobile/src/constants/theme';
 import { buildWidget } from '@paytide/mobile/src/widget/android/buildWidget';
 import WidgetConfigurationScreen from '@paytide/mobile/src/widget/android/WidgetConfigurationScreen';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -37,7 +37,6 @@ function WidgetInstance({ widgetInfo }) {
             <View style={{ width, height }}>{element && renderWidgetElement(element)}</View>
             <Button
                 variant="link"
-                color={COLORS.text}
                 icon="create-outline"
                 label={`Edit widget ${widgetId}`}
                 onPress={() => setIsConfiguring(true)}

@@ -4,7 +4,7 @@ const path = require('node:path');
 const { withDangerousMod, withPlugins } = require('expo/config-plugins');
 
 const { buildLogoSvg } = require('../src/constants/logo');
-const { COLORS } = require('../src/constants/theme');
+const { THEMES } = require('../src/constants/theme');
 const { FONT_PATHS, WIDGET_STRINGS } = require('./widgetResources');
 
 const OUTPUT_DIRECTORY = 'targets/widget/generated';
@@ -12,12 +12,12 @@ const ASSET_INFO = { author: 'xcode', version: 1 };
 
 /** The target's build settings name the first two, for the system's configuration sheet. */
 const COLOR_SETS = {
-    $accent: COLORS.accent,
-    $widgetBackground: COLORS.background,
-    text: COLORS.text,
-    textSecondary: COLORS.textSecondary,
-    income: COLORS.income,
-    negative: COLORS.negative,
+    $accent: THEMES.dark.colors.accent,
+    $widgetBackground: THEMES.dark.colors.background,
+    text: THEMES.dark.colors.text,
+    textSecondary: THEMES.dark.colors.textSecondary,
+    income: THEMES.dark.colors.income,
+    negative: THEMES.dark.colors.negative,
 };
 
 /** The `colors` option of apple-targets would read these sRGB values as Display P3. */
@@ -53,7 +53,7 @@ function writeResources(outputDirectory) {
     for (const [name, color] of Object.entries(COLOR_SETS)) {
         writeJson(`Assets.xcassets/${name}.colorset/Contents.json`, buildColorSet(color));
     }
-    writeFile('Assets.xcassets/logo.imageset/logo.svg', buildLogoSvg(COLORS));
+    writeFile('Assets.xcassets/logo.imageset/logo.svg', buildLogoSvg(THEMES.dark.colors));
     writeJson('Assets.xcassets/logo.imageset/Contents.json', {
         images: [{ filename: 'logo.svg', idiom: 'universal' }],
         info: ASSET_INFO,

@@ -46,6 +46,7 @@ export async function createTestServices({
 } = {}) {
     const connection = await openSqliteConnection();
     const services = {
+        appearance: { setColorScheme() {} },
         clock: createTestClock(`${today}T09:00`),
         connection,
         createId: randomUUID,

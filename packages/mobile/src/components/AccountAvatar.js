@@ -1,34 +1,40 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, RADII } from '../constants/theme';
+import { ACCOUNT_COLORS, applyOpacity, getAccountColorName, RADII } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-/** A ring in the account's colour around its initial. Without `account` it is the combined scope. */
+const FILL_OPACITY = 0.25;
+
+/** The account's initial on a tint of its colour. Without `account` it is the combined scope. */
 function AccountAvatar({ account }) {
-    const color = account?.colour ?? COLORS.textSecondary;
+    const { colors } = useTheme();
+    const color = account ? ACCOUNT_COLORS[getAccountColorName(account.colour)] : colors.grey;
     return (
-        <View aria-hidden style={[styles.ring, { borderColor: color }]}>
+        <View
+            aria-hidden
+            style={[styles.avatar, { backgroundColor: applyOpacity(color, FILL_OPACITY) }]}
+        >
             {account ? (
-                <AppText variant="strong" color={color} maxFontSizeMultiplier={1}>
+                <AppText variant="strong" maxFontSizeMultiplier={1}>
                     {Array.from(account.name)[0].toUpperCase()}
                 </AppText>
             ) : (
-                <Icon name="layers-outline" color={COLORS.text} />
+                <Icon name="layers-outline" color="text" />
             )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    ring: {
+    avatar: {
         alignItems: 'center',
         justifyContent: 'center',
         width: 40,
         height: 40,
         borderRadius: RADII.pill,
-        borderWidth: 2,
     },
 });
 

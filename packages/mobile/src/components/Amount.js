@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { COLORS } from '../constants/theme';
 import { useFormatters } from '../hooks/useFormatters';
 import AppText from './AppText';
 
@@ -23,7 +22,7 @@ function Amount({
     return (
         <AppText
             variant={variant}
-            color={isBalance && value < 0 ? COLORS.negative : color}
+            color={isBalance && value < 0 ? 'negative' : color}
             style={[styles.amount, style]}
             {...textProps}
         >

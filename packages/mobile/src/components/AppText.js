@@ -1,22 +1,28 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { COLORS, MAX_FONT_SCALE, TYPOGRAPHY } from '../constants/theme';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../constants/theme';
+import { useColor } from '../hooks/useTheme';
 
-/** All text goes through this component. `variant` is a key of TYPOGRAPHY. */
+const DEFAULT_COLORS = {
+    caption: 'textSecondary',
+    label: 'textSecondary',
+    link: 'accentText',
+    small: 'textSecondary',
+};
+
+/** All text goes through this. `variant` is a key of TYPOGRAPHY, and `color` names a theme colour. */
 function AppText({ variant = 'body', color, style, ...textProps }) {
+    const textColor = useColor(color || DEFAULT_COLORS[variant] || 'text');
     return (
         <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[styles.text, styles[variant], color && { color }, style]}
+            style={[styles[variant], { color: textColor }, style]}
             {...textProps}
         />
     );
 }
 
-const styles = StyleSheet.create({
-    text: { color: COLORS.text },
-    ...TYPOGRAPHY,
-});
+const styles = StyleSheet.create(TYPOGRAPHY);
 
 export default memo(AppText);

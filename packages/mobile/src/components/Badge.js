@@ -1,14 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, COLORS, RADII, SPACING, TINT_OPACITY } from '../constants/theme';
+import { RADII, SPACING } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import AppText from './AppText';
 
-/** A short status on a tinted pill. */
-function Badge({ label, color = COLORS.accentText }) {
+/** A short status on a pill in a tint of `color`. */
+function Badge({ label, color = 'textSecondary' }) {
+    const { tints } = useTheme();
     return (
-        <View style={[styles.badge, { backgroundColor: applyOpacity(color, TINT_OPACITY) }]}>
-            <AppText variant="captionStrong" color={color}>
+        <View style={[styles.badge, { backgroundColor: tints[color] }]}>
+            <AppText variant="captionStrong" color={color} style={styles.label}>
                 {label}
             </AppText>
         </View>
@@ -18,10 +20,11 @@ function Badge({ label, color = COLORS.accentText }) {
 const styles = StyleSheet.create({
     badge: {
         flexShrink: 1,
-        paddingHorizontal: SPACING.sm,
+        paddingHorizontal: SPACING.sm + 1,
         paddingVertical: 2,
         borderRadius: RADII.input,
     },
+    label: { fontSize: 11.5 },
 });
 
 export default memo(Badge);

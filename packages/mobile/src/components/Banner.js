@@ -1,28 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/theme';
+import { applyOpacity, MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/theme';
+import { useColor, useTheme } from '../hooks/useTheme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
-/** A notice in the flow of a screen. `action` holds the props of a link button at its end. */
+/** A tinted notice in the flow of a screen. `action` holds the props of a link at its end. */
 function Banner({
+    title,
     message,
     icon = 'information-circle-outline',
-    color = COLORS.accentText,
+    color = 'transfer',
     action,
     style,
     ...viewProps
 }) {
-    const tint = {
-        backgroundColor: applyOpacity(color, 0.1),
-        borderColor: applyOpacity(color, 0.4),
-    };
+    const backgroundColor = applyOpacity(useColor(color), useTheme().bannerOpacity);
     return (
-        <View style={[styles.banner, tint, style]} {...viewProps}>
+        <View style={[styles.banner, { backgroundColor }, style]} {...viewProps}>
             <Icon name={icon} size={18} color={color} />
-            <AppText style={styles.message}>{message}</AppText>
-            {action && <Button variant="link" color={color} {...action} />}
+            <View style={styles.text}>
+                {title && <AppText variant="strong">{title}</AppText>}
+                {message && <AppText variant="detail">{message}</AppText>}
+            </View>
+            {action && <Button variant="link" {...action} />}
         </View>
     );
 }
@@ -33,11 +35,10 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: SPACING.sm + 2,
         minHeight: MIN_TOUCH_SIZE,
-        paddingHorizontal: SPACING.sm + SPACING.xs,
-        borderRadius: RADII.input,
-        borderWidth: 1,
+        paddingHorizontal: SPACING.md - 2,
+        borderRadius: RADII.list,
     },
-    message: { flex: 1, paddingVertical: SPACING.sm + 2, fontSize: 13.5, lineHeight: 19 },
+    text: { flex: 1, paddingVertical: SPACING.sm + 2 },
 });
 
 export default Banner;

@@ -1,21 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { COLORS, RADII, SPACING } from '../constants/theme';
+import { RADII, SPACING } from '../constants/theme';
+import Surface from './Surface';
 
-/** A bordered surface that spaces its children evenly. */
+/** A rounded surface that spaces its children evenly. */
 function Card({ style, ...viewProps }) {
-    return <View style={[styles.card, style]} {...viewProps} />;
+    return <Surface style={[styles.card, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({
-    card: {
-        gap: SPACING.sm + SPACING.xs,
-        padding: SPACING.md + SPACING.xs,
-        borderRadius: RADII.card,
-        borderWidth: 1,
-        borderColor: COLORS.cardBorder,
-        backgroundColor: COLORS.surface,
-    },
+    card: { gap: SPACING.sm + SPACING.xs, padding: SPACING.md + 2, borderRadius: RADII.card },
 });
 
 export default Card;

@@ -1,42 +1,41 @@
-import { StyleSheet } from 'react-native';
-
-import { COLORS, RADII, SPACING } from '../constants/theme';
+import { RADII, SPACING } from '../constants/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** A pill-shaped control, filled while `isSelected`. */
-function Chip({ label, icon, isSelected = false, ...props }) {
+/** A small filled control, tinted and outlined while `isSelected`. */
+function Chip({ label, icon, isSelected = false, style, labelStyle, ...props }) {
+    const styles = useStyles();
     return (
         <Touchable
             aria-label={label}
-            style={[styles.chip, isSelected && styles.selected]}
+            style={[styles.chip, isSelected && styles.selected, style]}
             {...props}
         >
-            {icon && (
-                <Icon name={icon} size={16} color={isSelected ? COLORS.onAccent : undefined} />
-            )}
-            <AppText variant="row" color={isSelected && COLORS.onAccent} style={styles.label}>
+            {icon && <Icon name={icon} size={16} color={isSelected ? 'text' : 'textSecondary'} />}
+            <AppText variant="link" color="text" style={[styles.label, labelStyle]}>
                 {label}
             </AppText>
         </Touchable>
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     chip: {
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
         gap: SPACING.xs + 2,
         maxWidth: '100%',
-        paddingHorizontal: SPACING.md - 2,
-        borderRadius: RADII.pill,
+        paddingHorizontal: SPACING.sm + SPACING.xs,
+        borderRadius: RADII.input,
         borderWidth: 1,
-        borderColor: COLORS.inputBorder,
+        borderColor: colors.raised,
+        backgroundColor: colors.raised,
     },
-    selected: { backgroundColor: COLORS.accent, borderColor: COLORS.accent },
-    label: { flexShrink: 1, fontSize: 14 },
-});
+    selected: { borderColor: colors.balanceLine, backgroundColor: colors.accentTint },
+    label: { flexShrink: 1 },
+}));
 
 export default Chip;

@@ -19,7 +19,7 @@ function ColumnRow({ minColumnWidth = 140, style, children }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm + SPACING.xs },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });
 
 export default ColumnRow;

@@ -1,15 +1,16 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { COLORS } from '../constants/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 
 /** A horizontal rule. */
 function Divider({ style }) {
+    const styles = useStyles();
     return <View style={[styles.divider, style]} />;
 }
 
-const styles = StyleSheet.create({
-    divider: { height: 1, backgroundColor: COLORS.divider },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+    divider: { height: 1, backgroundColor: colors.divider },
+}));
 
 export default memo(Divider);

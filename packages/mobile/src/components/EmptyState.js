@@ -1,21 +1,21 @@
 import { StyleSheet } from 'react-native';
 
-import { COLORS, SPACING } from '../constants/theme';
+import { SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
-import Icon from './Icon';
+import IconTile from './IconTile';
 
 /** An icon, one line and one action, where `action` holds the props of a button. */
-function EmptyState({ icon, title, description, action, children }) {
+function EmptyState({ icon, iconColor, title, description, action, children }) {
     return (
         <Card style={styles.card}>
-            <Icon name={icon} size={36} />
+            <IconTile icon={icon} color={iconColor} size={56} />
             <AppText variant="row" style={styles.title}>
                 {title}
             </AppText>
             {description && (
-                <AppText color={COLORS.textSecondary} style={styles.description}>
+                <AppText variant="detail" color="textSecondary" style={styles.description}>
                     {description}
                 </AppText>
             )}
@@ -26,14 +26,9 @@ function EmptyState({ icon, title, description, action, children }) {
 }
 
 const styles = StyleSheet.create({
-    card: {
-        alignItems: 'center',
-        paddingTop: SPACING.lg,
-        borderStyle: 'dashed',
-        borderColor: COLORS.inputBorder,
-    },
+    card: { alignItems: 'center', paddingTop: SPACING.lg },
     title: { fontSize: 16, lineHeight: 22, textAlign: 'center' },
-    description: { fontSize: 14, lineHeight: 20, textAlign: 'center' },
+    description: { marginTop: -SPACING.xs, textAlign: 'center' },
     action: { alignSelf: 'stretch', marginTop: SPACING.xs },
 });
 

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { COLORS } from '../constants/theme';
 import Banner from './Banner';
 
 /** Shows and announces `message`. It renders nothing while there is none. */
@@ -16,7 +15,7 @@ function ErrorBanner({ message, ...bannerProps }) {
         <Banner
             role="alert"
             icon="alert-circle-outline"
-            color={COLORS.negative}
+            color="negative"
             message={message}
             {...bannerProps}
         />

@@ -1,6 +1,6 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { COLORS, MAX_FONT_SCALE, TYPOGRAPHY } from '../constants/theme';
+import { FRACTION_SCALE, TYPOGRAPHY } from '../constants/theme';
 import { useFittedFontSize } from '../hooks/useFittedFontSize';
 import { useFormatters } from '../hooks/useFormatters';
 import AppText from './AppText';
@@ -23,28 +23,34 @@ function HeroAmount({
         maxFontSize,
         inset: CARD_INSET,
     });
+    const lineHeight = maxFontSize * 1.2;
     const isNegative = isBalance && value < 0;
     return (
         <AppText
             variant="hero"
-            color={isNegative && COLORS.negative}
-            style={[styles.amount, { fontSize, lineHeight: maxFontSize * 1.2 }]}
+            color={isNegative && 'negative'}
+            style={[styles.amount, { fontSize, lineHeight }]}
             {...textProps}
         >
             {whole}
-            <Text
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={[{ fontSize: fontSize * 0.6 }, !isNegative && styles.fraction]}
+            <AppText
+                variant="hero"
+                color={isNegative ? 'negative' : 'textSecondary'}
+                style={[
+                    styles.amount,
+                    styles.fraction,
+                    { fontSize: fontSize * FRACTION_SCALE, lineHeight },
+                ]}
             >
                 {fraction}
-            </Text>
+            </AppText>
         </AppText>
     );
 }
 
 const styles = StyleSheet.create({
     amount: { fontVariant: ['tabular-nums'] },
-    fraction: { color: COLORS.textSecondary },
+    fraction: { letterSpacing: 0 },
 });
 
 export default HeroAmount;

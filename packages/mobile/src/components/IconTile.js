@@ -1,21 +1,22 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, COLORS, RADII, TINT_OPACITY } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import Icon from './Icon';
 
 /** An icon on a rounded square in a tint of its colour. */
-function IconTile({ icon, color = COLORS.accentText, size = 40 }) {
-    const backgroundColor = applyOpacity(color, TINT_OPACITY);
+function IconTile({ icon, color = 'grey', size = 38 }) {
+    const backgroundColor = useTheme().tints[color];
+    const tileStyle = { width: size, height: size, borderRadius: size * 0.3, backgroundColor };
     return (
-        <View style={[styles.tile, { width: size, height: size, backgroundColor }]}>
-            <Icon name={icon} color={color} size={size / 2} />
+        <View style={[styles.tile, tileStyle]}>
+            <Icon name={icon} color={color} size={Math.round(size * 0.52)} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    tile: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.input },
+    tile: { alignItems: 'center', justifyContent: 'center' },
 });
 
 export default memo(IconTile);

@@ -1,32 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { COLORS, RADII, SPACING } from '../constants/theme';
+import { RADII, SPACING } from '../constants/theme';
 import Divider from './Divider';
+import Surface from './Surface';
 
-/** One row's share of a bordered group. A virtualized list wraps each of its rows in one. */
+/** One row's share of a group. A virtualized list wraps each of its rows in one. */
 function ListGroupItem({ isFirst, isLast, children }) {
     return (
-        <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
+        <Surface style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
             {!isFirst && <Divider />}
             {children}
-        </View>
+        </Surface>
     );
 }
 
 const styles = StyleSheet.create({
-    item: {
-        paddingHorizontal: SPACING.md - 2,
-        borderLeftWidth: 1,
-        borderRightWidth: 1,
-        borderColor: COLORS.cardBorder,
-        backgroundColor: COLORS.surface,
-    },
-    first: { borderTopWidth: 1, borderTopLeftRadius: RADII.list, borderTopRightRadius: RADII.list },
-    last: {
-        borderBottomWidth: 1,
-        borderBottomLeftRadius: RADII.list,
-        borderBottomRightRadius: RADII.list,
-    },
+    item: { paddingHorizontal: SPACING.md - 1 },
+    first: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
+    last: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
 });
 
 export default ListGroupItem;

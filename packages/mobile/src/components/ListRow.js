@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { COLORS, MAX_FONT_SCALE, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
@@ -45,7 +45,7 @@ function ListRow({
                 </View>
                 {trailing}
             </View>
-            {hasChevron && <Icon name="chevron-forward" size={18} color={COLORS.textSecondary} />}
+            {hasChevron && <Icon name="chevron-forward" size={16} />}
         </Container>
     );
 }
@@ -54,9 +54,9 @@ const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: SPACING.sm + SPACING.xs,
-        minHeight: 60,
-        paddingVertical: SPACING.sm + 2,
+        gap: SPACING.sm + 2,
+        minHeight: 54,
+        paddingVertical: SPACING.sm + 1,
     },
     content: {
         flex: 1,

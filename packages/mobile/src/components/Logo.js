@@ -1,11 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { LOGO_WAVES } from '../constants/logo';
-import { applyOpacity, COLORS } from '../constants/theme';
+import { applyOpacity } from '../constants/theme';
+import { createThemedStyles, useTheme } from '../hooks/useTheme';
 
 /** The Paytide mark: two rising waves on a tile. */
 function Logo({ size }) {
+    const { colors } = useTheme();
+    const styles = useStyles();
     return (
         <View aria-hidden style={[styles.tile, { borderRadius: size / 4 }]}>
             <Svg
@@ -16,19 +19,19 @@ function Logo({ size }) {
                 strokeWidth={6.5}
                 strokeLinecap="round"
             >
-                <Path d={LOGO_WAVES.lower} stroke={COLORS.accent} strokeOpacity={0.5} />
-                <Path d={LOGO_WAVES.upper} stroke={COLORS.accentText} />
+                <Path d={LOGO_WAVES.lower} stroke={colors.accent} strokeOpacity={0.5} />
+                <Path d={LOGO_WAVES.upper} stroke={colors.accentText} />
             </Svg>
         </View>
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     tile: {
         borderWidth: 1,
-        borderColor: applyOpacity(COLORS.accent, 0.4),
-        backgroundColor: applyOpacity(COLORS.accent, 0.14),
+        borderColor: applyOpacity(colors.accent, 0.4),
+        backgroundColor: applyOpacity(colors.accent, 0.14),
     },
-});
+}));
 
 export default Logo;

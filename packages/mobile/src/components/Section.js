@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 import AppText from './AppText';
 import Button from './Button';
 
 /** An uppercase heading above its children. `action` holds the props of a link button beside it. */
-function Section({ title, action, children }) {
+function Section({ title, action, style, children }) {
     return (
-        <View>
-            <View style={[styles.header, !action && styles.plainHeader]}>
-                <AppText role="heading" variant="label" style={styles.title}>
+        <View style={style}>
+            <View style={styles.header}>
+                <AppText role="heading" variant="label" style={[styles.lowered, styles.title]}>
                     {title}
                 </AppText>
-                {action && <Button variant="link" {...action} />}
+                {action && <Button variant="link" style={styles.lowered} {...action} />}
             </View>
             {children}
         </View>
@@ -20,8 +20,16 @@ function Section({ title, action, children }) {
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    plainHeader: { paddingVertical: SPACING.sm },
+    // The link's touch target extends into the gap above, so its text stays near the children.
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.sm,
+        minHeight: MIN_TOUCH_SIZE,
+        marginTop: -SPACING.sm,
+        paddingHorizontal: SPACING.xs,
+    },
+    lowered: { paddingTop: SPACING.sm + 2 },
     title: { flex: 1 },
 });
 

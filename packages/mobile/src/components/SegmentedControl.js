@@ -1,13 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { COLORS, RADII, SPACING } from '../constants/theme';
+import { FONT_FAMILIES, RADII, SPACING } from '../constants/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-/** A choice among a few `options`, each `{value, label, accessibilityLabel?}`, on one line. */
-function SegmentedControl({ label, options, value, onChange, style }) {
+/** The segments share this percentage of the width equally, and long labels take the rest. */
+const EQUAL_WIDTH_PCT = 90;
+
+/**
+ * A choice among a few `options`, each `{value, label, accessibilityLabel?}`, on one line.
+ * `isCompact` draws it lower and only as wide as its labels, with the same touch targets.
+ */
+function SegmentedControl({ label, options, value, onChange, isCompact = false, style }) {
+    const styles = useStyles();
+    const segmentStyle = isCompact
+        ? styles.compactSegment
+        : { minWidth: `${EQUAL_WIDTH_PCT / options.length}%` };
     return (
         <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+            <View style={[styles.track, isCompact && styles.compactTrack]} />
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
@@ -16,16 +28,22 @@ function SegmentedControl({ label, options, value, onChange, style }) {
                         role="radio"
                         aria-label={option.accessibilityLabel ?? option.label}
                         aria-checked={isSelected}
-                        style={styles.segment}
+                        style={[styles.segment, segmentStyle]}
                         onPress={() => onChange(option.value)}
                     >
-                        <View style={[styles.content, isSelected && styles.selected]}>
+                        <View
+                            style={[
+                                styles.content,
+                                isCompact && styles.compactContent,
+                                isSelected && styles.selected,
+                            ]}
+                        >
                             <AppText
-                                variant="row"
-                                color={isSelected ? COLORS.text : COLORS.textSecondary}
+                                variant={isCompact ? 'captionStrong' : 'link'}
+                                color={isSelected ? 'text' : 'textSecondary'}
                                 numberOfLines={1}
                                 adjustsFontSizeToFit
-                                style={styles.label}
+                                style={[styles.label, isSelected && styles.selectedLabel]}
                             >
                                 {option.label}
                             </AppText>
@@ -37,17 +55,33 @@ function SegmentedControl({ label, options, value, onChange, style }) {
     );
 }
 
-const styles = StyleSheet.create({
-    group: { flexDirection: 'row', borderRadius: RADII.list, backgroundColor: COLORS.well },
-    segment: { flexGrow: 1, flexShrink: 1, padding: 3 },
+const TRACK_PADDING = 3;
+const COMPACT_MARGIN = 7;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    group: { flexDirection: 'row', maxWidth: '100%', paddingHorizontal: TRACK_PADDING },
+    track: {
+        position: 'absolute',
+        top: 0,
+        right: 0,
+        bottom: 0,
+        left: 0,
+        borderRadius: RADII.input,
+        backgroundColor: colors.raised,
+    },
+    compactTrack: { top: COMPACT_MARGIN, bottom: COMPACT_MARGIN },
+    segment: { flexGrow: 1, flexShrink: 1, paddingVertical: TRACK_PADDING },
+    compactSegment: { paddingVertical: COMPACT_MARGIN + TRACK_PADDING },
     content: {
         flexGrow: 1,
         justifyContent: 'center',
         paddingHorizontal: SPACING.xs,
-        borderRadius: RADII.input + 1,
+        borderRadius: RADII.input - TRACK_PADDING,
     },
-    selected: { backgroundColor: COLORS.accentTint },
-    label: { fontSize: 14, textAlign: 'center' },
-});
+    compactContent: { paddingHorizontal: SPACING.sm + 2 },
+    selected: { backgroundColor: colors.selectedSegment },
+    label: { textAlign: 'center' },
+    selectedLabel: { fontFamily: FONT_FAMILIES.bold },
+}));
 
 export default SegmentedControl;

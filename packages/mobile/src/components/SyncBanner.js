@@ -47,7 +47,13 @@ function SyncBanner({ style }) {
 
     const notice = isSyncOn && getNotice();
     return notice ? (
-        <Banner aria-live="polite" icon="cloud-offline-outline" style={style} {...notice} />
+        <Banner
+            aria-live="polite"
+            icon="cloud-offline-outline"
+            color="warning"
+            style={style}
+            {...notice}
+        />
     ) : null;
 }
 

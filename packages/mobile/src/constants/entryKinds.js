@@ -1,18 +1,17 @@
-import { COLORS } from './theme';
+import { DEFAULT_ICON_KEYS, ITEM_ICONS } from './itemIcons';
 
-const TRANSFER = { icon: 'swap-horizontal', color: COLORS.transfer, amountColor: COLORS.text };
+function describeKind(kind, amountColor) {
+    const { glyph, color } = ITEM_ICONS[DEFAULT_ICON_KEYS[kind]];
+    return { icon: glyph, color, amountColor };
+}
 
-/** The icon and colours of each kind of series and timeline entry. */
+/** The glyph and the colour names of each kind of series and timeline entry. */
 export const ENTRY_KINDS = {
-    income: { icon: 'arrow-down', color: COLORS.income, amountColor: COLORS.income },
-    bill: { icon: 'receipt-outline', color: COLORS.accentText, amountColor: COLORS.text },
-    allocation: { icon: 'flag-outline', color: COLORS.savings, amountColor: COLORS.savings },
-    transfer: TRANSFER,
-    transferOut: TRANSFER,
-    transferIn: { ...TRANSFER, amountColor: COLORS.income },
-    balanceUpdate: {
-        icon: 'create-outline',
-        color: COLORS.textSecondary,
-        amountColor: COLORS.textSecondary,
-    },
+    income: describeKind('income', 'income'),
+    bill: describeKind('bill', 'text'),
+    allocation: describeKind('allocation', 'text'),
+    transfer: describeKind('transfer', 'text'),
+    transferOut: describeKind('transferOut', 'text'),
+    transferIn: describeKind('transferIn', 'income'),
+    balanceUpdate: describeKind('balanceUpdate', 'textSecondary'),
 };

@@ -1,42 +1,52 @@
-import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { DefaultTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
-import { COLORS, FONT_FAMILIES } from './theme';
+import { FONT_FAMILIES } from './theme';
 
-/** The tokens in the form that Paper and its date picker take. */
-export const PAPER_THEME = {
-    ...MD3DarkTheme,
-    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' } }),
-    colors: {
-        ...MD3DarkTheme.colors,
-        primary: COLORS.accent,
-        onPrimary: COLORS.onAccent,
-        primaryContainer: COLORS.accentTint,
-        onPrimaryContainer: COLORS.accentText,
-        background: COLORS.background,
-        onBackground: COLORS.text,
-        surface: COLORS.sheet,
-        onSurface: COLORS.text,
-        surfaceVariant: COLORS.surface,
-        onSurfaceVariant: COLORS.accentText,
-        outline: COLORS.inputBorder,
-        error: COLORS.negative,
-        backdrop: COLORS.backdrop,
-        elevation: Object.fromEntries(
-            Object.keys(MD3DarkTheme.colors.elevation).map((level) => [level, COLORS.sheet]),
-        ),
-    },
-};
+/** Returns a theme in the form that Paper and its date picker take. */
+export function createPaperTheme({ isDark, colors }) {
+    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+    return {
+        ...baseTheme,
+        fonts: configureFonts({
+            config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' },
+        }),
+        colors: {
+            ...baseTheme.colors,
+            // The date picker uses `primary` both as a fill and as text.
+            primary: colors.accentText,
+            onPrimary: colors.surface,
+            primaryContainer: colors.accentTint,
+            onPrimaryContainer: colors.text,
+            background: colors.background,
+            onBackground: colors.text,
+            surface: colors.surface,
+            onSurface: colors.text,
+            surfaceVariant: colors.raised,
+            // The date picker lowers the opacity of this colour in its month title.
+            onSurfaceVariant: colors.text,
+            outline: colors.inputBorder,
+            error: colors.negative,
+            backdrop: colors.backdrop,
+            elevation: Object.fromEntries(
+                Object.keys(baseTheme.colors.elevation).map((level) => [level, colors.surface]),
+            ),
+        },
+    };
+}
 
-/** The tokens in the form that React Navigation takes. */
-export const NAVIGATION_THEME = {
-    ...DarkTheme,
-    colors: {
-        primary: COLORS.accent,
-        background: COLORS.background,
-        card: COLORS.background,
-        text: COLORS.text,
-        border: COLORS.cardBorder,
-        notification: COLORS.accent,
-    },
-};
+/** Returns a theme in the form that React Navigation takes. */
+export function createNavigationTheme({ isDark, colors }) {
+    return {
+        dark: isDark,
+        fonts: DefaultTheme.fonts,
+        colors: {
+            primary: colors.accent,
+            background: colors.background,
+            card: colors.background,
+            text: colors.text,
+            border: colors.divider,
+            notification: colors.accent,
+        },
+    };
+}

@@ -1,9 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
+import { useMemo } from 'react';
 
-import { NAVIGATION_THEME } from '../constants/libraryThemes';
+import { createNavigationTheme } from '../constants/libraryThemes';
+import { useTheme } from '../hooks/useTheme';
 import HomeRoute from './HomeRoute';
 import { SCREENS, SHEETS } from './routes';
+import SheetBackdrop from './SheetBackdrop';
 
 const Stack = createStackNavigator();
 
@@ -17,13 +20,13 @@ function interpolateSheetStyle({ current: { progress }, layouts: { screen } }) {
         outputRange: [screen.height, 0],
         extrapolate: 'clamp',
     });
-    const opacity = progress.interpolate({ inputRange: [0, 1], outputRange: [0, 0.7] });
-    return { cardStyle: { transform: [{ translateY }] }, overlayStyle: { opacity } };
+    return { cardStyle: { transform: [{ translateY }] }, overlayStyle: { opacity: progress } };
 }
 
 const SHEET_OPTIONS = {
     presentation: 'transparentModal',
     cardOverlayEnabled: true,
+    cardOverlay: (props) => <SheetBackdrop {...props} />,
     cardStyleInterpolator: interpolateSheetStyle,
     transitionSpec: TransitionPresets.BottomSheetAndroid.transitionSpec,
     // Sheet handles the drag, because the stack's gesture would compete with scrolling.
@@ -38,8 +41,10 @@ function renderScreens(routes) {
 
 /** One stack over the tabs, which holds every editor and sheet. */
 function AppNavigator() {
+    const theme = useTheme();
+    const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
     return (
-        <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
                 <Stack.Screen name="Home" component={HomeRoute} />
                 {renderScreens(SCREENS)}

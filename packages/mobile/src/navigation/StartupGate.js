@@ -6,11 +6,11 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import FailureView from '../components/layout/FailureView';
-import { COLORS } from '../constants/theme';
+import Spinner from '../components/Spinner';
 import { useEnvironmentRefresh } from '../hooks/useEnvironmentRefresh';
 import { selectStatus } from '../store/sessionSlice';
 import { loadStoredData } from '../store/startup';
@@ -43,14 +43,7 @@ function StartupGate({ children }) {
     }, [isLoading]);
 
     if (isLoading) {
-        return (
-            <ActivityIndicator
-                aria-label={t('common.loading')}
-                size="large"
-                color={COLORS.accent}
-                style={styles.indicator}
-            />
-        );
+        return <Spinner label={t('common.loading')} size="large" style={styles.indicator} />;
     }
     if (status !== 'ready') {
         return (

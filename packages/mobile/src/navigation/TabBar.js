@@ -1,12 +1,11 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
-import { applyOpacity, COLORS, RADII, SPACING } from '../constants/theme';
+import { applyOpacity, RADII, SPACING } from '../constants/theme';
+import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import TabButton from './TabButton';
-
-const FADE_COLORS = [applyOpacity(COLORS.background, 0), COLORS.background];
 
 /** iOS maps neither 'tablist' nor 'tab', and announces the children of a 'tabbar' as tabs. */
 const TAB_LIST_ROLE = Platform.select({
@@ -16,6 +15,8 @@ const TAB_LIST_ROLE = Platform.select({
 
 /** The floating pill of tabs. It reports its height, so that content can scroll clear of it. */
 function TabBar({ state, descriptors, navigation, insets }) {
+    const { colors } = useTheme();
+    const styles = useStyles();
     const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
     return (
@@ -23,7 +24,11 @@ function TabBar({ state, descriptors, navigation, insets }) {
             style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
             onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
         >
-            <LinearGradient colors={FADE_COLORS} locations={[0, 0.6]} style={styles.fade} />
+            <LinearGradient
+                colors={[applyOpacity(colors.background, 0), colors.background]}
+                locations={[0, 0.5]}
+                style={styles.fade}
+            />
             <View {...TAB_LIST_ROLE} style={styles.bar}>
                 {state.routes.map(({ key, name }, index) => (
                     <TabButton
@@ -41,7 +46,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     container: {
         position: 'absolute',
         left: 0,
@@ -51,16 +56,23 @@ const styles = StyleSheet.create({
         paddingTop: SPACING.sm,
         pointerEvents: 'box-none',
     },
-    fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    fade: {
+        position: 'absolute',
+        top: -SPACING.lg,
+        right: 0,
+        bottom: 0,
+        left: 0,
+        pointerEvents: 'none',
+    },
     bar: {
         flexDirection: 'row',
         padding: 5,
         borderRadius: RADII.pill,
-        borderWidth: 1.5,
-        borderColor: applyOpacity(COLORS.accent, 0.4),
-        backgroundColor: COLORS.background,
-        boxShadow: `0 4px 16px ${COLORS.accentTint}`,
+        borderWidth: 1,
+        borderColor: colors.divider,
+        backgroundColor: colors.surface,
+        boxShadow: `0 6px 16px ${colors.shadow}`,
     },
-});
+}));
 
 export default TabBar;

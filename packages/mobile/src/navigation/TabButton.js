@@ -1,14 +1,15 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
-import { COLORS, RADII, SPACING } from '../constants/theme';
+import { RADII, SPACING } from '../constants/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 
 /** One tab of TabBar. `navigation` is that of the tab navigator. */
 function TabButton({ navigation, routeKey, routeName, title, icon, isSelected }) {
-    const color = isSelected ? COLORS.onAccent : COLORS.accent;
+    const styles = useStyles();
+    const color = isSelected ? 'onAccent' : 'textSecondary';
 
     function selectTab() {
         const event = navigation.emit({
@@ -39,17 +40,19 @@ function TabButton({ navigation, routeKey, routeName, title, icon, isSelected })
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     tab: {
         flexGrow: 1,
+        // Nearly equal widths, which leave the longest title room on a narrow screen.
+        minWidth: '19%',
         alignItems: 'center',
         justifyContent: 'center',
         gap: 2,
-        height: 54,
+        height: 52,
         paddingHorizontal: SPACING.xs,
         borderRadius: RADII.pill,
     },
-    selected: { backgroundColor: COLORS.accent },
-});
+    selected: { backgroundColor: colors.accent },
+}));
 
 export default memo(TabButton);

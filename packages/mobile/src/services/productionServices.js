@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytesAsync, randomUUID } from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Appearance } from 'react-native';
 
 import { createDatabase, DATABASE_NAME } from './database/database';
 import { device } from './device';
@@ -13,6 +14,7 @@ import { widgetBridge } from './widgetBridge';
 
 /** Everything outside the app that it depends on, as a phone provides it. */
 export const productionServices = {
+    appearance: Appearance,
     clock: { now: () => Date.now() },
     createId: randomUUID,
     database: createDatabase(() => openDatabaseAsync(DATABASE_NAME)),

@@ -5,8 +5,11 @@ const STORAGE_KEY = 'paytide.settings';
 /** Scope id of the view that sums several accounts. Any other scope id is an account id. */
 export const COMBINED_SCOPE_ID = 'combined';
 
+export const APPEARANCES = ['system', 'dark', 'light'];
+
 /** A missing or invalid field takes its default, so one bad value cannot reset the others. */
 export const settingsSchema = z.object({
+    appearance: z.enum(APPEARANCES).catch('system'),
     /** 0 is Sunday and 1 is Monday; null follows the device. */
     weekStart: z.literal([0, 1]).nullable().catch(null),
     activeScopeId: z.string().nullable().catch(null),

@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
+import { addAppearanceListeners } from './appearanceListeners';
 import { recordsReducer } from './recordsSlice';
 import { addReminderListeners } from './reminderListeners';
 import { sandboxReducer } from './sandbox/sandboxSlice';
@@ -12,6 +13,7 @@ import { addWidgetListeners } from './widgetListeners';
 /** Creates the store. Thunks and listeners receive `services` as their extra argument. */
 export function createStore(services) {
     const listeners = createListenerMiddleware({ extra: services });
+    addAppearanceListeners(listeners.startListening);
     addReminderListeners(listeners.startListening);
     addSyncListeners(listeners.startListening);
     addWidgetListeners(listeners.startListening);

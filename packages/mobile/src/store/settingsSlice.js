@@ -14,6 +14,7 @@ export const { settingsChanged } = settingsSlice.actions;
 export const settingsReducer = settingsSlice.reducer;
 
 export const selectSettings = (state) => state.settings;
+export const selectAppearance = (state) => state.settings.appearance;
 
 /** Applies `changes` at once and stores them. Rejects when the storage write fails. */
 export function updateSettings(changes) {

@@ -20,8 +20,9 @@ const PLOT_INSET = LABEL_HEIGHT / 2;
 
 /**
  * A chart of daily amounts from `fromDate`. Each of `series` is `{label, values, color, isDashed?,
- * hasFill?}`, with one value per day. `height` includes the date labels, `summary` is the text for
- * screen readers, and `markerDate` puts a dot on the first series.
+ * hasFill?}`, with one value per day and the name of a theme colour. `height` includes the date
+ * labels, `summary` is the text for screen readers, and `markerDate` puts a dot on
+ * the first series.
  */
 function BalanceChart({ fromDate, series, height, summary, markerDate, currency }) {
     const { t } = useTranslation();

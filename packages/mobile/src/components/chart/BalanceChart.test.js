@@ -3,7 +3,6 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Provider } from 'react-redux';
 
 import { createTestStore } from '../../../testing/testServices';
-import { COLORS } from '../../constants/theme';
 import BalanceChart from './BalanceChart';
 
 async function renderChart(values, settings) {
@@ -12,7 +11,7 @@ async function renderChart(values, settings) {
         <Provider store={store}>
             <BalanceChart
                 fromDate="2027-01-13"
-                series={[{ label: 'Balance', values, color: COLORS.accent }]}
+                series={[{ label: 'Balance', values, color: 'balanceLine' }]}
                 height={100}
                 summary="Three days"
             />

@@ -1,11 +1,12 @@
 import { Fragment, useId } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { COLORS } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { createSeriesPaths } from './chartGeometry';
 
 /** The drawing of BalanceChart: grid lines, the zero line, each series and an optional marker. */
 function ChartPlot({ series, axis, scale, plot, markerIndex, width, height }) {
+    const { colors } = useTheme();
     const gradientId = useId();
     const zeroY = Math.min(Math.max(scale.getY(0), plot.top), plot.bottom);
     const lineEnds = { x1: plot.left, x2: plot.right };
@@ -18,7 +19,7 @@ function ChartPlot({ series, axis, scale, plot, markerIndex, width, height }) {
                     y={zeroY}
                     width={plot.right - plot.left}
                     height={plot.bottom - zeroY}
-                    fill={COLORS.negative}
+                    fill={colors.negative}
                     fillOpacity={0.08}
                 />
             )}
@@ -28,7 +29,7 @@ function ChartPlot({ series, axis, scale, plot, markerIndex, width, height }) {
                     {...lineEnds}
                     y1={scale.getY(tick)}
                     y2={scale.getY(tick)}
-                    stroke={tick === 0 && axis.min < 0 ? COLORS.textSecondary : COLORS.divider}
+                    stroke={tick === 0 && axis.min < 0 ? colors.textSecondary : colors.divider}
                 />
             ))}
             {series.map(({ label, values, color, isDashed, hasFill }, index) => {
@@ -44,18 +45,26 @@ function ChartPlot({ series, axis, scale, plot, markerIndex, width, height }) {
                                         x2={0}
                                         y2={zeroY}
                                     >
-                                        <Stop offset={0} stopColor={color} stopOpacity={0.32} />
-                                        <Stop offset={1} stopColor={color} stopOpacity={0.02} />
+                                        <Stop
+                                            offset={0}
+                                            stopColor={colors[color]}
+                                            stopOpacity={0.32}
+                                        />
+                                        <Stop
+                                            offset={1}
+                                            stopColor={colors[color]}
+                                            stopOpacity={0.02}
+                                        />
                                     </LinearGradient>
                                 </Defs>
                                 <Path d={area} fill={`url(#${gradientId}${index})`} />
                             </>
                         )}
-                        {band && <Path d={band} fill={color} fillOpacity={0.16} />}
+                        {band && <Path d={band} fill={colors[color]} fillOpacity={0.16} />}
                         <Path
                             d={line}
                             fill="none"
-                            stroke={color}
+                            stroke={colors[color]}
                             strokeWidth={2}
                             strokeLinejoin="round"
                             strokeDasharray={isDashed ? [4, 4] : undefined}
@@ -68,8 +77,8 @@ function ChartPlot({ series, axis, scale, plot, markerIndex, width, height }) {
                     cx={scale.getX(markerIndex)}
                     cy={scale.getY(markerValue)}
                     r={5}
-                    fill={markerValue < 0 ? COLORS.negative : COLORS.text}
-                    stroke={COLORS.surface}
+                    fill={markerValue < 0 ? colors.negative : colors.text}
+                    stroke={colors.surface}
                     strokeWidth={2}
                 />
             )}

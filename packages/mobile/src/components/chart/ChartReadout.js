@@ -2,8 +2,9 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { addDays } from '../../utils/calendar';
 import Amount from '../Amount';
 import AppText from '../AppText';
@@ -17,6 +18,8 @@ const VERTICAL_THRESHOLD = 10;
 
 /** Covers the plot, and shows the date and the amounts under the finger, above the chart. */
 function ChartReadout({ fromDate, series, scale, currency }) {
+    const styles = useStyles();
+    const { colors } = useTheme();
     const { formatDate } = useFormatters();
     const [index, setIndex] = useState(null);
     const gesture = useMemo(() => {
@@ -46,7 +49,7 @@ function ChartReadout({ fromDate, series, scale, currency }) {
                                     {
                                         left: scale.getX(index),
                                         top: scale.getY(values[index]),
-                                        backgroundColor: color,
+                                        backgroundColor: colors[color],
                                     },
                                 ]}
                             />
@@ -79,13 +82,13 @@ function ChartReadout({ fromDate, series, scale, currency }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     cursor: {
         position: 'absolute',
         top: 0,
         bottom: 0,
         width: 1,
-        backgroundColor: COLORS.textSecondary,
+        backgroundColor: colors.textSecondary,
     },
     dot: {
         position: 'absolute',
@@ -94,7 +97,7 @@ const styles = StyleSheet.create({
         margin: -DOT_SIZE / 2,
         borderRadius: RADII.pill,
         borderWidth: 2,
-        borderColor: COLORS.surface,
+        borderColor: colors.surface,
     },
     track: { position: 'absolute', bottom: '100%', left: 0, right: 0, flexDirection: 'row' },
     box: {
@@ -103,10 +106,10 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.xs + 2,
         borderRadius: RADII.input,
         borderWidth: 1,
-        borderColor: COLORS.inputBorder,
-        backgroundColor: COLORS.sheet,
+        borderColor: colors.track,
+        backgroundColor: colors.raised,
     },
     amount: { marginLeft: 'auto' },
-});
+}));
 
 export default ChartReadout;

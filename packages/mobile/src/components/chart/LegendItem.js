@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { SPACING } from '../../constants/theme';
+import { useColor } from '../../hooks/useTheme';
 import AppText from '../AppText';
 
 const SWATCH_WIDTH = 14;
@@ -15,7 +16,7 @@ function LegendItem({ label, color, isDashed, children }) {
                     x2={SWATCH_WIDTH}
                     y1={1}
                     y2={1}
-                    stroke={color}
+                    stroke={useColor(color)}
                     strokeWidth={2}
                     strokeDasharray={isDashed ? [3, 2.5] : undefined}
                 />

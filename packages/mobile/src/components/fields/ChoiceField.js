@@ -1,8 +1,7 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import Chip from '../Chip';
+import WrapRow from '../WrapRow';
 import Field from './Field';
 
 /** A form value chosen from chips, one per `{value, label}` option. `children` follow the chips. */
@@ -10,7 +9,7 @@ function ChoiceField({ control, name, label, hint, options, children }) {
     const { field, fieldState } = useController({ control, name });
     return (
         <Field label={label} hint={hint} error={fieldState.error}>
-            <View role="radiogroup" aria-label={label} style={styles.chips}>
+            <WrapRow role="radiogroup" aria-label={label}>
                 {options.map((option) => (
                     <Chip
                         key={option.value}
@@ -22,13 +21,9 @@ function ChoiceField({ control, name, label, hint, options, children }) {
                     />
                 ))}
                 {children}
-            </View>
+            </WrapRow>
         </Field>
     );
 }
-
-const styles = StyleSheet.create({
-    chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-});
 
 export default ChoiceField;

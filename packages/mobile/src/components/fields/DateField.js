@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import DatePickerDialog from '../overlays/DatePickerDialog';
-import Field from './Field';
-import PickerButton from './PickerButton';
+import FormRow from './FormRow';
 
 /**
- * A 'YYYY-MM-DD' value of a form. With `emptyLabel` the date is optional, and that text stands for
- * null. `onSelect` runs after the value changes.
+ * A 'YYYY-MM-DD' value of a form, as a row of a ListGroup. With `emptyLabel` the date is optional,
+ * and that text stands for null. `onSelect` runs after the value changes.
  */
 function DateField({
     control,
@@ -34,13 +33,16 @@ function DateField({
     }
 
     return (
-        <Field label={label} hint={hint} error={fieldState.error}>
-            <PickerButton
+        <>
+            <FormRow
                 label={label}
-                text={field.value && formatDate(field.value, 'monthDayYear')}
-                placeholder={emptyLabel ?? t('common.chooseDate')}
-                icon="calendar-outline"
-                isInvalid={fieldState.invalid}
+                value={
+                    field.value
+                        ? formatDate(field.value, 'monthDayYear')
+                        : (emptyLabel ?? t('common.chooseDate'))
+                }
+                hint={hint}
+                error={fieldState.error}
                 disabled={disabled}
                 onPress={() => setIsOpen(true)}
             />
@@ -55,7 +57,7 @@ function DateField({
                     onDismiss={() => setIsOpen(false)}
                 />
             )}
-        </Field>
+        </>
     );
 }
 

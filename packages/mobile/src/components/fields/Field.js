@@ -8,7 +8,7 @@ import FieldMessage from './FieldMessage';
 function Field({ label, hint, error, children }) {
     return (
         <View style={styles.field}>
-            <AppText aria-hidden variant="caption">
+            <AppText aria-hidden variant="label" style={styles.label}>
                 {label}
             </AppText>
             {children}
@@ -19,6 +19,7 @@ function Field({ label, hint, error, children }) {
 
 const styles = StyleSheet.create({
     field: { gap: SPACING.xs + 2 },
+    label: { paddingHorizontal: SPACING.xs },
 });
 
 export default Field;

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { COLORS } from '../../constants/theme';
 import AppText from '../AppText';
 
 /** The text under a field. The message of `error` is a key of the `validation` strings. */
@@ -8,7 +7,7 @@ function FieldMessage({ hint, error, style }) {
     const { t } = useTranslation();
     if (error) {
         return (
-            <AppText role="alert" variant="caption" color={COLORS.negative} style={style}>
+            <AppText role="alert" variant="caption" color="negative" style={style}>
                 {t([`validation.${error.message}`, 'validation.valueInvalid'])}
             </AppText>
         );

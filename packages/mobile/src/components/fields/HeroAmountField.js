@@ -1,24 +1,25 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { Pressable, TextInput, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import {
     applyOpacity,
-    COLORS,
     FONT_FAMILIES,
+    FRACTION_SCALE,
     MIN_TOUCH_SIZE,
     RADII,
     SPACING,
 } from '../../constants/theme';
 import { useFittedFontSize } from '../../hooks/useFittedFontSize';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { selectLocale } from '../../store/sessionSlice';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
-import { formatTypedAmount, getCurrencyAffixes } from './amountDisplay';
+import { getCurrencyAffixes, splitTypedAmount } from './amountDisplay';
 import FieldMessage from './FieldMessage';
-import { fieldStyles, TEXT_INPUT_PROPS } from './fieldStyles';
+import { fieldStyles, useTextInputProps } from './fieldStyles';
 
 const MINUS_SIGN = '−';
 const LEADING_MINUS = /^\s*[-−]/;
@@ -38,6 +39,8 @@ function HeroAmountField({
     ...inputProps
 }) {
     const { t } = useTranslation();
+    const styles = useStyles();
+    const sharedProps = useTextInputProps();
     const locale = useSelector(selectLocale);
     const {
         field: { ref, value, onChange, onBlur },
@@ -50,14 +53,14 @@ function HeroAmountField({
     const sign = hasSignControl && LEADING_MINUS.test(value) ? MINUS_SIGN : '';
     const digits = sign ? value.replace(LEADING_MINUS, '') : value;
     const { prefix, suffix } = getCurrencyAffixes({ locale, currency });
-    const formattedDigits = isFocused ? null : formatTypedAmount(digits, { locale, currency });
-    const figure = formattedDigits ?? (digits || PLACEHOLDER);
+    const formattedParts = isFocused ? null : splitTypedAmount(digits, { locale, currency });
+    const { whole, fraction } = formattedParts ?? { whole: digits || PLACEHOLDER, fraction: '' };
     const fontSize = useFittedFontSize({
-        characterCount: sign.length + (prefix ?? suffix).length + figure.length + 1,
-        maxFontSize: 44,
+        characterCount: sign.length + (prefix ?? suffix).length + (whole + fraction).length + 1,
+        maxFontSize: 42,
         inset: SPACING.xl + SPACING.lg + (hasSignControl ? MIN_TOUCH_SIZE + SPACING.md : 0),
     });
-    const textStyle = [styles.text, { fontSize }, sign && { color: COLORS.negative }];
+    const textStyle = [styles.text, { fontSize }, sign && styles.negative];
 
     return (
         // The input is only as wide as its digits, so a tap anywhere on the field focuses it.
@@ -96,13 +99,23 @@ function HeroAmountField({
                             textStyle,
                             styles.line,
                             styles.sizer,
-                            !formattedDigits && styles.hidden,
+                            !formattedParts && styles.hidden,
                         ]}
                     >
-                        {figure}
+                        {whole}
+                        <AppText
+                            color={sign ? 'negative' : 'textSecondary'}
+                            style={[
+                                styles.fraction,
+                                styles.line,
+                                { fontSize: fontSize * FRACTION_SCALE },
+                            ]}
+                        >
+                            {fraction}
+                        </AppText>
                     </AppText>
                     <TextInput
-                        {...TEXT_INPUT_PROPS}
+                        {...sharedProps}
                         ref={inputRef}
                         aria-label={label}
                         inputMode="decimal"
@@ -113,7 +126,7 @@ function HeroAmountField({
                             fieldStyles.input,
                             textStyle,
                             styles.input,
-                            formattedDigits && styles.transparentText,
+                            formattedParts && styles.transparentText,
                         ]}
                         value={digits}
                         onChangeText={(text) =>
@@ -138,8 +151,8 @@ function HeroAmountField({
     );
 }
 
-const styles = StyleSheet.create({
-    field: { alignItems: 'center', paddingVertical: SPACING.sm },
+const useStyles = createThemedStyles(({ colors }) => ({
+    field: { alignItems: 'center', paddingTop: SPACING.sm },
     row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
     // The padding balances the sizer's, so that the figure is centred under its label.
     balancedRow: { paddingLeft: SPACING.lg },
@@ -148,10 +161,11 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         marginRight: SPACING.sm + SPACING.xs,
         borderRadius: RADII.pill,
-        borderWidth: 1,
-        borderColor: COLORS.inputBorder,
+        backgroundColor: colors.raised,
     },
-    text: { fontFamily: FONT_FAMILIES.bold },
+    text: { color: colors.text, fontFamily: FONT_FAMILIES.bold, letterSpacing: -1 },
+    negative: { color: colors.negative },
+    fraction: { fontFamily: FONT_FAMILIES.bold, letterSpacing: 0 },
     // The input has no line height, which on iOS would push its text below the prefix.
     line: { lineHeight: 56 },
     inputFrame: { flexShrink: 1, minWidth: MIN_TOUCH_SIZE },
@@ -160,9 +174,9 @@ const styles = StyleSheet.create({
     hidden: { opacity: 0 },
     suffix: { marginLeft: -SPACING.md },
     // Screen readers skip a view without opacity, so only the input's text is hidden.
-    transparentText: { color: applyOpacity(COLORS.text, 0) },
+    transparentText: { color: applyOpacity(colors.text, 0) },
     input: { position: 'absolute', width: '100%', height: '100%' },
     message: { textAlign: 'center' },
-});
+}));
 
 export default HeroAmountField;

@@ -1,24 +1,22 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
-import { COLORS, FONT_FAMILIES, TYPOGRAPHY } from '../../constants/theme';
+import { FONT_FAMILIES, RADII, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
-import { fieldStyles, TEXT_INPUT_PROPS } from './fieldStyles';
+import Surface from '../Surface';
+import { fieldStyles, INPUT_HEIGHT, useTextInputProps } from './fieldStyles';
 
 /** A bordered text input, with optional fixed text before and after the value. */
 function Input({ prefix, suffix, isInvalid = false, onBlur, style, ...inputProps }) {
+    const styles = useStyles();
+    const sharedProps = useTextInputProps();
     const [isFocused, setIsFocused] = useState(false);
     return (
-        <View
-            style={[
-                fieldStyles.box,
-                isFocused && fieldStyles.focused,
-                isInvalid && fieldStyles.invalid,
-            ]}
-        >
-            {prefix && <AppText color={COLORS.textSecondary}>{prefix}</AppText>}
+        <Surface style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+            {prefix && <AppText color="textSecondary">{prefix}</AppText>}
             <TextInput
-                {...TEXT_INPUT_PROPS}
+                {...sharedProps}
                 style={[fieldStyles.input, styles.input, style]}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => {
@@ -27,19 +25,32 @@ function Input({ prefix, suffix, isInvalid = false, onBlur, style, ...inputProps
                 }}
                 {...inputProps}
             />
-            {suffix && <AppText color={COLORS.textSecondary}>{suffix}</AppText>}
-        </View>
+            {suffix && <AppText color="textSecondary">{suffix}</AppText>}
+        </Surface>
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+    box: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.xs,
+        minHeight: INPUT_HEIGHT,
+        paddingHorizontal: SPACING.md - 2,
+        borderRadius: RADII.input,
+        borderWidth: 1,
+        borderColor: colors.inputBorder,
+    },
+    focused: { borderColor: colors.accentText },
+    invalid: { borderColor: colors.negative },
     input: {
         flex: 1,
         alignSelf: 'stretch',
         minWidth: 0,
+        color: colors.text,
         fontFamily: FONT_FAMILIES.regular,
         fontSize: TYPOGRAPHY.body.fontSize,
     },
-});
+}));
 
 export default Input;

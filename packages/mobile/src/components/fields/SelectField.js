@@ -3,14 +3,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import OptionDialog from '../overlays/OptionDialog';
-import Field from './Field';
-import PickerButton from './PickerButton';
+import FormRow from './FormRow';
 
-/** A form value that is picked from a list of OptionDialog `options`. */
+/** A form value that is picked from OptionDialog `options`, as a row of a ListGroup. */
 function SelectField({ control, name, label, hint, options }) {
     const { t } = useTranslation();
     const { field, fieldState } = useController({ control, name });
     const [isOpen, setIsOpen] = useState(false);
+    const selectedOption = options.find((option) => option.value === field.value);
 
     function selectValue(value) {
         setIsOpen(false);
@@ -18,13 +18,12 @@ function SelectField({ control, name, label, hint, options }) {
     }
 
     return (
-        <Field label={label} hint={hint} error={fieldState.error}>
-            <PickerButton
+        <>
+            <FormRow
                 label={label}
-                text={options.find((option) => option.value === field.value)?.label}
-                placeholder={t('common.choose')}
-                icon="chevron-down"
-                isInvalid={fieldState.invalid}
+                value={selectedOption?.label ?? t('common.choose')}
+                hint={hint}
+                error={fieldState.error}
                 onPress={() => setIsOpen(true)}
             />
             {isOpen && (
@@ -36,7 +35,7 @@ function SelectField({ control, name, label, hint, options }) {
                     onDismiss={() => setIsOpen(false)}
                 />
             )}
-        </Field>
+        </>
     );
 }
 

@@ -1,6 +1,5 @@
-import { getCurrencyDecimals } from '../../utils/currencies';
 import { parseAmount } from '../../utils/money';
-import { formatMoney, getCurrencySymbol } from '../../utils/moneyFormat';
+import { formatMoney, getCurrencySymbol, splitMoney } from '../../utils/moneyFormat';
 
 /** Returns `{prefix, suffix}`: the currency's symbol on the locale's side, and null on the other. */
 export function getCurrencyAffixes(moneyOptions) {
@@ -11,16 +10,15 @@ export function getCurrencyAffixes(moneyOptions) {
 }
 
 /**
- * Formats typed `text` with grouping, without a symbol or a zero fraction: "1,650", "1,412.30".
+ * Formats typed `text` as `{whole, fraction}` without a currency symbol, such as "1,412" and ".30".
  * Returns null when `text` is not an amount.
  */
-export function formatTypedAmount(text, moneyOptions) {
+export function splitTypedAmount(text, moneyOptions) {
     const amount = parseAmount(text, moneyOptions);
     if (amount === null) {
         return null;
     }
-    const wholeUnits = amount % 10 ** getCurrencyDecimals(moneyOptions.currency) === 0;
-    return formatMoney(amount, { ...moneyOptions, wholeUnits })
-        .replace(getCurrencySymbol(moneyOptions), '')
-        .trim();
+    const removeSymbol = (part) => part.replace(getCurrencySymbol(moneyOptions), '').trim();
+    const { whole, fraction } = splitMoney(amount, moneyOptions);
+    return { whole: removeSymbol(whole), fraction: removeSymbol(fraction) };
 }

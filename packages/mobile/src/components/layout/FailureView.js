@@ -1,11 +1,12 @@
-import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import EmptyState from '../EmptyState';
 
 /** Replaces the whole app when it cannot continue. It takes the props of EmptyState. */
 function FailureView(props) {
+    const styles = useStyles();
     return (
         <SafeAreaView style={styles.screen}>
             <EmptyState icon="alert-circle-outline" {...props} />
@@ -13,13 +14,13 @@ function FailureView(props) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     screen: {
         flex: 1,
         justifyContent: 'center',
         padding: SPACING.md,
-        backgroundColor: COLORS.background,
+        backgroundColor: colors.background,
     },
-});
+}));
 
 export default FailureView;

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useGoBack } from '../../hooks/useGoBack';
+import { createThemedStyles } from '../../hooks/useTheme';
 import IconButton from '../IconButton';
 import { useToastDismissal } from '../overlays/ToastHost';
 import Footer from './Footer';
@@ -16,6 +17,7 @@ import KeyboardAvoidingFrame from './KeyboardAvoidingFrame';
  */
 function Screen({ title, headerAction, footer, children }) {
     const { t } = useTranslation();
+    const styles = useStyles();
     const goBack = useGoBack();
     const insets = useSafeAreaInsets();
     useToastDismissal();
@@ -25,7 +27,7 @@ function Screen({ title, headerAction, footer, children }) {
                 <IconButton
                     icon="arrow-back"
                     label={t('common.back')}
-                    color={COLORS.text}
+
                     onPress={goBack}
                 />
                 <FrameTitle numberOfLines={1} style={styles.title}>
@@ -39,11 +41,11 @@ function Screen({ title, headerAction, footer, children }) {
     );
 }
 
-const styles = StyleSheet.create({
-    screen: { flex: 1, backgroundColor: COLORS.background },
+const useStyles = createThemedStyles(({ colors }) => ({
+    screen: { flex: 1, backgroundColor: colors.background },
     header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs + 2 },
     title: { flex: 1, textAlign: 'center' },
     action: { minWidth: MIN_TOUCH_SIZE },
-});
+}));
 
 export default Screen;

@@ -8,7 +8,6 @@ function ScreenList({ contentContainerStyle, ...listProps }) {
     return (
         <FlatList
             contentContainerStyle={[contentStyle, contentContainerStyle]}
-            indicatorStyle="white"
             keyboardShouldPersistTaps="handled"
             windowSize={5}
             {...listProps}

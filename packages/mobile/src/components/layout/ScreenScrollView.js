@@ -39,7 +39,6 @@ function ScreenScrollView({ gap = SPACING.sm + SPACING.xs, children }) {
         <ScrollView
             ref={scrollViewRef}
             style={styles.scrollView}
-            indicatorStyle="white"
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={100}
             onLayout={({ nativeEvent }) => {

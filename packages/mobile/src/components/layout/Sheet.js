@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, PanResponder, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import { useGoBack } from '../../hooks/useGoBack';
+import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import { useToastDismissal } from '../overlays/ToastHost';
+import { SurfaceContext } from '../Surface';
 import Footer from './Footer';
 import FrameTitle from './FrameTitle';
 import KeyboardAvoidingFrame from './KeyboardAvoidingFrame';
@@ -51,6 +53,7 @@ function useDragToDismiss() {
  */
 function Sheet({ title, subtitle, leading, headerAction, footer, children }) {
     const { t } = useTranslation();
+    const styles = useStyles();
     const goBack = useGoBack();
     const { top } = useSafeAreaInsets();
     const { translateY, panHandlers } = useDragToDismiss();
@@ -80,41 +83,41 @@ function Sheet({ title, subtitle, leading, headerAction, footer, children }) {
                         {headerAction}
                     </View>
                 </View>
-                {children}
-                <Footer>{footer}</Footer>
+                <SurfaceContext value="surface">
+                    {children}
+                    <Footer>{footer}</Footer>
+                </SurfaceContext>
             </Animated.View>
         </KeyboardAvoidingFrame>
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     container: { flex: 1 },
     backdrop: { flexGrow: 1 },
     sheet: {
         flexShrink: 1,
         borderTopLeftRadius: RADII.card,
         borderTopRightRadius: RADII.card,
-        borderTopWidth: 1,
-        borderColor: COLORS.inputBorder,
-        backgroundColor: COLORS.sheet,
+        backgroundColor: colors.surface,
     },
     handle: {
         alignSelf: 'center',
         width: 38,
         height: 4,
-        marginTop: SPACING.sm + 2,
+        marginTop: SPACING.sm,
         borderRadius: RADII.pill,
-        backgroundColor: COLORS.track,
+        backgroundColor: colors.track,
     },
     header: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.sm + SPACING.xs,
-        minHeight: 60,
+        minHeight: 52,
         paddingHorizontal: SPACING.md,
         paddingVertical: SPACING.sm,
     },
     titles: { flex: 1 },
-});
+}));
 
 export default Sheet;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { selectScope } from '../../store/selectors';
 import { selectUnreadableRowCount } from '../../store/sessionSlice';
 import AccountAvatar from '../AccountAvatar';
@@ -33,7 +33,7 @@ function TabScreen({ title, children }) {
                 >
                     <AccountAvatar account={account} />
                     <View style={styles.shrink}>
-                        <AppText variant="caption" color={COLORS.accentText} numberOfLines={1}>
+                        <AppText variant="caption" numberOfLines={1}>
                             {title}
                         </AppText>
                         <View style={styles.name}>
@@ -58,6 +58,8 @@ function TabScreen({ title, children }) {
             <SyncBanner style={styles.notice} />
             {unreadableRowCount > 0 && (
                 <Banner
+                    icon="alert-circle-outline"
+                    color="warning"
                     message={t('startup.unreadableRows', { count: unreadableRowCount })}
                     style={styles.notice}
                 />
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
         paddingRight: SPACING.xs + 2,
         paddingVertical: SPACING.sm + 2,
     },
-    switcher: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + SPACING.xs },
+    switcher: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2 },
     name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     shrink: { flexShrink: 1 },
     notice: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },

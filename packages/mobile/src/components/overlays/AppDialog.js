@@ -2,9 +2,11 @@ import { useEffect } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import FrameTitle from '../layout/FrameTitle';
 import KeyboardAvoidingFrame from '../layout/KeyboardAvoidingFrame';
+import { SurfaceContext } from '../Surface';
 import { useDialogRegistration } from './DialogHost';
 
 const MAX_WIDTH = 380;
@@ -12,6 +14,7 @@ const WINDOW_WIDTH_RATIO = 0.94;
 
 /** A modal dialog, open for as long as it is mounted. A tap outside or Back calls `onDismiss`. */
 function AppDialog({ title, onDismiss, contentStyle, children }) {
+    const styles = useStyles();
     const isCovered = useDialogRegistration();
     const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_RATIO, MAX_WIDTH);
     useEffect(() => Keyboard.dismiss(), []);
@@ -23,7 +26,9 @@ function AppDialog({ title, onDismiss, contentStyle, children }) {
                     <Dialog visible style={[styles.dialog, { width }]} onDismiss={onDismiss}>
                         <View role="alertdialog" aria-modal aria-label={title} style={styles.body}>
                             <FrameTitle style={styles.title}>{title}</FrameTitle>
-                            <View style={[styles.content, contentStyle]}>{children}</View>
+                            <View style={[styles.content, contentStyle]}>
+                                <SurfaceContext value="surface">{children}</SurfaceContext>
+                            </View>
                         </View>
                     </Dialog>
                 </View>
@@ -34,7 +39,7 @@ function AppDialog({ title, onDismiss, contentStyle, children }) {
 
 const PADDING = SPACING.md + SPACING.xs;
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     container: { flex: 1 },
     // On iOS, Paper splits these over two views: `width` and `flexShrink` go to the outer one, and
     // each maximum to the inner one, where a percentage refers to the outer.
@@ -46,11 +51,11 @@ const styles = StyleSheet.create({
         alignSelf: 'center',
         borderRadius: RADII.card,
         borderWidth: 1,
-        borderColor: COLORS.cardBorder,
+        borderColor: colors.divider,
     },
     body: { flexShrink: 1, paddingBottom: PADDING },
     title: { paddingHorizontal: PADDING, paddingBottom: SPACING.sm },
     content: { flexShrink: 1, gap: SPACING.sm + 2, paddingHorizontal: PADDING },
-});
+}));
 
 export default AppDialog;

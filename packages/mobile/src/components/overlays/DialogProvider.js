@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useEffect, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import AppDialog from './AppDialog';
@@ -41,7 +41,7 @@ function DialogProvider({ children }) {
                 <AppDialog title={request.title} onDismiss={() => closeDialog(null)}>
                     <ScrollView contentContainerStyle={styles.content}>
                         {request.message && (
-                            <AppText color={COLORS.textSecondary} style={styles.message}>
+                            <AppText color="textSecondary" style={styles.message}>
                                 {request.message}
                             </AppText>
                         )}
@@ -53,7 +53,7 @@ function DialogProvider({ children }) {
                             />
                         ))}
                         <Button
-                            variant="link"
+                            variant="secondary"
                             label={request.cancelLabel ?? t('common.cancel')}
                             onPress={() => closeDialog(null)}
                         />
@@ -65,7 +65,7 @@ function DialogProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-    content: { gap: SPACING.sm + 2 },
+    content: { gap: SPACING.sm },
     message: { marginBottom: SPACING.sm },
 });
 

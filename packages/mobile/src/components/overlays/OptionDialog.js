@@ -2,14 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { COLORS } from '../../constants/theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Divider from '../Divider';
 import Input from '../fields/Input';
-import Icon from '../Icon';
-import ListRow from '../ListRow';
 import AppDialog from './AppDialog';
+import OptionRow from './OptionRow';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;
 
@@ -44,21 +42,19 @@ function OptionDialog({ title, options, value, onSelect, onDismiss }) {
                 initialNumToRender={MAX_OPTIONS_WITHOUT_SEARCH}
                 ItemSeparatorComponent={Divider}
                 ListEmptyComponent={
-                    <AppText color={COLORS.textSecondary}>{t('common.noMatches')}</AppText>
+                    <AppText color="textSecondary">{t('common.noMatches')}</AppText>
                 }
                 renderItem={({ item: option }) => (
-                    <ListRow
-                        role="radio"
-                        aria-checked={option.value === value}
+                    <OptionRow
+                        isSelected={option.value === value}
                         leading={option.leading}
                         title={option.label}
                         subtitle={option.description}
-                        trailing={option.value === value && <Icon name="checkmark" />}
                         onPress={() => onSelect(option.value)}
                     />
                 )}
             />
-            <Button variant="link" label={t('common.cancel')} onPress={onDismiss} />
+            <Button variant="secondary" label={t('common.cancel')} onPress={onDismiss} />
         </AppDialog>
     );
 }

@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { COLORS, RADII, SPACING } from '../../constants/theme';
-import AppText from '../AppText';
-import Button from '../Button';
+import ToastNotice from './ToastNotice';
 
 /** Clears the tab bar and a footer's button. */
 const BOTTOM_OFFSET = 92;
@@ -30,21 +28,7 @@ export function useToastDismissal() {
 
 const TOAST_CONFIG = {
     notice: ({ text1: message, props: { action }, isVisible, hide }) =>
-        isVisible && (
-            <View role="status" style={styles.toast}>
-                <AppText style={styles.message}>{message}</AppText>
-                {action && (
-                    <Button
-                        variant="link"
-                        label={action.label}
-                        onPress={() => {
-                            hide();
-                            action.onPress();
-                        }}
-                    />
-                )}
-            </View>
-        ),
+        isVisible && <ToastNotice message={message} action={action} onHide={hide} />,
 };
 
 /** Renders the notices of showToast above every screen. */
@@ -59,22 +43,5 @@ function ToastHost() {
         />
     );
 }
-
-const styles = StyleSheet.create({
-    toast: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        alignSelf: 'stretch',
-        gap: SPACING.md,
-        marginHorizontal: SPACING.md,
-        paddingHorizontal: SPACING.md,
-        borderRadius: RADII.list,
-        borderWidth: 1,
-        borderColor: COLORS.inputBorder,
-        backgroundColor: COLORS.sheet,
-        boxShadow: `0 4px 24px ${COLORS.background}`,
-    },
-    message: { flex: 1, paddingVertical: SPACING.sm + SPACING.xs, fontSize: 14, lineHeight: 20 },
-});
 
 export default ToastHost;

@@ -7,6 +7,7 @@ import ColumnRow from '../ColumnRow';
 import ChoiceField from '../fields/ChoiceField';
 import DateField from '../fields/DateField';
 import TextField from '../fields/TextField';
+import ListGroup from '../ListGroup';
 import { hasCustomInterval } from './scheduleForm';
 import SchedulePreview from './SchedulePreview';
 
@@ -85,7 +86,7 @@ function ScheduleFields({
                     />
                 </ColumnRow>
             )}
-            <ColumnRow minColumnWidth={150}>
+            <ListGroup>
                 {pattern !== 'irregular' && (
                     <DateField
                         control={control}
@@ -102,7 +103,7 @@ function ScheduleFields({
                         emptyLabel={t('schedule.never')}
                     />
                 )}
-            </ColumnRow>
+            </ListGroup>
             {(isExpanded || hasInitialShift) && pattern !== 'irregular' && (
                 <ChoiceField
                     control={control}

@@ -1,9 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { applyOpacity, COLORS, RADII, SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { describeSchedule } from '../../locales/describeSchedule';
 import { createSchedule } from '../../records';
 import AppText from '../AppText';
@@ -15,6 +16,7 @@ const PREVIEW_DATE_COUNT = 3;
 /** The form's schedule in words, with its next dates. It renders nothing while that is invalid. */
 function SchedulePreview({ control, overriddenOccurrences }) {
     const { t } = useTranslation();
+    const styles = useStyles();
     const { formatDate } = useFormatters();
     const { data: values } = scheduleSchema.safeParse(useWatch({ control, name: 'schedule' }));
     const dates = values
@@ -33,7 +35,7 @@ function SchedulePreview({ control, overriddenOccurrences }) {
             <Icon name="repeat" size={18} />
             <View style={styles.text}>
                 <AppText variant="caption">{describeSchedule(createSchedule(values))}</AppText>
-                <AppText variant="captionStrong" color={COLORS.accentText}>
+                <AppText variant="captionStrong">
                     {dates.length > PREVIEW_DATE_COUNT
                         ? t('schedule.continuedDates', { dateList })
                         : dateList}
@@ -43,7 +45,7 @@ function SchedulePreview({ control, overriddenOccurrences }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     preview: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -51,9 +53,9 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.md - 2,
         paddingVertical: SPACING.sm + 2,
         borderRadius: RADII.input,
-        backgroundColor: applyOpacity(COLORS.accent, 0.1),
+        backgroundColor: colors.surface,
     },
     text: { flex: 1, gap: 2 },
-});
+}));
 
 export default SchedulePreview;

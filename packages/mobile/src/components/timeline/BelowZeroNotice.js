@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import Banner from '../Banner';
 
@@ -25,7 +25,7 @@ function BelowZeroNotice({ period: { fromDate, openingBalance, firstNegativeDate
     return (
         <Banner
             icon="trending-down"
-            color={COLORS.negative}
+            color="negative"
             message={lines.join('\n')}
             style={styles.notice}
             testID="belowZero"

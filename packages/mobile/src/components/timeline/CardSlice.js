@@ -1,28 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
+import Surface from '../Surface';
 
 /** One list item's share of a card. `part` is 'header', 'row' or 'footer'. */
-function CardSlice({ part, isHighlighted, ...viewProps }) {
-    return (
-        <View
-            style={[styles.slice, styles[part], isHighlighted && styles.highlighted]}
-            {...viewProps}
-        />
-    );
+function CardSlice({ part, ...viewProps }) {
+    return <Surface style={[styles.slice, styles[part]]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({
-    slice: {
-        paddingHorizontal: SPACING.md,
-        borderLeftWidth: 1,
-        borderRightWidth: 1,
-        borderColor: COLORS.cardBorder,
-        backgroundColor: COLORS.surface,
-    },
+    slice: { paddingHorizontal: SPACING.md },
     header: {
         paddingTop: SPACING.xs,
-        borderTopWidth: 1,
         borderTopLeftRadius: RADII.card,
         borderTopRightRadius: RADII.card,
     },
@@ -31,11 +20,9 @@ const styles = StyleSheet.create({
         marginBottom: SPACING.sm + SPACING.xs,
         paddingTop: SPACING.sm,
         paddingBottom: SPACING.md - 2,
-        borderBottomWidth: 1,
         borderBottomLeftRadius: RADII.card,
         borderBottomRightRadius: RADII.card,
     },
-    highlighted: { borderColor: COLORS.inputBorder },
 });
 
 export default CardSlice;

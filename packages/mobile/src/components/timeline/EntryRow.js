@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { COLORS, MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
+import { MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { i18n } from '../../locales/i18n';
 import { selectEntryContext } from '../../store/timelineSelectors';
 import { getDayOfMonth } from '../../utils/calendar';
 import AppText from '../AppText';
 import Badge from '../Badge';
-import IconTile from '../IconTile';
+import Icon from '../Icon';
+import ItemTile from '../ItemTile';
 import Touchable from '../Touchable';
 import { describeEntry } from './describeEntry';
 
@@ -28,6 +30,8 @@ function getMinTitleWidth(title) {
 
 /** One forecast entry with its running balance. The figures wrap below a name that lacks room. */
 function EntryRow({ entry, hasDate = true, style }) {
+    const styles = useStyles();
+    const { colors } = useTheme();
     const navigation = useNavigation();
     const formatters = useFormatters();
     const row = describeEntry(entry, useSelector(selectEntryContext), formatters);
@@ -57,9 +61,11 @@ function EntryRow({ entry, hasDate = true, style }) {
                 </View>
             )}
             <View>
-                <IconTile icon={row.icon} color={row.iconColor} size={32} />
+                <ItemTile icon={entry.icon} name={entry.name} type={entry.kind} size={32} />
                 {row.accountColor && (
-                    <View style={[styles.accountDot, { backgroundColor: row.accountColor }]} />
+                    <View
+                        style={[styles.accountDot, { backgroundColor: colors[row.accountColor] }]}
+                    />
                 )}
             </View>
             <View style={styles.content}>
@@ -67,9 +73,8 @@ function EntryRow({ entry, hasDate = true, style }) {
                     <AppText numberOfLines={MAX_TITLE_LINE_COUNT} style={styles.title}>
                         {row.title}
                     </AppText>
-                    {entry.isOverridden && (
-                        <Badge label={i18n.t('timeline.changed')} color={COLORS.textSecondary} />
-                    )}
+                    {row.isTicked && <Icon name="checkmark" size={14} />}
+                    {entry.isOverridden && <Badge label={i18n.t('timeline.changed')} />}
                     {row.note !== '' && (
                         <AppText variant="caption" style={styles.note}>
                             {row.note}
@@ -88,7 +93,7 @@ function EntryRow({ entry, hasDate = true, style }) {
                     </AppText>
                     <AppText
                         variant="caption"
-                        color={entry.balance < 0 && COLORS.negative}
+                        color={entry.balance < 0 && 'negative'}
                         numberOfLines={1}
                         adjustsFontSizeToFit
                         style={styles.figure}
@@ -101,8 +106,8 @@ function EntryRow({ entry, hasDate = true, style }) {
     );
 }
 
-const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2, paddingVertical: 6 },
+const useStyles = createThemedStyles(({ colors }) => ({
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2, paddingVertical: 5 },
     date: { alignItems: 'center', width: 30 },
     accountDot: {
         position: 'absolute',
@@ -112,7 +117,7 @@ const styles = StyleSheet.create({
         height: 13,
         borderRadius: RADII.pill,
         borderWidth: 2,
-        borderColor: COLORS.surface,
+        borderColor: colors.surface,
     },
     content: {
         flex: 1,
@@ -134,6 +139,6 @@ const styles = StyleSheet.create({
     note: { width: '100%' },
     figures: { maxWidth: '100%', marginLeft: 'auto' },
     figure: { fontVariant: ['tabular-nums'], textAlign: 'right' },
-});
+}));
 
 export default memo(EntryRow);

@@ -1,9 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef } from 'react';
-import { useSelector } from 'react-redux';
 
-import { selectToday } from '../../store/sessionSlice';
 import { useContentStyle } from '../layout/useContentStyle';
 import CardSlice from './CardSlice';
 import EntryRow from './EntryRow';
@@ -39,7 +37,6 @@ function listCardItems(period, hasRows) {
  * renders. Without `isExpanded` every card shows its rows.
  */
 function PeriodList({ periods, renderHeader, renderFooter, isExpanded, ...listProps }) {
-    const today = useSelector(selectToday);
     const contentStyle = useContentStyle();
     const listRef = useRef(null);
     useScrollToTop(listRef);
@@ -51,17 +48,13 @@ function PeriodList({ periods, renderHeader, renderFooter, isExpanded, ...listPr
 
     const renderItem = useCallback(
         ({ item: { part, period, entry } }) => (
-            <CardSlice
-                part={part}
-                isHighlighted={period.fromDate <= today && today <= period.toDate}
-                testID={`period/${period.fromDate}/${period.toDate}/${part}`}
-            >
+            <CardSlice part={part} testID={`period/${period.fromDate}/${period.toDate}/${part}`}>
                 {part === 'header' && renderHeader(period)}
                 {part === 'row' && <EntryRow entry={entry} />}
                 {part === 'footer' && renderFooter(period)}
             </CardSlice>
         ),
-        [renderHeader, renderFooter, today],
+        [renderHeader, renderFooter],
     );
 
     return (
@@ -72,7 +65,6 @@ function PeriodList({ periods, renderHeader, renderFooter, isExpanded, ...listPr
             keyExtractor={getItemKey}
             getItemType={getItemType}
             contentContainerStyle={contentStyle}
-            indicatorStyle="white"
             overrideProps={FIRST_RENDER_PROPS}
             drawDistance={DRAW_DISTANCE}
             maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

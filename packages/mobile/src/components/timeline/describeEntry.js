@@ -1,5 +1,5 @@
 import { ENTRY_KINDS } from '../../constants/entryKinds';
-import { COLORS } from '../../constants/theme';
+import { getAccountColorName } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 
 function isPendingToday({ date, isPending }, today) {
@@ -33,7 +33,7 @@ function listNotes(entry, { accounts, goals, isCombined, today }, formatMoney) {
 }
 
 /**
- * Returns the texts and colours of a timeline row. `context` is the result of selectEntryContext.
+ * Returns the texts and colour names of a timeline row. `context` is the result of selectEntryContext.
  * An entry that leaves the balance unchanged shows its face value, unsigned and muted.
  */
 export function describeEntry(entry, context, { formatDate, formatMoney }) {
@@ -60,9 +60,10 @@ export function describeEntry(entry, context, { formatDate, formatMoney }) {
         amountText,
         balanceText,
         accessibilityLabel: labelParts.filter(Boolean).join(', '),
-        icon: isTicked ? 'checkmark' : ENTRY_KINDS[kind].icon,
-        iconColor: isTicked ? COLORS.textSecondary : ENTRY_KINDS[kind].color,
-        amountColor: delta === 0 ? COLORS.textSecondary : ENTRY_KINDS[kind].amountColor,
-        accountColor: context.isCombined ? context.accounts[entry.accountId].colour : null,
+        isTicked,
+        amountColor: delta === 0 ? 'textSecondary' : ENTRY_KINDS[kind].amountColor,
+        accountColor: context.isCombined
+            ? getAccountColorName(context.accounts[entry.accountId].colour)
+            : null,
     };
 }

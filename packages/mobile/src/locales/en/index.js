@@ -4,6 +4,7 @@ import chart from './chart.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
 import editErrors from './editErrors.json';
+import icons from './icons.json';
 import sandbox from './sandbox.json';
 import savings from './savings.json';
 import schedule from './schedule.json';
@@ -22,6 +23,7 @@ export const en = {
     ...common,
     ...dashboard,
     ...editErrors,
+    ...icons,
     ...sandbox,
     ...savings,
     ...schedule,

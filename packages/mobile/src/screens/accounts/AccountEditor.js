@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
-import ColumnRow from '../../components/ColumnRow';
 import DateField from '../../components/fields/DateField';
 import HeroAmountField from '../../components/fields/HeroAmountField';
 import SaveFooter from '../../components/fields/SaveFooter';
@@ -14,6 +13,7 @@ import SwitchField from '../../components/fields/SwitchField';
 import TextField from '../../components/fields/TextField';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import ListGroup from '../../components/ListGroup';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { useCommit } from '../../hooks/useCommit';
 import { useEditor } from '../../hooks/useEditor';
@@ -120,7 +120,7 @@ function AccountEditor({ account, defaultValues, hasOtherAccounts }) {
                     placeholder={t('accounts.namePlaceholder')}
                     autoCapitalize="words"
                 />
-                <ColumnRow>
+                <ListGroup>
                     <DateField control={control} name="startDate" label={t('accounts.startDate')} />
                     <SelectField
                         control={control}
@@ -131,15 +131,17 @@ function AccountEditor({ account, defaultValues, hasOtherAccounts }) {
                         }
                         options={CURRENCY_OPTIONS}
                     />
-                </ColumnRow>
+                </ListGroup>
 
                 <ColorField control={control} name="colour" label={t('accounts.color')} />
                 {hasOtherAccounts && (
-                    <SwitchField
-                        control={control}
-                        name="includeInCombined"
-                        label={t('accounts.includeInCombined')}
-                    />
+                    <ListGroup>
+                        <SwitchField
+                            control={control}
+                            name="includeInCombined"
+                            label={t('accounts.includeInCombined')}
+                        />
+                    </ListGroup>
                 )}
                 {account && (
                     <>

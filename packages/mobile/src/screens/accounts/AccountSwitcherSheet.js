@@ -10,7 +10,7 @@ import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import Sheet from '../../components/layout/Sheet';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import Section from '../../components/Section';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCommit } from '../../hooks/useCommit';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -73,7 +73,7 @@ function AccountSwitcherSheet({ navigation }) {
                 <IconButton
                     icon="ellipsis-vertical"
                     label={t('accounts.options', { name })}
-                    color={COLORS.textSecondary}
+                    color="textSecondary"
                     size={18}
                     onPress={() => runAction(() => showAccountOptions(account))}
                 />

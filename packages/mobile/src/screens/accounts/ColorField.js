@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import Field from '../../components/fields/Field';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import { ACCOUNT_COLORS, COLORS, RADII, SPACING } from '../../constants/theme';
+import { ACCOUNT_COLORS, RADII, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
 
 /** The account's colour, as a row of swatches. */
 function ColorField({ control, name, label }) {
     const { t } = useTranslation();
+    const { colors } = useTheme();
     const { field } = useController({ control, name });
     return (
         <Field label={label}>
@@ -20,13 +22,14 @@ function ColorField({ control, name, label }) {
                         role="radio"
                         aria-label={t(`accounts.colors.${colorName}`)}
                         aria-checked={color === field.value}
-                        style={[styles.target, color === field.value && { borderColor: color }]}
+                        style={[
+                            styles.target,
+                            color === field.value && { borderColor: colors[colorName] },
+                        ]}
                         onPress={() => field.onChange(color)}
                     >
-                        <View style={[styles.swatch, { backgroundColor: color }]}>
-                            {color === field.value && (
-                                <Icon name="checkmark" color={COLORS.onAccent} />
-                            )}
+                        <View style={[styles.swatch, { backgroundColor: colors[colorName] }]}>
+                            {color === field.value && <Icon name="checkmark" color="surface" />}
                         </View>
                     </Touchable>
                 ))}

@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import AccountAvatar from '../../components/AccountAvatar';
 import ListRow from '../../components/ListRow';
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 
 /** One entry of the account switcher. `children` are the buttons at its end. */
 function ScopeRow({ account, isSelected = false, children, ...rowProps }) {
+    const styles = useStyles();
     return (
         <View style={[styles.card, isSelected && styles.selected]}>
             <ListRow
@@ -20,18 +22,18 @@ function ScopeRow({ account, isSelected = false, children, ...rowProps }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     card: {
         flexDirection: 'row',
         alignItems: 'center',
         paddingLeft: SPACING.md - 2,
         borderRadius: RADII.list,
         borderWidth: 1,
-        borderColor: COLORS.cardBorder,
+        borderColor: colors.divider,
     },
-    selected: { borderColor: COLORS.accent },
+    selected: { borderColor: colors.accent },
     row: { flex: 1 },
     buttons: { flexDirection: 'row', minWidth: SPACING.md },
-});
+}));
 
 export default ScopeRow;

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import Amount from '../../components/Amount';
 import ListRow from '../../components/ListRow';
 import { ENTRY_KINDS } from '../../constants/entryKinds';
+import { getAccountColorName } from '../../constants/theme';
 import { selectAccountById, selectScope } from '../../store/selectors';
 
 const SIGNS_BY_KIND = { income: 1, transferIn: 1, bill: -1, allocation: -1, transferOut: -1 };
@@ -25,7 +26,7 @@ function DashboardRow({ entry, detail, onPress }) {
     return (
         <ListRow
             icon={icon}
-            iconColor={isCombined ? account?.colour : color}
+            iconColor={isCombined && account ? getAccountColorName(account.colour) : color}
             title={entry.name}
             subtitle={details.filter(Boolean).join(' · ')}
             trailing={

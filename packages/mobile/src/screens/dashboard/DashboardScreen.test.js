@@ -8,7 +8,7 @@ import {
     buildRecords,
 } from '../../../testing/recordFactories';
 import { fillField, pickDate, pressButton, renderApp } from '../../../testing/renderApp';
-import { COLORS } from '../../constants/theme';
+import { THEMES } from '../../constants/theme';
 
 const ACCOUNT = { accounts: [buildAccount({ startBalance: 50000 })] };
 const REPAIR = buildExpenseTables({
@@ -29,7 +29,9 @@ test('without income, the figures stay above the request to add some', async () 
 test('a negative closing balance is red', async () => {
     await renderApp({ records: buildRecords(ACCOUNT, REPAIR) });
 
-    expect(screen.getByTestId('week-closing-balance')).toHaveStyle({ color: COLORS.negative });
+    expect(screen.getByTestId('week-closing-balance')).toHaveStyle({
+        color: THEMES.light.colors.negative,
+    });
 });
 
 test('a negative day is stated although the week closes above zero', async () => {

@@ -5,7 +5,7 @@ import Amount from '../../components/Amount';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import BalanceChart from '../../components/chart/BalanceChart';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** The balance over the next 90 days, with its lowest point. */
@@ -31,7 +31,7 @@ function ProjectionCard({ projection: { fromDate, toDate, balances, lowest } }) 
                     {
                         label: t('dashboard.balance'),
                         values: balances,
-                        color: COLORS.accent,
+                        color: 'balanceLine',
                         hasFill: true,
                     },
                 ]}

@@ -11,7 +11,7 @@ import Divider from '../../components/Divider';
 import HeroAmount from '../../components/HeroAmount';
 import IconButton from '../../components/IconButton';
 import Stat from '../../components/Stat';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 import { selectToday } from '../../store/sessionSlice';
@@ -49,7 +49,7 @@ function WeekSummaryCard({ outlook }) {
                     label={t('dashboard.comingIn')}
                     value={week.incoming}
                     showPlus
-                    color={week.incoming > 0 && COLORS.income}
+                    color={week.incoming > 0 && 'income'}
                     style={styles.stat}
                 />
                 <Stat
@@ -85,7 +85,7 @@ function WeekSummaryCard({ outlook }) {
             {firstNegativeDate && (
                 <Banner
                     icon="trending-down"
-                    color={COLORS.negative}
+                    color="negative"
                     message={t('timeline.belowZeroFrom', { date: formatDate(firstNegativeDate) })}
                     action={{
                         label: t('dashboard.view'),

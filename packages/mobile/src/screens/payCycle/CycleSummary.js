@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import HeroAmount from '../../components/HeroAmount';
+import SplitBar from '../../components/SplitBar';
 import Stat from '../../components/Stat';
-import { COLORS, SPACING } from '../../constants/theme';
-import SplitBar from './SplitBar';
+import { SPACING } from '../../constants/theme';
 
 /** What is left of a cycle's pay, and where the rest goes. */
 function CycleSummary({ cycle }) {
     const { t } = useTranslation();
     const stats = [
-        { name: 'pay', value: cycle.pay, color: COLORS.income },
-        { name: 'bills', value: -cycle.bills, color: COLORS.accentText },
-        { name: 'setAside', value: -cycle.allocations, color: COLORS.savings },
+        { name: 'pay', value: cycle.pay, color: 'income' },
+        { name: 'bills', value: -cycle.bills, color: 'text' },
+        { name: 'setAside', value: -cycle.allocations, color: 'savings' },
     ];
     if (cycle.transfers !== 0) {
-        stats.push({ name: 'transfers', value: cycle.transfers, color: COLORS.transfer });
+        stats.push({ name: 'transfers', value: cycle.transfers, color: 'transfer' });
     }
     return (
         <View style={styles.summary}>
@@ -24,7 +24,13 @@ function CycleSummary({ cycle }) {
                 <AppText variant="label">{t('payCycle.leftOver')}</AppText>
                 <HeroAmount value={cycle.leftOver} maxFontSize={32} testID="leftOver" />
             </View>
-            <SplitBar cycle={cycle} />
+            <SplitBar
+                segments={[
+                    { amount: cycle.bills, color: 'textSecondary' },
+                    { amount: cycle.allocations, color: 'savings' },
+                    { amount: cycle.leftOver, color: 'income' },
+                ]}
+            />
             <View style={styles.stats}>
                 {stats.map(({ name, value, color }) => (
                     <Stat

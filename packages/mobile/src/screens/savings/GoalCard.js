@@ -7,8 +7,9 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import ProgressBar from '../../components/ProgressBar';
 import Touchable from '../../components/Touchable';
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { i18n } from '../../locales/i18n';
 import { selectAccountById, selectScope } from '../../store/selectors';
@@ -63,7 +64,7 @@ function GoalCard({ progress, style }) {
             >
                 <ListRow
                     icon="flag-outline"
-                    iconColor={COLORS.savings}
+                    iconColor="savings"
                     title={goal.name}
                     subtitle={t('goal.savedOfTarget', {
                         saved: formatters.formatMoney(savedAmount),
@@ -72,9 +73,7 @@ function GoalCard({ progress, style }) {
                     trailing={<AppText variant="title">{percentage}%</AppText>}
                     style={styles.row}
                 />
-                <View style={styles.track}>
-                    <View style={[styles.fill, { width: `${percentage}%` }]} />
-                </View>
+                <ProgressBar percentage={percentage} />
                 <View style={styles.details}>
                     <AppText variant="captionStrong">
                         {describeReachDate(progress, formatters)}
@@ -103,13 +102,6 @@ const styles = StyleSheet.create({
     card: { padding: SPACING.md },
     summary: { gap: SPACING.sm + 2 },
     row: { minHeight: 0, paddingVertical: 0 },
-    track: {
-        height: 6,
-        overflow: 'hidden',
-        borderRadius: RADII.pill,
-        backgroundColor: COLORS.track,
-    },
-    fill: { height: '100%', backgroundColor: COLORS.savings },
     details: { gap: 2 },
 });
 

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
-import ColumnRow from '../../components/ColumnRow';
 import { createAccountOption } from '../../components/createAccountOption';
 import AmountField from '../../components/fields/AmountField';
 import DateField from '../../components/fields/DateField';
@@ -12,6 +11,7 @@ import SelectField from '../../components/fields/SelectField';
 import TextField from '../../components/fields/TextField';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import ListGroup from '../../components/ListGroup';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { useCommit } from '../../hooks/useCommit';
 import { useEditor } from '../../hooks/useEditor';
@@ -86,21 +86,24 @@ function GoalEditorScreen({ route }) {
                 />
                 <TextField control={control} name="name" label={t('common.name')} />
                 {!goal && accounts.length > 1 && (
-                    <SelectField
-                        control={control}
-                        name="accountId"
-                        label={t('goal.account')}
-                        options={accounts.map(createAccountOption)}
-                    />
+                    <ListGroup>
+                        <SelectField
+                            control={control}
+                            name="accountId"
+                            label={t('goal.account')}
+                            options={accounts.map(createAccountOption)}
+                        />
+                    </ListGroup>
                 )}
-                <ColumnRow minColumnWidth={150}>
-                    <AmountField
-                        control={control}
-                        name="startAmount"
-                        label={t('goal.startAmount')}
-                        placeholder="0"
-                        currency={currency}
-                    />
+
+                <AmountField
+                    control={control}
+                    name="startAmount"
+                    label={t('goal.startAmount')}
+                    placeholder="0"
+                    currency={currency}
+                />
+                <ListGroup>
                     <DateField
                         control={control}
                         name="targetDate"
@@ -108,7 +111,8 @@ function GoalEditorScreen({ route }) {
                         emptyLabel={t('goal.noTargetDate')}
                         minDate={addDays(today, 1)}
                     />
-                </ColumnRow>
+                </ListGroup>
+
                 <TextField
                     control={control}
                     name="growthRatePct"

@@ -7,7 +7,8 @@ import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import { MAX_GROWTH_RATE_PCT } from '../../constants/limits';
-import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
 import { selectLocale } from '../../store/sessionSlice';
 import { formatGrowthRate } from './growthRateText';
 
@@ -19,6 +20,7 @@ const RATE_STEP_PCT = 0.5;
  */
 function GrowthControl({ goalRates, onChange }) {
     const { t } = useTranslation();
+    const { colors } = useTheme();
     const locale = useSelector(selectLocale);
     const [trialRatePct, setTrialRatePct] = useState(null);
     const [resetCount, setResetCount] = useState(0);
@@ -76,9 +78,9 @@ function GrowthControl({ goalRates, onChange }) {
                 maximumValue={MAX_GROWTH_RATE_PCT}
                 step={RATE_STEP_PCT}
                 tapToSeek
-                minimumTrackTintColor={COLORS.accent}
-                maximumTrackTintColor={COLORS.track}
-                thumbTintColor={COLORS.text}
+                minimumTrackTintColor={colors.accent}
+                maximumTrackTintColor={colors.track}
+                thumbTintColor={colors.text}
                 style={styles.slider}
                 onValueChange={changeRate}
             />

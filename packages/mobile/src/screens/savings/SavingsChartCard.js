@@ -8,7 +8,7 @@ import BalanceChart from '../../components/chart/BalanceChart';
 import LegendItem from '../../components/chart/LegendItem';
 import HeroAmount from '../../components/HeroAmount';
 import SegmentedControl from '../../components/SegmentedControl';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const YEAR_COUNTS = [1, 2, 3, 5, 10];
@@ -19,8 +19,8 @@ function SavingsChartCard({ projection, onYearCountChange, children }) {
     const { formatDate, formatMoney } = useFormatters();
     const { fromDate, toDate, balances, savings, years } = projection;
     const { closingBalance, closingSavings } = years[years.length - 1];
-    const savingsLine = { label: t('savings.savings'), color: COLORS.savings };
-    const balanceLine = { label: t('savings.balance'), color: COLORS.accent, isDashed: true };
+    const savingsLine = { label: t('savings.savings'), color: 'savings' };
+    const balanceLine = { label: t('savings.balance'), color: 'balanceLine', isDashed: true };
 
     return (
         <Card style={styles.card}>

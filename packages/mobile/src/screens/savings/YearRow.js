@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Stat from '../../components/Stat';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** One year of YearTable. Its figures wrap onto further lines rather than being rounded. */
@@ -33,14 +33,14 @@ function YearRow({ yearNumber, toDate, incoming, outgoing, setAside, closingBala
                 <Stat
                     label={t('savings.incoming')}
                     value={incoming}
-                    color={COLORS.income}
+                    color="income"
                     {...totalProps}
                 />
                 <Stat label={t('savings.outgoing')} value={outgoing} {...totalProps} />
                 <Stat
                     label={t('savings.setAside')}
                     value={setAside}
-                    color={COLORS.savings}
+                    color="savings"
                     {...totalProps}
                 />
             </View>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import ListRow from '../../components/ListRow';
-import { COLORS } from '../../constants/theme';
 
 /** Offers a new payment of the irregular income `source`. `onOpen` takes the editor's params. */
 function AddPaymentRow({ source, date, onOpen }) {
@@ -9,7 +8,7 @@ function AddPaymentRow({ source, date, onOpen }) {
     return (
         <ListRow
             icon="add"
-            iconColor={COLORS.income}
+            iconColor="income"
             title={t('series.irregularPays.add')}
             subtitle={`${t('series.types.income.name')} · ${source.name}`}
             hasChevron

@@ -10,7 +10,6 @@ import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import ListGroup from '../../components/ListGroup';
 import Section from '../../components/Section';
 import { ENTRY_KINDS } from '../../constants/entryKinds';
-import { COLORS } from '../../constants/theme';
 import { selectAccountById } from '../../store/selectors';
 import { selectSeriesItems } from '../../store/seriesSelectors';
 import AddRow from './AddRow';
@@ -49,7 +48,7 @@ function IncomeSetupScreen({ navigation, route }) {
             }
         >
             <ScreenScrollView>
-                <AppText color={COLORS.textSecondary}>{t('series.setup.intro')}</AppText>
+                <AppText color="textSecondary">{t('series.setup.intro')}</AppText>
                 {types.map((type) => (
                     <Section key={type} title={t(`series.types.${type}.plural`)}>
                         <ListGroup>

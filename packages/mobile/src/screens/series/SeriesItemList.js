@@ -6,7 +6,7 @@ import AppText from '../../components/AppText';
 import Input from '../../components/fields/Input';
 import ScreenList from '../../components/layout/ScreenList';
 import ListGroupItem from '../../components/ListGroupItem';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import SeriesRow from './SeriesRow';
 
 const MAX_ITEMS_WITHOUT_SEARCH = 10;
@@ -58,7 +58,7 @@ function SeriesItemList({ items, showsAccount }) {
                 keyExtractor={({ series }) => series.id}
                 keyboardDismissMode="on-drag"
                 ListEmptyComponent={
-                    <AppText color={COLORS.textSecondary}>{t('common.noMatches')}</AppText>
+                    <AppText color="textSecondary">{t('common.noMatches')}</AppText>
                 }
                 renderItem={renderItem}
             />

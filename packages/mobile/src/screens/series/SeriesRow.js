@@ -8,7 +8,7 @@ import Amount from '../../components/Amount';
 import AppText from '../../components/AppText';
 import ListRow from '../../components/ListRow';
 import { ENTRY_KINDS } from '../../constants/entryKinds';
-import { COLORS } from '../../constants/theme';
+import { getAccountColorName } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeSchedule } from '../../locales/describeSchedule';
 import { getSeriesType } from '../../records';
@@ -23,7 +23,7 @@ function SeriesRow({ item: { series, nextDate, amount, isEnded }, showsAccount =
     const destination = useSelector((state) => selectAccountById(state, series.toAccountId));
     const type = getSeriesType(series);
     const { icon, color, amountColor } = ENTRY_KINDS[type];
-    const activeColor = showsAccount && account ? account.colour : color;
+    const activeColor = showsAccount && account ? getAccountColorName(account.colour) : color;
 
     const accountText =
         type === 'transfer'
@@ -41,7 +41,7 @@ function SeriesRow({ item: { series, nextDate, amount, isEnded }, showsAccount =
     return (
         <ListRow
             icon={icon}
-            iconColor={isEnded ? COLORS.textSecondary : activeColor}
+            iconColor={isEnded ? 'textSecondary' : activeColor}
             title={series.name}
             subtitle={details.filter(Boolean).join(' · ')}
             trailing={
@@ -50,7 +50,7 @@ function SeriesRow({ item: { series, nextDate, amount, isEnded }, showsAccount =
                         <Amount
                             value={amount}
                             currency={(account ?? destination)?.currency}
-                            color={isEnded ? COLORS.textSecondary : amountColor}
+                            color={isEnded ? 'textSecondary' : amountColor}
                         />
                         {nextDate && (
                             <AppText variant="caption">

@@ -1,8 +1,9 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import ErrorBanner from '../../components/ErrorBanner';
 import ListRow from '../../components/ListRow';
-import { COLORS, SPACING } from '../../constants/theme';
+import Spinner from '../../components/Spinner';
+import { SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 /** A row that runs the asynchronous `onPress`, and shows `describeError(error)` if it rejects. */
@@ -13,7 +14,7 @@ function ActionRow({ onPress, describeError, ...rowProps }) {
             <ListRow
                 aria-busy={isBusy}
                 hasChevron={!isBusy}
-                trailing={isBusy && <ActivityIndicator aria-hidden color={COLORS.accentText} />}
+                trailing={isBusy && <Spinner />}
                 onPress={() => runAction(onPress)}
                 {...rowProps}
             />

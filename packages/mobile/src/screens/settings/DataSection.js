@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
-import { COLORS } from '../../constants/theme';
 import { BackupError } from '../../services/backup/BackupError';
 import { selectScope } from '../../store/selectors';
 import { eraseAllData, exportBackup, exportForecastCsv } from '../../store/userData';
@@ -63,7 +62,7 @@ function DataSection() {
                 />
                 <ActionRow
                     icon="trash-outline"
-                    iconColor={COLORS.negative}
+                    iconColor="negative"
                     title={t('settings.erase')}
                     describeError={() => t('settings.eraseFailed')}
                     onPress={eraseAfterConfirmation}

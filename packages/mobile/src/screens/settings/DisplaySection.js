@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import ListGroup from '../../components/ListGroup';
@@ -8,6 +7,7 @@ import Section from '../../components/Section';
 import SegmentedControl from '../../components/SegmentedControl';
 import SwitchRow from '../../components/SwitchRow';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
+import { APPEARANCES } from '../../services/settings';
 import { selectWeekStart } from '../../store/selectors';
 import { selectSettings } from '../../store/settingsSlice';
 import WidgetAccountRow from './WidgetAccountRow';
@@ -17,20 +17,37 @@ const WEEK_STARTS = [
     { value: 0, key: 'sunday' },
 ];
 
-/** The first day of the week, hidden amounts and the widget's account. */
+/** The theme, the first day of the week, hidden amounts and the widget's account. */
 function DisplaySection() {
     const { t } = useTranslation();
     const weekStart = useSelector(selectWeekStart);
-    const { hideAmounts } = useSelector(selectSettings);
+    const { appearance, hideAmounts } = useSelector(selectSettings);
     const updateSettings = useSettingsUpdate();
     return (
         <Section title={t('settings.display')}>
             <ListGroup>
                 <ListRow
+                    icon="contrast-outline"
+                    title={t('settings.appearance')}
+                    trailing={
+                        <SegmentedControl
+                            isCompact
+                            label={t('settings.appearance')}
+                            options={APPEARANCES.map((value) => ({
+                                value,
+                                label: t(`settings.appearances.${value}`),
+                            }))}
+                            value={appearance}
+                            onChange={(value) => updateSettings({ appearance: value })}
+                        />
+                    }
+                />
+                <ListRow
                     icon="calendar-outline"
                     title={t('settings.weekStart')}
                     trailing={
                         <SegmentedControl
+                            isCompact
                             label={t('settings.weekStart')}
                             options={WEEK_STARTS.map(({ value, key }) => ({
                                 value,
@@ -38,7 +55,7 @@ function DisplaySection() {
                                 accessibilityLabel: t(`settings.${key}`),
                             }))}
                             value={weekStart}
-                            style={styles.weekStart}
+
                             onChange={(value) => updateSettings({ weekStart: value })}
                         />
                     }
@@ -54,9 +71,5 @@ function DisplaySection() {
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    weekStart: { width: 120 },
-});
 
 export default DisplaySection;

@@ -4,7 +4,6 @@ import ErrorBanner from '../../components/ErrorBanner';
 import ListGroup from '../../components/ListGroup';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
-import { COLORS } from '../../constants/theme';
 import ReminderTimingRow from './ReminderTimingRow';
 import { useReminderSwitch } from './useReminderSwitch';
 
@@ -29,7 +28,7 @@ function RemindersSection() {
             </Section>
             <ErrorBanner
                 icon="notifications-off-outline"
-                color={COLORS.accentText}
+                color="warning"
                 message={isBlocked && t('reminders.blocked')}
                 action={{
                     label: t('reminders.open'),

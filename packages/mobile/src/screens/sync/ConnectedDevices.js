@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Banner from '../../components/Banner';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
-import { COLORS, SPACING } from '../../constants/theme';
+import Spinner from '../../components/Spinner';
+import { SPACING } from '../../constants/theme';
 import { useConnectedDevices } from './useConnectedDevices';
 import { useLastSyncFormatter } from './useLastSyncFormatter';
 
@@ -24,9 +25,9 @@ function ConnectedDevices() {
     }
     if (!devices) {
         return (
-            <ActivityIndicator
-                aria-label={t('common.loading')}
-                color={COLORS.accent}
+            <Spinner
+                label={t('common.loading')}
+
                 style={styles.indicator}
             />
         );

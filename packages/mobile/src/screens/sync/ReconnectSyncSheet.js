@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import AppText from '../../components/AppText';
@@ -9,7 +8,7 @@ import Sheet from '../../components/layout/Sheet';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import { showToast } from '../../components/overlays/ToastHost';
-import { COLORS } from '../../constants/theme';
+import Spinner from '../../components/Spinner';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGoBack } from '../../hooks/useGoBack';
 import { createCloudCopy, joinCloudCopy, readSyncCode } from '../../store/sync/connection';
@@ -42,14 +41,10 @@ function ReconnectSyncSheet({ navigation }) {
     return (
         <Sheet
             title={t('sync.reconnect.title')}
-            headerAction={
-                isBusy && (
-                    <ActivityIndicator aria-label={t('sync.connecting')} color={COLORS.accent} />
-                )
-            }
+            headerAction={isBusy && <Spinner label={t('sync.connecting')} />}
         >
             <ScreenScrollView>
-                <AppText color={COLORS.textSecondary}>{t('sync.reconnect.message')}</AppText>
+                <AppText color="textSecondary">{t('sync.reconnect.message')}</AppText>
                 <ErrorBanner message={errorMessage} />
                 <ListGroup>
                     <ListRow

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import AppText from '../../components/AppText';
@@ -10,8 +10,9 @@ import Card from '../../components/Card';
 import ColumnRow from '../../components/ColumnRow';
 import ErrorBanner from '../../components/ErrorBanner';
 import { showToast } from '../../components/overlays/ToastHost';
-import { COLORS, MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
+import { MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { readSyncCode } from '../../store/sync/connection';
 import { describeSyncError } from './describeSyncError';
 
@@ -21,6 +22,7 @@ const MIN_GROUP_WIDTH = 72;
 /** The sync code, hidden until asked for. It is read from the secure store only then. */
 function SyncCodeCard() {
     const { t } = useTranslation();
+    const styles = useStyles();
     const dispatch = useDispatch();
     const { fontScale } = useWindowDimensions();
     const [visibleCode, setVisibleCode] = useState(null);
@@ -75,7 +77,7 @@ function SyncCodeCard() {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     groups: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     // At a large font size a group outgrows a third of the row, and the rest wrap.
     group: {
@@ -83,9 +85,9 @@ const styles = StyleSheet.create({
         flexBasis: '30%',
         paddingVertical: SPACING.sm + SPACING.xs,
         borderRadius: RADII.input,
-        backgroundColor: COLORS.well,
+        backgroundColor: colors.inset,
     },
     characters: { textAlign: 'center', letterSpacing: 2, fontVariant: ['tabular-nums'] },
-});
+}));
 
 export default SyncCodeCard;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ErrorBanner from '../../components/ErrorBanner';
@@ -9,8 +8,8 @@ import ListRow from '../../components/ListRow';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { showToast } from '../../components/overlays/ToastHost';
 import Section from '../../components/Section';
+import Spinner from '../../components/Spinner';
 import SwitchRow from '../../components/SwitchRow';
-import { COLORS } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createCloudCopy, deleteCloudCopy, setSyncEnabled } from '../../store/sync/connection';
 import { syncNow } from '../../store/sync/engine';
@@ -69,7 +68,7 @@ function SyncSection() {
             </Section>
         );
     }
-    const spinner = <ActivityIndicator aria-hidden color={COLORS.accent} />;
+    const spinner = <Spinner />;
     return (
         <Section title={t('sync.title')}>
             <ListGroup>
@@ -101,7 +100,7 @@ function SyncSection() {
                 {isConnected && (
                     <ListRow
                         icon="trash-outline"
-                        iconColor={COLORS.negative}
+                        iconColor="negative"
                         title={t('sync.delete')}
                         subtitle={t('sync.deleteDetail')}
                         trailing={isBusy && spinner}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import Amount from '../../components/Amount';
 import AppText from '../../components/AppText';
 
@@ -12,7 +12,7 @@ function BalanceLine({ label, ...amountProps }) {
             <Amount
                 isBalance
                 variant="caption"
-                color={COLORS.textSecondary}
+                color="textSecondary"
                 style={styles.amount}
                 {...amountProps}
             />

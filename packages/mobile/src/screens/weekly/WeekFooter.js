@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Divider from '../../components/Divider';
-import { COLORS } from '../../constants/theme';
 import BalanceLine from './BalanceLine';
 
 /** The bottom of a week card: its closing balance, subdued when the week has no entries. */
@@ -16,7 +15,7 @@ function WeekFooter({ week }) {
                 label={t('timeline.closingBalance')}
                 value={week.closingBalance}
                 variant={hasEntries ? 'title' : 'row'}
-                color={COLORS.text}
+                color="text"
                 testID="closingBalance"
             />
         </>

@@ -7,7 +7,7 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import BelowZeroNotice from '../../components/timeline/BelowZeroNotice';
 import ListNote from '../../components/timeline/ListNote';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectTimelineRange } from '../../store/timelineSelectors';
 import { addDays } from '../../utils/calendar';
@@ -22,19 +22,19 @@ function WeekHeader({ week }) {
     return (
         <View style={styles.header}>
             <View style={styles.titleRow}>
-                <AppText role="heading" variant="strong" color={isEmpty && COLORS.textSecondary}>
+                <AppText role="heading" variant="strong" color={isEmpty && 'textSecondary'}>
                     {formatDateRange(week.fromDate, week.toDate)}
                 </AppText>
                 {week.fromDate === currentWeekDate && <Badge label={t('weekly.thisWeek')} />}
                 {addDays(week.toDate, 1) === currentWeekDate && (
-                    <Badge label={t('weekly.lastWeek')} color={COLORS.textSecondary} />
+                    <Badge label={t('weekly.lastWeek')} color="textSecondary" />
                 )}
                 <View style={styles.net} testID="net">
                     <Badge
                         label={t('weekly.net', {
                             amount: formatMoney(week.net, { showPlus: true }),
                         })}
-                        color={week.net > 0 ? COLORS.income : COLORS.textSecondary}
+                        color={week.net > 0 ? 'income' : 'textSecondary'}
                     />
                 </View>
             </View>

@@ -10,7 +10,8 @@ import Footer from '../../components/layout/Footer';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import ListRow from '../../components/ListRow';
 import Logo from '../../components/Logo';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
 
 const FEATURES = [
     { key: 'timeline', icon: 'calendar-outline' },
@@ -21,6 +22,7 @@ const FEATURES = [
 /** The first-run screen, shown while there is no account. */
 function WelcomeScreen() {
     const { t } = useTranslation();
+    const { colors } = useTheme();
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
     return (
@@ -28,8 +30,8 @@ function WelcomeScreen() {
             <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
                 <Defs>
                     <RadialGradient id="welcomeGlow" cx="50%" cy="20%" r="55%">
-                        <Stop offset="0" stopColor={COLORS.accent} stopOpacity={0.16} />
-                        <Stop offset="1" stopColor={COLORS.accent} stopOpacity={0} />
+                        <Stop offset="0" stopColor={colors.accent} stopOpacity={0.16} />
+                        <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
                     </RadialGradient>
                 </Defs>
                 <Rect width="100%" height="100%" fill="url(#welcomeGlow)" />
@@ -40,7 +42,7 @@ function WelcomeScreen() {
                     <AppText role="heading" variant="hero" style={styles.name}>
                         {t('welcome.name')}
                     </AppText>
-                    <AppText color={COLORS.accentText} style={styles.tagline}>
+                    <AppText color="accentText" style={styles.tagline}>
                         {t('welcome.tagline')}
                     </AppText>
                 </View>

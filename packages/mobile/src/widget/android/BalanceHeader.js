@@ -1,8 +1,8 @@
 import { FlexWidget } from 'react-native-android-widget';
 
-import { COLORS } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 import { fitTextStyle, TEXT_STYLES } from './textStyles';
+import { WIDGET_COLORS } from './widgetColors';
 import WidgetText from './WidgetText';
 
 const FRACTION_SCALE = 0.6;
@@ -18,14 +18,19 @@ function BalanceHeader({ name, day, width, hasCaption }) {
             <FlexWidget style={{ flexDirection: 'row' }}>
                 <WidgetText
                     text={balanceWhole}
-                    style={{ ...style, color: isBalanceNegative ? COLORS.negative : COLORS.text }}
+                    style={{
+                        ...style,
+                        color: isBalanceNegative ? WIDGET_COLORS.negative : WIDGET_COLORS.text,
+                    }}
                 />
                 <WidgetText
                     text={balanceFraction}
                     style={{
                         ...style,
                         fontSize: style.fontSize * FRACTION_SCALE,
-                        color: isBalanceNegative ? COLORS.negative : COLORS.textSecondary,
+                        color: isBalanceNegative
+                            ? WIDGET_COLORS.negative
+                            : WIDGET_COLORS.textSecondary,
                     }}
                 />
             </FlexWidget>

@@ -1,10 +1,11 @@
 import { FlexWidget } from 'react-native-android-widget';
 
-import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 import { buildWidgetLink } from '../widgetLink';
 import MediumFigures from './MediumFigures';
 import SmallFigures from './SmallFigures';
+import { WIDGET_COLORS } from './widgetColors';
 import WidgetMessage from './WidgetMessage';
 
 const MIN_MEDIUM_WIDTH = 250;
@@ -43,8 +44,8 @@ function BalanceWidget({ state, width, height }) {
                 paddingVertical: (isShort ? SPACING.sm : SPACING.md) - BORDER_WIDTH,
                 borderRadius: isShort ? RADII.list : RADII.card,
                 borderWidth: BORDER_WIDTH,
-                borderColor: COLORS.cardBorder,
-                backgroundColor: COLORS.background,
+                borderColor: WIDGET_COLORS.divider,
+                backgroundColor: WIDGET_COLORS.background,
             }}
         >
             {state.kind === 'figures' ? (

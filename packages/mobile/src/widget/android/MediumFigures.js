@@ -1,10 +1,11 @@
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
 import { buildLogoSvg } from '../../constants/logo';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 import BalanceHeader from './BalanceHeader';
 import { fitTextStyle, TEXT_STYLES } from './textStyles';
+import { WIDGET_COLORS } from './widgetColors';
 import WidgetText from './WidgetText';
 
 const LOGO_SIZE = 30;
@@ -33,7 +34,7 @@ function MediumFigures({ name, day, width, isShort }) {
                     hasCaption={!isShort}
                 />
                 <SvgWidget
-                    svg={buildLogoSvg(COLORS)}
+                    svg={buildLogoSvg(WIDGET_COLORS)}
                     style={{ width: LOGO_SIZE, height: LOGO_SIZE, marginLeft: SPACING.sm }}
                 />
             </FlexWidget>
@@ -41,13 +42,13 @@ function MediumFigures({ name, day, width, isShort }) {
                 {renderColumn({
                     label: i18n.t('widget.thisWeek'),
                     text: day.weekNetText,
-                    color: day.isWeekNetPositive ? COLORS.income : COLORS.text,
+                    color: day.isWeekNetPositive ? WIDGET_COLORS.income : WIDGET_COLORS.text,
                     width: width / 2,
                 })}
                 {renderColumn({
                     label: i18n.t('widget.nextPayday'),
                     text: day.paydayText,
-                    color: COLORS.text,
+                    color: WIDGET_COLORS.text,
                     width: width / 2,
                 })}
             </FlexWidget>

@@ -1,9 +1,9 @@
 import { FlexWidget } from 'react-native-android-widget';
 
-import { COLORS } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 import BalanceHeader from './BalanceHeader';
 import { fitTextStyle } from './textStyles';
+import { WIDGET_COLORS } from './widgetColors';
 import WidgetText from './WidgetText';
 
 /** The balance, with the week's net and the payday on one line each. */
@@ -14,7 +14,7 @@ function SmallFigures({ name, day, width, isShort }) {
         day.paydayCaption.length,
     );
     const style = fitTextStyle('caption', characterCount, width);
-    const weekNetColor = day.isWeekNetPositive ? COLORS.income : COLORS.text;
+    const weekNetColor = day.isWeekNetPositive ? WIDGET_COLORS.income : WIDGET_COLORS.text;
     return (
         <FlexWidget style={{ height: 'match_parent', justifyContent: 'space-between' }}>
             <BalanceHeader name={name} day={day} width={width} hasCaption={!isShort} />

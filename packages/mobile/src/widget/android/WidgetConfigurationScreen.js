@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import Footer from '../../components/layout/Footer';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { i18n } from '../../locales/i18n';
 import { listEntries } from '../widgetState';
 import { buildWidget } from './buildWidget';
@@ -19,6 +20,7 @@ import { readInstance, writePin } from './widgetStorage';
  * store and no navigator. The props other than `services` come from react-native-android-widget.
  */
 function WidgetConfigurationScreen({ services, widgetInfo, renderWidget, setResult }) {
+    const styles = useStyles();
     const { clock, settingsStorage } = services;
     const { widgetId } = widgetInfo;
     const [entries, setEntries] = useState(null);
@@ -49,9 +51,7 @@ function WidgetConfigurationScreen({ services, widgetInfo, renderWidget, setResu
                     <AppText role="heading" variant="heading">
                         {i18n.t('widget.chooseAccount')}
                     </AppText>
-                    <AppText color={COLORS.textSecondary}>
-                        {i18n.t('widget.configurationHint')}
-                    </AppText>
+                    <AppText color="textSecondary">{i18n.t('widget.configurationHint')}</AppText>
                 </View>
                 {entries && (
                     <EntryList entries={entries} selectedId={scopeId} onSelect={setScopeId} />
@@ -75,10 +75,10 @@ function WidgetConfigurationScreen({ services, widgetInfo, renderWidget, setResu
     );
 }
 
-const styles = StyleSheet.create({
-    screen: { backgroundColor: COLORS.background },
+const useStyles = createThemedStyles(({ colors }) => ({
+    screen: { backgroundColor: colors.background },
     content: { flex: 1 },
     header: { gap: SPACING.xs, padding: SPACING.md, paddingTop: SPACING.lg },
-});
+}));
 
 export default WidgetConfigurationScreen;

@@ -1,8 +1,8 @@
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
-import { COLORS } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 import { TEXT_STYLES } from './textStyles';
+import { WIDGET_COLORS } from './widgetColors';
 import WidgetText from './WidgetText';
 
 const ICON_SIZE = 26;
@@ -16,7 +16,7 @@ const ICON_PATHS = {
 
 function buildIconSvg(path) {
     return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24">
-        <path d="${path}" fill="none" stroke="${COLORS.accent}" stroke-width="1.5"
+        <path d="${path}" fill="none" stroke="${WIDGET_COLORS.accent}" stroke-width="1.5"
             stroke-linecap="round" stroke-linejoin="round"/>
     </svg>`;
 }

@@ -12,7 +12,6 @@ import { AppRegistry, NativeModules } from 'react-native';
 import { pressButton, pressControl } from '../../../testing/renderApp';
 import { createTestServices } from '../../../testing/testServices';
 import { buildWidgetRecords, setStartBalance } from '../../../testing/widgetRecords';
-import { COLORS } from '../../constants/theme';
 import { deleteAccount } from '../../records';
 import { widgetBridge } from '../../services/widgetBridge';
 import { commitLocalChanges } from '../../store/commits';
@@ -20,6 +19,7 @@ import { createStore } from '../../store/createStore';
 import { updateSettings } from '../../store/settingsSlice';
 import { loadStoredData } from '../../store/startup';
 import { registerAndroidWidget } from './registerAndroidWidget';
+import { WIDGET_COLORS } from './widgetColors';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -140,8 +140,8 @@ test('only a negative balance is red', async () => {
         commitLocalChanges(setStartBalance, { id: 'personal', startBalance: -100 }),
     );
 
-    expect(getTextColor(1, '−$1')).toBe(COLORS.negative);
-    expect(getTextColor(1, '+$740.00')).toBe(COLORS.income);
+    expect(getTextColor(1, '−$1')).toBe(WIDGET_COLORS.negative);
+    expect(getTextColor(1, '+$740.00')).toBe(WIDGET_COLORS.income);
 });
 
 test('an instance has a spoken summary and links to its scope', () => {

@@ -1,4 +1,5 @@
-import { COLORS, FONT_FAMILIES } from '../../constants/theme';
+import { FONT_FAMILIES } from '../../constants/theme';
+import { WIDGET_COLORS } from './widgetColors';
 
 /** Upper bounds of the mean character width, as a fraction of the font size. */
 const WIDTH_RATIOS = { figures: 0.62, text: 0.56 };
@@ -8,11 +9,15 @@ export const TEXT_STYLES = {
         fontFamily: FONT_FAMILIES.medium,
         fontSize: 11.5,
         letterSpacing: 1,
-        color: COLORS.accent,
+        color: WIDGET_COLORS.accent,
     },
-    balance: { fontFamily: FONT_FAMILIES.bold, fontSize: 30, color: COLORS.text },
-    value: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, color: COLORS.text },
-    caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12.5, color: COLORS.textSecondary },
+    balance: { fontFamily: FONT_FAMILIES.bold, fontSize: 30, color: WIDGET_COLORS.text },
+    value: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, color: WIDGET_COLORS.text },
+    caption: {
+        fontFamily: FONT_FAMILIES.regular,
+        fontSize: 12.5,
+        color: WIDGET_COLORS.textSecondary,
+    },
 };
 
 /** Returns the style `variant` at a font size that fits `characterCount` characters in `width`. */

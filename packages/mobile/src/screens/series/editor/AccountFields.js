@@ -2,9 +2,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import ColumnRow from '../../../components/ColumnRow';
 import { createAccountOption } from '../../../components/createAccountOption';
 import SelectField from '../../../components/fields/SelectField';
+import ListGroup from '../../../components/ListGroup';
 import { selectScope } from '../../../store/selectors';
 
 /** Both accounts of a transfer, or the account of any other series unless the scope implies it. */
@@ -24,15 +24,15 @@ function AccountFields({ control, accounts, type }) {
 
     if (type === 'transfer') {
         return (
-            <ColumnRow minColumnWidth={150}>
+            <ListGroup>
                 {renderSelect('accountId', t('series.editor.fromAccount'), accountId)}
                 {renderSelect('toAccountId', t('series.editor.toAccount'), toAccountId)}
-            </ColumnRow>
+            </ListGroup>
         );
     }
-    return accountId === scope.account?.id
-        ? null
-        : renderSelect('accountId', t('series.editor.account'), accountId);
+    return accountId === scope.account?.id ? null : (
+        <ListGroup>{renderSelect('accountId', t('series.editor.account'), accountId)}</ListGroup>
+    );
 }
 
 export default AccountFields;

@@ -10,6 +10,7 @@ import ColumnRow from '../../../components/ColumnRow';
 import AmountField from '../../../components/fields/AmountField';
 import { createAmountTextSchema } from '../../../components/fields/amountTextSchema';
 import DateField from '../../../components/fields/DateField';
+import ListGroup from '../../../components/ListGroup';
 import AppDialog from '../../../components/overlays/AppDialog';
 import { SPACING } from '../../../constants/theme';
 import { amountSchema, dateSchema } from '../../../records/fieldSchemas';
@@ -51,7 +52,9 @@ function DatedAmountDialog({
                     currency={currency}
                     autoFocus={amount === null}
                 />
-                <DateField control={control} name="date" label={t(`${stringsKey}.dateLabel`)} />
+                <ListGroup>
+                    <DateField control={control} name="date" label={t(`${stringsKey}.dateLabel`)} />
+                </ListGroup>
                 <ColumnRow minColumnWidth={110} style={styles.actions}>
                     {onRemove && (
                         <Button variant="secondary" label={t('series.remove')} onPress={onRemove} />

@@ -7,7 +7,6 @@ import FieldMessage from '../../../components/fields/FieldMessage';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import Section from '../../../components/Section';
-import { COLORS } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { sortByField } from '../../../utils/collections';
 import AddRow from '../AddRow';
@@ -51,7 +50,7 @@ function DatedAmountsField({
                             <Amount
                                 value={originalAmount}
                                 currency={currency}
-                                color={COLORS.textSecondary}
+                                color="textSecondary"
                             />
                         }
                     />

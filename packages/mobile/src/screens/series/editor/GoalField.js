@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import SelectField from '../../../components/fields/SelectField';
+import ListGroup from '../../../components/ListGroup';
 import { selectLinkableGoals } from '../../../store/seriesSelectors';
 
 /** The goal that an allocation adds to, or that a bill is paid from. */
@@ -25,20 +26,22 @@ function GoalField({ form: { control, setValue }, type }) {
         return null;
     }
     return (
-        <SelectField
-            control={control}
-            name="goalId"
-            label={t(`series.editor.${type}Goal`)}
-            hint={
-                isBill
-                    ? goalId && t('series.editor.billGoalHint')
-                    : goals.length === 0 && t('series.editor.noGoalsHint')
-            }
-            options={[
-                { value: null, label: t('series.editor.noGoal') },
-                ...goals.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-        />
+        <ListGroup>
+            <SelectField
+                control={control}
+                name="goalId"
+                label={t(`series.editor.${type}Goal`)}
+                hint={
+                    isBill
+                        ? goalId && t('series.editor.billGoalHint')
+                        : goals.length === 0 && t('series.editor.noGoalsHint')
+                }
+                options={[
+                    { value: null, label: t('series.editor.noGoal') },
+                    ...goals.map(({ id, name }) => ({ value: id, label: name })),
+                ]}
+            />
+        </ListGroup>
     );
 }
 

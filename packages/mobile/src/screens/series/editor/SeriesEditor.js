@@ -12,8 +12,8 @@ import TextField from '../../../components/fields/TextField';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/layout/Screen';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
+import ListGroup from '../../../components/ListGroup';
 import ScheduleFields from '../../../components/schedule/ScheduleFields';
-import { COLORS } from '../../../constants/theme';
 import { useCommit } from '../../../hooks/useCommit';
 import { useEditor } from '../../../hooks/useEditor';
 import { saveSeries } from '../../../records';
@@ -81,7 +81,7 @@ function SeriesEditor({ draft, isEverydaySpending = false, newPayment }) {
                     <IconButton
                         icon="trash-outline"
                         label={t(`${typeKey}.remove`)}
-                        color={COLORS.text}
+                        color="text"
                         size={22}
                         onPress={() => editor.runAction(removeAndClose)}
                     />
@@ -141,12 +141,14 @@ function SeriesEditor({ draft, isEverydaySpending = false, newPayment }) {
                     )}
                 </ScheduleFields>
                 {isIncome && (
-                    <SwitchField
-                        control={control}
-                        name="startsPayCycle"
-                        label={t('series.editor.startsPayCycle')}
-                        hint={t('series.editor.startsPayCycleHint')}
-                    />
+                    <ListGroup>
+                        <SwitchField
+                            control={control}
+                            name="startsPayCycle"
+                            label={t('series.editor.startsPayCycle')}
+                            hint={t('series.editor.startsPayCycleHint')}
+                        />
+                    </ListGroup>
                 )}
                 {(type === 'bill' || type === 'allocation') && (
                     <GoalField form={editor.form} type={type} />

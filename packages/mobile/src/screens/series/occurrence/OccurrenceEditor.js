@@ -1,11 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
-import ColumnRow from '../../../components/ColumnRow';
 import AmountField from '../../../components/fields/AmountField';
 import { createAmountTextSchema } from '../../../components/fields/amountTextSchema';
 import DateField from '../../../components/fields/DateField';
@@ -14,11 +12,12 @@ import SwitchField from '../../../components/fields/SwitchField';
 import IconTile from '../../../components/IconTile';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import Sheet from '../../../components/layout/Sheet';
+import ListGroup from '../../../components/ListGroup';
 import { ENTRY_KINDS } from '../../../constants/entryKinds';
-import { COLORS } from '../../../constants/theme';
 import { useCommit } from '../../../hooks/useCommit';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { createThemedStyles } from '../../../hooks/useTheme';
 import {
     getSeriesType,
     previewOccurrenceSave,
@@ -45,6 +44,7 @@ function createOccurrenceSchema({ isSkipped }, moneyOptions) {
 /** Changes, skips or resets one scheduled `occurrence`, or changes or removes one irregular pay. */
 function OccurrenceEditor({ series, occurrence, locale, currency }) {
     const { t } = useTranslation();
+    const styles = useStyles();
     const store = useStore();
     const commit = useCommit();
     const { formatDate, formatMoney } = useFormatters();
@@ -125,37 +125,37 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
                 </SaveFooter>
             }
         >
-            <ScreenScrollView gap={0}>
-                <ColumnRow minColumnWidth={150}>
-                    <AmountField
-                        control={control}
-                        name="amount"
-                        label={t('series.amount')}
-                        currency={currency}
-                        readOnly={isSkipSelected}
-                        style={isSkipSelected && styles.unusedAmount}
-                    />
+            <ScreenScrollView>
+                <AmountField
+                    control={control}
+                    name="amount"
+                    label={t('series.amount')}
+                    currency={currency}
+                    readOnly={isSkipSelected}
+                    style={isSkipSelected && styles.unusedAmount}
+                />
+                <ListGroup>
                     <DateField
                         control={control}
                         name="date"
                         label={t('series.date')}
                         disabled={isSkipSelected}
                     />
-                </ColumnRow>
-                {!isIrregular && (
-                    <SwitchField
-                        control={control}
-                        name="isSkipped"
-                        label={t('series.occurrence.skip')}
-                    />
-                )}
+                    {!isIrregular && (
+                        <SwitchField
+                            control={control}
+                            name="isSkipped"
+                            label={t('series.occurrence.skip')}
+                        />
+                    )}
+                </ListGroup>
             </ScreenScrollView>
         </Sheet>
     );
 }
 
-const styles = StyleSheet.create({
-    unusedAmount: { color: COLORS.textSecondary, textDecorationLine: 'line-through' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+    unusedAmount: { color: colors.textSecondary, textDecorationLine: 'line-through' },
+}));
 
 export default OccurrenceEditor;

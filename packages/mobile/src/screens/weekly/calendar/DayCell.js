@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
-import { applyOpacity, COLORS, RADII, SPACING, TINT_OPACITY } from '../../../constants/theme';
+import { RADII, SPACING } from '../../../constants/theme';
+import { createThemedStyles } from '../../../hooks/useTheme';
 import { i18n } from '../../../locales/i18n';
 import { getDayOfMonth } from '../../../utils/calendar';
 import DayMarker from './DayMarker';
@@ -14,6 +15,7 @@ const MAX_CELL_FONT_SCALE = 1.2;
 
 /** One day of the month grid. A `disabled` day is outside the timeline and has no figures. */
 function DayCell({ day, balanceText, isToday, isSelected, disabled, formatters, onSelect }) {
+    const styles = useStyles();
     const { date, balance, entries } = day;
     const markerKinds = disabled ? [] : listMarkerKinds(entries);
     const labelParts = [
@@ -60,31 +62,31 @@ function DayCell({ day, balanceText, isToday, isSelected, disabled, formatters, 
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, tints }) => ({
     cell: { flex: 1, alignItems: 'center', gap: 1, minWidth: 0, paddingVertical: SPACING.xs + 1 },
     selection: {
         position: 'absolute',
         inset: 0,
         borderRadius: RADII.input,
         borderWidth: 1,
-        borderColor: COLORS.accent,
-        backgroundColor: COLORS.accentTint,
+        borderColor: colors.accent,
+        backgroundColor: colors.accentTint,
     },
     today: {
         paddingHorizontal: SPACING.xs + 2,
         borderRadius: RADII.input,
         overflow: 'hidden',
-        color: COLORS.onAccent,
-        backgroundColor: COLORS.accent,
+        color: colors.onAccent,
+        backgroundColor: colors.accent,
     },
     negative: {
         borderRadius: SPACING.xs,
-        color: COLORS.negative,
-        backgroundColor: applyOpacity(COLORS.negative, TINT_OPACITY),
+        color: colors.negative,
+        backgroundColor: tints.negative,
     },
     // The red tint over the selection's tint has less than 4.5:1 contrast with the text.
-    selectedNegative: { backgroundColor: COLORS.surface },
+    selectedNegative: { backgroundColor: colors.surface },
     markers: { flexDirection: 'row', alignItems: 'center', gap: 2, height: SPACING.sm },
-});
+}));
 
 export default memo(DayCell);

@@ -1,0 +1,16 @@
+import { memo } from 'react';
+
+import { ITEM_ICONS } from '../constants/itemIcons';
+import { resolveIconKey } from '../utils/iconSuggestion';
+import IconTile from './IconTile';
+
+/**
+ * The tile of a series, entry or goal: its stored `icon`, or the one that `name` and `type` suggest.
+ * `color` replaces the icon's own.
+ */
+function ItemTile({ icon, name, type, color, size }) {
+    const itemIcon = ITEM_ICONS[resolveIconKey({ icon, name, type })];
+    return <IconTile icon={itemIcon.glyph} color={color || itemIcon.color} size={size} />;
+}
+
+export default memo(ItemTile);
