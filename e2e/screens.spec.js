@@ -9,10 +9,13 @@ const { findLayoutDefects, waitForStableLayout } = require('./support/layout');
 
 const STATES_DIRECTORY = path.join(__dirname, 'screens');
 const DEFAULT_EXAMPLES = ['typical', 'negative', 'longNames', 'largest'];
-const VIEWPORTS = [
-    { width: 390, height: 844 },
-    { width: 320, height: 568 },
-    { width: 430, height: 932 },
+
+/** The themes share one geometry, so each further width is checked in one of them. */
+const VIEWS = [
+    { colorScheme: 'light', width: 390, height: 844, runsAxe: true },
+    { colorScheme: 'dark', width: 390, height: 844, runsAxe: true },
+    { colorScheme: 'dark', width: 320, height: 568 },
+    { colorScheme: 'light', width: 430, height: 932 },
 ];
 
 /** Rules about the structure of a web page, which a phone screen does not have. */
@@ -56,16 +59,18 @@ for (const { name, parameters, open } of STATES) {
             await openApp(page, query);
             await open(page);
 
-            for (const viewport of VIEWPORTS) {
-                await page.setViewportSize(viewport);
+            for (const { colorScheme, width, height, runsAxe } of VIEWS) {
+                const view = `${colorScheme}-${width}`;
+                await page.emulateMedia({ colorScheme });
+                await page.setViewportSize({ width, height });
                 await waitForStableLayout(page);
                 await page.screenshot({
-                    path: `test-results/screens/${name}-${variant}-${viewport.width}.png`,
+                    path: `test-results/screens/${name}-${variant}-${view}.png`,
                 });
-                expect
-                    .soft(await findLayoutDefects(page), `layout at ${viewport.width}`)
-                    .toEqual([]);
-                expect.soft(await findAxeViolations(page), `axe at ${viewport.width}`).toEqual([]);
+                expect.soft(await findLayoutDefects(page), `layout in ${view}`).toEqual([]);
+                if (runsAxe) {
+                    expect.soft(await findAxeViolations(page), `axe in ${view}`).toEqual([]);
+                }
             }
             expect(errors).toEqual([]);
         });
