@@ -2,33 +2,41 @@ import {
     DAYS_PER_WEEK,
     MONTHS_PER_YEAR,
     getDayOfMonth,
-    getMonthStartDay,
     toDateString,
     toDayNumber,
-    toMonthNumber,
     toWeekday,
 } from '../utils/calendar';
+import { getHolidayFlags } from './holidays';
 import { searchForward } from './horizon';
+import {
+    filterDaysByMonth,
+    listDaysByInterval,
+    listDaysOfMonth,
+    listWeekdaysOfMonth,
+} from './recurrence';
 
-/** Days to add to a scheduled day, indexed by weekday (0 is Sunday). */
-const WEEKEND_OFFSETS = {
-    none: null,
-    before: [-2, 0, 0, 0, 0, 0, -1],
-    after: [1, 0, 0, 0, 0, 0, 2],
+/** `weekendOffsets` are the days to add to a day, indexed by its weekday (0 is Sunday). */
+const SHIFTS = {
+    before: { step: -1, weekendOffsets: [-2, 0, 0, 0, 0, 0, -1] },
+    after: { step: 1, weekendOffsets: [1, 0, 0, 0, 0, 0, 2] },
 };
 
-/** The furthest that a shift moves a scheduled day. */
-export const MAX_SHIFT_DAY_COUNT = 2;
+const NO_HOLIDAY_FLAGS = new Uint8Array(0);
 
-/** The first day of each month from 1970 to 2200, by month number. No forecast reaches further. */
-const MONTH_START_DAYS = Array.from({ length: 231 * MONTHS_PER_YEAR }, (_, monthNumber) =>
-    getMonthStartDay(monthNumber),
-);
+/** The furthest that a shift moves a scheduled day, with any holiday calendar. */
+export const MAX_SHIFT_DAY_COUNT = 4;
 
 /** Returns the function from a scheduled day to its shifted day, or null when no day shifts. */
-function compileShift({ weekendShift }) {
-    const offsets = WEEKEND_OFFSETS[weekendShift];
-    return offsets ? (day) => day + offsets[toWeekday(day)] : null;
+function compileShift({ weekendShift, holidayCalendar }) {
+    if (!SHIFTS[weekendShift]) {
+        return null;
+    }
+    const { step, weekendOffsets } = SHIFTS[weekendShift];
+    const holidayFlags = holidayCalendar ? getHolidayFlags(holidayCalendar) : NO_HOLIDAY_FLAGS;
+    return function shiftDay(scheduledDay) {
+        const day = scheduledDay + weekendOffsets[toWeekday(scheduledDay)];
+        return holidayFlags[day] === 1 ? shiftDay(day + step) : day;
+    };
 }
 
 /** Converts the schedule fields of a record to day numbers. */
@@ -40,68 +48,32 @@ export function compileSchedule(schedule) {
         anchorDayOfMonth: getDayOfMonth(schedule.anchorDate),
         dayA: schedule.dayA,
         dayB: schedule.dayB,
+        weekdayOrdinal: schedule.weekdayOrdinal,
+        weekday: schedule.weekday,
         intervalCount: schedule.intervalCount,
+        months: schedule.months,
         shiftDay: compileShift(schedule),
     };
 }
 
-// Both functions below fill a typed array, because growing an Array is slow on Hermes.
-function listDaysByWeek(anchorDay, weekStep, firstDay, lastDay) {
-    const dayStep = weekStep * DAYS_PER_WEEK;
-    const startDay = anchorDay + Math.ceil((firstDay - anchorDay) / dayStep) * dayStep;
-    const dayCount = Math.floor((lastDay - startDay) / dayStep) + 1;
-    const days = new Int32Array(dayCount);
-    for (let index = 0; index < dayCount; index += 1) {
-        days[index] = startDay + index * dayStep;
-    }
-    return days;
-}
-
-function listDaysByMonth(anchorDay, monthStep, daysOfMonth, firstDay, lastDay) {
-    const anchorMonth = toMonthNumber(anchorDay);
-    const firstMonth = toMonthNumber(firstDay);
-    const lastMonth = toMonthNumber(lastDay);
-    const startMonth = anchorMonth + Math.ceil((firstMonth - anchorMonth) / monthStep) * monthStep;
-    const daysPerMonth = daysOfMonth.length;
-    const days = new Int32Array((lastMonth - firstMonth + 1) * daysPerMonth);
-    let dayCount = 0;
-    for (let month = startMonth; month <= lastMonth; month += monthStep) {
-        const monthEndDay = MONTH_START_DAYS[month + 1] - 1;
-        for (let index = 0; index < daysPerMonth; index += 1) {
-            const unclampedDay = MONTH_START_DAYS[month] + daysOfMonth[index] - 1;
-            const day = unclampedDay < monthEndDay ? unclampedDay : monthEndDay;
-            if (day >= firstDay && day <= lastDay) {
-                days[dayCount++] = day;
-            }
-        }
-    }
-    return days.subarray(0, dayCount);
-}
-
-/**
- * Lists the scheduled days of a compiled `schedule` from `fromDay` to `toDay`, ascending. A day to
- * which both semi-monthly days clamp is listed twice.
- */
-export function listScheduledDays(schedule, fromDay, toDay) {
-    const { frequency, anchorDay, intervalCount, dayA, dayB } = schedule;
-    const firstDay = Math.max(fromDay, anchorDay);
-    const lastDay = Math.min(toDay, schedule.endDay);
-    if (firstDay > lastDay) {
-        return [];
-    }
+function listRecurringDays(schedule, firstDay, lastDay) {
+    const { frequency, anchorDay, intervalCount, dayA, dayB, weekdayOrdinal } = schedule;
+    const range = { anchorDay, firstDay, lastDay };
     switch (frequency) {
+        case 'daily':
+            return listDaysByInterval(range, intervalCount);
         case 'weekly':
-            return listDaysByWeek(anchorDay, intervalCount, firstDay, lastDay);
+            return listDaysByInterval(range, intervalCount * DAYS_PER_WEEK);
         case 'biweekly':
-            return listDaysByWeek(anchorDay, 2, firstDay, lastDay);
+            return listDaysByInterval(range, 2 * DAYS_PER_WEEK);
         case 'semimonthly':
-            return listDaysByMonth(anchorDay, 1, [dayA, dayB], firstDay, lastDay);
+            return listDaysOfMonth(range, 1, [dayA, dayB]);
         case 'monthly':
-            return listDaysByMonth(anchorDay, intervalCount, [dayA], firstDay, lastDay);
-        case 'yearly': {
-            const daysOfMonth = [schedule.anchorDayOfMonth];
-            return listDaysByMonth(anchorDay, MONTHS_PER_YEAR, daysOfMonth, firstDay, lastDay);
-        }
+            return weekdayOrdinal
+                ? listWeekdaysOfMonth(range, intervalCount, weekdayOrdinal, schedule.weekday)
+                : listDaysOfMonth(range, intervalCount, [dayA]);
+        case 'yearly':
+            return listDaysOfMonth(range, MONTHS_PER_YEAR, [schedule.anchorDayOfMonth]);
         case 'once':
             return firstDay === anchorDay ? [anchorDay] : [];
         case 'irregular':
@@ -111,6 +83,20 @@ export function listScheduledDays(schedule, fromDay, toDay) {
     }
 }
 
+/**
+ * Lists the scheduled days of a compiled `schedule` from `fromDay` to `toDay`, ascending. A day to
+ * which both semi-monthly days clamp is listed twice.
+ */
+export function listScheduledDays(schedule, fromDay, toDay) {
+    const firstDay = Math.max(fromDay, schedule.anchorDay);
+    const lastDay = Math.min(toDay, schedule.endDay);
+    if (firstDay > lastDay) {
+        return [];
+    }
+    const days = listRecurringDays(schedule, firstDay, lastDay);
+    return schedule.months ? filterDaysByMonth(days, schedule.months) : days;
+}
+
 /** Returns the date on which the shift of `schedule` puts `scheduledDate`. */
 export function shiftDate(schedule, scheduledDate) {
     const shiftDay = compileShift(schedule);
@@ -118,9 +104,9 @@ export function shiftDate(schedule, scheduledDate) {
 }
 
 /**
- * Lists the distinct scheduled dates of one schedule, ascending and before the weekend shift.
+ * Lists the distinct scheduled dates of one schedule, ascending and before any shift.
  *
- * @param {object} schedule `frequency`, `anchorDate`, `dayA`, `dayB`, `intervalCount`, `endDate`.
+ * @param {object} schedule The schedule fields of a record.
  * @param {{fromDate: string, toDate?: string, limit?: number}} range Both ends are included.
  * @returns {string[]}
  */

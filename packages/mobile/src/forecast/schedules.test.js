@@ -44,6 +44,37 @@ test('a one-time schedule has only its anchor date', () => {
     expect(listDates({ frequency: 'once', anchorDate: '2027-05-05' })).toEqual(['2027-05-05']);
 });
 
+test('a daily interval counts from the anchor date, whatever the range', () => {
+    const fields = { frequency: 'daily', anchorDate: '2027-01-05', intervalCount: 365 };
+    expect(listDates(fields, { fromDate: '2027-01-06' })).toEqual([
+        '2028-01-05',
+        '2029-01-04',
+        '2030-01-04',
+    ]);
+});
+
+test.each([
+    [1, 1, ['2027-01-04', '2027-02-01', '2027-03-01']],
+    [4, 0, ['2027-01-24', '2027-02-28', '2027-03-28']],
+    [-1, 3, ['2027-01-27', '2027-02-24', '2027-03-31']],
+])('weekdayOrdinal %i of weekday %i falls on %j', (weekdayOrdinal, weekday, expectedDates) => {
+    expect(listDates({ weekdayOrdinal, weekday })).toEqual(expectedDates);
+});
+
+test('an ordinal weekday before the anchor date is left out, and its month still counts', () => {
+    const fields = { anchorDate: '2027-01-20', weekdayOrdinal: 2, weekday: 3, intervalCount: 3 };
+    expect(listDates(fields)).toEqual(['2027-04-14', '2027-07-14', '2027-10-13']);
+});
+
+test('a weekly schedule keeps its phase across the months that it leaves out', () => {
+    const fields = { frequency: 'biweekly', anchorDate: '2027-01-15', months: [3, 1] };
+    expect(listDates(fields)).toEqual(['2027-01-15', '2027-01-29', '2027-03-12']);
+});
+
+test('a schedule whose interval never meets its months has no date', () => {
+    expect(listDates({ anchorDate: '2027-01-15', intervalCount: 6, months: [2] })).toEqual([]);
+});
+
 test('an unknown frequency throws an error that names it', () => {
     expect(() => listDates({ frequency: 'hourly' })).toThrow('Unknown schedule frequency "hourly"');
 });
