@@ -11,6 +11,7 @@ const {
     exportForecastCsv,
     openSettings,
     restoreBackup,
+    restoreFromFirstRun,
 } = require('./support/settings');
 const { readWeek } = require('./support/timeline');
 
@@ -29,14 +30,6 @@ function readSortedRecords({ text }) {
         table.sort((left, right) => left.id.localeCompare(right.id)),
     );
     return records;
-}
-
-async function restoreFromFirstRun(page, file) {
-    await pressButton(page, 'I already use Paytide');
-    await pressButton(page, /^Restore/);
-    await chooseBackupFile(page, file);
-    await pressButton(page, 'Restore this backup');
-    await expect(getControl(page, 'tab', 'Dashboard')).toHaveAttribute('aria-selected', 'true');
 }
 
 function reverseKeys(_key, value) {
@@ -86,6 +79,20 @@ test('backup: restoring twice replaces the data and duplicates nothing', async (
     expect(await exportRecords(page)).toEqual(readSortedRecords(BACKUP_FIXTURE));
 });
 
+test('backup: 51 accounts restore and export again', async ({ page }) => {
+    const backup = JSON.parse(BACKUP_FIXTURE.text);
+    const { accounts } = backup.records;
+    while (accounts.length < 51) {
+        accounts.push({ ...accounts[0], id: `account-${accounts.length}` });
+    }
+    const file = { text: JSON.stringify(backup) };
+    await openApp(page);
+
+    await restoreFromFirstRun(page, file);
+
+    expect(await exportRecords(page)).toEqual(readSortedRecords(file));
+});
+
 test('backup: a file that an editor re-saved restores the same', async ({ page }) => {
     const indentedText = JSON.stringify(JSON.parse(BACKUP_FIXTURE.text), reverseKeys, '\t');
     await openApp(page);
@@ -100,9 +107,10 @@ test('backup: a bad file or a cancelled restore changes nothing', async ({ page 
     const invalidFiles = [
         [text.slice(0, 2000), 'This backup is incomplete'],
         ['{"name": "Notes"}', "This file isn't a Paytide backup"],
-        [text.replace('"schemaVersion":1', '"schemaVersion":2'), 'from a newer version'],
-        [text + ' '.repeat(20 * 1024 * 1024), 'larger than 20 MB'],
-        [text.replace('"amount":120000', '"amount":-1'), 'invalid “amount”'],
+        [text.replace('"schemaVersion":2', '"schemaVersion":3'), 'from a newer version'],
+        [`{"records":${'['.repeat(20 * 1024 * 1024)}`, 'an edit has damaged it'],
+        [text.replace('"USD"', '"ZZZ"'), "a currency that Paytide doesn't know: ZZZ"],
+        [text.replace('"amount":120000', '"amount":-1'), "in its list of amounts can't be read"],
     ];
     await openApp(page, { example: 'typical' });
     const expectedRecords = await exportRecords(page);

@@ -1,11 +1,13 @@
 const { readFileSync } = require('node:fs');
 
+const { expect } = require('@playwright/test');
+
 const { getControl, getDialog, pressButton } = require('./app');
 
 const BACKUP_FIXTURE = {
-    name: 'backup-v1.json',
+    name: 'backup-v2.json',
     text: readFileSync(
-        require.resolve('../../packages/mobile/testing/fixtures/backup-v1.json'),
+        require.resolve('../../packages/mobile/testing/fixtures/backup-v2.json'),
         'utf8',
     ),
 };
@@ -58,6 +60,15 @@ async function restoreBackup(page, file) {
     await getControl(page, 'tab', 'Dashboard').waitFor();
 }
 
+/** Starts on the first-run screen and ends on the Dashboard. */
+async function restoreFromFirstRun(page, file) {
+    await pressButton(page, 'I already use Paytide');
+    await pressButton(page, /^Restore/);
+    await chooseBackupFile(page, file);
+    await pressButton(page, 'Restore this backup');
+    await expect(getControl(page, 'tab', 'Dashboard')).toHaveAttribute('aria-selected', 'true');
+}
+
 module.exports = {
     BACKUP_FIXTURE,
     chooseBackupFile,
@@ -66,4 +77,5 @@ module.exports = {
     exportForecastCsv,
     openSettings,
     restoreBackup,
+    restoreFromFirstRun,
 };

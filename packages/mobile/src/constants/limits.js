@@ -1,6 +1,10 @@
+// The two counts limit what the user adds. A sync or a restore can exceed them.
 export const MAX_ACCOUNT_COUNT = 50;
 export const MAX_SERIES_COUNT = 2000;
-export const MAX_BACKUP_BYTES = 20 * 1024 * 1024;
+
+/** The size of a full cloud copy. Its base64 is a third larger than a backup of the same records. */
+export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
+
 export const MAX_NAME_LENGTH = 40;
 export const MAX_INTERVAL_COUNT = 52;
 export const MAX_DAY_INTERVAL_COUNT = 365;

@@ -1,6 +1,8 @@
 import * as Device from 'expo-device';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 
+import { isKnownCurrency } from '../utils/currencies';
+
 /** The device's name and regional preferences. */
 export const device = {
     name: Device.modelName,
@@ -10,7 +12,7 @@ export const device = {
         const [{ firstWeekday }] = getCalendars();
         return {
             locale: languageTag,
-            currency: currencyCode ?? 'USD',
+            currency: isKnownCurrency(currencyCode) ? currencyCode : 'USD',
             weekStart: firstWeekday === Weekday.SUNDAY ? 0 : 1,
         };
     },

@@ -159,10 +159,30 @@ export const CURRENCIES = [
     { code: 'ZWG', name: 'Zimbabwe Gold', decimals: 2 },
 ];
 
+/**
+ * The other currency codes of Unicode CLDR 48: withdrawn currencies, funds and metals. The picker
+ * omits them, but a phone can report one as its region's currency, which a new account then takes.
+ */
+const UNLISTED_CODES = `
+    ADP AFA ALK ANG AOK AON AOR ARA ARL ARM ARP ATS AZM BAD BAN BEC BEF BEL BGL BGM BGN BGO BOL
+    BOP BOV BRB BRC BRE BRN BRR BRZ BUK BYB BYR CHE CHW CLE CLF CNH CNX COU CSD CSK CUC CYP DDM
+    DEM ECS ECV EEK ESA ESB ESP FIM FRF GEK GHC GNS GQE GRD GWE GWP HRD HRK IEP ILP ILR ISJ ITL
+    KRH KRO LTL LTT LUC LUF LUL LVL LVR MAF MCF MDC MGF MKN MLF MRO MTL MTP MVP MXP MXV MZE MZM
+    NIC NLG PEI PES PLZ PTE RHD ROL RUR SDD SDP SIT SKK SLL SRG STD SUR TJR TMM TPE TRL UAK UGS
+    USN USS UYI UYP UYW VEB VED VEF VNN XAG XAU XBA XBB XBC XBD XDR XEU XFO XFU XPD XPT XRE XSU
+    XTS XUA XXX YDD YUD YUM YUN YUR ZAL ZMK ZRN ZRZ ZWD ZWL ZWR
+`
+    .trim()
+    .split(/\s+/);
+
 const DEFAULT_DECIMALS = 2;
 const DECIMALS_BY_CODE = new Map(CURRENCIES.map(({ code, decimals }) => [code, decimals]));
 
 /** Returns the number of minor-unit digits of `currency`, or 2 for a code outside the table. */
 export function getCurrencyDecimals(currency) {
     return DECIMALS_BY_CODE.get(currency) ?? DEFAULT_DECIMALS;
+}
+
+export function isKnownCurrency(currency) {
+    return DECIMALS_BY_CODE.has(currency) || UNLISTED_CODES.includes(currency);
 }

@@ -51,6 +51,9 @@ function BackupSummary({ backup: { fileName, exportedAt, records } }) {
             </ListGroup>
             <Section title={t('restore.accounts')}>
                 <ListGroup>
+                    {records.accounts.length === 0 && (
+                        <ListRow accessible title={t('restore.noAccounts')} />
+                    )}
                     {listSortedAccounts(records).map((account) => (
                         <ListRow
                             key={account.id}

@@ -6,12 +6,14 @@ import { SCHEMA_VERSION } from '../../records/schemas';
 import { MAX_DATE, toLocalDateString } from '../../utils/calendar';
 import { settingsSchema } from '../settings';
 import { BackupError } from './BackupError';
-import { checkCounts, parseBackupRecords } from './backupRecords';
+import { parseBackupRecords } from './backupRecords';
+import { exceedsStructureLimits } from './jsonStructure';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-/** Matches a text that begins like a backup, whichever order its keys are in. */
-const BACKUP_START_PATTERN = /^\s*\{\s*"(schemaVersion|exportedAt|settings|records)"/;
+/** Matches the visible ASCII characters that begin a backup, whichever order its keys are in. */
+const BACKUP_START_PATTERN = /^\{"(schemaVersion|exportedAt|settings|records)"/;
+const START_BYTE_COUNT = 256;
 
 /** Sync settings and `remindersEnabled` depend on one phone's keys and permissions. */
 const portableSettingsSchema = settingsSchema.pick({
@@ -23,7 +25,7 @@ const portableSettingsSchema = settingsSchema.pick({
 });
 
 /** The fields that identify a backup of any version. */
-const envelopeSchema = z.object({ schemaVersion: z.int().positive(), records: z.looseObject({}) });
+const envelopeSchema = z.object({ schemaVersion: z.int().positive(), records: z.object({}) });
 
 /** No record depends on these fields, so an invalid one takes its default. */
 const metadataSchema = z.object({
@@ -40,10 +42,9 @@ function checkByteCount(byteCount) {
 /**
  * Returns the `{name, mimeType, text}` of a backup of `records`, which must hold no orphans.
  *
- * @throws {BackupError} Past a limit of readBackupFile. A sync can merge more than an editor allows.
+ * @throws {BackupError} tooLarge, so that no file is written that readBackupFile would reject.
  */
 export function createBackupFile({ records, settings, now }) {
-    checkCounts(records);
     const text = JSON.stringify({
         schemaVersion: SCHEMA_VERSION,
         exportedAt: now,
@@ -58,20 +59,31 @@ export function createBackupFile({ records, settings, now }) {
     };
 }
 
+/** Returns the error `code` for `bytes` that begin like a backup, and 'foreign' for any others. */
+function createSyntaxError(code, bytes) {
+    const start = String.fromCharCode(...bytes.subarray(0, START_BYTE_COUNT));
+    const isBackup = BACKUP_START_PATTERN.test(start.replace(/[^!-~]/g, ''));
+    return new BackupError(isBackup ? code : 'foreign');
+}
+
 function decodeText(bytes) {
     try {
         // `stream` tolerates a truncated last character, so that JSON.parse reports the truncation.
         return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
     } catch {
-        throw new BackupError('notUtf8');
+        throw createSyntaxError('notUtf8', bytes);
     }
 }
 
-function parseJson(text) {
+function parseJson(bytes) {
+    const text = decodeText(bytes);
+    if (exceedsStructureLimits(bytes)) {
+        throw createSyntaxError('malformed', bytes);
+    }
     try {
         return JSON.parse(text);
     } catch {
-        throw new BackupError(BACKUP_START_PATTERN.test(text) ? 'truncated' : 'foreign');
+        throw createSyntaxError('malformed', bytes);
     }
 }
 
@@ -86,7 +98,7 @@ export async function readBackupFile({ size, readBytes }) {
         throw new BackupError('emptyFile');
     }
     checkByteCount(size);
-    const backup = parseJson(decodeText(await readBytes()));
+    const backup = parseJson(await readBytes());
     if (!envelopeSchema.safeParse(backup).success) {
         throw new BackupError('foreign');
     }

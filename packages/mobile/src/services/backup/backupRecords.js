@@ -1,12 +1,12 @@
-import { MAX_ACCOUNT_COUNT, MAX_SERIES_COUNT } from '../../constants/limits';
 import { removeOrphans } from '../../records/orphans';
 import { RECORD_SCHEMAS, SERIES_TABLES, TABLE_NAMES } from '../../records/schemas';
 import { endMissedSplits, upgradeRecord } from '../../records/upgrade';
+import { isKnownCurrency } from '../../utils/currencies';
 import { BackupError } from './BackupError';
 
 /** `position` counts from 1, because the user reads it. */
-function createRecordError(code, table, index, params) {
-    return new BackupError(code, { table, position: index + 1, ...params });
+function createRecordError(code, table, index) {
+    return new BackupError(code, { table, position: index + 1 });
 }
 
 function parseTable(table, values) {
@@ -14,29 +14,22 @@ function parseTable(table, values) {
         throw new BackupError('missingTable', { table });
     }
     return values.map((value, index) => {
-        const { data: record, error } = RECORD_SCHEMAS[table].safeParse(
-            upgradeRecord(table, value),
-        );
-        if (error) {
-            const field = error.issues[0].path.join('.');
-            throw createRecordError(field ? 'invalidField' : 'invalidRecord', table, index, {
-                field,
-            });
+        const { success, data } = RECORD_SCHEMAS[table].safeParse(upgradeRecord(table, value));
+        if (!success) {
+            throw createRecordError('invalidRecord', table, index);
         }
-        return record;
+        return data;
     });
 }
 
-/** @throws {BackupError} When the records have no account, or exceed a count limit. */
-export function checkCounts({ accounts, incomeSources, expenses }) {
-    if (accounts.length === 0) {
-        throw new BackupError('noAccounts');
-    }
-    if (accounts.length > MAX_ACCOUNT_COUNT) {
-        throw new BackupError('tooManyAccounts', { limit: MAX_ACCOUNT_COUNT });
-    }
-    if (incomeSources.length + expenses.length > MAX_SERIES_COUNT) {
-        throw new BackupError('tooManySeries', { limit: MAX_SERIES_COUNT });
+/** The schema accepts any three letters, so that no stored account becomes unreadable. */
+function checkCurrencies({ accounts }) {
+    const account = accounts.find(({ currency }) => !isKnownCurrency(currency));
+    if (account) {
+        throw new BackupError('unknownCurrency', {
+            name: account.name,
+            currency: account.currency,
+        });
     }
 }
 
@@ -70,7 +63,7 @@ function parseTables(tables) {
     const records = Object.fromEntries(
         TABLE_NAMES.map((table) => [table, parseTable(table, tables[table])]),
     );
-    checkCounts(records);
+    checkCurrencies(records);
     checkUniqueIds(records);
     checkReferences(records);
     return records;
