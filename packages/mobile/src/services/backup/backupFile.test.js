@@ -231,6 +231,12 @@ describe('readBackupFile', () => {
             { table: 'goalUpdates' },
         ],
         [
+            'a missing field of version 2',
+            ({ accounts }) => delete accounts[4].type,
+            'invalidRecord',
+            { table: 'accounts', position: 5 },
+        ],
+        [
             'a duplicate id',
             ({ accounts }) => accounts.push(accounts[0]),
             'duplicateId',

@@ -1,5 +1,5 @@
 import { removeOrphans } from '../../records/orphans';
-import { RECORD_SCHEMAS, SERIES_TABLES, TABLE_NAMES } from '../../records/schemas';
+import { RECORD_SCHEMAS, SCHEMA_VERSION, SERIES_TABLES, TABLE_NAMES } from '../../records/schemas';
 import { endMissedSplits, upgradeRecord } from '../../records/upgrade';
 import { isKnownCurrency } from '../../utils/currencies';
 import { BackupError } from './BackupError';
@@ -9,12 +9,14 @@ function createRecordError(code, table, index) {
     return new BackupError(code, { table, position: index + 1 });
 }
 
-function parseTable(table, values) {
+function parseTable(table, values, schemaVersion) {
     if (!Array.isArray(values)) {
         throw new BackupError('missingTable', { table });
     }
     return values.map((value, index) => {
-        const { success, data } = RECORD_SCHEMAS[table].safeParse(upgradeRecord(table, value));
+        // In a current backup, a missing field is damage that a default would hide.
+        const record = schemaVersion < SCHEMA_VERSION ? upgradeRecord(table, value) : value;
+        const { success, data } = RECORD_SCHEMAS[table].safeParse(record);
         if (!success) {
             throw createRecordError('invalidRecord', table, index);
         }
@@ -59,9 +61,9 @@ function checkReferences(records) {
     }
 }
 
-function parseTables(tables) {
+function parseTables(tables, schemaVersion) {
     const records = Object.fromEntries(
-        TABLE_NAMES.map((table) => [table, parseTable(table, tables[table])]),
+        TABLE_NAMES.map((table) => [table, parseTable(table, tables[table], schemaVersion)]),
     );
     checkCurrencies(records);
     checkUniqueIds(records);
@@ -70,7 +72,7 @@ function parseTables(tables) {
 }
 
 function parseVersion1Tables(tables) {
-    const records = parseTables({ ...tables, goalUpdates: [] });
+    const records = parseTables({ ...tables, goalUpdates: [] }, 1);
     for (const [table, endedSeries] of Object.entries(endMissedSplits(records))) {
         const endedSeriesById = new Map(endedSeries.map((series) => [series.id, series]));
         records[table] = records[table].map((series) => endedSeriesById.get(series.id) ?? series);
@@ -80,5 +82,5 @@ function parseVersion1Tables(tables) {
 
 /** Returns the upgraded and validated records of a backup, or throws a BackupError. */
 export function parseBackupRecords({ schemaVersion, records }) {
-    return schemaVersion === 1 ? parseVersion1Tables(records) : parseTables(records);
+    return schemaVersion === 1 ? parseVersion1Tables(records) : parseTables(records, schemaVersion);
 }
