@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import * as forecast from './src/forecast/outlook';
+import * as forecast from './src/forecast/forecastSummary';
 import { buildAccount, buildExpenseTables, buildRecords } from './testing/recordFactories';
 import { pressButton, renderApp } from './testing/renderApp';
 import { createTestServices } from './testing/testServices';
@@ -52,12 +52,14 @@ test('an unreadable row stays in the database', async () => {
 
 test('a render error offers Try again, which shows the saved data', async () => {
     console.error.mockImplementation(() => {});
-    const buildOutlook = jest.spyOn(forecast, 'buildOutlook').mockImplementation(() => {
-        throw new Error('Simulated render error');
-    });
+    const buildForecastSummary = jest
+        .spyOn(forecast, 'buildForecastSummary')
+        .mockImplementation(() => {
+            throw new Error('Simulated render error');
+        });
     await renderApp({ records: RECORDS });
     expect(screen.getByText("This screen couldn't be shown")).toBeOnTheScreen();
-    buildOutlook.mockRestore();
+    buildForecastSummary.mockRestore();
     console.error.mockClear();
 
     await pressButton('Try again');

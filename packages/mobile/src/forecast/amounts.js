@@ -1,5 +1,8 @@
 const { MAX_SAFE_INTEGER } = Number;
 
+/** Stands for an amount that cannot be computed because an operand has overflowed. */
+export const OVERFLOWED_AMOUNT = MAX_SAFE_INTEGER + 1;
+
 /**
  * Adds two amounts in minor units. An operand outside the safe integer range has lost precision,
  * so it is returned unchanged: a sum that overflowed never returns to the safe range.

@@ -1,8 +1,8 @@
 import { toDateString } from '../utils/calendar';
 import { compareStrings, groupByField } from '../utils/collections';
-import { subtractAmounts } from './amounts';
-import { isInScope } from './plan';
-import { findOverride, getOccurrenceKey, listOccurrences } from './traversal';
+import { subtractAmounts, sumAmounts } from './amounts';
+import { listPaidPostings } from './goalPayments';
+import { findOverride } from './traversal';
 
 /**
  * One row of a timeline.
@@ -14,132 +14,152 @@ import { findOverride, getOccurrenceKey, listOccurrences } from './traversal';
  *     'transfer' (both accounts are in scope) or 'balanceUpdate'.
  * @property {string|null} seriesId
  * @property {string|null} name
+ * @property {string|null} icon
  * @property {string} accountId The account in scope; the source for a 'transfer'.
  * @property {string|null} otherAccountId The other account of a transfer, which may be deleted.
  * @property {string|null} goalId
- * @property {string} date
+ * @property {string} date For an early or late one, the date of the balance that lists it.
+ * @property {string|null} dueDate The occurrence's own final date.
  * @property {string|null} scheduledDate An override's `originalDate`.
+ * @property {'early'|'late'|'awaited'|null} timing 'awaited' is late income, which has no effect.
  * @property {number} amount The face value, never negative.
  * @property {number} delta The signed effect on the balance.
  * @property {number} paidFromGoal The part of a bill that its goal pays.
  * @property {number} balance The running balance after this entry.
  * @property {boolean} isOverridden
  * @property {boolean} isIrregular Then `key` is the id of the irregular pay record.
- * @property {boolean} isIncluded The day's starting or reported balance already holds it.
- * @property {boolean} isPending The day has a starting or reported balance that does not hold it.
+ * @property {boolean} isEverydaySpending
+ * @property {boolean} isIncluded The day's stated balance already holds it.
+ * @property {boolean} isUnconfirmed The day has a stated balance that does not hold it.
  * @property {string|null} reconciliationId Of a balance update.
  * @property {number|null} reportedBalance Of a balance update.
+ * @property {number|null} expectedBalance Of a balance update: the forecast that it replaced.
  */
-
-const KIND_ORDER = ['income', 'transferIn', 'allocation', 'bill', 'transferOut', 'transfer'];
 
 /**
- * Returns the effect of an occurrence on one account. An occurrence that the starting balance
- * includes has none, because the days before the start date already show that balance.
+ * An entry with what orders it.
+ *
+ * @typedef {{day: number, phase: number, postings: object[], entry: Entry}} Row
  */
-function getPosting(account, day, key, signedAmount) {
-    const checkpoint = account.checkpoints.get(day);
-    const isIncluded = checkpoint?.keys.has(key) ?? false;
-    const isInStartBalance = isIncluded && day === account.startDay && account.startKeys.has(key);
-    const delta = day < account.startDay || isInStartBalance ? 0 : signedAmount;
-    return { account, isIncluded, isPending: checkpoint !== undefined && !isIncluded, delta };
+
+const PHASES = { included: 0, balanceUpdate: 1, added: 2 };
+const KIND_ORDER = ['income', 'transferIn', 'allocation', 'bill', 'transferOut', 'transfer'];
+
+/** The days before the start date already show what the starting balance holds. */
+function getDelta({ leg, amount, isInStartingBalance }) {
+    if (isInStartingBalance) {
+        return 0;
+    }
+    return leg.isCredit ? amount : -amount;
 }
 
-function listPostings({ series, day, amount, paidFromGoal }, key) {
-    const postings = [];
-    if (series.debitAccount) {
-        postings.push(getPosting(series.debitAccount, day, key, paidFromGoal - amount));
-    }
-    if (series.creditAccount) {
-        postings.push(getPosting(series.creditAccount, day, key, amount));
-    }
-    return postings;
-}
-
-/** A row is an entry with the data that ordering and balance updates need. */
-function buildOccurrenceRow(occurrence) {
-    const { series, day, scheduledDay, irregularPayId } = occurrence;
-    const { record, kind } = series;
-    const key = getOccurrenceKey(series, scheduledDay, irregularPayId);
-    const postings = listPostings(occurrence, key);
+/** `postings` are those of one occurrence on one day: two for a transfer within the scope. */
+function buildOccurrenceRow(postings) {
+    const [{ leg, occurrence, key, day, paidFromGoal }] = postings;
+    const { series, links, kind } = leg;
+    const [accountId, otherAccountId] =
+        kind === 'transferIn'
+            ? [links.toAccountId, links.accountId]
+            : [links.accountId, links.toAccountId ?? null];
     const date = toDateString(day);
+    const formatDay = (otherDay) => (otherDay === day ? date : toDateString(otherDay));
     const entry = {
         id: key,
         key,
         kind,
         seriesId: series.id,
-        name: record.name,
-        accountId: postings[0].account.id,
-        otherAccountId: kind === 'transferIn' ? record.accountId : (record.toAccountId ?? null),
-        goalId: series.goal?.id ?? null,
+        name: series.record.name,
+        icon: series.record.icon,
+        accountId,
+        otherAccountId,
+        goalId: leg.goal?.record.id ?? null,
         date,
-        scheduledDate: scheduledDay === day ? date : toDateString(scheduledDay),
+        dueDate: formatDay(occurrence.day),
+        scheduledDate: formatDay(occurrence.scheduledDay),
+        timing: postings.find(({ timing }) => timing !== null)?.timing ?? null,
         amount: occurrence.amount,
-        delta: postings.reduce((sum, { delta }) => sum + delta, 0),
-        paidFromGoal: occurrence.paidFromGoal,
+        delta: sumAmounts(postings.map(getDelta)),
+        paidFromGoal,
         balance: null,
-        isOverridden: findOverride(occurrence) !== undefined,
-        isIrregular: irregularPayId !== null,
+        isOverridden: findOverride(series, occurrence) !== undefined,
+        isIrregular: occurrence.irregularPayId !== null,
+        isEverydaySpending: series.record.isEverydaySpending ?? false,
         isIncluded: postings.some(({ isIncluded }) => isIncluded),
-        isPending: postings.some(({ isPending }) => isPending),
+        isUnconfirmed: postings.some(
+            (posting) => !posting.isIncluded && posting.leg.account.statedBalances.has(day),
+        ),
         reconciliationId: null,
         reportedBalance: null,
+        expectedBalance: null,
     };
-    const rank = KIND_ORDER.indexOf(kind);
-    // Included occurrences precede the balance update (rank -1), and pending ones follow it.
-    return { day, rank: entry.isIncluded ? rank - KIND_ORDER.length - 1 : rank, postings, entry };
+    return { day, phase: entry.isIncluded ? PHASES.included : PHASES.added, postings, entry };
 }
 
-/** The difference is the reported balance minus the forecast with the included occurrences. */
-function buildBalanceUpdateRow(ledger, account, day, dayRows = []) {
-    const { balance: reportedBalance, reconciliationId } = account.checkpoints.get(day);
+/** The two sides of a transfer within the scope make one row when they post on the same day. */
+function buildOccurrenceRows(postings) {
+    const transfers = postings
+        .filter(({ leg }) => leg.kind === 'transfer')
+        .sort((left, right) => left.leg.isCredit - right.leg.isCredit)
+        .map((posting) => ({ posting, pairId: `${posting.key} ${posting.day}` }));
+    const transferGroups = Array.from(groupByField(transfers, 'pairId').values(), (group) =>
+        group.map(({ posting }) => posting),
+    );
+    return postings
+        .filter(({ leg }) => leg.kind !== 'transfer')
+        .map((posting) => [posting])
+        .concat(transferGroups)
+        .map(buildOccurrenceRow);
+}
+
+function buildBalanceUpdateRow(ledger, account, statedBalance, dayRows = []) {
+    const { day, balance: reportedBalance, reconciliationId } = statedBalance;
     const previousBalance = ledger.accountBalances.get(account)[day - 1 - ledger.fromDay];
-    const delta = dayRows
+    const includedDeltas = dayRows
         .flatMap((row) => row.postings)
-        .filter((posting) => posting.account === account && posting.isIncluded)
-        .map((posting) => posting.delta)
-        .reduce(subtractAmounts, subtractAmounts(reportedBalance, previousBalance));
+        .filter(({ leg, isIncluded }) => leg.account === account && isIncluded)
+        .map(getDelta);
+    const expectedBalance = sumAmounts([previousBalance, ...includedDeltas]);
+    const delta = subtractAmounts(reportedBalance, expectedBalance);
     const entry = {
         id: reconciliationId,
         key: null,
         kind: 'balanceUpdate',
         seriesId: null,
         name: null,
+        icon: null,
         accountId: account.id,
         otherAccountId: null,
         goalId: null,
         date: toDateString(day),
+        dueDate: null,
         scheduledDate: null,
+        timing: null,
         amount: Math.abs(delta),
         delta,
         paidFromGoal: 0,
         balance: null,
         isOverridden: false,
         isIrregular: false,
+        isEverydaySpending: false,
         isIncluded: false,
-        isPending: false,
+        isUnconfirmed: false,
         reconciliationId,
         reportedBalance,
+        expectedBalance,
     };
-    return { day, rank: -1, entry };
-}
-
-function listOccurrenceRows(ledger, seriesList, fromDay, toDay) {
-    const listInRange = (series) =>
-        ledger.goalBills.get(series)?.filter(({ day }) => day >= fromDay && day <= toDay) ??
-        listOccurrences(series, fromDay, toDay);
-    return seriesList.flatMap(listInRange).map(buildOccurrenceRow);
+    return { day, phase: PHASES.balanceUpdate, postings: [], entry };
 }
 
 function compareRows(left, right) {
     return (
         left.day - right.day ||
-        left.rank - right.rank ||
+        left.phase - right.phase ||
+        KIND_ORDER.indexOf(left.entry.kind) - KIND_ORDER.indexOf(right.entry.kind) ||
         compareStrings(left.entry.id, right.entry.id)
     );
 }
 
-/** Overlapping schedules of one series can repeat a key, so each repetition gets a suffix. */
+/** A key repeats for a transfer's sides on different days, and for overlapping schedules. */
 function toSortedEntries(rows) {
     const idCounts = new Map();
     return rows.sort(compareRows).map(({ entry }) => {
@@ -149,14 +169,18 @@ function toSortedEntries(rows) {
     });
 }
 
-/**
- * Lists the entries of `seriesList` in timeline order, with a null `balance`. `ledger` must extend
- * to `toDay`.
- *
- * @returns {Entry[]}
- */
-export function listSeriesEntries(ledger, seriesList, fromDay, toDay) {
-    return toSortedEntries(listOccurrenceRows(ledger, seriesList, fromDay, toDay));
+function listLedgerPostings(ledger, legs, fromDay, toDay) {
+    return legs.flatMap((leg) => listPaidPostings(leg, ledger.goalBills, fromDay, toDay));
+}
+
+/** @returns {Entry[]} The entries of `postings` in timeline order, with a null `balance`. */
+export function toEntries(postings) {
+    return toSortedEntries(buildOccurrenceRows(postings));
+}
+
+/** toEntries for the postings of `legs` in a range. `ledger` must extend to `toDay`. */
+export function listLegEntries(ledger, legs, fromDay, toDay) {
+    return toEntries(listLedgerPostings(ledger, legs, fromDay, toDay));
 }
 
 /**
@@ -166,15 +190,17 @@ export function listSeriesEntries(ledger, seriesList, fromDay, toDay) {
  * @returns {Entry[]}
  */
 export function listEntries(ledger, fromDay, toDay) {
-    const { accounts, series } = ledger.plan;
-    const occurrenceRows = listOccurrenceRows(ledger, series.filter(isInScope), fromDay, toDay);
+    const { accounts, legs } = ledger.plan;
+    const occurrenceRows = buildOccurrenceRows(listLedgerPostings(ledger, legs, fromDay, toDay));
     const rowsByDay = groupByField(occurrenceRows, 'day');
     const updateRows = accounts.flatMap((account) =>
-        Array.from(account.checkpoints)
+        Array.from(account.statedBalances.values())
             .filter(
-                ([day, { reconciliationId }]) => reconciliationId && day >= fromDay && day <= toDay,
+                ({ day, reconciliationId }) => reconciliationId && day >= fromDay && day <= toDay,
             )
-            .map(([day]) => buildBalanceUpdateRow(ledger, account, day, rowsByDay.get(day))),
+            .map((update) =>
+                buildBalanceUpdateRow(ledger, account, update, rowsByDay.get(update.day)),
+            ),
     );
     return toSortedEntries(occurrenceRows.concat(updateRows));
 }

@@ -1,65 +1,91 @@
+/** What a goal holds, and what it pays of its bills. Growth is only projected, and pays nothing. */
 import { compareStrings, groupByField } from '../utils/collections';
-import { listOccurrences, visitOccurrences } from './traversal';
+import { OVERFLOWED_AMOUNT } from './amounts';
+import { groupLegsByGoal } from './plan';
+import { listPostings, sumDailyAmounts } from './postings';
 
-/** Sums `seriesList` per day from `fromDay` to `toDay`. Index 0 also holds every earlier day. */
-export function sumDailyAmounts(seriesList, fromDay, toDay) {
-    const amounts = new Float64Array(toDay - fromDay + 1);
-    const addOccurrence = (day, amount) => {
-        amounts[day > fromDay ? day - fromDay : 0] += amount;
-    };
-    seriesList.forEach((series) => {
-        visitOccurrences(series, series.firstDay, toDay, addOccurrence);
-    });
-    return amounts;
-}
+const { MAX_SAFE_INTEGER } = Number;
 
 function compareBills(left, right) {
     return (
         left.day - right.day ||
-        compareStrings(left.series.id, right.series.id) ||
-        left.scheduledDay - right.scheduledDay
+        compareStrings(left.leg.series.id, right.leg.series.id) ||
+        compareStrings(left.key, right.key)
     );
+}
+
+/** Lists the postings of the bills among `legs` in the order in which a goal pays them. */
+export function listBillsInPaymentOrder(legs, fromDay, toDay) {
+    return legs
+        .filter(({ type }) => type === 'bill')
+        .flatMap((leg) => listPostings(leg, fromDay, toDay))
+        .sort(compareBills);
 }
 
 /**
- * Lists the occurrences of the bills among `linkedSeries` up to `toDay`, in payment order, each
- * with the part that `goal` pays as `paidFromGoal`.
+ * Replays `goal` and its `legs` through `toDay`. A day runs allocations, then bills, then the goal
+ * update.
+ *
+ * @returns {{savedAmount: number, bills: import('./postings').Posting[]}} Each bill is split into
+ *     `paidFromGoal` and the `amount` that its account pays.
  */
-export function listGoalBills(goal, linkedSeries, toDay) {
-    const bills = linkedSeries
-        .filter(({ type }) => type === 'bill')
-        .flatMap((series) => listOccurrences(series, series.firstDay, toDay))
-        .sort(compareBills);
-    if (bills.length === 0) {
-        return bills;
-    }
-    const fromDay = bills[0].day;
-    const allocations = linkedSeries.filter(({ type }) => type === 'allocation');
-    const contributions = sumDailyAmounts(allocations, fromDay, toDay);
+export function replayGoal(goal, legs, toDay) {
+    const fromDay = Math.min(toDay, ...new Set(legs.map(({ account }) => account.start.day)));
+    const allocationLegs = legs.filter(({ type }) => type === 'allocation');
+    const allocations = sumDailyAmounts(allocationLegs, fromDay, toDay);
+    const updates = goal.updates.filter(({ day }) => day <= toDay);
 
-    let contributedTotal = goal.startAmount;
-    let paidTotal = 0;
-    let dayIndex = 0;
-    bills.forEach((bill) => {
-        for (const lastIndex = bill.day - fromDay; dayIndex <= lastIndex; dayIndex += 1) {
-            contributedTotal += contributions[dayIndex];
+    let savedAmount = goal.startAmount;
+    // Once it has overflowed, `savedAmount` is only a lower bound, until the next update.
+    let hasOverflowed = false;
+    let nextDay = fromDay;
+    let updateIndex = 0;
+
+    function addAllocationsThrough(day) {
+        for (; nextDay <= day; nextDay += 1) {
+            savedAmount += allocations[nextDay - fromDay];
         }
-        const available = Math.min(contributedTotal, Number.MAX_SAFE_INTEGER) - paidTotal;
-        bill.paidFromGoal = Math.min(bill.amount, available);
-        paidTotal += bill.paidFromGoal;
-        if (available < bill.amount && contributedTotal > Number.MAX_SAFE_INTEGER) {
-            // `available` is only a lower bound here, so the shortfall has to overflow as well.
-            bill.paidFromGoal = -contributedTotal;
+        hasOverflowed ||= savedAmount > MAX_SAFE_INTEGER;
+        savedAmount = Math.min(savedAmount, MAX_SAFE_INTEGER);
+    }
+
+    function applyUpdatesBefore(day) {
+        for (; updates[updateIndex]?.day < day; updateIndex += 1) {
+            ({ savedAmount } = updates[updateIndex]);
+            hasOverflowed = false;
+            nextDay = Math.max(nextDay, updates[updateIndex].day + 1);
         }
+    }
+
+    const bills = listBillsInPaymentOrder(legs, fromDay, toDay).map((bill) => {
+        if (bill.day > goal.closedDay) {
+            return bill;
+        }
+        applyUpdatesBefore(bill.day);
+        addAllocationsThrough(bill.day);
+        const paidFromGoal = Math.min(bill.amount, savedAmount);
+        const shortfall = bill.amount - paidFromGoal;
+        savedAmount -= paidFromGoal;
+        const amount = shortfall > 0 && hasOverflowed ? OVERFLOWED_AMOUNT : shortfall;
+        return { ...bill, amount, paidFromGoal };
     });
-    return bills;
+    applyUpdatesBefore(toDay + 1);
+    addAllocationsThrough(toDay);
+    return { savedAmount: hasOverflowed ? OVERFLOWED_AMOUNT : savedAmount, bills };
 }
 
-/** Returns a Map from each bill series that a goal pays to its occurrences up to `toDay`. */
+/** Returns a Map from each leg that a goal pays to its postings through `toDay`, as in replayGoal. */
 export function indexGoalBills(plan, toDay) {
-    const linkedSeries = plan.series.filter(({ goal }) => goal !== null);
-    const bills = Array.from(groupByField(linkedSeries, 'goal')).flatMap(([goal, seriesList]) =>
-        listGoalBills(goal, seriesList, toDay),
+    const bills = Array.from(groupLegsByGoal(plan))
+        .filter(([goal, legs]) => goal !== null && legs.some(({ type }) => type === 'bill'))
+        .flatMap(([goal, legs]) => replayGoal(goal, legs, toDay).bills);
+    return groupByField(bills, 'leg');
+}
+
+/** listPostings, with what a goal pays taken from `goalBills`, the result of indexGoalBills. */
+export function listPaidPostings(leg, goalBills, fromDay, toDay) {
+    return (
+        goalBills.get(leg)?.filter(({ day }) => day >= fromDay && day <= toDay) ??
+        listPostings(leg, fromDay, toDay)
     );
-    return groupByField(bills, 'series');
 }

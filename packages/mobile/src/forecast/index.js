@@ -5,6 +5,9 @@
  * rules.
  */
 
+/** listAccountEntries(records, {accountId, fromDate, toDate}): Entry[] */
+export { listAccountEntries } from './accountEntries';
+
 /** sumAmounts(amounts): a sum that stays outside the safe integer range once it leaves it. */
 export { sumAmounts } from './amounts';
 
@@ -14,8 +17,8 @@ export { sumAmounts } from './amounts';
  */
 export { projectAccountBalances, projectDailyBalances } from './ledger';
 
-/** buildOutlook(records, {accountIds, today, weekStart}): Outlook */
-export { buildOutlook } from './outlook';
+/** buildForecastSummary(records, {accountIds, today, weekStart}): ForecastSummary */
+export { buildForecastSummary } from './forecastSummary';
 
 /** buildPayCycles(records, {accountIds, today, cycleCount, firstCycleIndex?}): PayCycle[] */
 export { buildPayCycles } from './payCycles';
@@ -29,8 +32,9 @@ export { buildTimeline, buildWeeks } from './periods';
 /**
  * projectSavings(records, {accountIds, today, yearCount, trialGrowthRatePct?}):
  *     {fromDate, toDate, balances, savings, goals, years}
+ * readGoalHistory(records, goal, date): {savedAmount, hasPaidBill}
  */
-export { projectSavings } from './savings';
+export { projectSavings, readGoalHistory } from './savings';
 
 /**
  * projectScenarioBaseline(records, {accountId, today, horizon}): a baseline to memoize
@@ -45,11 +49,19 @@ export { compareScenario, findOrphanedChanges, projectScenarioBaseline } from '.
  */
 export { listScheduledDates, shiftDate } from './schedules';
 
-/** Queries of series records that the edits share with the engine. */
-export { getSeriesType, indexChildRecords, listSeries, listSeriesAccountIds } from './series';
+/** The rules that the edits share with the engine. */
+export { applyYearlyIncrease, getAmountStep } from './amountSteps';
+export { getSeriesType, listSeriesAccountIds } from './links';
+export { parseOccurrenceKey } from './occurrenceKeys';
+export { createStatusReader } from './postingRule';
+export { indexChildRecords, listSeries } from './series';
 
 /**
  * listSeriesOccurrences(records, seriesId, {fromDate, toDate}): SeriesOccurrence[]
  * findNextOccurrences(records, {today}): {[seriesId]: SeriesOccurrence|null}
  */
-export { findNextOccurrences, listSeriesOccurrences } from './seriesOccurrences';
+export {
+    createOccurrenceReader,
+    findNextOccurrences,
+    listSeriesOccurrences,
+} from './seriesOccurrences';

@@ -1,9 +1,10 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
 import { groupByField } from '../utils/collections';
+import { findLatestBalance } from './accounts';
 import { addAmounts } from './amounts';
-import { indexGoalBills } from './goalPayments';
+import { indexGoalBills, listPaidPostings } from './goalPayments';
 import { compilePlan } from './plan';
-import { getOccurrenceKey, visitOccurrences } from './traversal';
+import { visitPostings } from './postings';
 
 /**
  * The closing balances of a plan. Index 0 of every array is `fromDay`.
@@ -23,64 +24,49 @@ function createDailyArray(fromDay, toDay) {
     return new Float64Array(Math.max(toDay - fromDay + 1, 0));
 }
 
-/** Finds the latest checkpoint on or before `fromDay`; no earlier day affects the balance. */
-function findReplayDay(account, fromDay) {
-    const earlierDays = Array.from(account.checkpoints.keys()).filter((day) => day <= fromDay);
-    return earlierDays.length > 0 ? Math.max(...earlierDays) : fromDay;
-}
-
-/** Calls `visit` with the part of each occurrence that the account, and not a goal, pays. */
-function visitPostings(series, goalBills, fromDay, toDay, visit) {
-    const bills = goalBills.get(series);
-    if (!bills) {
-        visitOccurrences(series, fromDay, toDay, visit);
-        return;
+/**
+ * Calls `visit(day, amount)` for what `leg` adds to the stated balances of its account. Postings
+ * are needed as objects only while a goal pays them or a stated balance can include them.
+ */
+function visitAddedAmounts(leg, goalBills, fromDay, toDay, visit) {
+    const lastListedDay = goalBills.has(leg)
+        ? toDay
+        : Math.min(leg.account.lastListedDays.get(leg.series.id) ?? -Infinity, toDay);
+    if (lastListedDay >= fromDay) {
+        listPaidPostings(leg, goalBills, fromDay, lastListedDay)
+            .filter(({ isIncluded }) => !isIncluded)
+            .forEach(({ day, amount }) => visit(day, amount));
     }
-    bills.forEach(({ day, amount, paidFromGoal, scheduledDay }) => {
-        if (day >= fromDay) {
-            visit(day, amount - paidFromGoal, scheduledDay, null);
-        }
-    });
+    visitPostings(leg, Math.max(fromDay, lastListedDay + 1), toDay, visit);
 }
 
-function projectAccount(account, creditSeries, debitSeries, context) {
-    const { fromDay, toDay, goalBills, dailyTotals } = context;
-    const replayDay = findReplayDay(account, fromDay);
-    const checkpoints = new Array(Math.max(toDay - replayDay + 1, 0)).fill(null);
-    account.checkpoints.forEach((checkpoint, day) => {
+function projectAccount(account, legs, { fromDay, toDay, goalBills, dailyTotals }) {
+    // No day before the latest stated balance affects the result.
+    const replayDay = findLatestBalance(account, fromDay)?.day ?? fromDay;
+    const statedBalances = new Array(Math.max(toDay - replayDay + 1, 0)).fill(null);
+    account.statedBalances.forEach(({ day, balance }) => {
         if (day >= replayDay && day <= toDay) {
-            checkpoints[day - replayDay] = checkpoint;
+            statedBalances[day - replayDay] = balance;
         }
     });
 
     // Credits and debits are summed apart: a sum of positive amounts cannot hide an overflow.
-    const sumPostings = (seriesList = []) => {
-        const amounts = createDailyArray(replayDay, toDay);
-        const firstDay = Math.max(replayDay, account.startDay);
-        seriesList.forEach((series) => {
-            const kindTotals = dailyTotals[series.kind];
-            const addPosting = (day, amount, scheduledDay, irregularPayId) => {
-                const index = day - replayDay;
-                const checkpoint = checkpoints[index];
-                if (checkpoint?.keys.has(getOccurrenceKey(series, scheduledDay, irregularPayId))) {
-                    return;
-                }
-                amounts[index] += amount;
-                if (day >= fromDay) {
-                    kindTotals[day - fromDay] += amount;
-                }
-            };
-            visitPostings(series, goalBills, firstDay, toDay, addPosting);
+    const credits = createDailyArray(replayDay, toDay);
+    const debits = createDailyArray(replayDay, toDay);
+    legs.forEach((leg) => {
+        const amounts = leg.isCredit ? credits : debits;
+        const kindTotals = dailyTotals[leg.kind];
+        visitAddedAmounts(leg, goalBills, replayDay, toDay, (day, amount) => {
+            amounts[day - replayDay] += amount;
+            if (day >= fromDay) {
+                kindTotals[day - fromDay] += amount;
+            }
         });
-        return amounts;
-    };
-    const credits = sumPostings(creditSeries);
-    const debits = sumPostings(debitSeries);
+    });
 
-    let balance = account.startBalance;
-    const balances = checkpoints.map((checkpoint, index) => {
-        const openingBalance = checkpoint ? checkpoint.balance : balance;
-        balance = addAmounts(openingBalance, addAmounts(credits[index], -debits[index]));
+    let { balance } = account.start;
+    const balances = statedBalances.map((statedBalance, index) => {
+        balance = addAmounts(statedBalance ?? balance, addAmounts(credits[index], -debits[index]));
         return balance;
     });
     return balances.slice(fromDay - replayDay);
@@ -93,12 +79,11 @@ export function projectLedger(plan, fromDay, toDay) {
         SERIES_KINDS.map((kind) => [kind, createDailyArray(fromDay, toDay)]),
     );
     const context = { fromDay, toDay, goalBills, dailyTotals };
-    const creditSeries = groupByField(plan.series, 'creditAccount');
-    const debitSeries = groupByField(plan.series, 'debitAccount');
+    const legsByAccount = groupByField(plan.legs, 'account');
     const accountBalances = new Map(
         plan.accounts.map((account) => [
             account,
-            projectAccount(account, creditSeries.get(account), debitSeries.get(account), context),
+            projectAccount(account, legsByAccount.get(account) ?? [], context),
         ]),
     );
     const [firstBalances, ...otherBalances] = accountBalances.values();

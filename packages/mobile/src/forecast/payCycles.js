@@ -4,67 +4,81 @@ import { subtractAmounts, sumAmounts } from './amounts';
 import { searchForward } from './horizon';
 import { projectPeriods } from './periods';
 import { compilePlan, getStartDay } from './plan';
-import { listOccurrenceDays } from './traversal';
+import { listPostingDays } from './postings';
 
 /**
  * A period from one payday to the day before the next. Its totals use face values less what a goal
- * pays, so they also count occurrences that the starting balance includes.
+ * pays, so they also count occurrences that the starting balance includes. Late income counts 0.
  *
  * @typedef {import('./periods').Period & {
  *     pay: number, bills: number, allocations: number, transfers: number, leftOver: number,
- *     isCurrent: boolean, isLeadIn: boolean, nextPaydayDate: string|null,
+ *     isCurrent: boolean, isBeforeFirstPayday: boolean, nextPaydayDate: string|null,
  * }} PayCycle
  * `pay` is all income plus the transfers that start a cycle. `transfers` is the signed sum of the
- * other transfers into and out of the scope. `leftOver` is `pay - bills - allocations`. A lead-in
- * runs up to the first payday. The cycle of the last payday has a null `nextPaydayDate`, and ends a
+ * other transfers into and out of the scope. `leftOver` is `pay - bills - allocations`. The
+ * cycle of the last payday has a null `nextPaydayDate`, and ends a
  * month after that payday or after today, whichever is later.
  */
 
-/** Returns the last day that a schedule of `series` allows, or Infinity when one has no end. */
-function getEndDay({ schedules }) {
-    return Math.max(
-        ...schedules.map(({ frequency, anchorDay, endDay }) =>
-            frequency === 'once' ? anchorDay : endDay,
-        ),
+/** Returns the last day on which `leg` can have an occurrence, or Infinity when it has no end. */
+function getEndDay({ series, lastDay }) {
+    const endDays = series.schedules.map(({ frequency, anchorDay, endDay }) =>
+        frequency === 'once' ? anchorDay : endDay,
     );
+    return Math.min(Math.max(...endDays), lastDay);
 }
 
 /**
- * Lists the series whose occurrences from `firstDay` on are paydays: income with `startsPayCycle`,
- * and transfers from outside the scope while the receiving account has no such income left.
+ * Lists the legs whose postings are paydays: income with `startsPayCycle`, and transfers from
+ * outside the scope once the receiving account has no such income left.
  */
-export function listPaydaySeries(plan) {
-    const sources = plan.series.filter(
-        ({ kind, record }) => kind === 'income' && record.startsPayCycle,
+export function listPaydayLegs(plan) {
+    const incomeLegs = plan.legs.filter(
+        ({ kind, series }) => kind === 'income' && series.record.startsPayCycle,
     );
-    const sourcesByAccount = groupByField(sources, 'creditAccount');
-    const transfers = plan.series
+    const incomeLegsByAccount = groupByField(incomeLegs, 'account');
+    const transferLegs = plan.legs
         .filter(({ kind }) => kind === 'transferIn')
-        .map((series) => {
-            const endDays = (sourcesByAccount.get(series.creditAccount) ?? []).map(getEndDay);
-            return { ...series, firstDay: Math.max(series.firstDay, Math.max(...endDays) + 1) };
+        .map((leg) => {
+            const endDays = (incomeLegsByAccount.get(leg.account) ?? []).map(getEndDay);
+            const firstDay = Math.max(leg.firstDay, Math.max(...endDays) + 1);
+            const markedPostings = leg.markedPostings.filter(
+                ({ occurrence }) => occurrence.day >= firstDay,
+            );
+            return { ...leg, firstDay, markedPostings };
         });
-    return sources.concat(transfers.filter(({ firstDay }) => firstDay !== Infinity));
+    return incomeLegs.concat(transferLegs.filter(({ firstDay }) => firstDay !== Infinity));
 }
 
 /** Returns the first day of up to `count` cycles, starting with the one that holds today. */
-function listCycleStartDays(plan, paydaySeries, todayDay, count) {
+function listCycleStartDays(plan, paydayLegs, todayDay, count) {
     const listPaydays = (fromDay, toDay) =>
-        Array.from(new Set(listOccurrenceDays(paydaySeries, fromDay, toDay)));
+        Array.from(new Set(listPostingDays(paydayLegs, fromDay, toDay)));
     const startDay = Math.min(getStartDay(plan), todayDay);
     const previousPayday = listPaydays(startDay, todayDay).pop();
     const nextPaydays = searchForward(todayDay + 1, count - 1, listPaydays);
-    const hasLeadIn = previousPayday === undefined;
+    const startsBeforeFirstPayday = previousPayday === undefined;
     const startDays =
-        hasLeadIn && nextPaydays.length === 0 ? [] : [previousPayday ?? startDay, ...nextPaydays];
-    return { startDays, hasLeadIn };
+        startsBeforeFirstPayday && nextPaydays.length === 0
+            ? []
+            : [previousPayday ?? startDay, ...nextPaydays];
+    return { startDays, startsBeforeFirstPayday };
 }
 
-function sumCycleTotals(entries, firstPaydayBySeriesId) {
+function sumCycleTotals(entries, paydayLegs) {
     const sumEntries = (predicate) =>
         sumAmounts(entries.filter(predicate).map((entry) => entry.amount - entry.paidFromGoal));
-    const isPay = ({ kind, seriesId, date }) =>
-        kind === 'income' || toDayNumber(date) >= (firstPaydayBySeriesId.get(seriesId) ?? Infinity);
+    const isPaydayTransfer = ({ seriesId, accountId, dueDate }) =>
+        paydayLegs.some(
+            ({ series, account, firstDay }) =>
+                series.id === seriesId &&
+                account.id === accountId &&
+                toDayNumber(dueDate) >= firstDay,
+        );
+    const isPay = (entry) =>
+        entry.kind === 'transferIn'
+            ? isPaydayTransfer(entry)
+            : entry.kind === 'income' && entry.timing !== 'awaited';
     const pay = sumEntries(isPay);
     const bills = sumEntries(({ kind }) => kind === 'bill');
     const allocations = sumEntries(({ kind }) => kind === 'allocation');
@@ -88,12 +102,12 @@ function sumCycleTotals(entries, firstPaydayBySeriesId) {
  */
 export function buildPayCycles(records, { accountIds, today, cycleCount, firstCycleIndex = 0 }) {
     const plan = compilePlan(records, accountIds);
-    const paydaySeries = listPaydaySeries(plan);
+    const paydayLegs = listPaydayLegs(plan);
     const todayDay = toDayNumber(today);
     const boundaryCount = firstCycleIndex + cycleCount + 1;
-    const { startDays, hasLeadIn } = listCycleStartDays(
+    const { startDays, startsBeforeFirstPayday } = listCycleStartDays(
         plan,
-        paydaySeries,
+        paydayLegs,
         todayDay,
         boundaryCount,
     );
@@ -105,15 +119,14 @@ export function buildPayCycles(records, { accountIds, today, cycleCount, firstCy
     const boundaryDays = startDays
         .concat(toDayNumber(addMonths(lastStartDate, 1)))
         .slice(firstCycleIndex, boundaryCount);
-    const firstPaydayBySeriesId = new Map(paydaySeries.map(({ id, firstDay }) => [id, firstDay]));
     return projectPeriods(plan, boundaryDays).map((period, index) => {
         const cycleIndex = firstCycleIndex + index;
         const nextPayday = startDays[cycleIndex + 1];
         return {
             ...period,
-            ...sumCycleTotals(period.entries, firstPaydayBySeriesId),
+            ...sumCycleTotals(period.entries, paydayLegs),
             isCurrent: cycleIndex === 0,
-            isLeadIn: cycleIndex === 0 && hasLeadIn,
+            isBeforeFirstPayday: cycleIndex === 0 && startsBeforeFirstPayday,
             nextPaydayDate: nextPayday === undefined ? null : toDateString(nextPayday),
         };
     });

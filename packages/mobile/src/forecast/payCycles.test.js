@@ -21,7 +21,12 @@ const buildCycles = (records, query) =>
 
 test('the first cycle contains today', () => {
     expect(buildCycles(buildRecords(account, pay))).toMatchObject([
-        { fromDate: '2027-01-15', toDate: '2027-01-28', isCurrent: true, isLeadIn: false },
+        {
+            fromDate: '2027-01-15',
+            toDate: '2027-01-28',
+            isCurrent: true,
+            isBeforeFirstPayday: false,
+        },
         {
             fromDate: '2027-01-29',
             toDate: '2027-02-11',
@@ -41,7 +46,7 @@ test('before the first payday the current cycle is a lead-in from the start date
     expect(buildCycles(buildRecords(account, pay), { today: '2027-01-13' })[0]).toMatchObject({
         fromDate: '2027-01-11',
         toDate: '2027-01-14',
-        isLeadIn: true,
+        isBeforeFirstPayday: true,
         pay: 0,
     });
 });

@@ -1,22 +1,25 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
-import { groupByField } from '../utils/collections';
 import { addAmounts } from './amounts';
-import { calculateMonthlyAmount, findReachDate, projectSavedAmounts } from './goals';
+import { replayGoal } from './goalPayments';
+import { projectGoal, UNLINKED_SAVINGS } from './goals';
+import { assessTargetDate } from './goalTarget';
 import { addYears } from './horizon';
 import { projectLedger } from './ledger';
-import { compilePlan } from './plan';
+import { compilePlan, groupLegsByGoal } from './plan';
 
 /**
  * @typedef {object} GoalProgress
  * @property {string} goalId
  * @property {number} savedAmount Today, without growth.
  * @property {number} percentage A whole number from 0 to 100, rounded down.
- * @property {boolean} isReached `savedAmount` is at least the target.
+ * @property {boolean} isReached It holds the target today, or did before today's bills.
  * @property {string|null} reachDate Today when reached; null when not within 10 years.
- * @property {number|null} monthlyAmount The total per month that meets the target date; 0 when
- *     growth alone does; null when reached or without a target date after today.
- * @property {string[]} allocationIds The linked allocations.
- * @property {string[]} billIds The bills that the goal pays.
+ * @property {boolean|null} isOnTrack See assessTargetDate.
+ * @property {{amount: number, allocationId: string|null}|null} requiredPayment The same.
+ * @property {{seriesId: string, date: string, amount: number}|null} shortfall The first bill after
+ *     today that it cannot pay in full, and the missing amount.
+ * @property {string[]} allocationIds The allocations that are linked now.
+ * @property {string[]} billIds The bills that are linked now.
  */
 
 /**
@@ -32,17 +35,41 @@ import { compilePlan } from './plan';
  * @property {number} closingSavings
  */
 
-function buildGoalProgress(goal, linkedSeries, savedAmounts, options) {
+/**
+ * Lists the holders of the savings of `plan` as `{goal, legs, growthRatePct}`: each goal, and then
+ * UNLINKED_SAVINGS. Only open goals grow.
+ */
+export function listSavingsHolders(plan) {
+    const legsByGoal = groupLegsByGoal(plan);
+    const unlinkedLegs = (legsByGoal.get(null) ?? []).filter(({ type }) => type === 'allocation');
+    return plan.goals
+        .map((goal) => ({
+            goal,
+            legs: legsByGoal.get(goal) ?? [],
+            growthRatePct: isOpenGoal(goal) ? goal.record.growthRatePct : 0,
+        }))
+        .concat({ goal: UNLINKED_SAVINGS, legs: unlinkedLegs, growthRatePct: 0 });
+}
+
+export function isOpenGoal({ record }) {
+    return record !== null && record.closedDate === null;
+}
+
+function buildGoalProgress(goal, legs, projection, options) {
+    const { savedAmounts, reachDate, shortfall } = projection;
     const [savedAmount] = savedAmounts;
     const listIds = (type) =>
-        linkedSeries.filter((series) => series.type === type).map(({ id }) => id);
+        legs
+            .filter((leg) => leg.type === type && leg.lastDay === Infinity)
+            .map(({ series }) => series.id);
     return {
-        goalId: goal.id,
+        goalId: goal.record.id,
         savedAmount,
-        percentage: Math.min(100, Math.floor((savedAmount * 100) / goal.target)),
-        isReached: savedAmount >= goal.target,
-        reachDate: findReachDate(savedAmounts, goal.target, options.today),
-        monthlyAmount: calculateMonthlyAmount(goal, savedAmount, options),
+        percentage: Math.min(100, Math.floor((savedAmount * 100) / goal.record.target)),
+        isReached: reachDate === options.today,
+        reachDate,
+        ...assessTargetDate(goal, legs, projection, options),
+        shortfall,
         allocationIds: listIds('allocation'),
         billIds: listIds('bill'),
     };
@@ -81,7 +108,8 @@ function buildYear(ledger, savings, today, yearIndex) {
 }
 
 /**
- * Projects the balance and the savings (every goal plus unlinked allocations) from `today`.
+ * Projects the balance and the savings (every goal, closed ones too, plus unlinked allocations)
+ * from `today`.
  *
  * @param {object} records
  * @param {object} query
@@ -89,35 +117,43 @@ function buildYear(ledger, savings, today, yearIndex) {
  * @param {string} query.today
  * @param {number} query.yearCount From 1 to 10. Reach dates always look 10 years ahead.
  * @param {number|null} [query.trialGrowthRatePct] Replaces the rate of every goal, and also applies
- *     to unlinked allocations, which otherwise do not grow.
+ *     to unlinked allocations and closed goals, which otherwise do not grow.
  * @returns {{
  *     fromDate: string, toDate: string, balances: number[], savings: number[],
  *     goals: GoalProgress[], years: SavingsYear[],
- * }} Index 0 of `balances` and `savings` is `today`. `goals` follows the order of the records.
+ * }} Index 0 of `balances` and `savings` is `today`. `goals` has the open ones, in the order of
+ *     the records.
  */
 export function projectSavings(records, { accountIds, today, yearCount, trialGrowthRatePct }) {
     const plan = compilePlan(records, accountIds);
     const toDate = addYears(today, yearCount);
     const ledger = projectLedger(plan, toDayNumber(today), toDayNumber(toDate));
-    const seriesByGoal = groupByField(plan.series, 'goal');
-
-    const unlinkedAllocations = (seriesByGoal.get(null) ?? []).filter(
-        ({ type }) => type === 'allocation',
-    );
-    const savings = projectSavedAmounts({ startAmount: 0 }, unlinkedAllocations, {
-        today,
-        growthRatePct: trialGrowthRatePct ?? 0,
-    }).slice(0, ledger.balances.length);
-    const goals = plan.goals.map((goal) => {
-        const linkedSeries = seriesByGoal.get(goal) ?? [];
-        const options = { today, growthRatePct: trialGrowthRatePct ?? goal.growthRatePct };
-        const savedAmounts = projectSavedAmounts(goal, linkedSeries, options);
-        addDailyAmounts(savings, savedAmounts);
-        return buildGoalProgress(goal, linkedSeries, savedAmounts, options);
+    const savings = new Float64Array(ledger.balances.length);
+    const goals = [];
+    listSavingsHolders(plan).forEach(({ goal, legs, growthRatePct }) => {
+        const options = { today, growthRatePct: trialGrowthRatePct ?? growthRatePct };
+        const projection = projectGoal(goal, legs, options);
+        addDailyAmounts(savings, projection.savedAmounts);
+        if (isOpenGoal(goal)) {
+            goals.push(buildGoalProgress(goal, legs, projection, options));
+        }
     });
     const years = Array.from({ length: yearCount }, (_, yearIndex) =>
         buildYear(ledger, savings, today, yearIndex),
     );
     const { balances } = ledger;
     return { fromDate: today, toDate, balances, savings: Array.from(savings), goals, years };
+}
+
+/**
+ * Returns what a goal holds at the end of `date`, and whether it has paid any of a bill by then.
+ *
+ * @returns {{savedAmount: number, hasPaidBill: boolean}}
+ */
+export function readGoalHistory(records, { id, accountId }, date) {
+    const { goal, legs } = listSavingsHolders(compilePlan(records, [accountId])).find(
+        (holder) => holder.goal.record?.id === id,
+    );
+    const { savedAmount, bills } = replayGoal(goal, legs, toDayNumber(date));
+    return { savedAmount, hasPaidBill: bills.some(({ paidFromGoal }) => paidFromGoal > 0) };
 }

@@ -1,17 +1,20 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, toDayNumber } from '../utils/calendar';
-import { compareStrings } from '../utils/collections';
-import { addAmounts, subtractAmounts } from './amounts';
-import { findReachDate, projectSavedAmounts } from './goals';
+import { addAmounts, subtractAmounts, sumAmounts } from './amounts';
+import { projectGoal } from './goals';
 import { addYears } from './horizon';
 import { projectLedger, summarizeBalances } from './ledger';
-import { compilePlan, linkSeries } from './plan';
-import { compileSeries, indexChildRecords, listSeries, listSeriesAccountIds } from './series';
-import { listOccurrences } from './traversal';
+import { listSeriesAccountIds } from './links';
+import { compilePlan } from './plan';
+import { listPostings } from './postings';
+import { isOpenGoal, listSavingsHolders } from './savings';
+import { applyChanges, compileAddedLeg } from './scenarioLegs';
+import { listSeries } from './series';
 
 /**
  * @typedef {object} ScenarioSide
  * @property {number[]} balances Closing balances; index 0 is today.
  * @property {number} endingBalance
+ * @property {number} endingSavings
  * @property {{balance: number, date: string}} lowest
  * @property {string|null} firstNegativeDate
  */
@@ -26,7 +29,7 @@ import { listOccurrences } from './traversal';
  * @property {{
  *     goalId: string, realReachDate: string|null, scenarioReachDate: string|null,
  *     dayDifference: number|null,
- * }[]} goals Every goal in scope. A reach date is null when not within 10 years. `dayDifference` is
+ * }[]} goals Every open goal in scope. A reach date is null when not within 10 years. `dayDifference` is
  *     positive when the scenario is later, and null when either date is.
  */
 
@@ -36,70 +39,44 @@ const HORIZON_END_DATES = {
     '5y': (today) => addYears(today, 5),
 };
 
-function buildSide(balances, today) {
-    const endingBalance = balances[balances.length - 1];
-    return { balances, endingBalance, ...summarizeBalances(balances, toDayNumber(today)) };
-}
-
-function projectReachDate(goal, seriesList, today) {
-    const linkedSeries = seriesList.filter((series) => series.goal === goal);
-    const options = { today, growthRatePct: goal.growthRatePct };
-    return findReachDate(projectSavedAmounts(goal, linkedSeries, options), goal.target, today);
-}
-
-/** A change applies from tomorrow, or from its `effectiveFrom` when that is later. */
-function getEffectiveDay({ effectiveFrom }, today) {
-    return Math.max(toDayNumber(today) + 1, toDayNumber(effectiveFrom ?? today));
-}
-
-function applyChanges(series, changes, today) {
-    return changes
-        .filter(({ seriesId }) => seriesId === series.id)
-        .sort(
-            (left, right) => left.updatedAt - right.updatedAt || compareStrings(left.id, right.id),
-        )
-        .reduce((result, change) => {
-            const day = getEffectiveDay(change, today);
-            return change.action === 'disable'
-                ? { ...result, lastDay: day - 1 }
-                : { ...result, replacementDay: day, replacementAmount: change.amount };
-        }, series);
-}
-
-function compileAddedSeries(change, account, today) {
-    const record = {
-        ...change,
-        accountId: account.id,
-        intervalCount: change.intervalCount ?? 1,
-        weekendShift: change.weekendShift ?? 'none',
-        previousSchedules: [],
+/** `projections` has a result of projectGoal for each holder of savings. */
+function buildSide(balances, projections, today) {
+    const lastIndex = balances.length - 1;
+    return {
+        balances,
+        endingBalance: balances[lastIndex],
+        endingSavings: sumAmounts(projections.map(({ savedAmounts }) => savedAmounts[lastIndex])),
+        ...summarizeBalances(balances, toDayNumber(today)),
     };
-    const segment = {
-        seriesId: change.id,
-        effectiveFrom: change.anchorDate,
-        amount: change.amount,
-    };
-    const childRecords = { amountSegments: [segment], overrides: [], irregularPays: [] };
-    const series = compileSeries(record, indexChildRecords(childRecords));
-    series.firstDay = getEffectiveDay(change, today);
-    return linkSeries(series, new Map([[account.id, account]]), null);
+}
+
+function projectHolder({ goal, legs, growthRatePct }, today) {
+    return projectGoal(goal, legs, { today, growthRatePct });
+}
+
+function hasSameLegs(legs, otherLegs) {
+    return legs.length === otherLegs.length && legs.every((leg, index) => leg === otherLegs[index]);
+}
+
+function compareReachDates(goalId, realReachDate, scenarioReachDate) {
+    const dayDifference =
+        realReachDate && scenarioReachDate && countDaysBetween(realReachDate, scenarioReachDate);
+    return { goalId, realReachDate, scenarioReachDate, dayDifference };
 }
 
 /**
  * A horizon that starts on February 29 ends on February 28, and a series on the 29th to the 31st
- * falls on both. If one of `changedSeries` does, the comparison ends a day earlier, so that it
+ * falls on both. If one of `changedLegs` does, the comparison ends a day earlier, so that it
  * holds 12 payments per year. It cannot always end earlier: a series on the 28th would have 11.
  */
-function findEndDate(today, toDate, changedSeries) {
+function findEndDate(today, toDate, changedLegs) {
     const firstDate = addDays(today, 1);
-    const hasOccurrence = (series, date) =>
-        listOccurrences(series, toDayNumber(date), toDayNumber(date)).length > 0;
+    const hasOccurrence = (leg, date) =>
+        listPostings(leg, toDayNumber(date), toDayNumber(date)).length > 0;
     const hasExtraPayment =
         firstDate.endsWith('-02-29') &&
         toDate.endsWith('-02-28') &&
-        changedSeries.some(
-            (series) => hasOccurrence(series, firstDate) && hasOccurrence(series, toDate),
-        );
+        changedLegs.some((leg) => hasOccurrence(leg, firstDate) && hasOccurrence(leg, toDate));
     return hasExtraPayment ? addDays(toDate, -1) : toDate;
 }
 
@@ -114,8 +91,9 @@ export function projectScenarioBaseline(records, { accountId, today, horizon }) 
     const plan = compilePlan(records, [accountId]);
     const toDate = HORIZON_END_DATES[horizon](today);
     const { balances } = projectLedger(plan, toDayNumber(today), toDayNumber(toDate));
-    const reachDates = plan.goals.map((goal) => projectReachDate(goal, plan.series, today));
-    return { plan, today, horizonEndDate: toDate, balances, reachDates };
+    const holders = listSavingsHolders(plan);
+    const projections = holders.map((holder) => projectHolder(holder, today));
+    return { plan, today, horizonEndDate: toDate, balances, holders, projections };
 }
 
 /**
@@ -127,45 +105,49 @@ export function projectScenarioBaseline(records, { accountId, today, horizon }) 
  * @returns {ScenarioComparison}
  */
 export function compareScenario(baseline, changes) {
-    const { plan, today, horizonEndDate, reachDates } = baseline;
+    const { plan, today, horizonEndDate, holders } = baseline;
     const changedIds = new Set(changes.map(({ seriesId }) => seriesId));
-    const changedGoals = new Set(
-        plan.series.filter(({ id, goal }) => goal && changedIds.has(id)).map(({ goal }) => goal),
-    );
-    const realSeries = plan.series.filter(
-        ({ id, goal }) => changedIds.has(id) || changedGoals.has(goal),
-    );
-    const additions = changes.filter(({ action }) => action === 'add');
-    const addedSeries = plan.accounts.flatMap((account) =>
-        additions.map((change) => compileAddedSeries(change, account, today)),
-    );
-    const scenarioSeries = realSeries
-        .map((series) => applyChanges(series, changes, today))
-        .concat(addedSeries);
-    const changedSeries = realSeries.filter(({ id }) => changedIds.has(id)).concat(addedSeries);
-    const toDate = findEndDate(today, horizonEndDate, changedSeries);
-    const real = buildSide(baseline.balances.slice(0, countDaysBetween(today, toDate) + 1), today);
+    const isChanged = ({ series }) => changedIds.has(series.id);
+    const addedLegs = changes
+        .filter(({ action }) => action === 'add')
+        .flatMap((change) =>
+            plan.accounts.map((account) => compileAddedLeg(change, account, plan.goals, today)),
+        );
+    const changedLegs = plan.legs.filter(isChanged).concat(addedLegs);
+    const changedGoals = new Set(changedLegs.map(({ goal }) => goal).filter(Boolean));
+    const changeLegs = (legs) =>
+        legs
+            .flatMap((leg) => (isChanged(leg) ? applyChanges(leg, changes, today) : [leg]))
+            .concat(addedLegs);
 
-    const [realBalances, scenarioBalances] = [realSeries, scenarioSeries].map(
-        (series) =>
-            projectLedger({ ...plan, series }, toDayNumber(today), toDayNumber(toDate)).balances,
+    const toDate = findEndDate(today, horizonEndDate, changedLegs);
+    const affectedLegs = plan.legs.filter((leg) => isChanged(leg) || changedGoals.has(leg.goal));
+    const [realPart, scenarioPart] = [affectedLegs, changeLegs(affectedLegs)].map(
+        (legs) =>
+            projectLedger({ ...plan, legs }, toDayNumber(today), toDayNumber(toDate)).balances,
     );
-    const balances = real.balances.map((balance, index) =>
-        addAmounts(balance, addAmounts(scenarioBalances[index], -realBalances[index])),
+    const realBalances = baseline.balances.slice(0, realPart.length);
+    const balances = realBalances.map((balance, index) =>
+        addAmounts(balance, addAmounts(scenarioPart[index], -realPart[index])),
     );
-    const scenario = buildSide(balances, today);
+    const projections = listSavingsHolders({ ...plan, legs: changeLegs(plan.legs) }).map(
+        (holder, index) =>
+            hasSameLegs(holder.legs, holders[index].legs)
+                ? baseline.projections[index]
+                : projectHolder(holder, today),
+    );
 
-    const goals = plan.goals.map((goal, index) => {
-        const realReachDate = reachDates[index];
-        const scenarioReachDate = changedGoals.has(goal)
-            ? projectReachDate(goal, scenarioSeries, today)
-            : realReachDate;
-        const dayDifference =
-            realReachDate &&
-            scenarioReachDate &&
-            countDaysBetween(realReachDate, scenarioReachDate);
-        return { goalId: goal.id, realReachDate, scenarioReachDate, dayDifference };
-    });
+    const real = buildSide(realBalances, baseline.projections, today);
+    const scenario = buildSide(balances, projections, today);
+    const goals = holders.flatMap(({ goal }, index) =>
+        isOpenGoal(goal)
+            ? compareReachDates(
+                  goal.record.id,
+                  baseline.projections[index].reachDate,
+                  projections[index].reachDate,
+              )
+            : [],
+    );
     const difference = subtractAmounts(scenario.endingBalance, real.endingBalance);
     return { fromDate: today, toDate, real, scenario, difference, goals };
 }

@@ -1,5 +1,6 @@
 import { toDayNumber } from '../utils/calendar';
 import { groupByField } from '../utils/collections';
+import { compileSegments } from './amountSteps';
 import { compileSchedule } from './schedules';
 
 /**
@@ -8,30 +9,15 @@ import { compileSchedule } from './schedules';
  * @typedef {object} Series
  * @property {string} id
  * @property {object} record
- * @property {'income'|'bill'|'allocation'|'transfer'} type
  * @property {object[]} schedules The previous schedules and the current one.
- * @property {{day: number, amount: number}[]} segments Ascending by day.
+ * @property {object[]} segments The result of compileSegments.
  * @property {Map<number, object>|null} overrides By scheduled day.
  * @property {{id: string, day: number, amount: number}[]} irregularPays
- * @property {number} firstDay Occurrences with an earlier final day do not count.
- * @property {number} lastDay Occurrences with a later final day do not count.
- * @property {number} replacementDay From this final day on, `replacementAmount` is the amount.
- * @property {number} replacementAmount
  */
 
 /** Lists the income sources and the expenses. */
 export function listSeries(records) {
     return records.incomeSources.concat(records.expenses);
-}
-
-/** @returns {'income'|'bill'|'allocation'|'transfer'} */
-export function getSeriesType(series) {
-    return series.type ?? 'income';
-}
-
-/** Lists the accounts that `series` belongs to: two for a transfer, otherwise one. */
-export function listSeriesAccountIds({ type, accountId, toAccountId }) {
-    return type === 'transfer' ? [accountId, toAccountId] : [accountId];
 }
 
 /** Groups the child tables of `records` by series id. */
@@ -41,12 +27,6 @@ export function indexChildRecords(records) {
         overrides: groupByField(records.overrides, 'seriesId'),
         irregularPays: groupByField(records.irregularPays, 'incomeSourceId'),
     };
-}
-
-function compileSegments(segments = []) {
-    return segments
-        .map(({ effectiveFrom, amount }) => ({ day: toDayNumber(effectiveFrom), amount }))
-        .sort((left, right) => left.day - right.day);
 }
 
 function compileOverrides(overrides) {
@@ -78,14 +58,9 @@ export function compileSeries(record, childRecords) {
     return {
         id: record.id,
         record,
-        type: getSeriesType(record),
         schedules,
         segments: compileSegments(childRecords.segments.get(record.id)),
         overrides: compileOverrides(childRecords.overrides.get(record.id)),
         irregularPays: compileIrregularPays(schedules, childRecords.irregularPays.get(record.id)),
-        firstDay: -Infinity,
-        lastDay: Infinity,
-        replacementDay: Infinity,
-        replacementAmount: 0,
     };
 }

@@ -1,53 +1,82 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
 import { searchForward } from './horizon';
+import { findLinks, listLinkPeriods } from './links';
+import { getOccurrenceKey } from './occurrenceKeys';
 import { compileSeries, indexChildRecords, listSeries } from './series';
-import { findOverride, getOccurrenceKey, listOccurrences } from './traversal';
+import { findOverride, listOccurrences, listOccurrencesByKey } from './traversal';
 
 /**
  * @typedef {object} SeriesOccurrence
  * @property {string} key `<seriesId>:<scheduledDate>`, or the id of an irregular pay record.
- * @property {string} scheduledDate Before the weekend shift; an override's `originalDate`.
+ * @property {string} scheduledDate Before the shift; an override's `originalDate`.
  * @property {string} date The final date.
  * @property {number} amount The final amount.
- * @property {string} usualDate After the weekend shift, without the override.
- * @property {number} usualAmount Without the override.
+ * @property {string} baseDate After the shift, without the override.
+ * @property {number} baseAmount Without the override.
+ * @property {import('./links').Links} links
  * @property {boolean} isSkipped
  * @property {boolean} isOverridden Also true when skipped.
  * @property {boolean} isIrregular
  */
 
-function toSeriesOccurrence(occurrence) {
-    const { series, scheduledDay, irregularPayId } = occurrence;
-    const override = findOverride(occurrence);
-    const scheduledDate = toDateString(scheduledDay);
-    const formatDay = (day) => (day === scheduledDay ? scheduledDate : toDateString(day));
+function toSeriesOccurrences(series, occurrences) {
+    const linkPeriods = listLinkPeriods(series.record);
+    return occurrences.map((occurrence) => {
+        const override = findOverride(series, occurrence);
+        const scheduledDate = toDateString(occurrence.scheduledDay);
+        const formatDay = (day) =>
+            day === occurrence.scheduledDay ? scheduledDate : toDateString(day);
+        return {
+            key: getOccurrenceKey(series, occurrence),
+            scheduledDate,
+            date: formatDay(occurrence.day),
+            amount: occurrence.amount,
+            baseDate: formatDay(occurrence.baseDay),
+            baseAmount: occurrence.baseAmount,
+            links: findLinks(linkPeriods, occurrence.day),
+            isSkipped: override?.skipped ?? false,
+            isOverridden: override !== undefined,
+            isIrregular: occurrence.irregularPayId !== null,
+        };
+    });
+}
+
+/**
+ * Compiles one series for repeated queries of its SeriesOccurrences. They include skipped ones and
+ * those before the account's start date, and lists ascend by final date.
+ *
+ * @param {object} record An income source or an expense.
+ * @param {object} childRecords The result of indexChildRecords.
+ */
+export function createOccurrenceReader(record, childRecords) {
+    const series = compileSeries(record, childRecords);
+    const listInRange = (fromDay, toDay) =>
+        toSeriesOccurrences(series, listOccurrences(series, fromDay, toDay, true));
     return {
-        key: getOccurrenceKey(series, scheduledDay, irregularPayId),
-        scheduledDate,
-        date: formatDay(occurrence.day),
-        amount: occurrence.amount,
-        usualDate: formatDay(occurrence.usualDay),
-        usualAmount: occurrence.usualAmount,
-        isSkipped: override?.skipped ?? false,
-        isOverridden: override !== undefined,
-        isIrregular: irregularPayId !== null,
+        /** Lists those whose final date is in the range. */
+        listBetween: (fromDate, toDate) => listInRange(toDayNumber(fromDate), toDayNumber(toDate)),
+
+        /** Finds the first one after `date` that meets `predicate`. */
+        findAfter: (date, predicate) =>
+            searchForward(toDayNumber(date) + 1, 1, (fromDay, toDay) =>
+                listInRange(fromDay, toDay).filter(predicate),
+            )[0],
+
+        findByKey: (key) => toSeriesOccurrences(series, listOccurrencesByKey(series, key, true))[0],
     };
 }
 
 /**
- * Lists the occurrences of one series whose final date is in the range, ascending. It includes
- * skipped occurrences and those before the account's start date. An unknown `seriesId` has none.
+ * Lists the occurrences of one series whose final date is in the range, as createOccurrenceReader
+ * does. An unknown `seriesId` has none.
  *
  * @returns {SeriesOccurrence[]}
  */
 export function listSeriesOccurrences(records, seriesId, { fromDate, toDate }) {
     const record = listSeries(records).find(({ id }) => id === seriesId);
-    if (!record) {
-        return [];
-    }
-    const series = compileSeries(record, indexChildRecords(records));
-    const occurrences = listOccurrences(series, toDayNumber(fromDate), toDayNumber(toDate), true);
-    return occurrences.map(toSeriesOccurrence);
+    return record
+        ? createOccurrenceReader(record, indexChildRecords(records)).listBetween(fromDate, toDate)
+        : [];
 }
 
 /**
@@ -57,14 +86,13 @@ export function listSeriesOccurrences(records, seriesId, { fromDate, toDate }) {
  */
 export function findNextOccurrences(records, { today }) {
     const childRecords = indexChildRecords(records);
-    const tomorrow = toDayNumber(today) + 1;
     return Object.fromEntries(
-        listSeries(records).map((record) => {
-            const series = compileSeries(record, childRecords);
-            const [occurrence] = searchForward(tomorrow, 1, (fromDay, toDay) =>
-                listOccurrences(series, fromDay, toDay),
-            );
-            return [record.id, occurrence ? toSeriesOccurrence(occurrence) : null];
-        }),
+        listSeries(records).map((record) => [
+            record.id,
+            createOccurrenceReader(record, childRecords).findAfter(
+                today,
+                ({ isSkipped }) => !isSkipped,
+            ) ?? null,
+        ]),
     );
 }

@@ -9,11 +9,11 @@ import { forecastInput } from '../../testing/forecastArbitraries';
 /** Jest cannot change its own time zone, so each zone runs this script in a child process. */
 const SCRIPT = `
     import { readFileSync } from 'node:fs';
-    import { buildOutlook, buildTimeline, projectSavings } from '.';
+    import { buildForecastSummary, buildTimeline, projectSavings } from '.';
 
     const results = JSON.parse(readFileSync(0, 'utf8')).map(({ records, query }) => [
         buildTimeline(records, query),
-        buildOutlook(records, { ...query, today: query.fromDate, weekStart: 1 }),
+        buildForecastSummary(records, { ...query, today: query.fromDate, weekStart: 1 }),
         projectSavings(records, {
             ...query,
             today: query.fromDate,

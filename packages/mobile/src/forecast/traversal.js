@@ -1,17 +1,22 @@
-import { toDateString } from '../utils/calendar';
+import { toDayNumber } from '../utils/calendar';
+import { findAmountStep } from './amountSteps';
+import { getOccurrenceKey, parseOccurrenceKey } from './occurrenceKeys';
 import { MAX_SHIFT_DAY_COUNT, listScheduledDays } from './schedules';
 
 /**
- * Receives one occurrence. `day` and `amount` are final; `usualDay` and `usualAmount` are the
- * values without the override. The arguments are positional so that summing allocates no objects.
+ * @typedef {object} Occurrence
+ * @property {number} day The final day.
+ * @property {number} amount The final amount.
+ * @property {number} scheduledDay
+ * @property {string|null} irregularPayId
+ * @property {number} baseDay After the shift, without the override.
+ * @property {number} baseAmount Without the override.
+ */
+
+/**
+ * Receives the fields of an Occurrence as arguments, so that summing allocates no objects.
  *
  * @callback OccurrenceVisitor
- * @param {number} day
- * @param {number} amount
- * @param {number} scheduledDay
- * @param {string|null} irregularPayId
- * @param {number} usualDay
- * @param {number} usualAmount
  */
 
 /** Returns a range that holds every scheduled day whose final day is in `fromDay` to `toDay`. */
@@ -27,42 +32,36 @@ function getScheduledRange(series, fromDay, toDay) {
 }
 
 function visitSchedule(series, schedule, fromDay, toDay, visit, includeSkipped) {
-    const { segments, overrides, replacementDay, replacementAmount } = series;
+    const { segments, overrides } = series;
     const { shiftDay } = schedule;
     const scheduledRange = getScheduledRange(series, fromDay, toDay);
     const scheduledDays = listScheduledDays(schedule, scheduledRange.fromDay, scheduledRange.toDay);
     const dayCount = scheduledDays.length;
-    let segmentIndex = -1;
-    let segmentAmount = 0;
-    let nextSegmentDay = -Infinity;
+    let stepAmount = 0;
+    let nextStepDay = -Infinity;
     let paymentCount;
 
     for (let index = 0; index < dayCount; index += paymentCount) {
         const scheduledDay = scheduledDays[index];
         paymentCount = scheduledDays[index + 1] === scheduledDay ? 2 : 1;
-        while (nextSegmentDay <= scheduledDay) {
-            segmentIndex += 1;
-            segmentAmount = segments[segmentIndex].amount;
-            nextSegmentDay = segments[segmentIndex + 1]?.day ?? Infinity;
+        if (scheduledDay >= nextStepDay) {
+            ({ amount: stepAmount, nextDay: nextStepDay } = findAmountStep(segments, scheduledDay));
         }
-        const usualAmount = segmentAmount * paymentCount;
-        const usualDay = shiftDay === null ? scheduledDay : shiftDay(scheduledDay);
+        const baseAmount = stepAmount * paymentCount;
+        const baseDay = shiftDay === null ? scheduledDay : shiftDay(scheduledDay);
 
-        let day = usualDay;
-        let amount = usualAmount;
+        let day = baseDay;
+        let amount = baseAmount;
         const override = overrides?.get(scheduledDay);
         if (override) {
             if (override.skipped && !includeSkipped) {
                 continue;
             }
-            day = override.newDay ?? usualDay;
-            amount = override.newAmount ?? usualAmount;
-        }
-        if (day >= replacementDay) {
-            amount = replacementAmount * paymentCount;
+            day = override.newDay ?? baseDay;
+            amount = override.newAmount ?? baseAmount;
         }
         if (day >= fromDay && day <= toDay) {
-            visit(day, amount, scheduledDay, null, usualDay, usualAmount);
+            visit(day, amount, scheduledDay, null, baseDay, baseAmount);
         }
     }
 }
@@ -78,56 +77,60 @@ function visitSchedule(series, schedule, fromDay, toDay, visit, includeSkipped) 
  * @param {boolean} [includeSkipped]
  */
 export function visitOccurrences(series, fromDay, toDay, visit, includeSkipped = false) {
-    const firstDay = Math.max(fromDay, series.firstDay);
-    const lastDay = Math.min(toDay, series.lastDay);
+    if (fromDay > toDay) {
+        return;
+    }
     if (series.segments.length > 0) {
         series.schedules.forEach((schedule) => {
-            visitSchedule(series, schedule, firstDay, lastDay, visit, includeSkipped);
+            visitSchedule(series, schedule, fromDay, toDay, visit, includeSkipped);
         });
     }
     series.irregularPays.forEach(({ id, day, amount }) => {
-        if (day >= firstDay && day <= lastDay) {
-            const finalAmount = day >= series.replacementDay ? series.replacementAmount : amount;
-            visit(day, finalAmount, day, id, day, amount);
+        if (day >= fromDay && day <= toDay) {
+            visit(day, amount, day, id, day, amount);
         }
     });
 }
 
-/** Lists the occurrences of `series` as objects, ascending by final day and then scheduled day. */
+/** Returns an OccurrenceVisitor that appends each Occurrence to `occurrences`. */
+export function collectOccurrences(occurrences) {
+    return (day, amount, scheduledDay, irregularPayId, baseDay, baseAmount) => {
+        occurrences.push({ day, amount, scheduledDay, irregularPayId, baseDay, baseAmount });
+    };
+}
+
+/** @returns {Occurrence[]} Ascending by final day and then by scheduled day. */
 export function listOccurrences(series, fromDay, toDay, includeSkipped = false) {
     const occurrences = [];
-    const addOccurrence = (day, amount, scheduledDay, irregularPayId, usualDay, usualAmount) => {
-        occurrences.push({
-            series,
-            day,
-            amount,
-            scheduledDay,
-            irregularPayId,
-            usualDay,
-            usualAmount,
-            paidFromGoal: 0,
-        });
-    };
-    visitOccurrences(series, fromDay, toDay, addOccurrence, includeSkipped);
+    visitOccurrences(series, fromDay, toDay, collectOccurrences(occurrences), includeSkipped);
     return occurrences.sort(
         (left, right) => left.day - right.day || left.scheduledDay - right.scheduledDay,
     );
 }
 
-/** Lists the final day of each occurrence of `seriesList`, ascending and with repetitions. */
-export function listOccurrenceDays(seriesList, fromDay, toDay) {
-    const days = [];
-    seriesList.forEach((series) => {
-        visitOccurrences(series, fromDay, toDay, (day) => days.push(day));
-    });
-    return days.sort((left, right) => left - right);
+/** Returns a day that the final day of the occurrence with `key` is at most a shift away from. */
+function estimateFinalDay(series, key) {
+    const scheduledDate = parseOccurrenceKey(key)?.scheduledDate;
+    if (!scheduledDate) {
+        return series.irregularPays.find(({ id }) => id === key)?.day;
+    }
+    const scheduledDay = toDayNumber(scheduledDate);
+    return series.overrides?.get(scheduledDay)?.newDay ?? scheduledDay;
 }
 
-export function getOccurrenceKey(series, scheduledDay, irregularPayId) {
-    return irregularPayId ?? `${series.id}:${toDateString(scheduledDay)}`;
+/** Lists the occurrences with `key`. Only schedules that overlap give more than one. */
+export function listOccurrencesByKey(series, key, includeSkipped = false) {
+    const day = estimateFinalDay(series, key);
+    if (!Number.isInteger(day)) {
+        return [];
+    }
+    const [fromDay, toDay] = [day - MAX_SHIFT_DAY_COUNT, day + MAX_SHIFT_DAY_COUNT];
+    return listOccurrences(series, fromDay, toDay, includeSkipped).filter(
+        (occurrence) => getOccurrenceKey(series, occurrence) === key,
+    );
 }
 
-/** Returns the override that applies to a result of listOccurrences, if there is one. */
-export function findOverride({ series, scheduledDay, irregularPayId }) {
+/** Returns the override that applies to an Occurrence of `series`, if there is one. */
+export function findOverride(series, { scheduledDay, irregularPayId }) {
     return irregularPayId === null ? series.overrides?.get(scheduledDay) : undefined;
 }

@@ -65,8 +65,8 @@ export function changeOccurrence(state, input) {
     const { key, date = occurrence.date, amount = occurrence.amount, isSkipped = false } = input;
     if (!occurrence.isIrregular) {
         return setOverride(state, occurrence.scheduledDate, {
-            newDate: date === occurrence.usualDate ? null : date,
-            newAmount: amount === occurrence.usualAmount ? null : amount,
+            newDate: date === occurrence.baseDate ? null : date,
+            newAmount: amount === occurrence.baseAmount ? null : amount,
             skipped: isSkipped,
         });
     }
@@ -137,13 +137,13 @@ export function skipOccurrence(records, { seriesId, key }) {
  */
 export function previewOccurrenceReset(records, { seriesId, key }) {
     const state = readSeriesState(records, seriesId);
-    const { date, usualDate, isSkipped } = requireOccurrence(state, key);
+    const { date, baseDate, isSkipped } = requireOccurrence(state, key);
     const checkpoint = listSeriesAccountIds(state.record)
         .map((accountId) => findLatestCheckpoint(records, accountId))
         .find(
             (candidate) =>
                 isCoveredByCheckpoint(candidate, { key, date }) !==
-                isCoveredByCheckpoint(candidate, { key, date: usualDate }),
+                isCoveredByCheckpoint(candidate, { key, date: baseDate }),
         );
     return checkpoint && !isSkipped
         ? {

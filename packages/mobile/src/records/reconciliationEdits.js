@@ -51,8 +51,8 @@ function findNewDate(item, isCleared, isCountedByOtherAccount, today) {
     }
     // Unticking an item that an update of today brought forward returns it to its usual date.
     const isWithdrawn =
-        item.isCleared && !isCleared && item.date === today && item.usualDate > today;
-    return isWithdrawn && !isCountedByOtherAccount ? item.usualDate : null;
+        item.isCleared && !isCleared && item.date === today && item.baseDate > today;
+    return isWithdrawn && !isCountedByOtherAccount ? item.baseDate : null;
 }
 
 /**

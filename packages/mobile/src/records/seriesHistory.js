@@ -36,7 +36,7 @@ export function splitScheduledDates(state, today) {
     const selectDates = (predicate) =>
         occurrences.filter(predicate).map(({ scheduledDate }) => scheduledDate);
     const boundaryDate =
-        selectDates(({ date, usualDate }) => date <= today && usualDate <= today).pop() ??
+        selectDates(({ date, baseDate }) => date <= today && baseDate <= today).pop() ??
         addDays(MIN_DATE, -1);
     return {
         boundaryDate,

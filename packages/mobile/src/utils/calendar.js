@@ -45,10 +45,16 @@ export function addDays(date, dayCount) {
 }
 
 /** Adds `monthCount` months, and clamps the day to the length of the resulting month. */
+export function addMonthsToDay(dayNumber, monthCount) {
+    const fromMonth = toMonthNumber(dayNumber);
+    const toMonth = fromMonth + monthCount;
+    const unclampedDay = getMonthStartDay(toMonth) + dayNumber - getMonthStartDay(fromMonth);
+    return Math.min(unclampedDay, getMonthStartDay(toMonth + 1) - 1);
+}
+
+/** addMonthsToDay for a date. */
 export function addMonths(date, monthCount) {
-    const monthNumber = toMonthNumber(toDayNumber(date)) + monthCount;
-    const dayNumber = getMonthStartDay(monthNumber) + getDayOfMonth(date) - 1;
-    return toDateString(Math.min(dayNumber, getMonthStartDay(monthNumber + 1) - 1));
+    return toDateString(addMonthsToDay(toDayNumber(date), monthCount));
 }
 
 /** Returns `toDate` minus `fromDate` in days, which is negative when `toDate` is earlier. */

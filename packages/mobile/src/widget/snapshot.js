@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { buildOutlook } from '../forecast';
+import { buildForecastSummary } from '../forecast';
 import { createFormatters } from '../locales/formatters';
 import { i18n } from '../locales/i18n';
 import { addDays, countDaysBetween } from '../utils/calendar';
@@ -43,15 +43,15 @@ export function getScopeName({ account }) {
     return account?.name ?? i18n.t('common.allAccounts');
 }
 
-/** An outlook also serves the later dates of its week, up to the day before its payday. */
+/** An summary also serves the later dates of its week, up to the day before its payday. */
 function listDayFigures(records, { accountIds, today, weekStart }) {
-    let outlook = null;
+    let summary = null;
     return DAY_OFFSETS.map((offset) => {
         const date = addDays(today, offset);
-        if (outlook === null || date > outlook.week.toDate || date === outlook.nextPayday?.date) {
-            outlook = buildOutlook(records, { accountIds, today: date, weekStart });
+        if (summary === null || date > summary.week.toDate || date === summary.nextPayday?.date) {
+            summary = buildForecastSummary(records, { accountIds, today: date, weekStart });
         }
-        const { projection, week, nextPayday } = outlook;
+        const { projection, week, nextPayday } = summary;
         return {
             date,
             balance: projection.balances[countDaysBetween(projection.fromDate, date)],

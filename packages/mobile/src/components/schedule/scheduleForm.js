@@ -125,7 +125,7 @@ export function listPreviewDates(values, overriddenOccurrences, limit) {
             if (occurrence?.isSkipped) {
                 return [];
             }
-            const isMoved = occurrence && occurrence.date !== occurrence.usualDate;
+            const isMoved = occurrence && occurrence.date !== occurrence.baseDate;
             return isMoved ? occurrence.date : shiftDate(values, date);
         })
         .sort()

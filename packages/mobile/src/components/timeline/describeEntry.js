@@ -2,8 +2,8 @@ import { ENTRY_KINDS } from '../../constants/entryKinds';
 import { getAccountColorName } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 
-function isPendingToday({ date, isPending }, today) {
-    return date === today && isPending;
+function isUnconfirmedToday({ date, isUnconfirmed }, today) {
+    return date === today && isUnconfirmed;
 }
 
 function listNotes(entry, { accounts, goals, isCombined, today }, formatMoney) {
@@ -26,7 +26,7 @@ function listNotes(entry, { accounts, goals, isCombined, today }, formatMoney) {
     } else if (entry.isIncluded && delta === 0 && kind !== 'transfer') {
         notes.push(i18n.t('timeline.inStartingBalance'));
     }
-    if (isPendingToday(entry, today)) {
+    if (isUnconfirmedToday(entry, today)) {
         notes.push(i18n.t('timeline.pending'));
     }
     return notes;
@@ -39,7 +39,9 @@ function listNotes(entry, { accounts, goals, isCombined, today }, formatMoney) {
 export function describeEntry(entry, context, { formatDate, formatMoney }) {
     const { kind, date, delta } = entry;
     const isTicked =
-        date <= context.today && kind !== 'balanceUpdate' && !isPendingToday(entry, context.today);
+        date <= context.today &&
+        kind !== 'balanceUpdate' &&
+        !isUnconfirmedToday(entry, context.today);
     const title = entry.name ?? i18n.t('timeline.balanceUpdate');
     const note = listNotes(entry, context, formatMoney).join(' · ');
     const amountText =

@@ -16,7 +16,7 @@ import { useCommit } from '../../hooks/useCommit';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
 import { archiveAccount, reorderAccounts, restoreAccount } from '../../records';
-import { selectAccountBalances } from '../../store/outlookSelectors';
+import { selectAccountBalances } from '../../store/summarySelectors';
 import { selectAccounts, selectActiveAccounts, selectScope } from '../../store/selectors';
 import AccountOrderList from './AccountOrderList';
 import CombinedScopeRow from './CombinedScopeRow';

@@ -19,7 +19,7 @@ function DashboardRow({ entry, detail, onPress }) {
     const sign = SIGNS_BY_KIND[entry.kind];
     const details = [
         detail,
-        entry.isOverridden && !entry.isPending && t('timeline.changed'),
+        entry.isOverridden && !entry.isUnconfirmed && t('timeline.changed'),
         entry.paidFromGoal > 0 && t('dashboard.paidFromGoal'),
         isCombined && account?.name,
     ];

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import TabScreen from '../../components/layout/TabScreen';
-import { selectOutlook } from '../../store/outlookSelectors';
+import { selectForecastSummary } from '../../store/summarySelectors';
 import NextBillsSection from './NextBillsSection';
 import NextPaydaySection from './NextPaydaySection';
 import ProjectionCard from './ProjectionCard';
@@ -14,13 +14,13 @@ import WeekSummaryCard from './WeekSummaryCard';
 /** This week's figures, today's items, the next 90 days, the next payday and the next bills. */
 function DashboardScreen({ navigation }) {
     const { t } = useTranslation();
-    const outlook = useSelector(selectOutlook);
-    const { week, hasIncome, nextPayday, nextBills, projection } = outlook;
+    const summary = useSelector(selectForecastSummary);
+    const { week, hasIncome, nextPayday, nextBills, projection } = summary;
 
     return (
         <TabScreen title={t('tabs.dashboard')}>
             <ScreenScrollView>
-                <WeekSummaryCard outlook={outlook} />
+                <WeekSummaryCard summary={summary} />
                 {!hasIncome && (
                     <EmptyState
                         icon="wallet-outline"

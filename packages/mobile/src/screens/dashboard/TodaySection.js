@@ -20,7 +20,7 @@ function TodaySection({ week }) {
     const today = useSelector(selectToday);
     const entries = week.entries
         .filter(({ date, kind }) => date === today && kind !== 'balanceUpdate')
-        .sort((left, right) => right.isPending - left.isPending);
+        .sort((left, right) => right.isUnconfirmed - left.isUnconfirmed);
 
     if (entries.length === 0) {
         return null;
@@ -41,7 +41,7 @@ function TodaySection({ week }) {
                         key={entry.id}
                         entry={entry}
                         detail={
-                            entry.isPending
+                            entry.isUnconfirmed
                                 ? t('timeline.pending')
                                 : t('dashboard.todayItem', { context: entry.kind })
                         }

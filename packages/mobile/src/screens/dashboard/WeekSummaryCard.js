@@ -19,15 +19,15 @@ import { selectSettings } from '../../store/settingsSlice';
 import BalanceActions from './BalanceActions';
 
 /** What is left at the end of this week, and the figures that lead to it. */
-function WeekSummaryCard({ outlook }) {
+function WeekSummaryCard({ summary }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
     const changeSettings = useSettingsUpdate();
     const hideAmounts = useSelector((state) => selectSettings(state).hideAmounts);
     const today = useSelector(selectToday);
-    const { week, todayBalance, lowestBeforePayday } = outlook;
-    const { firstNegativeDate } = outlook.projection;
+    const { week, todayBalance, lowestBeforePayday } = summary;
+    const { firstNegativeDate } = summary.projection;
     return (
         <Card>
             <View>

@@ -42,8 +42,8 @@ function CycleHeader({ cycle, isExpanded, onExpand }) {
                 <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
             </Touchable>
             <BelowZeroNotice period={cycle} />
-            {!cycle.isLeadIn && <CycleSummary cycle={cycle} />}
-            {!cycle.isLeadIn && isExpanded && <Divider style={styles.divider} />}
+            {!cycle.isBeforeFirstPayday && <CycleSummary cycle={cycle} />}
+            {!cycle.isBeforeFirstPayday && isExpanded && <Divider style={styles.divider} />}
             {isExpanded && cycle.entries.length === 0 && (
                 <ListNote>{t('timeline.nothingScheduled')}</ListNote>
             )}

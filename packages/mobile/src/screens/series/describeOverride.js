@@ -2,16 +2,16 @@ import { i18n } from '../../locales/i18n';
 
 /** Returns how an overridden SeriesOccurrence differs from usual, such as "Moved to Fri, Jan 15". */
 export function describeOverride(occurrence, { formatDate, formatMoney }) {
-    const { date, usualDate, amount, usualAmount, isSkipped } = occurrence;
+    const { date, baseDate, amount, baseAmount, isSkipped } = occurrence;
     if (isSkipped) {
         return i18n.t('series.overrides.skipped');
     }
     const changes = [
-        date !== usualDate && i18n.t('series.overrides.moved', { date: formatDate(date) }),
-        amount !== usualAmount &&
+        date !== baseDate && i18n.t('series.overrides.moved', { date: formatDate(date) }),
+        amount !== baseAmount &&
             i18n.t('series.overrides.amount', {
                 amount: formatMoney(amount),
-                usualAmount: formatMoney(usualAmount),
+                baseAmount: formatMoney(baseAmount),
             }),
     ];
     return changes.filter(Boolean).join(' · ') || i18n.t('series.overrides.fixed');

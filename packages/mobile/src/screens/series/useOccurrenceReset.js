@@ -29,8 +29,8 @@ export function useOccurrenceReset() {
         });
     }
 
-    return async function resetOverride(seriesId, { key, usualDate }) {
-        const date = formatDate(usualDate);
+    return async function resetOverride(seriesId, { key, baseDate }) {
+        const date = formatDate(baseDate);
         const conflict = previewOccurrenceReset(selectRecords(store.getState()), { seriesId, key });
         if (conflict && !(await confirmConflict(conflict, date))) {
             return false;

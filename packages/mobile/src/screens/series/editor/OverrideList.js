@@ -18,8 +18,8 @@ function OverrideList({ seriesId, occurrences }) {
     const { visibleItems, action } = useLatestItems(occurrences);
 
     function renderRow(occurrence) {
-        const { key, usualDate } = occurrence;
-        const date = formatters.formatDate(usualDate);
+        const { key, baseDate } = occurrence;
+        const date = formatters.formatDate(baseDate);
         return (
             <ListRow
                 key={key}

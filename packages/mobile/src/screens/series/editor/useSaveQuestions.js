@@ -52,11 +52,11 @@ export function useSaveQuestions() {
 
     function confirmDroppedOverrides(occurrences) {
         const today = selectToday(store.getState());
-        const isOverdue = ({ usualDate, date, isSkipped }) =>
-            !isSkipped && usualDate <= today && date > today;
+        const isOverdue = ({ baseDate, date, isSkipped }) =>
+            !isSkipped && baseDate <= today && date > today;
         const lines = occurrences.map((occurrence) =>
             t(`series.questions.${isOverdue(occurrence) ? 'droppedOverdueLine' : 'droppedLine'}`, {
-                date: formatters.formatDate(occurrence.usualDate),
+                date: formatters.formatDate(occurrence.baseDate),
                 change: describeOverride(occurrence, formatters),
             }),
         );

@@ -60,7 +60,7 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
     });
     const { control } = editor;
     const isSkipSelected = useWatch({ control, name: 'isSkipped' });
-    const { isIrregular, isOverridden, usualAmount, usualDate } = occurrence;
+    const { isIrregular, isOverridden, baseAmount, baseDate } = occurrence;
     const { icon, color } = ENTRY_KINDS[getSeriesType(series)];
     const target = { seriesId: series.id, key: occurrence.key };
 
@@ -97,8 +97,8 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
                 isIrregular
                     ? t('series.occurrence.paymentSubtitle')
                     : t('series.occurrence.subtitle', {
-                          amount: formatMoney(usualAmount),
-                          date: formatDate(usualDate, 'monthDay'),
+                          amount: formatMoney(baseAmount),
+                          date: formatDate(baseDate, 'monthDay'),
                       })
             }
             leading={<IconTile icon={icon} color={color} />}

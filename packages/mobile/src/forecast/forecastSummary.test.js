@@ -4,16 +4,17 @@ import {
     buildIncomeTables,
     buildRecords,
 } from '../../testing/recordFactories';
-import { buildOutlook } from '.';
+import { buildForecastSummary } from '.';
 
 const QUERY = { accountIds: ['personal'], today: '2027-01-13', weekStart: 1 };
 const account = { accounts: [buildAccount({ startDate: '2027-01-11', startBalance: 50000 })] };
 const pay = buildIncomeTables({ frequency: 'biweekly', anchorDate: '2027-01-15', amount: 184000 });
 
-const buildOutlookOf = (...parts) => buildOutlook(buildRecords(account, ...parts), QUERY);
+const buildForecastSummaryOf = (...parts) =>
+    buildForecastSummary(buildRecords(account, ...parts), QUERY);
 
 test('an account with no series shows its starting balance', () => {
-    expect(buildOutlookOf()).toMatchObject({
+    expect(buildForecastSummaryOf()).toMatchObject({
         week: { fromDate: '2027-01-11', toDate: '2027-01-17', closingBalance: 50000 },
         todayBalance: 50000,
         hasIncome: false,
@@ -25,7 +26,7 @@ test('an account with no series shows its starting balance', () => {
 
 test('the next payday sums the sources that pay on it', () => {
     const bonus = buildIncomeTables({ id: 'bonus', anchorDate: '2027-01-15', amount: 1000 });
-    expect(buildOutlookOf(pay, bonus).nextPayday).toMatchObject({
+    expect(buildForecastSummaryOf(pay, bonus).nextPayday).toMatchObject({
         date: '2027-01-15',
         amount: 185000,
     });
@@ -38,8 +39,8 @@ test('income that starts no cycle is the next payday only when there is no other
         startsPayCycle: false,
         amount: 1000,
     });
-    expect(buildOutlookOf(tips, pay).nextPayday.date).toBe('2027-01-15');
-    expect(buildOutlookOf(tips).nextPayday.date).toBe('2027-01-14');
+    expect(buildForecastSummaryOf(tips, pay).nextPayday.date).toBe('2027-01-15');
+    expect(buildForecastSummaryOf(tips).nextPayday.date).toBe('2027-01-14');
 });
 
 test('the next bills are after today, however far ahead', () => {
@@ -48,7 +49,7 @@ test('the next bills are after today, however far ahead', () => {
         anchorDate: '2027-01-13',
         amount: 100,
     });
-    expect(buildOutlookOf(insurance).nextBills.map(({ date }) => date)).toEqual([
+    expect(buildForecastSummaryOf(insurance).nextBills.map(({ date }) => date)).toEqual([
         '2028-01-13',
         '2029-01-13',
         '2030-01-13',
@@ -58,14 +59,14 @@ test('the next bills are after today, however far ahead', () => {
 test('the lowest balance before payday ignores later days', () => {
     const electric = buildExpenseTables({ id: 'electric', anchorDate: '2027-01-14', amount: 9640 });
     const rent = buildExpenseTables({ anchorDate: '2027-01-15', amount: 300000 });
-    expect(buildOutlookOf(pay, electric, rent).lowestBeforePayday).toEqual({
+    expect(buildForecastSummaryOf(pay, electric, rent).lowestBeforePayday).toEqual({
         balance: 40360,
         date: '2027-01-14',
     });
 });
 
 test('the projection covers today and the next 90 days', () => {
-    const { projection } = buildOutlookOf(
+    const { projection } = buildForecastSummaryOf(
         buildExpenseTables({ anchorDate: '2027-02-01', amount: 30000 }),
     );
     expect(projection.balances).toHaveLength(91);
@@ -77,7 +78,7 @@ test('the projection covers today and the next 90 days', () => {
 });
 
 test('a weekly bill does not displace other bills from the next three', () => {
-    const { nextBills } = buildOutlookOf(
+    const { nextBills } = buildForecastSummaryOf(
         buildExpenseTables({
             id: 'food',
             frequency: 'weekly',

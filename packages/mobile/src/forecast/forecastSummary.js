@@ -1,26 +1,27 @@
 import { DAYS_PER_WEEK, getWeekStartDate, toDateString, toDayNumber } from '../utils/calendar';
 import { groupByField } from '../utils/collections';
 import { sumAmounts } from './amounts';
-import { listSeriesEntries } from './entries';
+import { listLegEntries, toEntries } from './entries';
 import { searchForward } from './horizon';
 import { projectLedger, sliceBalances, summarizeBalances } from './ledger';
-import { listPaydaySeries } from './payCycles';
+import { listPaydayLegs } from './payCycles';
 import { splitLedger } from './periods';
-import { compilePlan, isInScope } from './plan';
-import { listOccurrenceDays } from './traversal';
+import { compilePlan } from './plan';
+import { listPostingDays } from './postings';
 
 /**
  * "Next" means after today, because today's balance already holds today's occurrences. The entries
  * of `nextPayday` and `nextBills` have a null `balance`.
  *
- * @typedef {object} Outlook
+ * @typedef {object} ForecastSummary
  * @property {import('./periods').Period} week The week that contains today.
  * @property {number} todayBalance Today's closing balance.
  * @property {boolean} hasIncome The scope has an income source or receives a transfer.
  * @property {{date: string, amount: number, entries: import('./entries').Entry[]}|null} nextPayday
  *     The start of the next pay cycle or, without one, the next income of any kind.
  * @property {import('./entries').Entry[]} nextBills Up to three, by date, however far ahead. A bill
- *     repeats only when fewer than three different bills are upcoming.
+ *     repeats only when fewer than three different bills are upcoming. Everyday spending is left out.
+ * @property {import('./entries').Entry[]} awaitedIncome Late income that has no new date yet.
  * @property {{balance: number, date: string}|null} lowestBeforePayday From today on.
  * @property {{
  *     fromDate: string, toDate: string, balances: number[],
@@ -31,20 +32,20 @@ import { listOccurrenceDays } from './traversal';
 const PROJECTION_DAY_COUNT = 90;
 const NEXT_BILL_COUNT = 3;
 
-function listNextDays(seriesList, todayDay, count) {
+function listNextDays(legs, todayDay, count) {
     return searchForward(todayDay + 1, count, (fromDay, toDay) =>
-        listOccurrenceDays(seriesList, fromDay, toDay),
+        listPostingDays(legs, fromDay, toDay),
     );
 }
 
 /** Returns the day by which the next three different bills, and three occurrences, are due. */
-function findLastBillDay(billSeries, todayDay) {
+function findLastBillDay(billLegs, todayDay) {
     const firstDays = searchForward(todayDay + 1, NEXT_BILL_COUNT, (fromDay, toDay) =>
-        billSeries
-            .flatMap((series) => listOccurrenceDays([series], fromDay, toDay).slice(0, 1))
+        Array.from(groupByField(billLegs, 'series').values())
+            .flatMap((legs) => listPostingDays(legs, fromDay, toDay).slice(0, 1))
             .sort((left, right) => left - right),
     );
-    return Math.max(todayDay, ...firstDays, ...listNextDays(billSeries, todayDay, NEXT_BILL_COUNT));
+    return Math.max(todayDay, ...firstDays, ...listNextDays(billLegs, todayDay, NEXT_BILL_COUNT));
 }
 
 /** Picks the first of `entries` from each series, then repeats, and keeps their order. */
@@ -54,8 +55,8 @@ function pickNextBills(entries) {
     return entries.filter((entry) => pickedEntries.includes(entry));
 }
 
-function buildPayday(ledger, incomeSeries, day) {
-    const entries = listSeriesEntries(ledger, incomeSeries, day, day);
+function buildPayday(ledger, incomeLegs, day) {
+    const entries = listLegEntries(ledger, incomeLegs, day, day);
     const amount = sumAmounts(entries.map((entry) => entry.amount));
     return { date: toDateString(day), amount, entries };
 }
@@ -75,32 +76,39 @@ function buildProjection(ledger, fromDay, toDay) {
  *
  * @param {object} records
  * @param {{accountIds: string[], today: string, weekStart: number}} query
- * @returns {Outlook}
+ * @returns {ForecastSummary}
  */
-export function buildOutlook(records, { accountIds, today, weekStart }) {
+export function buildForecastSummary(records, { accountIds, today, weekStart }) {
     const plan = compilePlan(records, accountIds);
     const todayDay = toDayNumber(today);
     const weekStartDay = toDayNumber(getWeekStartDate(today, weekStart));
-    const incomeSeries = plan.series.filter(({ kind }) => ['income', 'transferIn'].includes(kind));
-    const billSeries = plan.series.filter((series) => series.kind === 'bill' && isInScope(series));
+    const incomeLegs = plan.legs.filter(({ kind }) => ['income', 'transferIn'].includes(kind));
+    const billLegs = plan.legs.filter(
+        ({ kind, series }) => kind === 'bill' && !series.record.isEverydaySpending,
+    );
 
-    const cycleSeries = listPaydaySeries(plan);
-    const [cycleStartDay] = listNextDays(cycleSeries, todayDay, 1);
-    const paydaySeries = cycleStartDay === undefined ? incomeSeries : cycleSeries;
-    const payday = cycleStartDay ?? listNextDays(incomeSeries, todayDay, 1)[0] ?? null;
-    const lastBillDay = findLastBillDay(billSeries, todayDay);
+    const cycleLegs = listPaydayLegs(plan);
+    const [cycleStartDay] = listNextDays(cycleLegs, todayDay, 1);
+    const paydayLegs = cycleStartDay === undefined ? incomeLegs : cycleLegs;
+    const payday = cycleStartDay ?? listNextDays(incomeLegs, todayDay, 1)[0] ?? null;
+    const lastBillDay = findLastBillDay(billLegs, todayDay);
 
     const projectionEndDay = todayDay + PROJECTION_DAY_COUNT;
     const toDay = Math.max(projectionEndDay, lastBillDay, payday ?? todayDay);
     const ledger = projectLedger(plan, weekStartDay - 1, toDay);
     const projection = buildProjection(ledger, todayDay, projectionEndDay);
-    const bills = listSeriesEntries(ledger, billSeries, todayDay + 1, lastBillDay);
+    const bills = listLegEntries(ledger, billLegs, todayDay + 1, lastBillDay);
     return {
         week: splitLedger(ledger, [weekStartDay, weekStartDay + DAYS_PER_WEEK])[0],
         todayBalance: projection.balances[0],
-        hasIncome: incomeSeries.length > 0,
-        nextPayday: payday === null ? null : buildPayday(ledger, paydaySeries, payday),
+        hasIncome: incomeLegs.some(({ lastDay }) => lastDay > todayDay),
+        nextPayday: payday === null ? null : buildPayday(ledger, paydayLegs, payday),
         nextBills: pickNextBills(bills),
+        awaitedIncome: toEntries(
+            incomeLegs
+                .flatMap((leg) => leg.markedPostings)
+                .filter(({ timing }) => timing === 'awaited'),
+        ),
         lowestBeforePayday:
             payday === null ? null : buildProjection(ledger, todayDay, payday - 1).lowest,
         projection,
