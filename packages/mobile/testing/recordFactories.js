@@ -1,7 +1,23 @@
-import { SCHEDULE_FIELDS, TABLE_NAMES } from '../src/records/schemas';
 import { getDayOfMonth } from '../src/utils/calendar';
 
-/** Builders of valid records for tests. Each takes the fields that differ from its defaults. */
+/**
+ * Builders of valid records for tests. Each takes the fields that differ from its defaults. This
+ * module does not import the schemas, because the benchmark's Hermes cannot load zod.
+ */
+
+const TABLE_NAMES = [
+    'accounts',
+    'incomeSources',
+    'expenses',
+    'amountSegments',
+    'irregularPays',
+    'overrides',
+    'savingsGoals',
+    'goalUpdates',
+    'reconciliations',
+    'scenarios',
+    'scenarioChanges',
+];
 
 const DEFAULT_DATE = '2027-01-01';
 
@@ -187,7 +203,7 @@ export function buildScenarioChange(fields = {}) {
         type: null,
         goalId: null,
         yearlyIncreasePct: null,
-        ...Object.fromEntries(SCHEDULE_FIELDS.map((field) => [field, null])),
+        ...Object.fromEntries(Object.keys(buildSchedule()).map((field) => [field, null])),
         effectiveFrom: null,
         updatedAt: 1,
         ...fields,
