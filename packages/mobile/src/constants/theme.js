@@ -84,7 +84,8 @@ const LIGHT_PALETTE = {
     pink: '#B0246F',
 };
 
-const TINT_OPACITY = 0.14;
+/** The opacity of a colour when it is the background of a tile or badge. */
+export const TINT_OPACITY = 0.14;
 
 function createTheme({ scheme, palette, bannerOpacity }) {
     const colors = {

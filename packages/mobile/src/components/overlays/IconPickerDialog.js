@@ -51,8 +51,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     grid: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        justifyContent: 'space-between',
-        gap: SPACING.xs - 1,
+        justifyContent: 'center',
+        gap: SPACING.xs,
         paddingTop: SPACING.sm,
     },
     cell: { padding: 2, borderRadius: RADII.list, borderWidth: 2, borderColor: 'transparent' },
