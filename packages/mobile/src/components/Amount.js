@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../hooks/useFormatters';
 import AppText from './AppText';
+import { getBalanceColor } from './getBalanceColor';
 
 /**
  * A money figure in minor units of the active scope's currency, unless `currency` is given. A
@@ -22,7 +23,7 @@ function Amount({
     return (
         <AppText
             variant={variant}
-            color={isBalance && value < 0 ? 'negative' : color}
+            color={(isBalance && getBalanceColor(value)) || color}
             style={[styles.amount, style]}
             {...textProps}
         >

@@ -4,6 +4,7 @@ import { FRACTION_SCALE, TYPOGRAPHY } from '../constants/theme';
 import { useFittedFontSize } from '../hooks/useFittedFontSize';
 import { useFormatters } from '../hooks/useFormatters';
 import AppText from './AppText';
+import { getBalanceColor } from './getBalanceColor';
 
 /** Horizontal space that the screen's margins and a card's padding take. */
 const CARD_INSET = 76;
@@ -24,18 +25,18 @@ function HeroAmount({
         inset: CARD_INSET,
     });
     const lineHeight = maxFontSize * 1.2;
-    const isNegative = isBalance && value < 0;
+    const balanceColor = isBalance && getBalanceColor(value);
     return (
         <AppText
             variant="hero"
-            color={isNegative && 'negative'}
+            color={balanceColor}
             style={[styles.amount, { fontSize, lineHeight }]}
             {...textProps}
         >
             {whole}
             <AppText
                 variant="hero"
-                color={isNegative ? 'negative' : 'textSecondary'}
+                color={balanceColor || 'textSecondary'}
                 style={[
                     styles.amount,
                     styles.fraction,

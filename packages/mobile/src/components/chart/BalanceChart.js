@@ -1,38 +1,48 @@
-import { memo, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, TYPOGRAPHY } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
-import { countDaysBetween } from '../../utils/calendar';
+import { SPACING } from '../../constants/theme';
 import AppText from '../AppText';
+import { createChartData } from './chartData';
 import { createScale, createValueAxis, findExtent } from './chartGeometry';
 import ChartPlot from './ChartPlot';
 import ChartReadout from './ChartReadout';
 import DateAxis from './DateAxis';
-import TickLabel from './TickLabel';
+import TickLabel, { TICK_LABEL_HEIGHT } from './TickLabel';
+import ValueAxis from './ValueAxis';
 
-const LABEL_HEIGHT = TYPOGRAPHY.small.lineHeight;
-const LABEL_CHARACTER_WIDTH = 7;
 const TICK_SPACING = 36;
 /** Room around the plot for a dot, and for half of a tick label. */
-const PLOT_INSET = LABEL_HEIGHT / 2;
+const PLOT_INSET = TICK_LABEL_HEIGHT / 2;
+const CAPTION_HEIGHT = TICK_LABEL_HEIGHT + SPACING.xs;
 
 /**
  * A chart of daily amounts from `fromDate`. Each of `series` is `{label, values, color, isDashed?,
- * hasFill?}`, with one value per day and the name of a theme colour. `height` includes the date
- * labels, `summary` is the text for screen readers, and `markerDate` puts a dot on
- * the first series.
+ * hasFill?}`, with one value per day and the name of a theme colour. `height` includes the labels,
+ * and `summary` is the text for screen readers. A `minimum` other than zero is a dotted line.
+ * `paydays` and `markerDate`, the date of the lowest point, put dots on the first series.
  */
-function BalanceChart({ fromDate, series, height, summary, markerDate, currency }) {
+function BalanceChart({
+    fromDate,
+    series,
+    height,
+    summary,
+    currency,
+    minimum = 0,
+    paydays = [],
+    markerDate,
+}) {
     const { t } = useTranslation();
-    const { formatCompactMoney } = useFormatters();
+    const data = useMemo(() => createChartData(fromDate, series), [fromDate, series]);
     const [width, setWidth] = useState(0);
-    const chartRef = useRef(null);
-    // onLayout follows the first paint, which would then lack the plot.
-    useLayoutEffect(() => setWidth(chartRef.current?.clientWidth ?? 0), []);
+    const plotRef = useRef(null);
+    // onLayout follows the first paint, which would then lack the plot. New data can change the
+    // width of the value labels.
+    useLayoutEffect(() => setWidth((current) => plotRef.current?.clientWidth ?? current), [data]);
 
-    const extent = findExtent(series.map(({ values }) => values));
+    const drawnValues = data.series.flatMap(({ values, highs = [] }) => [...values, ...highs]);
+    const extent = findExtent(minimum === 0 ? drawnValues : [...drawnValues, minimum]);
     if (!extent) {
         return (
             <View style={[styles.overflow, { height }]}>
@@ -41,56 +51,55 @@ function BalanceChart({ fromDate, series, height, summary, markerDate, currency 
         );
     }
 
-    const valueCount = series[0].values.length;
-    const plotHeight = height - LABEL_HEIGHT;
+    const plotHeight = height - TICK_LABEL_HEIGHT - (data.isMonthly ? CAPTION_HEIGHT : 0);
     const axis = createValueAxis(extent, Math.max(Math.floor(plotHeight / TICK_SPACING), 2));
-    const tickTexts = axis.ticks.map((tick) => formatCompactMoney(tick, { currency }));
     const plot = {
-        left:
-            Math.max(...tickTexts.map(({ length }) => length)) * LABEL_CHARACTER_WIDTH + SPACING.sm,
+        left: PLOT_INSET,
         right: width - PLOT_INSET,
         top: PLOT_INSET,
         bottom: plotHeight - PLOT_INSET,
     };
-    const scale = createScale(axis, valueCount, plot);
+    const scale = createScale(axis, data.series[0].values.length, plot);
 
     return (
-        <View
-            ref={chartRef}
-            accessible
-            role="img"
-            aria-label={summary}
-            onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
-        >
-            <View style={{ height: plotHeight }}>
-                {axis.ticks.map((tick, index) => (
-                    <TickLabel key={tick} style={[styles.tick, { top: scale.getY(tick) }]}>
-                        {tickTexts[index]}
+        <View accessible role="img" aria-label={summary} style={[styles.chart, { height }]}>
+            <ValueAxis ticks={axis.ticks} scale={scale} currency={currency} />
+            <View style={styles.body}>
+                <View
+                    ref={plotRef}
+                    testID="chart-plot"
+                    style={{ height: plotHeight }}
+                    onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
+                >
+                    {width > 0 && (
+                        <>
+                            <ChartPlot
+                                {...{ data, axis, scale, plot, minimum, paydays, markerDate }}
+                                width={width}
+                                height={plotHeight}
+                            />
+                            <ChartReadout {...{ data, scale, currency }} />
+                        </>
+                    )}
+                </View>
+                <DateAxis data={data} style={styles.dateAxis} />
+                {data.isMonthly && (
+                    <TickLabel style={styles.caption}>
+                        {t(data.series[0].highs ? 'chart.rangeCaption' : 'chart.lowestCaption')}
                     </TickLabel>
-                ))}
-                {width > 0 && (
-                    <>
-                        <ChartPlot
-                            {...{ series, axis, scale, plot, width }}
-                            height={plotHeight}
-                            markerIndex={markerDate && countDaysBetween(fromDate, markerDate)}
-                        />
-                        <ChartReadout {...{ fromDate, series, scale, currency }} />
-                    </>
                 )}
             </View>
-            <DateAxis
-                fromDate={fromDate}
-                valueCount={valueCount}
-                style={{ marginLeft: plot.left }}
-            />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     overflow: { alignItems: 'center', justifyContent: 'center' },
-    tick: { position: 'absolute', marginTop: -LABEL_HEIGHT / 2 },
+    // The plot's inset extends into the card's padding, so that the line ends at the content's edge.
+    chart: { flexDirection: 'row', marginRight: -PLOT_INSET },
+    body: { flex: 1 },
+    dateAxis: { marginHorizontal: PLOT_INSET },
+    caption: { marginTop: SPACING.xs, textAlign: 'center' },
 });
 
 export default memo(BalanceChart);

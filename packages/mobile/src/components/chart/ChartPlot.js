@@ -1,24 +1,43 @@
-import { Fragment, useId } from 'react';
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
-import { createSeriesPaths } from './chartGeometry';
+import { getBalanceColor } from '../getBalanceColor';
+import ChartSeries from './ChartSeries';
 
-/** The drawing of BalanceChart: grid lines, the zero line, each series and an optional marker. */
-function ChartPlot({ series, axis, scale, plot, markerIndex, width, height }) {
+/** The drawing of BalanceChart: the grid, zero and minimum lines, each series, and the dots. */
+function ChartPlot({ data, axis, scale, plot, minimum, paydays, markerDate, width, height }) {
     const { colors } = useTheme();
-    const gradientId = useId();
-    const zeroY = Math.min(Math.max(scale.getY(0), plot.top), plot.bottom);
-    const lineEnds = { x1: plot.left, x2: plot.right };
-    const markerValue = series[0].values[markerIndex];
+    const baselineY = Math.min(Math.max(scale.getY(0), plot.top), plot.bottom);
+    const { values } = data.series[0];
+    const markerIndex = markerDate && data.getIndex(markerDate);
+    const paydayIndexes = data.isMonthly ? [] : [...new Set(paydays.map(data.getIndex))];
+
+    const getLineProps = (value) => ({
+        x1: plot.left,
+        x2: plot.right,
+        y1: scale.getY(value),
+        y2: scale.getY(value),
+    });
+    const renderDot = (index, dotProps) =>
+        values[index] !== undefined && (
+            <Circle
+                key={index}
+                cx={scale.getX(index)}
+                cy={scale.getY(values[index])}
+                stroke={colors.surface}
+                strokeWidth={1.5}
+                {...dotProps}
+            />
+        );
+
     return (
         <Svg width={width} height={height}>
             {axis.min < 0 && (
                 <Rect
                     x={plot.left}
-                    y={zeroY}
+                    y={baselineY}
                     width={plot.right - plot.left}
-                    height={plot.bottom - zeroY}
+                    height={plot.bottom - baselineY}
                     fill={colors.negative}
                     fillOpacity={0.08}
                 />
@@ -26,62 +45,35 @@ function ChartPlot({ series, axis, scale, plot, markerIndex, width, height }) {
             {axis.ticks.map((tick) => (
                 <Line
                     key={tick}
-                    {...lineEnds}
-                    y1={scale.getY(tick)}
-                    y2={scale.getY(tick)}
-                    stroke={tick === 0 && axis.min < 0 ? colors.textSecondary : colors.divider}
+                    {...getLineProps(tick)}
+                    stroke={tick === 0 && axis.min < 0 ? colors.inputBorder : colors.divider}
                 />
             ))}
-            {series.map(({ label, values, color, isDashed, hasFill }, index) => {
-                const { line, area, band } = createSeriesPaths(values, scale, zeroY);
-                return (
-                    <Fragment key={label}>
-                        {hasFill && (
-                            <>
-                                <Defs>
-                                    <LinearGradient
-                                        id={gradientId + index}
-                                        gradientUnits="userSpaceOnUse"
-                                        x2={0}
-                                        y2={zeroY}
-                                    >
-                                        <Stop
-                                            offset={0}
-                                            stopColor={colors[color]}
-                                            stopOpacity={0.32}
-                                        />
-                                        <Stop
-                                            offset={1}
-                                            stopColor={colors[color]}
-                                            stopOpacity={0.02}
-                                        />
-                                    </LinearGradient>
-                                </Defs>
-                                <Path d={area} fill={`url(#${gradientId}${index})`} />
-                            </>
-                        )}
-                        {band && <Path d={band} fill={colors[color]} fillOpacity={0.16} />}
-                        <Path
-                            d={line}
-                            fill="none"
-                            stroke={colors[color]}
-                            strokeWidth={2}
-                            strokeLinejoin="round"
-                            strokeDasharray={isDashed ? [4, 4] : undefined}
-                        />
-                    </Fragment>
-                );
-            })}
-            {markerValue !== undefined && (
-                <Circle
-                    cx={scale.getX(markerIndex)}
-                    cy={scale.getY(markerValue)}
-                    r={5}
-                    fill={markerValue < 0 ? colors.negative : colors.text}
-                    stroke={colors.surface}
-                    strokeWidth={2}
+            {minimum !== 0 && (
+                <Line
+                    testID="chart-minimum"
+                    {...getLineProps(minimum)}
+                    stroke={colors.warning}
+                    strokeWidth={1.25}
+                    strokeLinecap="round"
+                    strokeDasharray={[1, 4.5]}
                 />
             )}
+            {data.series.map((series) => (
+                <ChartSeries
+                    key={series.label}
+                    {...{ series, scale, baselineY }}
+                    isStepped={!data.isMonthly}
+                />
+            ))}
+            {paydayIndexes.map((index) =>
+                renderDot(index, { testID: 'chart-payday', r: 3.5, fill: colors.income }),
+            )}
+            {renderDot(markerIndex, {
+                testID: 'chart-marker',
+                r: 4.75,
+                fill: colors[getBalanceColor(values[markerIndex], minimum) ?? 'text'],
+            })}
         </Svg>
     );
 }

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
-import { addDays } from '../../utils/calendar';
 import Amount from '../Amount';
 import AppText from '../AppText';
 import LegendItem from './LegendItem';
@@ -17,7 +17,8 @@ const HORIZONTAL_THRESHOLD = 4;
 const VERTICAL_THRESHOLD = 10;
 
 /** Covers the plot, and shows the date and the amounts under the finger, above the chart. */
-function ChartReadout({ fromDate, series, scale, currency }) {
+function ChartReadout({ data, scale, currency }) {
+    const { t } = useTranslation();
     const styles = useStyles();
     const { colors } = useTheme();
     const { formatDate } = useFormatters();
@@ -33,7 +34,12 @@ function ChartReadout({ fromDate, series, scale, currency }) {
             .onUpdate(selectIndex)
             .onFinalize(() => setIndex(null));
     }, [scale]);
+    const { series, isMonthly, getDate } = data;
     const valueCount = series[0].values.length;
+    const describeBucket = () =>
+        isMonthly
+            ? t('chart.lowestInMonth', { month: formatDate(getDate(index), 'monthYear') })
+            : formatDate(getDate(index));
 
     return (
         <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -58,9 +64,7 @@ function ChartReadout({ fromDate, series, scale, currency }) {
                         <View style={styles.track}>
                             <View style={{ flexGrow: index }} />
                             <View testID="chart-readout" style={styles.box}>
-                                <AppText variant="captionStrong">
-                                    {formatDate(addDays(fromDate, index))}
-                                </AppText>
+                                <AppText variant="captionStrong">{describeBucket()}</AppText>
                                 {series.map(({ label, values, color, isDashed }) => (
                                     <LegendItem key={label} {...{ label, color, isDashed }}>
                                         <Amount

@@ -3,20 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectLocale, selectToday } from '../../store/sessionSlice';
-import { addDays } from '../../utils/calendar';
 import { formatCalendarDate } from '../../utils/dateFormat';
-import { isDrawnAsSteps } from './chartGeometry';
 import TickLabel from './TickLabel';
 
-/** Labels the start, the middle and the end of a chart's `valueCount` days. */
-function DateAxis({ fromDate, valueCount, style }) {
+/** Labels the start, the middle and the end of `data`, a result of createChartData. */
+function DateAxis({ data, style }) {
     const { t } = useTranslation();
     const locale = useSelector(selectLocale);
     const today = useSelector(selectToday);
 
     function formatTick(fraction) {
-        const date = addDays(fromDate, Math.round((valueCount - 1) * fraction));
-        const dateStyle = isDrawnAsSteps(valueCount) ? 'monthDay' : 'monthYear';
+        const date = data.getDate(Math.round((data.series[0].values.length - 1) * fraction));
+        const dateStyle = data.isMonthly ? 'monthYear' : 'monthDay';
         return date === today
             ? t('chart.today')
             : formatCalendarDate(date, { locale, style: dateStyle });

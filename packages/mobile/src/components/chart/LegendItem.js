@@ -8,7 +8,7 @@ import AppText from '../AppText';
 const SWATCH_WIDTH = 14;
 
 /** Names a series of BalanceChart beside a sample of its line. `children` follow the label. */
-function LegendItem({ label, color, isDashed, children }) {
+function LegendItem({ label, color, isDashed, labelColor, children }) {
     return (
         <View style={styles.item}>
             <Svg width={SWATCH_WIDTH} height={2}>
@@ -21,7 +21,9 @@ function LegendItem({ label, color, isDashed, children }) {
                     strokeDasharray={isDashed ? [3, 2.5] : undefined}
                 />
             </Svg>
-            <AppText variant="caption">{label}</AppText>
+            <AppText variant="caption" color={labelColor}>
+                {label}
+            </AppText>
             {children}
         </View>
     );

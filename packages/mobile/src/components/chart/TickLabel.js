@@ -1,4 +1,7 @@
+import { TYPOGRAPHY } from '../../constants/theme';
 import AppText from '../AppText';
+
+export const TICK_LABEL_HEIGHT = TYPOGRAPHY.small.lineHeight;
 
 /** A label of a chart's axis. It keeps its size, as the plot around it cannot grow. */
 function TickLabel(textProps) {

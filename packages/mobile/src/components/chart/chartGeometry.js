@@ -1,62 +1,50 @@
-/** Pure geometry of BalanceChart. `values` holds one amount per day, in minor units. */
+/** Pure geometry of BalanceChart. `values` holds one amount per bucket, in minor units. */
 
-/** The longest series that is drawn as daily steps: today and the next 90 days. */
-const MAX_STEP_VALUE_COUNT = 91;
-const MAX_BUCKET_COUNT = 24;
-const AVERAGE_DAYS_PER_MONTH = 365.25 / 12;
-
-const TICK_STEP_MANTISSAS = [1, 2, 3, 5, 10];
+const TICK_STEP_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
 const MIN_TICK_STEP = 100;
+/** The significant digits of a tick's label. */
+const TICK_PRECISION = 3;
 /** The axis starts at zero unless every value is further from zero than this share of the peak. */
 const ZERO_BASELINE_RATIO = 0.6;
 
-function summarizeRange(values, fromIndex, toIndex) {
-    let low = Infinity;
-    let high = -Infinity;
-    let sum = 0;
-    for (let index = fromIndex; index < toIndex; index += 1) {
-        low = Math.min(low, values[index]);
-        high = Math.max(high, values[index]);
-        sum += values[index];
-    }
-    return { low, high, average: sum / (toIndex - fromIndex) };
-}
-
-/** Returns the `{low, high}` of all `valueLists`, or null when a value has overflowed. */
-export function findExtent(valueLists) {
-    const ranges = valueLists.map((values) => summarizeRange(values, 0, values.length));
-    const low = Math.min(...ranges.map((range) => range.low));
-    const high = Math.max(...ranges.map((range) => range.high));
+/** Returns the `{low, high}` of `values`, or null when a value has overflowed. */
+export function findExtent(values) {
+    const low = Math.min(...values);
+    const high = Math.max(...values);
     return Number.isSafeInteger(low) && Number.isSafeInteger(high) ? { low, high } : null;
 }
 
-function getPowerOfTen(value) {
-    return 10 ** Math.floor(Math.log10(value));
+function listTicks(min, max, step) {
+    const firstMultiple = Math.round(min / step);
+    const tickCount = Math.max(Math.round(max / step) - firstMultiple + 1, 2);
+    return Array.from({ length: tickCount }, (_, index) => (firstMultiple + index) * step);
+}
+
+function hasExactLabel(tick) {
+    return tick % MIN_TICK_STEP === 0 && Number(tick.toPrecision(TICK_PRECISION)) === tick;
 }
 
 /**
  * Returns `{min, max, ticks}`: a domain that contains the extent, and round ticks that divide it
- * into about `intervalCount` intervals. The ticks differ in their first three digits, which is the
- * precision of their labels.
+ * into about `intervalCount` intervals.
  */
 export function createValueAxis({ low, high }, intervalCount) {
-    const peak = Math.max(Math.abs(low), Math.abs(high), MIN_TICK_STEP);
+    const peak = Math.max(Math.abs(low), Math.abs(high));
     const isFarFromZero = low < high && Math.max(low, -high) > peak * ZERO_BASELINE_RATIO;
     const min = isFarFromZero ? low : Math.min(low, 0);
     const max = isFarFromZero ? high : Math.max(high, 0);
 
     const minStep = Math.max((max - min) / intervalCount, peak / 100, MIN_TICK_STEP);
-    const step = TICK_STEP_MANTISSAS.map((mantissa) => mantissa * getPowerOfTen(minStep)).find(
-        (candidate) => candidate >= minStep,
-    );
-    const firstMultiple = Math.round(min / step);
-    const tickCount = Math.max(Math.round(max / step) - firstMultiple + 1, 2);
-    const ticks = Array.from({ length: tickCount }, (_, index) => (firstMultiple + index) * step);
-    return { min: Math.min(min, ticks[0]), max: Math.max(max, ticks[tickCount - 1]), ticks };
+    const powerOfTen = 10 ** Math.floor(Math.log10(minStep));
+    const ticks = TICK_STEP_MANTISSAS.map((mantissa) => mantissa * powerOfTen)
+        .filter((step) => step >= minStep)
+        .map((step) => listTicks(min, max, step))
+        .find((candidates) => candidates.every(hasExactLabel));
+    return { min: Math.min(min, ticks[0]), max: Math.max(max, ticks[ticks.length - 1]), ticks };
 }
 
 /**
- * Maps day indexes and values to points of the `{left, right, top, bottom}` rectangle `plot`.
+ * Maps bucket indexes and values to points of the `{left, right, top, bottom}` rectangle `plot`.
  * `getIndex(x)` is the inverse of `getX`, clamped to the data.
  */
 export function createScale({ min, max }, valueCount, { left, right, top, bottom }) {
@@ -72,21 +60,15 @@ export function createScale({ min, max }, valueCount, { left, right, top, bottom
 }
 
 export function isDrawnAsSteps(valueCount) {
-    return valueCount <= MAX_STEP_VALUE_COUNT;
-}
-
-/** Splits `values` into buckets of whole months, so that monthly bills do not ripple the line. */
-export function createBuckets(values) {
-    const monthCount = Math.round(values.length / AVERAGE_DAYS_PER_MONTH);
-    const bucketCount = Math.round(monthCount / Math.ceil(monthCount / MAX_BUCKET_COUNT));
-    const getStartIndex = (bucketIndex) => Math.round((bucketIndex * values.length) / bucketCount);
-    return Array.from({ length: bucketCount }, (_, bucketIndex) =>
-        summarizeRange(values, getStartIndex(bucketIndex), getStartIndex(bucketIndex + 1)),
-    );
+    return valueCount <= 91;
 }
 
 function formatPath(points) {
     return `M${points.map(([x, y]) => `${Number(x.toFixed(1))} ${Number(y.toFixed(1))}`).join('L')}`;
+}
+
+function listPoints(values, { getX, getY }) {
+    return values.map((value, index) => [getX(index), getY(value)]);
 }
 
 function listStepPoints(values, { getX, getY }) {
@@ -103,35 +85,16 @@ function listStepPoints(values, { getX, getY }) {
     return points;
 }
 
-/** A series that never falls has no dip to show, so its line is exact and it has no band. */
-function listBucketPoints(values, { getX, getY }) {
-    const buckets = createBuckets(values);
-    const listPoints = (getValue) =>
-        buckets.map((bucket, bucketIndex) => {
-            const index = Math.round((bucketIndex * (values.length - 1)) / (buckets.length - 1));
-            return [getX(index), getY(getValue(bucket, index))];
-        });
-    if (values.every((value, index) => index === 0 || value >= values[index - 1])) {
-        return { linePoints: listPoints((_bucket, index) => values[index]), bandPoints: null };
-    }
-    return {
-        linePoints: listPoints(({ average }) => average),
-        bandPoints: [...listPoints(({ high }) => high), ...listPoints(({ low }) => low).reverse()],
-    };
-}
-
 /**
- * Returns the SVG paths of one series: its `line`, the `area` between the line and `baselineY`, and
- * the `band` from each bucket's lowest to its highest value, which is null for daily steps.
+ * Returns the SVG paths of one series of createChartData: its `line`, the `area` between the line
+ * and `baselineY`, and the `band` between the line and `highs`, if it has those.
  */
-export function createSeriesPaths(values, scale, baselineY) {
-    const { linePoints, bandPoints } = isDrawnAsSteps(values.length)
-        ? { linePoints: listStepPoints(values, scale), bandPoints: null }
-        : listBucketPoints(values, scale);
-    const baselinePoints = [values.length - 1, 0].map((index) => [scale.getX(index), baselineY]);
+export function createSeriesPaths({ values, highs }, { scale, baselineY, isStepped }) {
+    const linePoints = isStepped ? listStepPoints(values, scale) : listPoints(values, scale);
+    const closePath = (returnPoints) => `${formatPath([...linePoints, ...returnPoints])}Z`;
     return {
         line: formatPath(linePoints),
-        area: `${formatPath([...linePoints, ...baselinePoints])}Z`,
-        band: bandPoints && `${formatPath(bandPoints)}Z`,
+        area: closePath([values.length - 1, 0].map((index) => [scale.getX(index), baselineY])),
+        band: highs && closePath(listPoints(highs, scale).reverse()),
     };
 }
