@@ -4,6 +4,7 @@ from flask import Flask
 from flask_jwt_extended import JWTManager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from paytide_server.commands import manage_idle_groups
 from paytide_server.config import Settings
 from paytide_server.database import init_database
 from paytide_server.error_handlers import register_error_handlers
@@ -32,4 +33,5 @@ def create_app(settings: Settings) -> Flask:
     register_error_handlers(app, JWTManager(app))
     for blueprint in (devices.blueprint, health.blueprint, sync.blueprint):
         app.register_blueprint(blueprint)
+    app.cli.add_command(manage_idle_groups)
     return app

@@ -29,6 +29,8 @@ class SyncGroup(Base):
     byte_count: Mapped[int] = mapped_column(BigInteger, default=0)
     # The highest schemaVersion of a request that stored a row.
     schema_version: Mapped[int] = mapped_column(BigInteger, server_default='1')
+    # The time of the last device deletion, which also deletes that device's last_sync_at.
+    last_disconnect_at: Mapped[int] = mapped_column(BigInteger, server_default='0')
 
 
 class Device(Base):

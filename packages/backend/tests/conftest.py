@@ -2,13 +2,13 @@ import secrets
 
 import pytest
 from hypothesis import HealthCheck, settings
-from sqlalchemy import create_engine
+from sqlalchemy import create_engine, func, select
 
 from paytide_server import clock
 from paytide_server.app import create_app
-from paytide_server.config import Settings
-from paytide_server.database import db
-from paytide_server.models import Base
+from paytide_server.config import DatabaseSettings, Settings
+from paytide_server.database import db, upgrade_database
+from paytide_server.models import Base, Device, Record, SyncGroup
 from tests.api import NOW, DeviceClient, ValidatingClient
 from tests.databases import DIALECTS, create_temporary_database
 
@@ -25,6 +25,7 @@ settings.load_profile('paytide')
 @pytest.fixture(scope='session', params=DIALECTS)
 def database_url(request):
     with create_temporary_database(request.param) as url:
+        upgrade_database(DatabaseSettings(database_url=url))
         yield url
 
 
@@ -37,6 +38,20 @@ def engine(database_url):
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(table.delete())
     engine.dispose()
+
+
+@pytest.fixture
+def count_rows(engine):
+    """Return the row counts of sync_groups, devices and records."""
+
+    def count_table_rows():
+        with engine.connect() as connection:
+            return [
+                connection.scalar(select(func.count()).select_from(model))
+                for model in (SyncGroup, Device, Record)
+            ]
+
+    return count_table_rows
 
 
 @pytest.fixture

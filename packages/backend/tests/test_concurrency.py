@@ -55,6 +55,14 @@ def test_latest_edit_wins_each_contested_record(devices):
     assert [change['updatedAt'] for change in devices[0].sync_records()['changes']] == [5] * 10
 
 
+def test_one_of_several_uploads_at_the_last_revision_is_stored(devices):
+    def upload_record(index, device):
+        return device.sync_records(0, [create_change(str(index))], requireLatest=True)['isStored']
+
+    assert run_concurrently(upload_record, devices).count(True) == 1
+    assert len(devices[0].sync_records()['changes']) == 1
+
+
 def test_concurrent_creates_with_one_token_share_a_group(create_clients):
     devices = run_concurrently(lambda _, client: DeviceClient(client), create_clients())
     assert len(devices[0].send_request('GET', '/v1/devices').json['devices']) == 6

@@ -2,9 +2,8 @@ import secrets
 
 import jwt
 import pytest
-from sqlalchemy import func, select
 
-from paytide_server.models import Base, Device, Record, SyncGroup
+from paytide_server.models import Base
 from tests.api import (
     JOIN_TOKEN,
     NOW,
@@ -85,15 +84,23 @@ def test_records_outlive_the_last_device(client, device):
     assert get_change_ids(DeviceClient(client, registrationMode='join').sync_records()) == ['rent']
 
 
-def test_deleting_a_group_removes_its_rows(device, peer, engine):
+def test_group_without_a_join_token_is_deleted_with_its_device(client, count_rows):
+    device = DeviceClient(client, None)
+    device.sync_records(changes=[create_change()])
+    device.send_request('DELETE', '/v1/devices/current')
+    assert count_rows() == [0, 0, 0]
+
+
+def test_deleting_a_device_leaves_other_groups_without_a_join_token(client, device):
+    other_device = DeviceClient(client, None)
+    device.send_request('DELETE', '/v1/devices/current')
+    assert other_device.post_sync().status_code == 200
+
+
+def test_deleting_a_group_removes_its_rows(device, peer, count_rows):
     device.sync_records(changes=[create_change()])
     assert peer.send_request('DELETE', '/v1/sync').status_code == 204
-    with engine.connect() as connection:
-        row_counts = [
-            connection.scalar(select(func.count()).select_from(model))
-            for model in (SyncGroup, Device, Record)
-        ]
-    assert row_counts == [0, 0, 0]
+    assert count_rows() == [0, 0, 0]
 
 
 @pytest.mark.parametrize(('method', 'path'), PROTECTED_ROUTES)

@@ -5,6 +5,7 @@ from tests.api import (
     create_changes,
     create_tombstone,
     get_change_ids,
+    get_error,
 )
 
 
@@ -62,3 +63,37 @@ def test_default_page_has_1000_rows(device):
     device.sync_records(changes=create_changes(map(str, range(1000))))
     device.sync_records(changes=[create_change('last')])
     assert [len(page) for page in download_pages(device)] == [1000, 1]
+
+
+def test_default_page_has_256_kibibytes(device):
+    # Each row counts as 32 KiB.
+    device.sync_records(changes=create_changes('abcdefghi', ciphertext='x' * 32_676))
+    assert [len(page) for page in download_pages(device)] == [8, 1]
+
+
+def test_proofs_count_towards_the_page(create_client):
+    device = DeviceClient(create_client(max_page_bytes=1000))
+    body = device.sync_records(tombstones=[create_tombstone(key, proof='x' * 500) for key in 'ab'])
+    assert (len(body['tombstones']), body['hasMore']) == (1, True)
+
+
+def test_winners_reduce_the_page(create_client):
+    device = DeviceClient(create_client(max_page_bytes=3500))
+    device.sync_records(changes=create_changes('abcde', ciphertext='x' * 1000))
+    body = device.sync_records(changes=create_changes('e', updated_at=1))
+    assert (get_change_ids(body), body['serverTime']) == (['a', 'b', 'e'], NOW + 1)
+
+
+def test_winners_beyond_a_page_reject_the_whole_request(create_client):
+    device = DeviceClient(create_client(max_page_bytes=2500))
+    device.sync_records(changes=create_changes('abc', ciphertext='x' * 1000))
+    response = device.post_sync(0, create_changes('abcd', updated_at=1))
+    assert get_error(response) == (413, 'payload_too_large')
+    assert download_pages(device) == [['a', 'b'], ['c']]
+
+
+def test_one_winner_larger_than_a_page_is_returned_and_the_cursor_advances(create_client):
+    device = DeviceClient(create_client(max_page_bytes=10))
+    device.sync_records(changes=create_changes('abc'))
+    body = device.sync_records(changes=[create_change('c', updated_at=1)])
+    assert (get_change_ids(body), body['serverTime']) == (['a', 'c'], NOW)

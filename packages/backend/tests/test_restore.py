@@ -69,6 +69,26 @@ def test_upload_from_zero_recovers_the_lost_records(device, peer, create_backup)
     assert get_change_ids(peer.sync_records(NOW)) == ['lost']
 
 
+def test_require_latest_does_not_hide_the_restore(device, peer, create_backup):
+    restore_backup = create_backup()
+    device.sync_records(changes=[create_change('lost')])
+    restore_backup()
+    # With the clock unchanged, this upload gets the same revision as the lost one.
+    peer.sync_records(changes=[create_change('later')])
+    response = device.post_sync(NOW, [create_change()], requireLatest=True)
+    assert get_error(response) == (409, 'cursor_ahead')
+
+
+def test_require_latest_upload_follows_a_download_from_zero(device, peer, create_backup):
+    peer.sync_records(changes=[create_change('kept')])
+    restore_backup = create_backup()
+    device.sync_records(changes=[create_change('lost')])
+    restore_backup()
+    cursor = device.sync_records(0)['serverTime']
+    device.sync_records(cursor, [create_change('lost')], requireLatest=True)
+    assert get_change_ids(peer.sync_records(NOW)) == ['lost']
+
+
 def test_earlier_cursor_is_accepted_after_a_lost_response(device):
     device.sync_records(changes=[create_change('a')])
     device.sync_records(NOW, [create_change('b')])

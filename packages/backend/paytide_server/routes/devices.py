@@ -27,5 +27,5 @@ def list_devices() -> Response:
 @blueprint.delete('/current')
 @jwt_required()
 def delete_device() -> Response:
-    devices.delete_device(get_jwt_identity())
+    devices.delete_device(get_jwt_identity(), clock.get_current_time())
     return Response(status=204)

@@ -3,13 +3,17 @@
 import hashlib
 import secrets
 
-from sqlalchemy import Connection, delete, insert, select
+from sqlalchemy import Connection, delete, exists, insert, select, update
 
 from paytide_server.database import create_upsert, db
 from paytide_server.errors import InvalidRequestError, UnauthorizedError
 from paytide_server.models import Device, SyncGroup
 from paytide_server.schemas import DeviceSummary, RegistrationRequest
 from paytide_server.services.groups import lock_group
+
+IS_UNREACHABLE = SyncGroup.join_token_hash.is_(None) & ~exists().where(
+    Device.group_id == SyncGroup.id
+)
 
 
 def register_device(registration: RegistrationRequest, now: int) -> str:
@@ -41,11 +45,13 @@ def list_devices(device_id: str) -> list[DeviceSummary]:
         return [DeviceSummary(name=name, last_sync_at=last_sync_at) for name, last_sync_at in rows]
 
 
-def delete_device(device_id: str) -> None:
-    """Revoke one device. The group outlives its last device, so the sync code still joins it."""
+def delete_device(device_id: str, now: int) -> None:
+    """Revoke one device. The group outlives its last device only if a join token can reach it."""
     with db.engine.begin() as connection:
-        lock_group(connection, device_id)
+        is_own_group = SyncGroup.id == lock_group(connection, device_id).id
         connection.execute(delete(Device).where(Device.id == device_id))
+        connection.execute(update(SyncGroup).where(is_own_group).values(last_disconnect_at=now))
+        connection.execute(delete(SyncGroup).where(is_own_group, IS_UNREACHABLE))
 
 
 def _generate_id() -> str:
