@@ -84,9 +84,12 @@ function selectMarkedPostings(leg, fromDay, toDay) {
 export function listPostings(leg, fromDay, toDay) {
     const occurrences = [];
     visitUnmarkedOccurrences(leg, fromDay, toDay, collectOccurrences(occurrences));
-    return occurrences
-        .map((occurrence) => createPosting(leg, occurrence))
-        .concat(selectMarkedPostings(leg, fromDay, toDay));
+    // `leg` can be a scenario's copy of the leg for which these were compiled.
+    const markedPostings = selectMarkedPostings(leg, fromDay, toDay).map((posting) => ({
+        ...posting,
+        leg,
+    }));
+    return occurrences.map((occurrence) => createPosting(leg, occurrence)).concat(markedPostings);
 }
 
 /** Calls `visit(day, amount)` for each result of listPostings, without creating the objects. */
