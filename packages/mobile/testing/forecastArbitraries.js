@@ -1,72 +1,61 @@
 import fc from 'fast-check';
 
 import { listSeriesOccurrences } from '../src/forecast';
-import { addDays, getDayOfMonth } from '../src/utils/calendar';
+import { addDays, addMonths } from '../src/utils/calendar';
 import {
     buildAccount,
     buildExpense,
+    buildGoalUpdate,
     buildIncomeSource,
     buildIrregularPay,
     buildOverride,
     buildReconciliation,
     buildRecords,
     buildSavingsGoal,
-    buildSchedule,
     buildSegment,
 } from './recordFactories';
+import { FIRST_DATE, createOption, date, schedule } from './scheduleArbitraries';
 
-/** fast-check generators of records that use every forecast rule. Dates span a leap February. */
+/** fast-check generators of records that use every forecast rule. */
 
-const FULL_RANGE = { fromDate: '2027-12-01', toDate: '2028-12-31' };
+const FULL_RANGE = { fromDate: FIRST_DATE, toDate: '2028-12-31' };
 const ACCOUNT_IDS = ['personal', 'business'];
 
-const date = fc.noBias(fc.nat(150)).map((dayCount) => addDays(FULL_RANGE.fromDate, dayCount));
 const amount = fc.noBias(fc.integer({ min: 1, max: 100000 }));
 const balance = fc.integer({ min: -100000, max: 100000 });
-const createOption = (arbitrary) => fc.option(arbitrary, { freq: 2 });
 
-const schedule = fc
-    .record({
-        frequency: fc.constantFrom(
-            'weekly',
-            'biweekly',
-            'semimonthly',
-            'monthly',
-            'yearly',
-            'once',
-            'irregular',
-        ),
-        anchorDate: date,
-        endDate: createOption(date.map((value) => addDays(value, 60))),
-        intervalCount: fc.integer({ min: 1, max: 3 }),
-        weekendShift: fc.constantFrom('none', 'before', 'after'),
-        dayA: fc.constantFrom(1, 15, 29, 30),
-    })
-    .map(({ intervalCount, dayA, ...fields }) =>
-        buildSchedule({
-            ...fields,
-            ...(['weekly', 'monthly'].includes(fields.frequency) && { intervalCount }),
-            ...(fields.frequency === 'monthly' && {
-                dayA: dayA === 30 ? 31 : getDayOfMonth(fields.anchorDate),
-            }),
-            ...(fields.frequency === 'semimonthly' && { dayA, dayB: 31 }),
-        }),
-    );
+/** Returns a generator of records with `fields` and a `date`, which is strictly ascending. */
+function createDatedList(fields, constraints) {
+    return fc
+        .uniqueArray(fc.record({ date, ...fields }), {
+            selector: (item) => item.date,
+            ...constraints,
+        })
+        .map((items) => [...items].sort((left, right) => (left.date < right.date ? -1 : 1)));
+}
 
-const datedAmounts = fc.uniqueArray(fc.record({ date, amount }), {
-    selector: (item) => item.date,
-    minLength: 1,
-    maxLength: 3,
-});
+/** An earlier start puts an anniversary among the generated dates. */
+const segmentStartDate = fc
+    .tuple(date, fc.constantFrom(0, 0, 1, 4))
+    .map(([value, yearCount]) => addMonths(value, -12 * yearCount));
+
+const linkFields = {
+    type: fc.constantFrom('bill', 'allocation', 'transfer'),
+    accountId: fc.constantFrom(...ACCOUNT_IDS, ...ACCOUNT_IDS, 'deleted'),
+    goalId: fc.constantFrom(null, 'goal', 'goal', 'goal', 'second-goal', 'deleted'),
+};
 
 const seriesFields = fc.record({
-    type: fc.constantFrom('income', 'bill', 'allocation', 'transfer'),
-    accountId: fc.constantFrom(...ACCOUNT_IDS, ...ACCOUNT_IDS, 'deleted'),
-    goalId: fc.constantFrom(null, 'goal', 'goal', 'deleted'),
+    isIncome: fc.constantFrom(false, false, false, true),
+    links: fc.record(linkFields),
+    previousLinks: createDatedList(linkFields, { maxLength: 2 }),
     schedule,
     previousSchedules: fc.array(schedule, { maxLength: 1 }),
-    segments: datedAmounts,
-    pays: datedAmounts,
+    segments: createDatedList(
+        { date: segmentStartDate, amount, yearlyIncreasePct: fc.constantFrom(0, 0, 2.5, 20) },
+        { minLength: 1, maxLength: 3 },
+    ),
+    pays: createDatedList({ amount }, { minLength: 1, maxLength: 3 }),
     overrides: fc.array(
         fc.record({
             newDate: createOption(date),
@@ -77,24 +66,37 @@ const seriesFields = fc.record({
     ),
 });
 
-function buildSeriesTables({ type, accountId, goalId, segments, pays, ...fields }, index) {
-    const id = `series-${index}`;
-    const isIncome = type === 'income';
-    const common = {
-        id,
+function buildLinks(isIncome, { type, accountId, goalId }) {
+    if (isIncome) {
+        return { accountId };
+    }
+    const isTransfer = type === 'transfer';
+    return {
         accountId,
-        ...fields.schedule,
-        previousSchedules: fields.previousSchedules,
+        type,
+        goalId: isTransfer ? null : goalId,
+        toAccountId: isTransfer ? ACCOUNT_IDS.find((other) => other !== accountId) : null,
+        paymentRule: 'fixed',
     };
-    const link =
-        type === 'transfer'
-            ? { toAccountId: ACCOUNT_IDS.find((other) => other !== accountId) }
-            : { goalId };
+}
+
+function buildSeriesTables({ isIncome, segments, pays, ...fields }, index) {
+    const id = `series-${index}`;
+    const series = {
+        id,
+        ...fields.schedule,
+        ...buildLinks(isIncome, fields.links),
+        previousSchedules: fields.previousSchedules,
+        previousLinks: fields.previousLinks.map((links) => ({
+            ...buildLinks(isIncome, links),
+            endDate: links.date,
+        })),
+    };
     const tables = buildRecords({
-        incomeSources: isIncome ? [buildIncomeSource(common)] : [],
-        expenses: isIncome ? [] : [buildExpense({ ...common, type, ...link })],
-        amountSegments: segments.map((segment) =>
-            buildSegment({ seriesId: id, effectiveFrom: segment.date, amount: segment.amount }),
+        incomeSources: isIncome ? [buildIncomeSource(series)] : [],
+        expenses: isIncome ? [] : [buildExpense(series)],
+        amountSegments: segments.map(({ date: effectiveFrom, ...segment }) =>
+            buildSegment({ seriesId: id, effectiveFrom, ...segment }),
         ),
         irregularPays: isIncome
             ? pays.map((pay) => buildIrregularPay({ incomeSourceId: id, ...pay }))
@@ -111,55 +113,90 @@ function buildSeriesTables({ type, accountId, goalId, segments, pays, ...fields 
     return { ...tables, overrides };
 }
 
-/** A stated balance that usually falls on an occurrence, and includes some of that day's keys. */
-const checkpoint = fc.record({ date, balance, occurrenceIndex: fc.nat(30), keyMask: fc.nat(7) });
+const occurrenceIndex = fc.noBias(fc.nat(30));
+const occurrenceIndexes = fc.array(occurrenceIndex, { maxLength: 8 });
 
-function resolveCheckpoint(fields, occurrences) {
-    const checkpointDate = occurrences[fields.occurrenceIndex]?.date ?? fields.date;
-    const includedOccurrenceKeys = occurrences
-        .filter((occurrence) => occurrence.date === checkpointDate)
-        .filter((_, index) => fields.keyMask & (1 << index))
-        .map(({ key }) => key);
-    return { date: checkpointDate, includedOccurrenceKeys };
+/**
+ * A stated balance that often falls on an occurrence, and includes some of that day's keys. Its
+ * early and late keys are any keys, so they can repeat, or lie on the wrong side of its date.
+ */
+const statedBalance = fc.record({
+    date,
+    balance,
+    occurrenceIndex,
+    keyMask: fc.nat(7),
+    earlyIndexes: occurrenceIndexes,
+    lateIndexes: occurrenceIndexes,
+});
+
+function resolveStatedBalance(fields, occurrences) {
+    const statedDate = occurrences[fields.occurrenceIndex]?.date ?? fields.date;
+    const listKeys = (indexes) =>
+        occurrences.filter((_, index) => indexes.includes(index)).map(({ key }) => key);
+    return {
+        date: statedDate,
+        reportedBalance: fields.balance,
+        includedOccurrenceKeys: occurrences
+            .filter((occurrence) => occurrence.date === statedDate)
+            .filter((_, index) => fields.keyMask & (1 << index))
+            .map(({ key }) => key),
+        earlyOccurrenceKeys: listKeys(fields.earlyIndexes),
+        lateOccurrenceKeys: listKeys(fields.lateIndexes),
+    };
 }
 
-function buildAccountTables(id, [start, ...updates], occurrences) {
-    const { date: startDate, includedOccurrenceKeys } = resolveCheckpoint(start, occurrences);
-    const reconciliations = updates.map((update) =>
-        buildReconciliation({
-            accountId: id,
-            reportedBalance: update.balance,
-            ...resolveCheckpoint(update, occurrences),
-        }),
+function buildAccountTables(id, statedBalanceFields, occurrences) {
+    const [start, ...updates] = statedBalanceFields.map((fields) =>
+        resolveStatedBalance(fields, occurrences),
     );
+    const account = buildAccount({
+        id,
+        startDate: start.date,
+        startBalance: start.reportedBalance,
+        includedOccurrenceKeys: start.includedOccurrenceKeys,
+        earlyOccurrenceKeys: start.earlyOccurrenceKeys,
+    });
+    const updatesByDate = new Map(updates.map((update) => [update.date, update]));
     return {
-        accounts: [
-            buildAccount({ id, startDate, includedOccurrenceKeys, startBalance: start.balance }),
-        ],
-        reconciliations: Array.from(
-            new Map(reconciliations.map((record) => [record.id, record])).values(),
+        accounts: [account],
+        reconciliations: Array.from(updatesByDate.values(), (update) =>
+            buildReconciliation({ accountId: id, ...update }),
         ),
     };
 }
 
-const checkpoints = fc.array(checkpoint, { minLength: 1, maxLength: 3 });
+const goalFields = fc.record({
+    accountId: linkFields.accountId,
+    startAmount: amount,
+    closedDate: createOption(date),
+    updates: createDatedList({ savedAmount: amount }, { maxLength: 3 }),
+});
+
+function buildGoalTables(id, { updates, ...fields }) {
+    return {
+        savingsGoals: [buildSavingsGoal({ id, ...fields })],
+        goalUpdates: updates.map((update) => buildGoalUpdate({ goalId: id, ...update })),
+    };
+}
+
+const statedBalances = fc.array(statedBalance, { minLength: 1, maxLength: 4 });
 
 const records = fc
     .tuple(
         fc.array(seriesFields, { minLength: 1, maxLength: 10 }),
-        fc.tuple(checkpoints, checkpoints),
-        amount,
+        fc.tuple(statedBalances, statedBalances),
+        fc.tuple(goalFields, goalFields),
     )
-    .map(([seriesList, accountCheckpoints, startAmount]) => {
+    .map(([seriesList, statedBalanceLists, goals]) => {
         const seriesRecords = buildRecords(...seriesList.map(buildSeriesTables));
         const occurrences = seriesRecords.incomeSources
             .concat(seriesRecords.expenses)
             .flatMap(({ id }) => listSeriesOccurrences(seriesRecords, id, FULL_RANGE).slice(0, 3));
         return buildRecords(
             seriesRecords,
-            { savingsGoals: [buildSavingsGoal({ startAmount })] },
+            ...['goal', 'second-goal'].map((id, index) => buildGoalTables(id, goals[index])),
             ...ACCOUNT_IDS.map((id, index) =>
-                buildAccountTables(id, accountCheckpoints[index], occurrences),
+                buildAccountTables(id, statedBalanceLists[index], occurrences),
             ),
         );
     });
