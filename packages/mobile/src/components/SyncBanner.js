@@ -13,7 +13,8 @@ function SyncBanner({ style }) {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const isSyncOn = useSelector(selectIsSyncOn);
-    const { errorCode, heldRowCount, skippedRowCount, isSyncing } = useSelector(selectSyncStatus);
+    const { errorCode, rejectedRowCount, skippedRowCount, isSyncing } =
+        useSelector(selectSyncStatus);
 
     function getNotice() {
         const retryAction = {
@@ -40,8 +41,11 @@ function SyncBanner({ style }) {
             const action = { label: t('sync.banner.dismiss'), onPress };
             return { message: t('sync.banner.skippedRows', { count: skippedRowCount }), action };
         }
-        return heldRowCount > 0
-            ? { message: t('sync.banner.heldRows', { count: heldRowCount }), action: retryAction }
+        return rejectedRowCount > 0
+            ? {
+                  message: t('sync.banner.heldRows', { count: rejectedRowCount }),
+                  action: retryAction,
+              }
             : null;
     }
 

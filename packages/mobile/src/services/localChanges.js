@@ -1,43 +1,71 @@
 import { RECORD_SCHEMAS } from '../records/schemas';
 import { upgradeRecord } from '../records/upgrade';
+import { indexByKey } from './sync/conflicts/references';
+import {
+    BULK_EDIT_NUMBER,
+    createAbsentRow,
+    createRestoredRow,
+    editRow,
+    getRowKey,
+    getVersion,
+} from './sync/conflicts/rows';
+import { reviseVersion, startGeneration } from './sync/conflicts/versions';
 
-/** Identifies a row or a `{table, id}` pair across tables. */
-export function getRowKey({ table, id }) {
-    return `${table}/${id}`;
+/** Returns the stored row of each of `keys`, in their order. An unknown id gives an absent row. */
+export async function readRows(queries, keys) {
+    const rowsByKey = indexByKey(await queries.listRowsByKey(keys));
+    return keys.map((key) => rowsByKey.get(getRowKey(key)) ?? createAbsentRow(key));
 }
 
-/** Parsed records list their fields in schema order, so equal records serialize equally. */
-function hasSameContent(record, otherRecord) {
-    const serializeContent = (value) => JSON.stringify(value && { ...value, updatedAt: 0 });
-    return serializeContent(record) === serializeContent(otherRecord);
+/** Returns the number of an edit of `rows`. Pending edits that share a row become one. */
+async function assignEditNumber(queries, rows) {
+    const editNumbers = new Set(rows.map(({ editNumber }) => editNumber));
+    editNumbers.delete(BULK_EDIT_NUMBER);
+    if (editNumbers.size === 0) {
+        return (await queries.getLastEditNumber()) + 1;
+    }
+    const [firstNumber, ...laterNumbers] = [...editNumbers].sort((left, right) => left - right);
+    if (laterNumbers.length > 0) {
+        await queries.combineEdits(laterNumbers, firstNumber);
+    }
+    return firstNumber;
 }
 
 /**
- * Validates `changeSet` and writes it as pending rows, leaving out records that it does not change.
- * A row's timestamp always exceeds that of its previous version, even when `now` is behind it.
+ * Validates a change set and writes it as pending rows, leaving out records that it does not change.
+ * With `startsGeneration`, every upsert starts a new generation, changed or not.
  *
- * @returns {Promise<import('./database/queries').Row[]>} The written rows.
+ * @param {?number} now The phone's time, to which the offset of the server's clock is added. With
+ *     null, each change is stamped just above the value that it replaces.
+ * @returns {Promise<import('./sync/conflicts/rows').Row[]>} The written rows.
  */
-export async function writeLocalChanges(queries, { upserts, deletions }, now) {
+export async function writeLocalChanges(queries, { upserts, deletions, startsGeneration }, now) {
     const changes = [
         ...deletions.map(({ table, id }) => ({ table, id, record: null })),
-        ...upserts.map(({ table, record }) => ({ table, id: record.id, record })),
+        ...upserts.map(({ table, record }) => ({
+            table,
+            id: record.id,
+            record: RECORD_SCHEMAS[table].parse(upgradeRecord(table, { ...record, updatedAt: 0 })),
+        })),
     ];
-    const storedRows = await queries.listRowsByKey(changes);
-    const storedRowsByKey = new Map(storedRows.map((row) => [getRowKey(row), row]));
-
-    const rows = changes.flatMap((change) => {
-        const storedRow = storedRowsByKey.get(getRowKey(change)) ?? { updatedAt: 0, record: null };
-        const updatedAt = Math.max(now, storedRow.updatedAt + 1);
-        const record =
-            change.record &&
-            RECORD_SCHEMAS[change.table].parse(
-                upgradeRecord(change.table, { ...change.record, updatedAt }),
-            );
-        return hasSameContent(record, storedRow.record)
-            ? []
-            : [{ ...change, updatedAt, record, isPending: true }];
+    const clockOffsetMs = (await queries.readSyncState())?.clockOffsetMs ?? 0;
+    const timestamp = now === null ? 1 : Math.max(1, now + clockOffsetMs);
+    const revisions = (await readRows(queries, changes)).flatMap((row, index) => {
+        const { table, record } = changes[index];
+        const storedVersion = getVersion(row);
+        const revise = startsGeneration && record ? startGeneration : reviseVersion;
+        const version = revise(table, storedVersion, record, timestamp);
+        return version === storedVersion ? [] : [{ row, version }];
     });
+
+    const editNumber = await assignEditNumber(
+        queries,
+        revisions.map(({ row }) => row),
+    );
+    const isOutsideHistory = (await queries.readHistory())?.hasLeft ?? false;
+    const rows = revisions.map(({ row, version }) =>
+        editRow(row, version, { editNumber, isOutsideHistory }),
+    );
     await queries.writeRows(rows);
     return rows;
 }
@@ -45,12 +73,6 @@ export async function writeLocalChanges(queries, { upserts, deletions }, now) {
 /** Converts `records`, one array per table, to pending rows that keep each record's `updatedAt`. */
 export function toPendingRows(records) {
     return Object.entries(records).flatMap(([table, tableRecords]) =>
-        tableRecords.map((record) => ({
-            table,
-            id: record.id,
-            updatedAt: record.updatedAt,
-            record,
-            isPending: true,
-        })),
+        tableRecords.map((record) => createRestoredRow(table, record)),
     );
 }

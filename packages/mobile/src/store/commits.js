@@ -5,36 +5,41 @@ import { selectRecords } from './selectors';
 import { refreshEnvironment, selectToday } from './sessionSlice';
 
 /**
- * The one write path. Runs `writeRows(queries)` in a transaction, then publishes the rows that it
- * resolves to. `origin` is 'local' or 'remote'.
- */
-export function commitRows(origin, writeRows) {
-    return (dispatch, _getState, { database }) =>
-        database.runTransaction(writeRows, (rows) => {
-            if (rows.length > 0) {
-                dispatch(rowsCommitted({ rows, origin }));
-            }
-        });
-}
-
-/**
  * Commits the change set of `edit(records, input, context)` and resolves to the change set that
  * undoes it. The edit runs inside the transaction, so it sees every earlier commit.
+ *
+ * @param {{writeRows?: Function, onCommit?: Function}} [options] `writeRows(queries)` shares the
+ *     transaction, and `onCommit()` runs before the next one starts.
  */
-export function commitLocalChanges(edit, input) {
-    return async (dispatch, getState, { clock, createId }) => {
-        let undoChangeSet;
+export function commitLocalChanges(edit, input, { writeRows, onCommit } = {}) {
+    return async (dispatch, getState, { clock, createId, database }) => {
         dispatch(refreshEnvironment());
-        await dispatch(
-            commitRows('local', (queries) => {
+        const { undoChangeSet } = await database.runTransaction(
+            async (queries) => {
                 const records = selectRecords(getState());
                 const context = { today: selectToday(getState()), now: clock.now(), createId };
                 const changeSet = edit(records, input, context);
-                undoChangeSet = invertChangeSet(records, changeSet);
-                return writeLocalChanges(queries, changeSet, context.now);
-            }),
+                await writeRows?.(queries);
+                return {
+                    rows: await writeLocalChanges(queries, changeSet, context.now),
+                    undoChangeSet: invertChangeSet(records, changeSet),
+                };
+            },
+            ({ rows }) => {
+                onCommit?.();
+                dispatch(publishCommit('local', { rows }));
+            },
         );
         return undoChangeSet;
+    };
+}
+
+/** Passes the result of a committed transaction to the store. `origin` is 'local' or 'remote'. */
+export function publishCommit(origin, { rows, reviewItems = [] }) {
+    return (dispatch) => {
+        if (rows.length > 0 || reviewItems.length > 0) {
+            dispatch(rowsCommitted({ rows, reviewItems, origin }));
+        }
     };
 }
 

@@ -47,23 +47,48 @@ test('an edit that changes nothing keeps the timestamp', async () => {
     expect(listAccounts(store)[0].updatedAt).toBe(7);
 });
 
+/** Returns a store whose account has been sent to other phones. */
+async function createSharedAccountStore() {
+    const { store, services } = await createAccountStore();
+    services.clock.setLocalTime('2027-01-13T09:00Z');
+    await services.database.runTransaction((queries) =>
+        queries.markRowsSent([{ table: 'accounts', id: 'personal' }]),
+    );
+    return { store, services };
+}
+
+function listStoredRows({ connection }) {
+    return connection.getAllAsync(
+        'SELECT generation, updated_at, data IS NULL AS is_deleted, is_pending FROM records',
+    );
+}
+
 test('a deletion leaves a pending tombstone', async () => {
-    const { store, services } = await createAccountStore({ updatedAt: FUTURE_TIMESTAMP });
+    const { store, services } = await createSharedAccountStore();
 
     await store.dispatch(commitLocalChanges(removeAccount));
 
-    expect(
-        await services.connection.getAllAsync('SELECT updated_at, data, is_pending FROM records'),
-    ).toEqual([{ updated_at: 4000000000001, data: null, is_pending: 1 }]);
+    expect(await listStoredRows(services)).toEqual([
+        { generation: 0, updated_at: 1799830800000, is_deleted: 1, is_pending: 1 },
+    ]);
 });
 
-test('undoing a deletion restores the record with a timestamp after its tombstone', async () => {
-    const { store } = await createAccountStore({ updatedAt: FUTURE_TIMESTAMP });
+test('deleting a record that never left the phone leaves nothing to upload', async () => {
+    const { store, services } = await createAccountStore();
+
+    await store.dispatch(commitLocalChanges(removeAccount));
+
+    expect(await listStoredRows(services)).toMatchObject([{ is_deleted: 1, is_pending: 0 }]);
+});
+
+test('undoing a deletion restores the record in the next generation', async () => {
+    const { store, services } = await createSharedAccountStore();
     const undoChangeSet = await store.dispatch(commitLocalChanges(removeAccount));
 
     await store.dispatch(commitLocalChanges(() => undoChangeSet));
 
-    expect(listAccounts(store)).toEqual([buildAccount({ updatedAt: 4000000000002 })]);
+    expect(listAccounts(store)).toEqual([buildAccount({ updatedAt: 1799830800000 })]);
+    expect(await listStoredRows(services)).toMatchObject([{ generation: 1, is_pending: 1 }]);
 });
 
 test('an edit sees the edit that was dispatched just before it', async () => {

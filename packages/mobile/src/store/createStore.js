@@ -1,11 +1,13 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { addAppearanceListeners } from './appearanceListeners';
+import { errorLogReducer } from './errorLog';
 import { recordsReducer } from './recordsSlice';
 import { addReminderListeners } from './reminderListeners';
 import { sandboxReducer } from './sandbox/sandboxSlice';
 import { sessionReducer } from './sessionSlice';
 import { settingsReducer } from './settingsSlice';
+import { reviewReducer } from './sync/review';
 import { addSyncListeners } from './sync/syncListeners';
 import { syncReducer } from './sync/syncSlice';
 import { addWidgetListeners } from './widgetListeners';
@@ -20,7 +22,9 @@ export function createStore(services) {
 
     return configureStore({
         reducer: {
+            errorLog: errorLogReducer,
             records: recordsReducer,
+            review: reviewReducer,
             sandbox: sandboxReducer,
             session: sessionReducer,
             settings: settingsReducer,

@@ -31,7 +31,7 @@ const recordsSlice = createSlice({
             return tables;
         },
 
-        /** The payload holds the rows of one transaction, whose `origin` is 'local' or 'remote'. */
+        /** The payload holds the `rows` and `reviewItems` of one transaction, and its `origin`. */
         rowsCommitted(state, { payload: { rows } }) {
             applyRows(state, rows);
         },

@@ -13,9 +13,16 @@ const TABLE_SELECTORS = Object.fromEntries(
     ]),
 );
 
-/** The records as the forecast and the edits take them: one array per table, with no orphans. */
-export const selectRecords = createSelector(Object.values(TABLE_SELECTORS), (...tables) =>
-    removeOrphans(Object.fromEntries(TABLE_NAMES.map((table, index) => [table, tables[index]]))),
+/** Every stored record, orphans included, as one array per table. */
+export const selectStoredRecords = createSelector(Object.values(TABLE_SELECTORS), (...tables) =>
+    Object.fromEntries(TABLE_NAMES.map((table, index) => [table, tables[index]])),
+);
+
+/** The records as the forecast and the edits take them, with no orphans. */
+export const selectRecords = createSelector(
+    selectStoredRecords,
+    // A copy, because reselect warns of a result function that returns its input.
+    (records) => ({ ...removeOrphans(records) }),
 );
 
 /** All accounts, archived ones included, in the user's order. */

@@ -4,6 +4,7 @@ import { createBackupFile, readBackupFile } from '../services/backup/backupFile'
 import { createForecastCsvFile } from '../services/forecastCsv';
 import { toPendingRows } from '../services/localChanges';
 import { DEFAULT_SETTINGS } from '../services/settings';
+import { clearErrorLog } from './errorLog';
 import { recordsLoaded } from './recordsSlice';
 import { selectRecords, selectScope } from './selectors';
 import { selectLocale, selectToday } from './sessionSlice';
@@ -77,6 +78,7 @@ export function eraseAllData() {
     return async (dispatch, _getState, { files }) => {
         files.deleteCachedFiles();
         await dispatch(replaceAllRecords(createEmptyRecords()));
+        await dispatch(clearErrorLog());
         await dispatch(updateSettings(DEFAULT_SETTINGS));
     };
 }

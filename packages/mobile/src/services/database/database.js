@@ -1,7 +1,30 @@
-import { migrateDatabase } from './migrations';
+import { DatabaseVersionError, migrateDatabase } from './migrations';
 import { createQueries } from './queries';
+import { createSyncQueries } from './syncQueries';
 
 export const DATABASE_NAME = 'paytide.db';
+
+/** SQLite failed, as on a full disk. Its messages name no bound value, so they hold no user data. */
+export class StorageError extends Error {
+    constructor(cause) {
+        super(cause.message, { cause });
+        this.name = 'StorageError';
+    }
+}
+
+function throwStorageError(error) {
+    throw error instanceof DatabaseVersionError ? error : new StorageError(error);
+}
+
+/** Returns the statement methods of `connection`, which reject with a StorageError. */
+function wrapStatements(connection) {
+    return Object.fromEntries(
+        ['execAsync', 'getAllAsync', 'getFirstAsync', 'runAsync'].map((method) => [
+            method,
+            (...parameters) => connection[method](...parameters).catch(throwStorageError),
+        ]),
+    );
+}
 
 /**
  * The on-device store. `openConnection` resolves to an expo-sqlite database. The connection opens
@@ -26,10 +49,11 @@ export function createDatabase(openConnection) {
     }
 
     async function executeTransaction(task, onCommit) {
-        const activeConnection = await getConnection();
+        const activeConnection = await getConnection().catch(throwStorageError);
+        const statements = wrapStatements(activeConnection);
         let result;
         await activeConnection.withTransactionAsync(async () => {
-            result = await task(createQueries(activeConnection));
+            result = await task({ ...createQueries(statements), ...createSyncQueries(statements) });
         });
         onCommit?.(result);
         return result;

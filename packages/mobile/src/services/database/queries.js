@@ -1,13 +1,9 @@
 import { RECORD_SCHEMAS } from '../../records/schemas';
 
-/**
- * The stored version of one record. `record` is null for a tombstone, whose `updatedAt` is the time
- * of deletion, and undefined when the stored JSON is unreadable.
- *
- * @typedef {{table: string, id: string, updatedAt: number, record: ?object, isPending: boolean}} Row
- */
+/** @typedef {import('../sync/conflicts/rows').Row} Row */
 
-const SELECT_ROWS = 'SELECT table_name, records.id, updated_at, data, is_pending FROM';
+const ROW_COLUMNS = `table_name, records.id, updated_at, data, is_pending, generation,
+    group_timestamps, server_updated_at, edit_number, pending_state`;
 
 function parseRecord(table, data) {
     try {
@@ -17,93 +13,147 @@ function parseRecord(table, data) {
     }
 }
 
-function toRow({ table_name: table, id, updated_at: updatedAt, data, is_pending: isPending }) {
-    const record = data === null ? null : parseRecord(table, data);
-    return { table, id, updatedAt, record, isPending: isPending === 1 };
+/** @returns {Row} */
+function toRow(columns) {
+    const { table_name: table, id, data, generation } = columns;
+    return {
+        table,
+        id,
+        generation,
+        record: data === null ? null : parseRecord(table, data),
+        updatedAt: columns.updated_at,
+        groupTimestamps: JSON.parse(columns.group_timestamps),
+        serverUpdatedAt: columns.server_updated_at,
+        isPending: columns.is_pending === 1,
+        editNumber: columns.edit_number,
+        pendingState: JSON.parse(columns.pending_state),
+    };
+}
+
+/** Returns the values of ROW_COLUMNS. SQLite's `->>` stores an object as its JSON. */
+function toColumnValues(row) {
+    return [
+        row.table,
+        row.id,
+        row.updatedAt,
+        row.record,
+        Number(row.isPending),
+        row.generation,
+        row.groupTimestamps,
+        row.serverUpdatedAt,
+        row.editNumber,
+        row.pendingState,
+    ];
+}
+
+function serializeKeys(keys) {
+    return JSON.stringify(keys.map(({ table, id }) => [table, id]));
 }
 
 /**
- * The queries that a transaction can run. A list of rows is bound as one JSON parameter, so that a
- * batch of any size costs one statement.
+ * The queries on `records` that a transaction can run. A list of rows is bound as one JSON
+ * parameter, so that a batch of any size costs one statement.
  */
 export function createQueries(connection) {
     async function selectRows(source, ...parameters) {
-        return (await connection.getAllAsync(`${SELECT_ROWS} ${source}`, parameters)).map(toRow);
+        const sql = `SELECT ${ROW_COLUMNS} FROM ${source}`;
+        return (await connection.getAllAsync(sql, parameters)).map(toRow);
+    }
+
+    function updateRows(assignments, keys, ...parameters) {
+        return connection.runAsync(
+            `UPDATE records SET ${assignments}
+             WHERE (table_name, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+            [...parameters, serializeKeys(keys)],
+        );
     }
 
     return {
-        /** Returns every row that is not a tombstone. */
-        listRecordRows: () => selectRows('records WHERE data IS NOT NULL'),
+        /** Returns the `{table, id, record}` of every row that is not a tombstone. */
+        async listRecordRows() {
+            const rows = await connection.getAllAsync(
+                'SELECT table_name, id, data FROM records WHERE data IS NOT NULL',
+            );
+            return rows.map(({ table_name: table, id, data }) => ({
+                table,
+                id,
+                record: parseRecord(table, data),
+            }));
+        },
 
         /** Returns the stored rows among `keys`, a list of `{table, id}`. */
         listRowsByKey: (keys) =>
             selectRows(
                 `json_each(?) AS key CROSS JOIN records
                  ON table_name = key.value ->> 0 AND records.id = key.value ->> 1`,
-                JSON.stringify(keys.map(({ table, id }) => [table, id])),
+                serializeKeys(keys),
             ),
 
-        /** Returns the records of `table` whose `field` is one of `values`. */
-        listRowsByField: (table, field, values) =>
+        /** Returns the rows that this phone has edited since their last sync. */
+        listEditedRows: () =>
             selectRows(
-                `records WHERE table_name = ? AND json_valid(data)
-                 AND data ->> ? IN (SELECT value FROM json_each(?))`,
-                table,
-                field,
-                JSON.stringify(values),
+                "records WHERE is_pending = 1 AND pending_state -> 'baseVersion' IS NOT NULL",
             ),
 
-        /** Returns up to `limit` pending rows, oldest first, so that an edit's rows are adjacent. */
-        listPendingRows: (limit) =>
-            selectRows('records WHERE is_pending = 1 ORDER BY updated_at LIMIT ?', limit),
+        /** Returns `{table, id, editNumber, dataLength}` of each pending row; 0 for a tombstone. */
+        listPendingKeys: () =>
+            connection.getAllAsync(
+                `SELECT table_name AS "table", id, edit_number AS editNumber,
+                 coalesce(length(data), 0) AS dataLength FROM records WHERE is_pending = 1`,
+            ),
+
+        async getLastEditNumber() {
+            const { editNumber } = await connection.getFirstAsync(
+                'SELECT max(edit_number) AS editNumber FROM records WHERE is_pending = 1',
+            );
+            return editNumber ?? 0;
+        },
+
+        /** Moves the pending rows of the edits `editNumbers` to the edit `targetNumber`. */
+        combineEdits: (editNumbers, targetNumber) =>
+            connection.runAsync(
+                `UPDATE records SET edit_number = ?
+                 WHERE is_pending = 1 AND edit_number IN (SELECT value FROM json_each(?))`,
+                [targetNumber, JSON.stringify(editNumbers)],
+            ),
 
         /** Inserts or replaces `rows`. */
         writeRows: (rows) =>
             connection.runAsync(
-                `INSERT OR REPLACE INTO records (table_name, id, updated_at, data, is_pending)
-                 SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+                `INSERT OR REPLACE INTO records (table_name, id, updated_at, data, is_pending,
+                     generation, group_timestamps, server_updated_at, edit_number, pending_state)
+                 SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
+                     value ->> 5, value ->> 6, value ->> 7, value ->> 8, value ->> 9
                  FROM json_each(?)`,
-                [
-                    JSON.stringify(
-                        rows.map(({ table, id, updatedAt, record, isPending }) => [
-                            table,
-                            id,
-                            updatedAt,
-                            record && JSON.stringify(record),
-                            Number(isPending),
-                        ]),
-                    ),
-                ],
+                [JSON.stringify(rows.map(toColumnValues))],
             ),
 
-        markAllRowsPending: () => connection.execAsync('UPDATE records SET is_pending = 1'),
-
-        /** Clears the pending flag of each of `rows` that is still the stored version. */
-        clearPendingFlags: (rows) =>
-            connection.runAsync(
-                `UPDATE records SET is_pending = 0 WHERE (table_name, id, updated_at) IN
-                 (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))`,
-                [JSON.stringify(rows.map(({ table, id, updatedAt }) => [table, id, updatedAt]))],
+        markRowsSent: (keys) =>
+            updateRows(
+                'pending_state = json_patch(pending_state, ?)',
+                keys,
+                JSON.stringify({ isSent: true, isUnshared: null, isOutsideHistory: null }),
             ),
 
-        /** Returns the value last given to `writeSyncState`, or null. */
-        async readSyncState() {
-            const row = await connection.getFirstAsync(
-                "SELECT value FROM sync_state WHERE name = 'connection'",
-            );
-            return row && JSON.parse(row.value);
-        },
+        clearPendingFlags: (keys) => updateRows('is_pending = 0', keys),
 
-        writeSyncState: (syncState) =>
-            connection.runAsync("INSERT OR REPLACE INTO sync_state VALUES ('connection', ?)", [
-                JSON.stringify(syncState),
-            ]),
-
-        deleteSyncState: () => connection.execAsync('DELETE FROM sync_state'),
+        /** Forgets what the server holds, so that every row is compared with it again. */
+        markAllRowsPending: () =>
+            connection.execAsync(
+                `DELETE FROM records WHERE generation < 0;
+                 UPDATE records SET is_pending = 1, edit_number = 0, server_updated_at = NULL;`,
+            ),
 
         deleteTombstones: () => connection.execAsync('DELETE FROM records WHERE data IS NULL'),
 
-        /** Removes all records, tombstones and sync state. */
-        deleteAllRows: () => connection.execAsync('DELETE FROM records; DELETE FROM sync_state;'),
+        deleteTombstonesOutsideHistory: () =>
+            connection.execAsync("DELETE FROM records WHERE pending_state ->> 'isOutsideHistory'"),
+
+        /** Removes all records, tombstones, sync state and review items. */
+        deleteAllRows: () =>
+            connection.execAsync(
+                `DELETE FROM records; DELETE FROM sync_state;
+                 DELETE FROM staged_entries; DELETE FROM review_items;`,
+            ),
     };
 }

@@ -5,8 +5,14 @@
  * orders the secure store's reads and writes.
  *
  * @typedef {{connectionId: string, syncCode: string, syncKey: string}} Credentials
- * @typedef {{connectionId: string, cursor: number, skippedRowCount: number}} SyncState
+ * @typedef {{connectionId: string, cursor: number, skippedRowCount: number, clockOffsetMs?: number}} SyncState
+ *
+ * A history is the succession of cloud copies that one set of phones has shared. Its id tells a
+ * joining phone whether its tombstones concern the group's records.
+ *
+ * @typedef {{historyId: ?string, hasLeft: boolean}} History
  */
+import { deriveHistoryId } from './syncCode';
 import { SyncError } from './SyncError';
 
 const CREDENTIALS_KEY = 'paytide.syncCredentials';
@@ -39,16 +45,31 @@ export async function requireSyncState(queries, connectionId) {
     return syncState;
 }
 
-/** Makes the next sync upload every row and download from the beginning. */
-export async function resetSyncState(queries, connectionId) {
+/** Makes the next sync download from the beginning, and then upload every row that differs. */
+export async function resetSyncState(queries, syncState) {
     await queries.markAllRowsPending();
-    await queries.writeSyncState({ connectionId, cursor: 0, skippedRowCount: 0 });
+    await queries.deleteStagedEntries();
+    await queries.writeSyncState({ ...syncState, cursor: 0, skippedRowCount: 0 });
 }
 
-/** Stores a new connection. The credentials go last, as only the database can roll back. */
-export async function writeConnection(queries, secureStore, credentials) {
-    await resetSyncState(queries, credentials.connectionId);
+/** Call this last in a transaction, as only the database can roll back. */
+export async function writeCredentials(secureStore, credentials) {
     await secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+}
+
+/** Stores the connection to a new, empty cloud copy. */
+export async function writeConnection(queries, secureStore, credentials) {
+    await resetSyncState(queries, { connectionId: credentials.connectionId });
+    await writeCredentials(secureStore, credentials);
+}
+
+/**
+ * Returns the id of this phone's history, or null if it has none. Version 1 stored no history, so
+ * there it is that of the `credentials`' cloud copy.
+ */
+export async function readHistoryId(queries, credentials) {
+    const history = await queries.readHistory();
+    return history?.historyId ?? (credentials ? deriveHistoryId(credentials.syncCode) : null);
 }
 
 /** Deletes the credentials when the database has no sync state. */

@@ -1,19 +1,13 @@
-/** Converts between rows and the encrypted changes that the server stores. */
+/** Encrypts the payloads of changes, and authenticates tombstones. */
 import { gcm } from '@noble/ciphers/aes.js';
-import { bytesToUtf8, concatBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { bytesToUtf8, concatBytes, equalBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { hmac } from '@noble/hashes/hmac.js';
+import { sha256 } from '@noble/hashes/sha2.js';
 import { base64 } from '@scure/base';
 
-import { RECORD_SCHEMAS, SCHEMA_VERSION, TABLE_NAMES } from '../../records/schemas';
-import { upgradeRecord } from '../../records/upgrade';
-import { mapChunks } from './mapChunks';
-import { SyncError } from './SyncError';
-
-const NONCE_BYTE_COUNT = 12;
+export const NONCE_BYTE_COUNT = 12;
 const PADDING_BLOCK_BYTE_COUNT = 128;
 const SPACE_BYTE = 0x20;
-
-/** Rows per turn of the event loop. Their nonces must fit expo-crypto's 1,024 bytes per call. */
-const CHUNK_SIZE = 25;
 
 /** The associated data binds the ciphertext to `table`, `id` and `updatedAt`. */
 function createCipher(key, nonce, { table, id, updatedAt }) {
@@ -28,26 +22,15 @@ function padJson(bytes) {
     return paddedBytes;
 }
 
-/** Returns the change for `row`, with `schemaVersion` and the record inside its ciphertext. */
-export function encryptRow(row, key, nonce, schemaVersion = SCHEMA_VERSION) {
-    const { table, id, updatedAt, record } = row;
-    const plaintext = padJson(utf8ToBytes(JSON.stringify({ schemaVersion, record })));
-    const ciphertext = concatBytes(nonce, createCipher(key, nonce, row).encrypt(plaintext));
-    return { table, id, updatedAt, data: { ciphertext: base64.encode(ciphertext) } };
+/** Returns the change that holds `payload` for `header`, which is `{table, id, updatedAt}`. */
+export function encryptChange(header, payload, key, nonce) {
+    const plaintext = padJson(utf8ToBytes(JSON.stringify(payload)));
+    const ciphertext = concatBytes(nonce, createCipher(key, nonce, header).encrypt(plaintext));
+    return { ...header, data: { ciphertext: base64.encode(ciphertext) } };
 }
 
-/** Encrypts each of `rows` under a fresh random nonce. */
-export function encryptRows(rows, key, getRandomBytes) {
-    return mapChunks(rows, CHUNK_SIZE, async (chunk) => {
-        const nonces = await getRandomBytes(chunk.length * NONCE_BYTE_COUNT);
-        return chunk.map((row, index) => {
-            const offset = index * NONCE_BYTE_COUNT;
-            return encryptRow(row, key, nonces.slice(offset, offset + NONCE_BYTE_COUNT));
-        });
-    });
-}
-
-function decryptPayload(change, key) {
+/** Returns the payload of `change`, or null when it fails authentication. */
+export function decryptChange(change, key) {
     try {
         const bytes = base64.decode(change.data.ciphertext);
         const cipher = createCipher(key, bytes.slice(0, NONCE_BYTE_COUNT), change);
@@ -57,30 +40,16 @@ function decryptPayload(change, key) {
     }
 }
 
-function decryptChange(change, key) {
-    const { table, id, updatedAt } = change;
-    const payload = decryptPayload(change, key);
-    if (payload?.schemaVersion > SCHEMA_VERSION) {
-        throw new SyncError(
-            'newer_schema',
-            `schemaVersion ${payload.schemaVersion} is above the supported ${SCHEMA_VERSION}`,
-        );
-    }
-    const record = TABLE_NAMES.includes(table)
-        ? RECORD_SCHEMAS[table].safeParse(upgradeRecord(table, payload?.record)).data
-        : undefined;
-    return record?.id === id && record.updatedAt === updatedAt
-        ? [{ table, id, updatedAt, record, isPending: false }]
-        : [];
+/** Returns `generation`, a dot, and an HMAC-SHA-256 that binds it to the tombstone's fields. */
+export function createProof({ table, id, deletedAt }, generation, key) {
+    const message = utf8ToBytes(JSON.stringify([table, id, deletedAt, generation]));
+    return `${generation}.${base64.encode(hmac(sha256, key, message))}`;
 }
 
-/**
- * Returns the rows of `changes`, without those that fail decryption or validation.
- *
- * @throws {SyncError} newer_schema
- */
-export function decryptChanges(changes, key) {
-    return mapChunks(changes, CHUNK_SIZE, (chunk) =>
-        chunk.flatMap((change) => decryptChange(change, key)),
-    );
+/** Returns the generation that the `proof` of `tombstone` authenticates, or null. */
+export function verifyProof(tombstone, key) {
+    const proof = tombstone.proof ?? '';
+    const generation = Number.parseInt(proof, 10);
+    const expectedProof = createProof(tombstone, generation, key);
+    return equalBytes(utf8ToBytes(proof), utf8ToBytes(expectedProof)) ? generation : null;
 }

@@ -8,6 +8,7 @@ import { z } from 'zod';
 const CODE_BYTE_COUNT = 15;
 const CODE_LENGTH = 24;
 const KEY_BYTE_COUNT = 32;
+const HISTORY_ID_BYTE_COUNT = 8;
 
 function formatSyncCode(bytes) {
     return base32crockford.encode(bytes).match(/.{4}/g).join('-');
@@ -44,4 +45,14 @@ export function deriveJoinToken(syncCode) {
 /** Returns the AES-256 key of the group's records, which never leaves the phone. */
 export function deriveEncryptionKey(syncCode) {
     return deriveKey(syncCode, 'record-encryption');
+}
+
+/** Returns the HMAC key that authenticates the group's tombstones, which never leaves the phone. */
+export function deriveProofKey(syncCode) {
+    return deriveKey(syncCode, 'tombstone-proof');
+}
+
+/** Returns the id of a history that began with this code's cloud copy. */
+export function deriveHistoryId(syncCode) {
+    return bytesToHex(deriveKey(syncCode, 'history-id').slice(0, HISTORY_ID_BYTE_COUNT));
 }

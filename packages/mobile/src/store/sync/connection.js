@@ -2,18 +2,22 @@
 import {
     deleteUnusedCredentials,
     readCredentials,
+    readHistoryId,
     requireCredentials,
     writeConnection,
 } from '../../services/sync/connectionStorage';
+import { downloadCloudCopy, writeJoin } from '../../services/sync/join';
 import { deriveJoinToken, generateSyncCode } from '../../services/sync/syncCode';
 import { SyncError } from '../../services/sync/SyncError';
+import { publishCommit } from '../commits';
+import { logError } from '../errorLog';
+import { selectStoredRecords } from '../selectors';
 import { updateSettings } from '../settingsSlice';
 import { syncNow } from './engine';
 import {
     connectionChanged,
     requestsCancelled,
     selectSyncGeneration,
-    selectSyncStatus,
     syncStatusChanged,
 } from './syncSlice';
 
@@ -39,72 +43,121 @@ export function loadConnection() {
     };
 }
 
-/**
- * Runs `writeChange(queries, previousCredentials)`, then asks the server to revoke the previous key.
- * That request is not awaited: if it fails, the other phones merely go on listing this one.
- */
+/** The request is not awaited: if it fails, the other phones merely go on listing this one. */
+function revokeKey({ syncKey }) {
+    return (_dispatch, _getState, { syncClient }) => {
+        syncClient?.deleteDevice(syncKey).catch(() => {});
+    };
+}
+
+/** Runs `writeChange(queries, previousCredentials)`, then revokes the previous key. */
 function replaceConnection(writeChange, onCommit) {
-    return async (_dispatch, _getState, { database, secureStore, syncClient }) => {
-        const previousCredentials = await database.runTransaction(async (queries) => {
-            const credentials = await readCredentials(queries, secureStore).catch(() => null);
-            await writeChange(queries, credentials);
-            return credentials;
-        }, onCommit);
-        if (previousCredentials) {
-            syncClient?.deleteDevice(previousCredentials.syncKey).catch(() => {});
-        }
-    };
-}
-
-function connectSync(syncCode, registrationMode) {
-    return async (dispatch, getState, { createId, device, secureStore, syncClient }) => {
-        const generation = selectSyncGeneration(getState());
-        const { syncKey } = await syncClient.registerDevice({
-            deviceName: device.name,
-            joinToken: deriveJoinToken(syncCode),
-            registrationMode,
-        });
-        if (selectSyncGeneration(getState()) !== generation) {
-            throw new SyncError('cancelled', 'The connection changed during registration');
-        }
-        const credentials = { connectionId: createId(), syncCode, syncKey };
-        await dispatch(
-            replaceConnection(
-                async (queries, previousCredentials) => {
-                    // A deletion made outside a group must not remove that group's records.
-                    if (previousCredentials?.syncCode !== syncCode) {
-                        await queries.deleteTombstones();
-                    }
-                    await writeConnection(queries, secureStore, credentials);
-                },
-                () => dispatch(connectionChanged(true)),
-            ),
+    return async (dispatch, _getState, { database, secureStore }) => {
+        const { previousCredentials } = await database.runTransaction(
+            async (queries) => {
+                const credentials = await readCredentials(queries, secureStore).catch(() => null);
+                const result = await writeChange(queries, credentials);
+                return { previousCredentials: credentials, result };
+            },
+            ({ result }) => onCommit(result),
         );
-        await dispatch(updateSettings({ syncEnabled: true, lastSyncAt: null }));
+        if (previousCredentials) {
+            dispatch(revokeKey(previousCredentials));
+        }
     };
 }
 
-/** Creates a group under a new code. The first upload continues in the background. */
+/**
+ * Registers this phone, and runs `storeConnection(credentials, isCancelled)`. When that fails the
+ * new key is revoked, and the phone is as it was.
+ */
+function connectSync(syncCode, registrationMode, storeConnection) {
+    return async (dispatch, getState, { createId, device, syncClient }) => {
+        const generation = selectSyncGeneration(getState());
+        const isCancelled = () => selectSyncGeneration(getState()) !== generation;
+        let credentials;
+        try {
+            const { syncKey } = await syncClient.registerDevice({
+                deviceName: device.name,
+                joinToken: deriveJoinToken(syncCode),
+                registrationMode,
+            });
+            credentials = { connectionId: createId(), syncCode, syncKey };
+            await storeConnection(credentials, isCancelled);
+        } catch (error) {
+            if (credentials) {
+                dispatch(revokeKey(credentials));
+            }
+            dispatch(logError(registrationMode, error));
+            throw error;
+        }
+        // The connection is stored, so a failure from here on must not read as a failed join.
+        await dispatch(updateSettings({ syncEnabled: true, lastSyncAt: null })).catch((error) =>
+            dispatch(logError('settings', error)),
+        );
+    };
+}
+
+function checkNotCancelled(isCancelled) {
+    if (isCancelled()) {
+        throw new SyncError('cancelled', 'The connection changed during registration');
+    }
+}
+
+/**
+ * Creates a group under a new code. It continues this phone's history, with all its tombstones.
+ * The first upload continues in the background.
+ */
 export function createCloudCopy() {
-    return async (dispatch, _getState, { getRandomBytes }) => {
-        await dispatch(connectSync(await generateSyncCode(getRandomBytes), 'create'));
+    return async (dispatch, _getState, { getRandomBytes, secureStore }) => {
+        const syncCode = await generateSyncCode(getRandomBytes);
+        const storeConnection = (credentials, isCancelled) =>
+            dispatch(
+                replaceConnection(
+                    async (queries, previousCredentials) => {
+                        checkNotCancelled(isCancelled);
+                        const historyId = await readHistoryId(
+                            queries,
+                            previousCredentials ?? credentials,
+                        );
+                        await queries.writeHistory({ historyId, hasLeft: false });
+                        await writeConnection(queries, secureStore, credentials);
+                    },
+                    () => dispatch(connectionChanged(true)),
+                ),
+            );
+        await dispatch(connectSync(syncCode, 'create', storeConnection));
         dispatch(syncNow());
     };
 }
 
 /**
- * Joins the group of `syncCode`, keeping this phone's data, and resolves after the first sync.
+ * Joins the group of `syncCode`, keeping this phone's data. It resolves once the cloud copy is
+ * merged and the first upload has been tried. When it rejects, nothing has changed.
  *
- * @throws {SyncError} 'unauthorized' when no group has the code, or the error of the first sync.
+ * @throws {SyncError} 'unauthorized' when no group has the code, or the error of the download.
  */
 export function joinCloudCopy(syncCode) {
-    return async (dispatch, getState) => {
-        await dispatch(connectSync(syncCode, 'join'));
-        await dispatch(syncNow());
-        const { errorCode } = selectSyncStatus(getState());
-        if (errorCode) {
-            throw new SyncError(errorCode, `The first sync failed with ${errorCode}`);
+    return async (dispatch, getState, services) => {
+        async function storeConnection(credentials, isCancelled) {
+            const download = await downloadCloudCopy(services, credentials, isCancelled);
+            await dispatch(
+                replaceConnection(
+                    (queries, previousCredentials) => {
+                        checkNotCancelled(isCancelled);
+                        const records = selectStoredRecords(getState());
+                        const join = { credentials, previousCredentials, download, records };
+                        return writeJoin(queries, services.secureStore, join);
+                    },
+                    (result) => {
+                        dispatch(connectionChanged(true));
+                        dispatch(publishCommit('remote', result));
+                    },
+                ),
+            );
         }
+        await dispatch(connectSync(syncCode, 'join', storeConnection));
+        await dispatch(syncNow());
     };
 }
 
@@ -120,15 +173,18 @@ export function setSyncEnabled(syncEnabled) {
  * Forgets the code, the key and the cursor. It never waits on the network, and no response to an
  * earlier request is applied after it. When it rejects, the phone is still connected.
  *
- * @param {{writeRows?: Function, onCommit?: Function}} [options] `writeRows(queries)` shares the
+ * @param {{hasLeft?: boolean, writeRows?: Function, onCommit?: Function}} [options] With
+ *     `hasLeft`, later deletions are outside the group's history. `writeRows(queries)` shares the
  *     transaction, and `onCommit()` runs before the next one starts.
  */
-export function disconnectSync({ writeRows, onCommit } = {}) {
+export function disconnectSync({ hasLeft = true, writeRows, onCommit } = {}) {
     return async (dispatch) => {
         dispatch(requestsCancelled());
         await dispatch(
             replaceConnection(
-                async (queries) => {
+                async (queries, credentials) => {
+                    const historyId = await readHistoryId(queries, credentials);
+                    await queries.writeHistory({ historyId, hasLeft });
                     await queries.deleteSyncState();
                     await writeRows?.(queries);
                 },
@@ -155,7 +211,7 @@ export function deleteCloudCopy() {
     return async (dispatch, _getState, { syncClient }) => {
         const { syncKey } = await dispatch(loadCredentials());
         await syncClient.deleteGroup(syncKey);
-        await dispatch(disconnectSync());
+        await dispatch(disconnectSync({ hasLeft: false }));
     };
 }
 

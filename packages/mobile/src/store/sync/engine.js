@@ -1,11 +1,30 @@
+import { StorageError } from '../../services/database/database';
 import { SyncError } from '../../services/sync/SyncError';
 import { runSync } from '../../services/sync/syncRun';
-import { commitRows } from '../commits';
+import { publishCommit } from '../commits';
+import { logError } from '../errorLog';
+import { selectStoredRecords } from '../selectors';
 import { updateSettings } from '../settingsSlice';
-import { selectIsSyncOn, selectSyncGeneration, syncStatusChanged } from './syncSlice';
+import { runFinished, selectIsSyncOn, selectSyncGeneration, syncStatusChanged } from './syncSlice';
 
 /** Each database's `{lastRun, waitingRun}`. Promises do not belong in the Redux state. */
 const queuesByDatabase = new WeakMap();
+
+function getErrorCode(error) {
+    if (error instanceof SyncError) {
+        return error.code;
+    }
+    return error instanceof StorageError ? 'storage_error' : 'unexpected_error';
+}
+
+/** Runs `writeDownload(queries, records)` in a transaction, and publishes what it resolves to. */
+function commitDownload(writeDownload) {
+    return (dispatch, getState, { database }) =>
+        database.runTransaction(
+            (queries) => writeDownload(queries, selectStoredRecords(getState())),
+            (result) => dispatch(publishCommit('remote', result)),
+        );
+}
 
 function executeRun() {
     return async (dispatch, getState, services) => {
@@ -15,28 +34,30 @@ function executeRun() {
         const generation = selectSyncGeneration(getState());
         const isStale = () => selectSyncGeneration(getState()) !== generation;
 
-        function reportStatus(status) {
+        function reportOutcome(outcome) {
             if (!isStale()) {
-                dispatch(syncStatusChanged(status));
+                dispatch(runFinished(outcome));
             }
         }
 
-        reportStatus({ isSyncing: true });
+        dispatch(syncStatusChanged({ isSyncing: true }));
         try {
-            const rowCounts = await runSync(services, {
-                commitRows: (writeRows) => dispatch(commitRows('remote', writeRows)),
+            const result = await runSync(services, {
+                commitDownload: (writeDownload) => dispatch(commitDownload(writeDownload)),
                 isCancelled: () => isStale() || !selectIsSyncOn(getState()),
             });
             if (!isStale()) {
                 await dispatch(updateSettings({ lastSyncAt: services.clock.now() }));
             }
-            reportStatus({ isSyncing: false, errorCode: null, ...rowCounts });
+            reportOutcome({ errorCode: null, ...result });
         } catch (error) {
-            const errorCode = error instanceof SyncError ? error.code : 'storage_error';
-            reportStatus({
-                isSyncing: false,
-                errorCode: errorCode === 'cancelled' ? null : errorCode,
-            });
+            const errorCode = getErrorCode(error);
+            if (errorCode === 'cancelled') {
+                reportOutcome({ errorCode: null });
+            } else {
+                dispatch(logError('sync', error));
+                reportOutcome({ errorCode });
+            }
         }
     };
 }
@@ -75,5 +96,5 @@ export function dismissSkippedRows() {
 /** Resolves to whether this phone has a change that the server lacks. */
 export function hasPendingChanges() {
     return async (_dispatch, _getState, { database }) =>
-        (await database.runTransaction((queries) => queries.listPendingRows(1))).length > 0;
+        (await database.runTransaction((queries) => queries.listPendingKeys())).length > 0;
 }

@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+const MAX_CLOCK_OFFSET_MS = 24 * 60 * 60 * 1000;
+
 const INITIAL_STATE = {
     /** Whether the build has a server address; null until start-up has checked. */
     isAvailable: null,
@@ -7,10 +9,14 @@ const INITIAL_STATE = {
     /** Counts connections and disconnections, so that work from before one can be discarded. */
     generation: 0,
     isSyncing: false,
-    /** The SyncError code of the last run, or null when it succeeded. */
+    /** The last run's SyncError code, 'storage_error' or 'unexpected_error'; null on success. */
     errorCode: null,
+    /** Failed runs since the last one that succeeded. */
+    failureCount: 0,
+    /** The server's clock minus this phone's, as last measured. */
+    clockOffsetMs: 0,
     /** Local rows that the server refused in the last run. */
-    heldRowCount: 0,
+    rejectedRowCount: 0,
     /** Received rows that failed decryption or validation, until the user dismisses the notice. */
     skippedRowCount: 0,
 };
@@ -30,15 +36,24 @@ const syncSlice = createSlice({
             state.generation += 1;
             state.isSyncing = false;
         },
+        runFinished: (state, { payload: outcome }) => ({
+            ...state,
+            ...outcome,
+            isSyncing: false,
+            failureCount: outcome.errorCode ? state.failureCount + 1 : 0,
+        }),
         syncStatusChanged: (state, { payload: changes }) => ({ ...state, ...changes }),
     },
 });
 
-export const { connectionChanged, requestsCancelled, syncStatusChanged } = syncSlice.actions;
+export const { connectionChanged, requestsCancelled, runFinished, syncStatusChanged } =
+    syncSlice.actions;
 export const syncReducer = syncSlice.reducer;
 
 export const selectSyncStatus = (state) => state.sync;
 export const selectSyncGeneration = (state) => state.sync.generation;
+export const selectIsClockWrong = (state) =>
+    Math.abs(state.sync.clockOffsetMs) > MAX_CLOCK_OFFSET_MS;
 export const selectLastSyncAt = (state) => state.settings.lastSyncAt;
 
 /** A connected phone whose switch is off keeps its code, and resumes where it stopped. */

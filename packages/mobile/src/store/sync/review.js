@@ -1,0 +1,108 @@
+/** The items of "Changed on two phones", and their answers. */
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+
+import { findParent, indexRecords } from '../../services/sync/conflicts/references';
+import {
+    confirmOutcome,
+    findItemEntry,
+    isItemOpen,
+    reverseOutcome,
+} from '../../services/sync/conflicts/reviewItems';
+import { commitLocalChanges } from '../commits';
+import { recordsLoaded, rowsCommitted } from '../recordsSlice';
+import { selectRecords, selectStoredRecords } from '../selectors';
+
+const NO_ITEMS = [];
+
+function removeItems(items, ids) {
+    return items.filter(({ id }) => !ids.includes(id));
+}
+
+/** A mirror of the stored review items, oldest first. */
+const reviewSlice = createSlice({
+    name: 'review',
+    initialState: NO_ITEMS,
+    reducers: { reviewItemsDeleted: (items, { payload: ids }) => removeItems(items, ids) },
+    extraReducers: (builder) => {
+        builder.addCase(recordsLoaded, (_items, { payload }) => payload.reviewItems ?? NO_ITEMS);
+        builder.addCase(rowsCommitted, (items, { payload: { reviewItems = NO_ITEMS } }) => {
+            const newItems = new Map(reviewItems.map((item) => [item.id, item]));
+            return newItems.size === 0
+                ? items
+                : [...removeItems(items, [...newItems.keys()]), ...newItems.values()];
+        });
+    },
+});
+
+const { reviewItemsDeleted } = reviewSlice.actions;
+export const reviewReducer = reviewSlice.reducer;
+
+const selectVisibleEntries = createSelector(selectRecords, indexRecords);
+
+const selectFilteredItems = createSelector(
+    [
+        (state) => state.review,
+        createSelector(selectStoredRecords, indexRecords),
+        selectVisibleEntries,
+    ],
+    (items, storedEntries, visibleEntries) =>
+        items.filter((item) => isItemOpen(item, storedEntries, visibleEntries)),
+);
+
+/** The items that still have a question. Without any item, no record is indexed. */
+export function selectReviewItems(state) {
+    return state.review.length === 0 ? NO_ITEMS : selectFilteredItems(state);
+}
+
+/**
+ * Each open item as `{item, entry, ancestors}`: the `{table, id, record}` that it is about, and
+ * those above it, nearest first.
+ */
+export const selectReviewSubjects = createSelector(
+    [selectReviewItems, selectVisibleEntries],
+    (items, visibleEntries) => {
+        const listAncestors = (entry) => {
+            const parent = findParent(entry, visibleEntries);
+            return parent ? [parent, ...listAncestors(parent)] : [];
+        };
+        return items.map((item) => {
+            const entry = findItemEntry(item, visibleEntries);
+            return { item, entry, ancestors: listAncestors(entry) };
+        });
+    },
+);
+
+/** Deletes the items that an edit has settled, so that a later edit cannot reopen them. */
+export function deleteSettledItems() {
+    return (dispatch, getState, { database }) =>
+        database.runTransaction(
+            async (queries) => {
+                const openItems = new Set(selectReviewItems(getState()));
+                const settledItems = getState().review.filter((item) => !openItems.has(item));
+                const ids = settledItems.map(({ id }) => id);
+                await queries.deleteReviewItems(ids);
+                return ids;
+            },
+            (ids) => dispatch(reviewItemsDeleted(ids)),
+        );
+}
+
+function answerItem(edit, item) {
+    return (dispatch) =>
+        dispatch(
+            commitLocalChanges(edit, item, {
+                writeRows: (queries) => queries.deleteReviewItems([item.id]),
+                onCommit: () => dispatch(reviewItemsDeleted([item.id])),
+            }),
+        );
+}
+
+/** Keeps what is in use, and removes `item`. */
+export function confirmReviewItem(item) {
+    return answerItem(confirmOutcome, item);
+}
+
+/** Takes the other side of `item`, removes it, and resolves to the change set that undoes that. */
+export function reverseReviewItem(item) {
+    return answerItem(reverseOutcome, item);
+}
