@@ -33,9 +33,24 @@ function createFakeClient(mode) {
     };
 }
 
+/** `?now=` moves the app's clock, so the server's moves with it and the date does not look wrong. */
+function shiftServerClock(client) {
+    return (
+        client && {
+            ...client,
+            async exchangeRows(syncKey, body) {
+                const page = await client.exchangeRows(syncKey, body);
+                return { ...page, currentTime: page.currentTime + clock.now() - Date.now() };
+            },
+        }
+    );
+}
+
 /** Uses the server at `?api=`, where an empty value means not set up, or the fake with `?sync=`. */
 export function createDevSyncClient() {
     const mode = queryParameters.get('sync');
     const baseUrl = queryParameters.get('api') ?? DEFAULT_API_URL;
-    return mode === null ? createSyncClient({ baseUrl, allowsHttp: true }) : createFakeClient(mode);
+    return mode === null
+        ? shiftServerClock(createSyncClient({ baseUrl, allowsHttp: true }))
+        : createFakeClient(mode);
 }

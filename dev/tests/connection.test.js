@@ -1,4 +1,5 @@
-import { deleteAccount, saveSeries } from '@paytide/mobile/src/records';
+import { deleteAccount, deleteSeries, updateSeries } from '@paytide/mobile/src/records';
+import { SyncError } from '@paytide/mobile/src/services/sync/SyncError';
 import { appBackgrounded, appForegrounded } from '@paytide/mobile/src/store/sessionSlice';
 import { loadStoredData } from '@paytide/mobile/src/store/startup';
 import {
@@ -13,15 +14,21 @@ import {
 import { replaceAllRecords } from '@paytide/mobile/src/store/userData';
 import { buildAccount, buildRecords } from '@paytide/mobile/testing/recordFactories';
 
-import { createPhone, syncInOrder } from './testing/phones';
+import { createPhone, isUpload, syncInOrder } from './testing/phones';
 import { createSyncedPhones, listExpenseNames, RENT_RECORDS } from './testing/syncedPhones';
 
 const RENAME_INPUT = { id: 'rent', name: 'Flat' };
 
-/** Replaces the phone's sync requests with a mock that still sends them. */
-function spyOnExchanges(phone) {
-    phone.interceptExchange = jest.fn((sendRequest) => sendRequest());
-    return phone.interceptExchange;
+/** Returns a mock that is called at the start of each run, which is a request without uploads. */
+function spyOnRuns(phone) {
+    const runSpy = jest.fn();
+    phone.interceptExchange = (sendRequest, body) => {
+        if (!isUpload(body)) {
+            runSpy(Date.now());
+        }
+        return sendRequest();
+    };
+    return runSpy;
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
@@ -29,38 +36,38 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
 describe('a sync starts', () => {
     test('once, a second after the last of several changes', async () => {
         const { first } = await createSyncedPhones();
-        const exchangeSpy = spyOnExchanges(first);
+        const runSpy = spyOnRuns(first);
 
-        await first.commitEdit(saveSeries, { id: 'rent', name: 'Draft' });
+        await first.commitEdit(updateSeries, { id: 'rent', name: 'Draft' });
         await jest.advanceTimersByTimeAsync(900);
-        await first.commitEdit(saveSeries, RENAME_INPUT);
+        await first.commitEdit(updateSeries, RENAME_INPUT);
         await jest.advanceTimersByTimeAsync(900);
-        expect(exchangeSpy).toHaveBeenCalledTimes(0);
+        expect(runSpy).toHaveBeenCalledTimes(0);
         await jest.advanceTimersByTimeAsync(5000);
 
-        expect(exchangeSpy).toHaveBeenCalledTimes(1);
+        expect(runSpy).toHaveBeenCalledTimes(1);
     });
 
     test('at once when the app is left after a change', async () => {
         const { first } = await createSyncedPhones();
-        const exchangeSpy = spyOnExchanges(first);
-        await first.commitEdit(saveSeries, RENAME_INPUT);
+        const runSpy = spyOnRuns(first);
+        await first.commitEdit(updateSeries, RENAME_INPUT);
 
         first.dispatch(appBackgrounded());
         await jest.advanceTimersByTimeAsync(1);
 
-        expect(exchangeSpy).toHaveBeenCalledTimes(1);
+        expect(runSpy).toHaveBeenCalledTimes(1);
     });
 
     test('at once when a change commits after the app was left', async () => {
         const { first } = await createSyncedPhones();
-        const exchangeSpy = spyOnExchanges(first);
+        const runSpy = spyOnRuns(first);
         first.dispatch(appBackgrounded());
 
-        await first.commitEdit(saveSeries, RENAME_INPUT);
+        await first.commitEdit(updateSeries, RENAME_INPUT);
         await jest.advanceTimersByTimeAsync(1);
 
-        expect(exchangeSpy).toHaveBeenCalledTimes(1);
+        expect(runSpy).toHaveBeenCalledTimes(1);
     });
 
     test.each([
@@ -68,7 +75,7 @@ describe('a sync starts', () => {
         ['on foreground', appForegrounded],
     ])('%s', async (_trigger, createAction) => {
         const { first, second } = await createSyncedPhones();
-        await first.commitEdit(saveSeries, RENAME_INPUT);
+        await first.commitEdit(updateSeries, RENAME_INPUT);
         await first.syncNow();
 
         second.dispatch(createAction());
@@ -76,11 +83,36 @@ describe('a sync starts', () => {
 
         expect(listExpenseNames(second)).toEqual(['Flat']);
     });
+
+    test('every 30 seconds until the app is left', async () => {
+        const { first } = await createSyncedPhones();
+        const runSpy = spyOnRuns(first);
+
+        await jest.advanceTimersByTimeAsync(95_000);
+        first.dispatch(appBackgrounded());
+        await jest.advanceTimersByTimeAsync(95_000);
+
+        expect(runSpy).toHaveBeenCalledTimes(3);
+    });
+
+    test('after each failure, with a delay that doubles up to five minutes', async () => {
+        const { server, first } = await createSyncedPhones();
+        const runSpy = spyOnRuns(first);
+        server.switches.fault = 'offline';
+
+        await first.syncNow();
+        await jest.advanceTimersByTimeAsync(920_000);
+
+        const times = runSpy.mock.calls.flat();
+        expect(times.slice(1).map((time, index) => (time - times[index]) / 1000)).toEqual([
+            5, 10, 20, 40, 80, 160, 300, 300,
+        ]);
+    });
 });
 
 test('lastSyncAt moves only when a sync succeeds', async () => {
-    const { server, first } = await createSyncedPhones();
-    first.services.clock.setLocalTime('2027-01-13T10:00');
+    const { server, clock, first } = await createSyncedPhones();
+    clock.advance(60 * 60 * 1000);
     server.switches.fault = '500';
 
     await first.syncNow();
@@ -143,6 +175,58 @@ describe('a deleted account', () => {
     });
 });
 
+describe('a deleted bill stays deleted in a new cloud copy', () => {
+    const deleteRent = (phone) => phone.commitEdit(deleteSeries, { id: 'rent' });
+
+    async function moveToNewCopy(creator, joiner) {
+        await creator.dispatch(createCloudCopy());
+        await creator.syncNow();
+        await joiner.dispatch(joinCloudCopy(await creator.dispatch(readSyncCode())));
+        await creator.syncNow();
+    }
+
+    test.each([
+        ['the phone that starts it', ({ first }) => first],
+        ['the phone that joins it', ({ second }) => second],
+    ])('when it was deleted on %s', async (_phone, pickPhone) => {
+        const phones = await createSyncedPhones();
+        const { first, second } = phones;
+        await first.dispatch(deleteCloudCopy());
+        await deleteRent(pickPhone(phones));
+
+        await moveToNewCopy(first, second);
+
+        expect([first, second].map(listExpenseNames)).toEqual([[], []]);
+    });
+
+    test('when the phone that starts it had disconnected', async () => {
+        const { first, second } = await createSyncedPhones();
+        await first.dispatch(disconnectSync());
+        await deleteRent(first);
+
+        await moveToNewCopy(first, second);
+
+        expect([first, second].map(listExpenseNames)).toEqual([[], []]);
+    });
+});
+
+test('a join that loses the network leaves the phone disconnected, and uploads nothing', async () => {
+    const { addPhone, first, syncCode } = await createSyncedPhones();
+    const third = await addPhone({ records: { accounts: [buildAccount({ id: 'shop' })] } });
+    third.interceptExchange = () => Promise.reject(new SyncError('network_error', 'Offline'));
+
+    await expect(third.dispatch(joinCloudCopy(syncCode))).rejects.toThrow('Offline');
+    third.interceptExchange = (sendRequest) => sendRequest();
+    await syncInOrder(third, first);
+
+    expect([third.getStatus().isConnected, third.services.secureStore.items.size]).toEqual([
+        false,
+        0,
+    ]);
+    expect(Object.keys(first.getState().records.accounts)).toEqual(['personal']);
+    expect(await first.dispatch(listConnectedDevices())).toHaveLength(2);
+});
+
 test('an unknown code leaves the current connection as it was', async () => {
     const { first, syncCode } = await createSyncedPhones();
 
@@ -156,7 +240,7 @@ test('an unknown code leaves the current connection as it was', async () => {
 test('a paused phone sends nothing, and catches up when it resumes', async () => {
     const { first, second } = await createSyncedPhones();
     await first.dispatch(setSyncEnabled(false));
-    await first.commitEdit(saveSeries, RENAME_INPUT);
+    await first.commitEdit(updateSeries, RENAME_INPUT);
 
     await syncInOrder(first, second);
     expect(listExpenseNames(second)).toEqual(['Rent']);
@@ -193,7 +277,7 @@ test.each([
     ],
 ])('a response that arrives after %s is not applied', async (_event, endConnection) => {
     const { first, second } = await createSyncedPhones();
-    await first.commitEdit(saveSeries, RENAME_INPUT);
+    await first.commitEdit(updateSeries, RENAME_INPUT);
     await first.syncNow();
     second.interceptNextExchange(async (sendRequest) => {
         const response = await sendRequest();

@@ -1,3 +1,4 @@
+import { deleteCloudCopy } from '@paytide/mobile/src/store/sync/connection';
 import { fillField, pressButton, pressControl, renderApp } from '@paytide/mobile/testing/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
@@ -92,8 +93,8 @@ test("a revoked key reconnects with the phone's own code", async () => {
 });
 
 test.each([
-    [2, 'Update Paytide to keep syncing'],
-    [1, "1 item in the cloud copy couldn't be read and was left out."],
+    [3, 'Update Paytide to keep syncing'],
+    [2, "1 item in the cloud copy couldn't be read and was left out."],
 ])('an invalid record with schemaVersion %i shows "%s"', async (schemaVersion, message) => {
     const phones = await createSyncedPhones();
     await uploadInvalidExpense(phones, schemaVersion);
@@ -101,4 +102,56 @@ test.each([
     await renderApp({ services: phones.first.services });
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('a phone whose date is two days ahead says so', async () => {
+    const { first } = await createSyncedPhones({ firstOffsetMs: 2 * 24 * 60 * 60 * 1000 });
+
+    await renderApp({ services: first.services });
+
+    expect(await screen.findByText(/^This phone's date looks wrong/)).toBeOnTheScreen();
+});
+
+test('after the cloud copy was deleted, the banner and Erase both say so', async () => {
+    const { first, second } = await createSyncedPhones();
+    await first.dispatch(deleteCloudCopy());
+    await renderApp({ services: second.services });
+    await screen.findByText(/^The cloud copy was deleted, or the server no longer knows/);
+
+    await pressButton('Settings');
+    await pressButton(/^Erase all data/);
+
+    expect(await screen.findByText(/this may be the only copy of your data/)).toBeOnTheScreen();
+    expect(screen.queryByText(/keep their data/)).toBeNull();
+});
+
+test("an action's error leaves Settings after a successful sync", async () => {
+    const { server, clock, first } = await createSyncedPhones();
+    await renderApp({ services: first.services });
+    await pressButton('Settings');
+    server.switches.fault = 'offline';
+    await pressButton(/^Delete cloud copy/);
+    await pressButton('Delete cloud copy');
+    await screen.findByText(/^Can't reach the sync server/);
+
+    server.switches.fault = null;
+    clock.advance(60_000);
+    await pressButton(/^Sync now/);
+
+    await waitFor(() => expect(screen.queryByText(/^Can't reach the sync server/)).toBeNull());
+});
+
+test('Settings copies the last errors', async () => {
+    const { server, first } = await createSyncedPhones();
+    server.switches.fault = '500';
+    setStringAsync.mockResolvedValue(true);
+    await renderApp({ services: first.services });
+
+    await pressButton('Settings');
+    await pressButton(/^Copy recent errors/);
+
+    expect(await screen.findByText('Errors copied')).toBeOnTheScreen();
+    expect(setStringAsync).toHaveBeenLastCalledWith(
+        expect.stringContaining('sync: SyncError internal_error'),
+    );
 });

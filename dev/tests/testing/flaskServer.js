@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -38,12 +38,16 @@ function toEnvironmentVariables(settings) {
 
 /**
  * Starts dev/server.py on a free loopback port, with its database in `dataDirectory`. `limits`
- * override the server's defaults, under the names that `createFakeSync` takes.
+ * override the server's defaults, under the names that `createFakeSync` takes. `databaseBytes`
+ * is the content of an existing database.
  */
-export async function startFlaskServer(limits = {}) {
+export async function startFlaskServer(limits = {}, databaseBytes = undefined) {
     const variables = toEnvironmentVariables({ maxRegistrationsPerHour: 1000, ...limits });
     const dataDirectory = mkdtempSync(path.join(tmpdir(), 'paytide-test-'));
     const databasePath = path.join(dataDirectory, 'sync.sqlite3');
+    if (databaseBytes) {
+        writeFileSync(databasePath, databaseBytes);
+    }
     const serverProcess = spawn(
         PYTHON_PATH,
         ['dev/server.py', '--port', '0', '--database', databasePath],

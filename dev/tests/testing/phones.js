@@ -6,6 +6,7 @@ import {
     readSyncCode,
 } from '@paytide/mobile/src/store/sync/connection';
 import { syncNow } from '@paytide/mobile/src/store/sync/engine';
+import { selectReviewItems } from '@paytide/mobile/src/store/sync/review';
 import { createTestStore } from '@paytide/mobile/testing/testServices';
 
 /**
@@ -26,24 +27,34 @@ export async function createPhone(client, options) {
         getState: store.getState,
         getRecords: () => selectRecords(store.getState()),
         getStatus: () => store.getState().sync,
+        getReviewItems: () => selectReviewItems(store.getState()),
         syncNow: () => store.dispatch(syncNow()),
         commitEdit: (edit, input) => store.dispatch(commitLocalChanges(edit, input)),
 
         /** Lists every stored row, tombstones included, in key order. */
         listRows: () =>
             services.database.runTransaction(() =>
-                services.connection.getAllAsync('SELECT * FROM records ORDER BY table_name, id'),
+                services.connection.getAllAsync(
+                    'SELECT * FROM records WHERE generation >= 0 ORDER BY table_name, id',
+                ),
             ),
 
-        /** Wraps the next sync request only. */
-        interceptNextExchange(intercept) {
+        /** Wraps only the next sync request whose body passes `isMatch`. */
+        interceptNextExchange(intercept, isMatch = () => true) {
             const previousIntercept = phone.interceptExchange;
-            phone.interceptExchange = (sendRequest) => {
+            phone.interceptExchange = (sendRequest, body) => {
+                if (!isMatch(body)) {
+                    return previousIntercept(sendRequest, body);
+                }
                 phone.interceptExchange = previousIntercept;
                 return intercept(sendRequest);
             };
         },
     });
+}
+
+export function isUpload({ changes, tombstones }) {
+    return changes.length + tombstones.length > 0;
 }
 
 /** Turns sync on at the first of `phones`, joins the others, and returns the sync code. */
@@ -64,8 +75,8 @@ export async function syncInOrder(...phones) {
     }
 }
 
-/** Stops debounced syncs from starting by themselves, so that a test decides the order of events. */
-export function freezeDebounceTimers() {
+/** Stops debounced and periodic syncs from starting by themselves, so that a test decides the order of events. */
+export function freezeSyncTimers() {
     const { setTimeout: setRealTimeout } = global;
     jest.spyOn(global, 'setTimeout').mockImplementation((callback, delayMs) =>
         delayMs > 0 ? null : setRealTimeout(callback),

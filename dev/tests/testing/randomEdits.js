@@ -1,16 +1,22 @@
-import { listSeriesOccurrences } from '@paytide/mobile/src/forecast';
+import { listSeries, listSeriesOccurrences } from '@paytide/mobile/src/forecast';
 import {
+    archiveAccount,
+    createSeries,
     deleteAccount,
+    deleteGoal,
     deleteSeries,
     endSeries,
+    resetOccurrence,
     saveAccount,
+    saveGoal,
     saveOccurrence,
     saveReconciliation,
-    saveSeries,
+    updateSeries,
 } from '@paytide/mobile/src/records';
-import { listSeries } from '@paytide/mobile/src/records/recordQueries';
-import { buildAccount } from '@paytide/mobile/testing/recordFactories';
 import { addDays } from '@paytide/mobile/src/utils/calendar';
+import { buildAccount } from '@paytide/mobile/testing/recordFactories';
+
+import { buildEditSchedule } from './twoPhonePlan';
 
 const FREQUENCIES = ['weekly', 'biweekly', 'monthly'];
 
@@ -25,38 +31,48 @@ export function createRandom(seed) {
     return { nextInteger, pickItem: (items) => items[nextInteger(items.length)] };
 }
 
-/**
- * Picks one of the app's edits for `records`, and returns `[edit, input]`. A series' name starts
- * with the `editId` of its creation and keeps it, so a doubled series shows as a repeated prefix.
- */
+/** Picks one of the app's edits for `records`, and returns `[edit, input]`. `editId` is unique. */
 export function pickEdit(records, today, { nextInteger, pickItem }, editId) {
     const account = pickItem(records.accounts);
     const series = pickItem(listSeries(records));
+    const goal = pickItem(records.savingsGoals);
     const amount = 1 + nextInteger(100_000);
     const date = addDays(today, nextInteger(40) - 15);
-    const schedule = { frequency: pickItem(FREQUENCIES), nextDate: date, dayA: null };
+    const schedule = buildEditSchedule({ frequency: pickItem(FREQUENCIES), anchorDate: date });
     const applyTo = pickItem(['future', 'future', 'all']);
 
     const addAccount = () => [saveAccount, buildAccount({ id: editId, name: editId })];
+    const addGoal = () => [saveGoal, { accountId: account.id, name: editId, target: amount }];
     const addSeries = () => {
-        const type = pickItem(['income', 'bill', 'allocation']);
-        return [saveSeries, { accountId: account.id, type, name: editId, amount, ...schedule }];
+        const toAccountId = pickItem(records.accounts).id;
+        const links =
+            toAccountId === account.id
+                ? { type: pickItem(['income', 'bill', 'allocation']) }
+                : { type: 'transfer', toAccountId };
+        return [createSeries, { accountId: account.id, ...links, name: editId, amount, schedule }];
     };
-    const changeSeries = (fields) => [saveSeries, { id: series.id, applyTo, ...fields }];
-    const renameSeries = () => changeSeries({ name: `${series.name.split(' ')[0]} ${editId}` });
-    // From the next occurrence on, each of these continues the series in a successor.
-    const changeLink = () =>
-        changeSeries(
-            series.type && nextInteger(2) === 0
-                ? { type: series.type === 'bill' ? 'allocation' : 'bill' }
-                : { accountId: account.id },
-        );
+    const changeAccount = (fields) => [
+        saveAccount,
+        { id: account.id, isExisting: true, ...fields },
+    ];
+    const changeSeries = (fields) => [updateSeries, { id: series.id, applyTo, ...fields }];
+    const renameSeries = () => changeSeries({ name: editId });
+    const changeLinks = () =>
+        changeSeries({
+            links: goal && series.type === 'bill' ? { goalId: goal.id } : { accountId: account.id },
+        });
+    // The first occurrence, so that phones often pick the same one.
     const changeOccurrence = () => {
-        const range = { fromDate: addDays(today, -10), toDate: addDays(today, 40) };
-        const occurrence = pickItem(listSeriesOccurrences(records, series.id, range));
-        const fields = pickItem([{ amount }, { date }, { isSkipped: true }]);
+        const range = { fromDate: today, toDate: addDays(today, 40) };
+        const [occurrence] = listSeriesOccurrences(records, series.id, range);
+        const [edit, fields] = pickItem([
+            [saveOccurrence, { amount }],
+            [saveOccurrence, { date }],
+            [saveOccurrence, { isSkipped: true }],
+            [resetOccurrence, {}],
+        ]);
         return occurrence
-            ? [saveOccurrence, { seriesId: series.id, key: occurrence.key, ...fields }]
+            ? [edit, { seriesId: series.id, key: occurrence.key, ...fields }]
             : renameSeries();
     };
 
@@ -66,26 +82,28 @@ export function pickEdit(records, today, { nextInteger, pickItem }, editId) {
     if (!series) {
         return addSeries();
     }
-    if (nextInteger(25) === 0) {
-        return pickItem([addAccount, () => [deleteAccount, { id: account.id }]])();
+    if (nextInteger(7) === 0) {
+        return pickItem([
+            addAccount,
+            () => [deleteAccount, { id: account.id }],
+            () => [archiveAccount, { id: account.id }],
+            () => (goal ? [deleteGoal, { id: goal.id }] : addGoal()),
+        ])();
     }
     return pickItem([
         addSeries,
-        addSeries,
         renameSeries,
         renameSeries,
-        changeLink,
-        changeLink,
+        changeLinks,
+        changeOccurrence,
+        changeOccurrence,
         changeOccurrence,
         () => changeSeries({ amount }),
-        () => changeSeries(schedule),
-        () => changeSeries({ ...schedule, amount }),
+        () => changeSeries({ schedule }),
+        () => changeSeries({ schedule, amount }),
         () => [endSeries, { id: series.id }],
         () => [deleteSeries, { id: series.id }],
-        () => [saveAccount, { ...account, startBalance: amount }],
-        () => [
-            saveReconciliation,
-            { accountId: account.id, reportedBalance: amount, isClearedByKey: {} },
-        ],
+        () => changeAccount({ startBalance: amount }),
+        () => [saveReconciliation, { accountId: account.id, reportedBalance: amount }],
     ])();
 }

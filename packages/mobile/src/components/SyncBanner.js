@@ -4,19 +4,22 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { showSaveError } from '../hooks/useCommit';
 import { dismissSkippedRows, syncNow } from '../store/sync/engine';
-import { selectIsSyncOn, selectSyncStatus } from '../store/sync/syncSlice';
+import { selectReviewItems } from '../store/sync/review';
+import { selectIsClockWrong, selectIsSyncOn, selectSyncStatus } from '../store/sync/syncSlice';
 import Banner from './Banner';
 
-/** Shows the sync error or the held or skipped row count, with its action; otherwise nothing. */
+/** Shows the most urgent problem of sync, and under it the number of changes to review. */
 function SyncBanner({ style }) {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const isSyncOn = useSelector(selectIsSyncOn);
+    const isClockWrong = useSelector(selectIsClockWrong);
+    const reviewCount = useSelector((state) => selectReviewItems(state).length);
     const { errorCode, rejectedRowCount, skippedRowCount, isSyncing } =
         useSelector(selectSyncStatus);
 
-    function getNotice() {
+    function getProblem() {
         const retryAction = {
             label: t('sync.banner.retry'),
             isBusy: isSyncing,
@@ -24,41 +27,57 @@ function SyncBanner({ style }) {
         };
         if (errorCode === 'unauthorized') {
             const onPress = () => navigation.navigate('ReconnectSync');
-            const action = { label: t('sync.banner.reconnect'), onPress };
-            return { message: t('sync.errors.unauthorized'), action };
+            return {
+                title: t('sync.errors.unauthorized'),
+                message: t('sync.banner.unauthorized'),
+                action: { label: t('sync.banner.reconnect'), onPress },
+            };
         }
         if (errorCode === 'newer_schema') {
             return { message: t('sync.errors.newer_schema') };
         }
-        if (errorCode === 'quota_exceeded') {
-            return { message: t('sync.errors.quota_exceeded'), action: retryAction };
-        }
         if (errorCode) {
-            return { message: t('sync.banner.failed'), action: retryAction };
+            const message = t([`sync.banner.errors.${errorCode}`, 'sync.banner.failed']);
+            return { message, action: retryAction };
         }
         if (skippedRowCount > 0) {
             const onPress = () => dispatch(dismissSkippedRows()).catch(showSaveError);
             const action = { label: t('sync.banner.dismiss'), onPress };
             return { message: t('sync.banner.skippedRows', { count: skippedRowCount }), action };
         }
-        return rejectedRowCount > 0
-            ? {
-                  message: t('sync.banner.heldRows', { count: rejectedRowCount }),
-                  action: retryAction,
-              }
-            : null;
+        if (rejectedRowCount > 0) {
+            const message = t('sync.banner.rejectedRows', { count: rejectedRowCount });
+            return { message, action: retryAction };
+        }
+        return isClockWrong ? { icon: 'time-outline', message: t('sync.banner.wrongDate') } : null;
     }
 
-    const notice = isSyncOn && getNotice();
-    return notice ? (
-        <Banner
-            aria-live="polite"
-            icon="cloud-offline-outline"
-            color="warning"
-            style={style}
-            {...notice}
-        />
-    ) : null;
+    const problem = isSyncOn && getProblem();
+    return (
+        <>
+            {problem && (
+                <Banner
+                    aria-live="polite"
+                    icon="cloud-offline-outline"
+                    color="warning"
+                    style={style}
+                    {...problem}
+                />
+            )}
+            {reviewCount > 0 && (
+                <Banner
+                    aria-live="polite"
+                    icon="git-compare-outline"
+                    message={t('sync.banner.review', { count: reviewCount })}
+                    action={{
+                        label: t('sync.banner.openReview'),
+                        onPress: () => navigation.navigate('SyncReview'),
+                    }}
+                    style={style}
+                />
+            )}
+        </>
+    );
 }
 
 export default SyncBanner;

@@ -12,6 +12,7 @@ export const SCREENS = {
     SeriesList: () => require('../screens/series/SeriesListScreen').default,
     Settings: () => require('../screens/settings/SettingsScreen').default,
     SyncCode: () => require('../screens/sync/SyncCodeScreen').default,
+    SyncReview: () => require('../screens/sync/review/SyncReviewScreen').default,
 };
 
 /** The routes that slide up as a sheet, by name. */

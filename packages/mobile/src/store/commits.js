@@ -7,11 +7,8 @@ import { refreshEnvironment, selectToday } from './sessionSlice';
 /**
  * Commits the change set of `edit(records, input, context)` and resolves to the change set that
  * undoes it. The edit runs inside the transaction, so it sees every earlier commit.
- *
- * @param {{writeRows?: Function, onCommit?: Function}} [options] `writeRows(queries)` shares the
- *     transaction, and `onCommit()` runs before the next one starts.
  */
-export function commitLocalChanges(edit, input, { writeRows, onCommit } = {}) {
+export function commitLocalChanges(edit, input) {
     return async (dispatch, getState, { clock, createId, database }) => {
         dispatch(refreshEnvironment());
         const { undoChangeSet } = await database.runTransaction(
@@ -19,16 +16,12 @@ export function commitLocalChanges(edit, input, { writeRows, onCommit } = {}) {
                 const records = selectRecords(getState());
                 const context = { today: selectToday(getState()), now: clock.now(), createId };
                 const changeSet = edit(records, input, context);
-                await writeRows?.(queries);
                 return {
                     rows: await writeLocalChanges(queries, changeSet, context.now),
                     undoChangeSet: invertChangeSet(records, changeSet),
                 };
             },
-            ({ rows }) => {
-                onCommit?.();
-                dispatch(publishCommit('local', { rows }));
-            },
+            ({ rows }) => dispatch(publishCommit('local', { rows })),
         );
         return undoChangeSet;
     };

@@ -14,11 +14,13 @@ export function useReplacementConfirmation() {
     const { t } = useTranslation();
     const dispatch = useDispatch();
     const showDialog = useDialog();
-    const { isConnected } = useSelector(selectSyncStatus);
+    const { isConnected, errorCode } = useSelector(selectSyncStatus);
+    const disconnectKey =
+        errorCode === 'unauthorized' ? 'sync.disconnectsUnreachable' : 'settings.syncDisconnects';
     return async ({ title, message, label }) => {
         const paragraphs = [
             message,
-            isConnected && t('settings.syncDisconnects'),
+            isConnected && t(disconnectKey),
             isConnected && (await dispatch(hasPendingChanges())) && t('settings.syncPending'),
         ];
         return showDialog({

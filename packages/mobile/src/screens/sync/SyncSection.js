@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -15,6 +16,7 @@ import { createCloudCopy, deleteCloudCopy, setSyncEnabled } from '../../store/sy
 import { syncNow } from '../../store/sync/engine';
 import { selectIsSyncOn, selectLastSyncAt, selectSyncStatus } from '../../store/sync/syncSlice';
 import { describeSyncError } from './describeSyncError';
+import ErrorLogRow from './ErrorLogRow';
 import SyncCodeRow from './SyncCodeRow';
 import { useLastSyncFormatter } from './useLastSyncFormatter';
 
@@ -29,9 +31,17 @@ function SyncSection() {
     const isSyncOn = useSelector(selectIsSyncOn);
     const lastSyncAt = useSelector(selectLastSyncAt);
     const { runAction, isBusy, errorMessage } = useAsyncAction(describeSyncError);
+    // A later sync disproves the error of an action, such as "Can't reach the sync server".
+    const [lastSyncBeforeAction, setLastSyncBeforeAction] = useState(null);
+    const isErrorCurrent = lastSyncAt === lastSyncBeforeAction;
+
+    function runSyncAction(action) {
+        setLastSyncBeforeAction(lastSyncAt);
+        runAction(action);
+    }
 
     function toggleSync(isEnabled) {
-        runAction(() => dispatch(isConnected ? setSyncEnabled(isEnabled) : createCloudCopy()));
+        runSyncAction(() => dispatch(isConnected ? setSyncEnabled(isEnabled) : createCloudCopy()));
     }
 
     async function confirmDeletion() {
@@ -41,7 +51,7 @@ function SyncSection() {
             choices: [{ value: true, label: t('sync.delete'), variant: 'danger' }],
         });
         if (isConfirmed) {
-            runAction(async () => {
+            runSyncAction(async () => {
                 await dispatch(deleteCloudCopy());
                 showToast({ message: t('sync.deleted') });
             });
@@ -64,6 +74,7 @@ function SyncSection() {
                         title={t('sync.notSetUpTitle')}
                         subtitle={t('sync.notSetUpDetail')}
                     />
+                    <ErrorLogRow />
                 </ListGroup>
             </Section>
         );
@@ -108,8 +119,9 @@ function SyncSection() {
                         onPress={confirmDeletion}
                     />
                 )}
+                <ErrorLogRow />
             </ListGroup>
-            <ErrorBanner message={errorMessage} />
+            <ErrorBanner message={isErrorCurrent ? errorMessage : null} />
         </Section>
     );
 }

@@ -4,7 +4,7 @@ import { SyncError } from '../../services/sync/SyncError';
 
 /** Returns the user's message for a failed sync action. `unauthorizedKey` words a 401. */
 export function describeSyncError(error, unauthorizedKey = 'sync.errors.unauthorized') {
-    if (!(error instanceof SyncError) || error.code === 'storage_error') {
+    if (!(error instanceof SyncError)) {
         return describeSaveError(error);
     }
     return error.code === 'unauthorized'

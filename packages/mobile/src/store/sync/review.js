@@ -6,7 +6,6 @@ import {
     confirmOutcome,
     findItemEntry,
     isItemOpen,
-    reverseOutcome,
 } from '../../services/sync/conflicts/reviewItems';
 import { commitLocalChanges } from '../commits';
 import { recordsLoaded, rowsCommitted } from '../recordsSlice';
@@ -87,22 +86,13 @@ export function deleteSettledItems() {
         );
 }
 
-function answerItem(edit, item) {
-    return (dispatch) =>
-        dispatch(
-            commitLocalChanges(edit, item, {
-                writeRows: (queries) => queries.deleteReviewItems([item.id]),
-                onCommit: () => dispatch(reviewItemsDeleted([item.id])),
-            }),
-        );
-}
-
-/** Keeps what is in use, and removes `item`. */
+/** Keeps what is in use, and removes `item`. The other answer, reverseOutcome, settles it itself. */
 export function confirmReviewItem(item) {
-    return answerItem(confirmOutcome, item);
-}
-
-/** Takes the other side of `item`, removes it, and resolves to the change set that undoes that. */
-export function reverseReviewItem(item) {
-    return answerItem(reverseOutcome, item);
+    return async (dispatch, _getState, { database }) => {
+        await dispatch(commitLocalChanges(confirmOutcome, item));
+        await database.runTransaction(
+            (queries) => queries.deleteReviewItems([item.id]),
+            () => dispatch(reviewItemsDeleted([item.id])),
+        );
+    };
 }
