@@ -64,13 +64,43 @@ module.exports = [
         },
     },
     {
+        name: 'sync-banner-unauthorized',
+        parameters: { example: 'typical', sync: '401', conflicts: 'conflicts' },
+        async open(page) {
+            await turnSyncOn(page);
+            await leaveScreen(page, 'Settings');
+            await getControl(page, 'button', 'Reconnect').waitFor();
+        },
+    },
+    ...['typical', 'longNames', 'largest'].map((example) => ({
+        name: 'sync-review',
+        parameters: { example, conflicts: 'conflicts' },
+        async open(page) {
+            await pressButton(page, 'Review');
+            await getText(page, /^Everything else was merged/).waitFor();
+        },
+    })),
+    {
+        name: 'sync-review-empty',
+        parameters: { example: 'typical', conflicts: 'conflicts' },
+        async open(page) {
+            await pressButton(page, 'Review');
+            await pressButton(page, 'Leave deleted');
+            await pressButton(page, 'Use the other');
+            await pressButton(page, 'Looks right');
+            await getControl(page, 'button', 'Use the other').waitFor({ state: 'detached' });
+            await pressButton(page, 'Keep');
+            await getText(page, 'Nothing to review').waitFor();
+        },
+    },
+    {
         name: 'sync-reconnect',
         parameters: { example: 'typical', sync: '401' },
         async open(page) {
             await turnSyncOn(page);
             await pressButton(page, 'Reconnect');
             await pressButton(page, /^Try this phone's code/);
-            await page.getByRole('alert').waitFor();
+            await getText(page, /^This phone has no code that works/).waitFor();
         },
     },
     {
