@@ -6,11 +6,11 @@ import { useSelector } from 'react-redux';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import { formatPercent } from '../../components/fields/percentText';
 import { MAX_GROWTH_RATE_PCT } from '../../constants/limits';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { selectLocale } from '../../store/sessionSlice';
-import { formatGrowthRate } from './growthRateText';
 
 const RATE_STEP_PCT = 0.5;
 
@@ -43,7 +43,7 @@ function GrowthControl({ goalRates, onChange }) {
     }
 
     const rates = isTrial ? [trialRatePct] : [lowestGoalRate, Math.max(0, ...goalRates)];
-    const rateTexts = [...new Set(rates)].map((ratePct) => formatGrowthRate(ratePct, locale));
+    const rateTexts = [...new Set(rates)].map((ratePct) => formatPercent(ratePct, locale));
     const rateText = `${rateTexts.join('–')}%`;
     const restingHint = goalRates.length > 0 ? 'savings.growthPerGoal' : 'savings.growthUnset';
 

@@ -1,14 +1,16 @@
 import { z } from 'zod';
 
 import { createAmountTextSchema } from '../../components/fields/amountTextSchema';
+import { createPercentTextSchema, formatPercent } from '../../components/fields/percentText';
 import {
     amountSchema,
     dateSchema,
+    growthRateSchema,
     nameSchema,
     nonNegativeAmountSchema,
 } from '../../records/fieldSchemas';
 import { formatAmountInput } from '../../utils/moneyFormat';
-import { formatGrowthRate, growthRateTextSchema } from './growthRateText';
+
 
 /** Returns the schema that converts the goal form's values to the input of saveGoal. */
 export function createGoalFormSchema({ locale, currency }) {
@@ -22,7 +24,7 @@ export function createGoalFormSchema({ locale, currency }) {
             emptyAmount: 0,
         }),
         targetDate: dateSchema.nullable(),
-        growthRatePct: growthRateTextSchema,
+        growthRatePct: createPercentTextSchema(growthRateSchema),
         allocationIds: z.array(z.string()),
     });
 }
@@ -37,7 +39,7 @@ export function getGoalFormValues(goal, { accountId, allocations, locale, curren
         target: formatAmount(goal?.target),
         startAmount: formatAmount(goal?.startAmount),
         targetDate: goal?.targetDate ?? null,
-        growthRatePct: goal?.growthRatePct ? formatGrowthRate(goal.growthRatePct, locale) : '',
+        growthRatePct: goal?.growthRatePct ? formatPercent(goal.growthRatePct, locale) : '',
         allocationIds: allocations.filter(({ goalId }) => goalId === goal?.id).map(({ id }) => id),
     };
 }
