@@ -21,6 +21,7 @@ export const device = {
         const locale = new Intl.Locale(queryParameters.get('locale') ?? navigator.language);
         return {
             locale: locale.baseName,
+            regionCode: locale.region ?? null,
             currency: CURRENCIES_BY_REGION[locale.region] ?? 'USD',
             weekStart: locale.getWeekInfo?.().firstDay === ISO_SUNDAY ? 0 : 1,
         };

@@ -41,7 +41,7 @@ export async function createTestServices({
     records = {},
     settings,
     today = TEST_TODAY,
-    region = { locale: 'en-US', currency: 'USD', weekStart: 1 },
+    region = { locale: 'en-US', regionCode: 'US', currency: 'USD', weekStart: 1 },
     ...overrides
 } = {}) {
     const connection = await openSqliteConnection();

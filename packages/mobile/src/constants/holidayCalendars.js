@@ -14,3 +14,8 @@ export const HOLIDAY_CALENDAR_CODES = [
     'ES',
     'IT',
 ];
+
+/** Returns the first calendar of the country `regionCode`, or null when it has none. */
+export function findHolidayCalendar(regionCode) {
+    return HOLIDAY_CALENDAR_CODES.find((code) => code.split('-')[0] === regionCode) ?? null;
+}

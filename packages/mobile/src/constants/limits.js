@@ -8,6 +8,7 @@ export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_INTERVAL_COUNT = 52;
 export const MAX_DAY_INTERVAL_COUNT = 365;
+export const MAX_PAYMENT_COUNT = 999;
 export const MAX_GROWTH_RATE_PCT = 20;
 export const MAX_YEARLY_INCREASE_PCT = 20;
 export const MAX_INTEREST_RATE_PCT = 100;

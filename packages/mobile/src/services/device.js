@@ -8,10 +8,11 @@ export const device = {
     name: Device.modelName,
 
     getRegion() {
-        const [{ languageTag, currencyCode }] = getLocales();
+        const [{ languageTag, regionCode, currencyCode }] = getLocales();
         const [{ firstWeekday }] = getCalendars();
         return {
             locale: languageTag,
+            regionCode,
             currency: isKnownCurrency(currencyCode) ? currencyCode : 'USD',
             weekStart: firstWeekday === Weekday.SUNDAY ? 0 : 1,
         };

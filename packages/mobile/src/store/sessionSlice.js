@@ -13,6 +13,7 @@ const sessionSlice = createSlice({
         isInBackground: false,
         today: null,
         locale: null,
+        regionCode: null,
         currency: null,
         weekStart: null,
     },
@@ -46,6 +47,7 @@ export const selectUnreadableRowCount = (state) => state.session.unreadableRowCo
 export const selectIsInBackground = (state) => state.session.isInBackground;
 export const selectToday = (state) => state.session.today;
 export const selectLocale = (state) => state.session.locale;
+export const selectRegionCode = (state) => state.session.regionCode;
 export const selectDeviceCurrency = (state) => state.session.currency;
 
 /** Reads today's date and the regional preferences from the device. */

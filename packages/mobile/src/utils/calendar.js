@@ -10,6 +10,9 @@ export const MAX_DATE = '2100-12-31';
 export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
+/** As a schedule's day, this clamps to the last day of every month. */
+export const LAST_DAY_OF_MONTH = 31;
+
 const MILLISECONDS_PER_DAY = 86400000;
 const EPOCH_YEAR = 1970;
 const EPOCH_WEEKDAY = 4;

@@ -6,6 +6,8 @@ const DATE_STYLES = {
     weekdayInitial: { weekday: 'narrow' },
     /** Thu */
     weekday: { weekday: 'short' },
+    /** Thursday */
+    longWeekday: { weekday: 'long' },
     /** Apr 1 */
     monthDay: { month: 'short', day: 'numeric' },
     /** Thu, Apr 1 */
@@ -14,8 +16,12 @@ const DATE_STYLES = {
     monthDayYear: { month: 'short', day: 'numeric', year: 'numeric' },
     /** Thu, Apr 1, 2027 */
     weekdayMonthDayYear: { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' },
+    /** Thursday, April 1, 2027 */
+    full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
     /** Apr */
     month: { month: 'short' },
+    /** April */
+    longMonth: { month: 'long' },
     /** Apr 2027 */
     monthYear: { month: 'short', year: 'numeric' },
     /** April 2027 */

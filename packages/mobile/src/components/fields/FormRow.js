@@ -8,13 +8,14 @@ import FieldMessage from './FieldMessage';
 
 /**
  * A row of a ListGroup that shows a `label` and its `value`, and opens a picker or a sheet. Its
- * `hint` or react-hook-form `error` goes under it.
+ * `hint` or react-hook-form `error` goes under it. `isExpanded` is for a picker that opens in place.
  */
-function FormRow({ label, value, hint, error, ...touchableProps }) {
+function FormRow({ label, value, hint, error, isExpanded, ...touchableProps }) {
     return (
         <View>
             <Touchable
                 aria-label={value ? `${label}, ${value}` : label}
+                aria-expanded={isExpanded}
                 style={styles.row}
                 {...touchableProps}
             >
@@ -30,7 +31,7 @@ function FormRow({ label, value, hint, error, ...touchableProps }) {
                         {value}
                     </AppText>
                 </View>
-                <Icon name="chevron-forward" size={16} />
+                <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={16} />
             </Touchable>
             <FieldMessage hint={hint} error={error} style={styles.message} />
         </View>

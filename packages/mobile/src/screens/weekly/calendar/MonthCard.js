@@ -11,9 +11,10 @@ import { selectLocale, selectToday } from '../../../store/sessionSlice';
 import { selectTimelineRange } from '../../../store/timelineSelectors';
 import { DAYS_PER_WEEK } from '../../../utils/calendar';
 import { getCurrencySymbol } from '../../../utils/moneyFormat';
+import { listWeekRows } from '../../../utils/weekRows';
 import DayCell from './DayCell';
 import DayMarker from './DayMarker';
-import { formatDayBalance, listWeekRows, MARKER_KINDS } from './monthGrid';
+import { formatDayBalance, MARKER_KINDS } from './monthGrid';
 import MonthPager from './MonthPager';
 
 /** Horizontal space that the screen's margins and the card's border and padding take. */

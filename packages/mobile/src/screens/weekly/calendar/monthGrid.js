@@ -1,20 +1,6 @@
-import { DAYS_PER_WEEK, getWeekday } from '../../../utils/calendar';
-
 export const MARKER_KINDS = ['income', 'bill', 'allocation', 'transfer'];
 
 const MARKER_KIND_BY_ENTRY_KIND = { transferIn: 'transfer', transferOut: 'transfer' };
-
-/** Splits the `days` of a month into rows of seven, with null for the days of other months. */
-export function listWeekRows(days, weekStart) {
-    const leadingCount = (getWeekday(days[0].date) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-    const rowCount = Math.ceil((leadingCount + days.length) / DAYS_PER_WEEK);
-    return Array.from({ length: rowCount }, (_row, rowIndex) =>
-        Array.from(
-            { length: DAYS_PER_WEEK },
-            (_cell, index) => days[rowIndex * DAYS_PER_WEEK + index - leadingCount] ?? null,
-        ),
-    );
-}
 
 /** Returns the members of MARKER_KINDS that occur in `entries`. */
 export function listMarkerKinds(entries) {
