@@ -5,7 +5,10 @@ import { devServices } from './devServices';
 import { storeConflicts } from './examples/storeConflicts';
 import { storeExample } from './examples/storeExample';
 import { queryParameters } from './queryParameters';
+import { installAccessibilityInfo } from './standIns/accessibilityInfo';
 import WidgetsPage from './widgets/WidgetsPage';
+
+installAccessibilityInfo();
 
 if (queryParameters.get('page') === 'widgets') {
     registerRootComponent(WidgetsPage);

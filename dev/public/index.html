@@ -31,6 +31,11 @@
                 display: flex !important;
                 content-visibility: hidden;
             }
+            /* A field's box or its caret shows the focus, as on a phone. */
+            input,
+            textarea {
+                outline: none;
+            }
             ::selection {
                 background: rgb(201 162 39 / 35%);
             }

@@ -4,6 +4,10 @@ jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-keyboard-controller', () =>
+    require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 // React Navigation's stack imports this deprecated module, which would warn in every screen test.
 const { warn } = console;

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColor, useTheme } from '../hooks/useTheme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
-/** A tinted notice in the flow of a screen. `action` holds the props of a link at its end. */
+/** A tinted notice, which screen readers announce. `action` holds the props of a link at its end. */
 function Banner({
     title,
     message,
@@ -17,6 +18,7 @@ function Banner({
     ...viewProps
 }) {
     const backgroundColor = applyOpacity(useColor(color), useTheme().bannerOpacity);
+    useAnnouncement([title, message].filter(Boolean).join('. '));
     return (
         <View style={[styles.banner, { backgroundColor }, style]} {...viewProps}>
             <Icon name={icon} size={18} color={color} />

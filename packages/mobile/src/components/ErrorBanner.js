@@ -1,16 +1,7 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
 import Banner from './Banner';
 
-/** Shows and announces `message`. It renders nothing while there is none. */
+/** A Banner for an error. It renders nothing while there is no `message`. */
 function ErrorBanner({ message, ...bannerProps }) {
-    useEffect(() => {
-        if (message) {
-            AccessibilityInfo.announceForAccessibility(message);
-        }
-    }, [message]);
-
     return message ? (
         <Banner
             role="alert"

@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { FRACTION_SCALE, TYPOGRAPHY } from '../constants/theme';
+import { useChangeAnnouncement } from '../hooks/useAnnouncement';
+import { useChangeMotion } from '../hooks/useChangeMotion';
 import { useFittedFontSize } from '../hooks/useFittedFontSize';
 import { useFormatters } from '../hooks/useFormatters';
 import AppText from './AppText';
@@ -9,8 +12,14 @@ import { getBalanceColor } from './getBalanceColor';
 /** Horizontal space that the screen's margins and a card's padding take. */
 const CARD_INSET = 76;
 
-/** The main figure of a card, with smaller decimals. It shrinks to stay on one line. */
+const AnimatedText = Animated.createAnimatedComponent(AppText);
+
+/**
+ * The main figure of a card, with smaller decimals. It shrinks to stay on one line. Screen readers
+ * announce a new value after `label`, the text that the card shows with it.
+ */
 function HeroAmount({
+    label,
     value,
     currency,
     showPlus,
@@ -26,11 +35,13 @@ function HeroAmount({
     });
     const lineHeight = maxFontSize * 1.2;
     const balanceColor = isBalance && getBalanceColor(value);
+    const motionStyle = useChangeMotion(whole + fraction);
+    useChangeAnnouncement([label, whole + fraction].filter(Boolean).join(', '));
     return (
-        <AppText
+        <AnimatedText
             variant="hero"
             color={balanceColor}
-            style={[styles.amount, { fontSize, lineHeight }]}
+            style={[styles.amount, { fontSize, lineHeight }, motionStyle]}
             {...textProps}
         >
             {whole}
@@ -45,7 +56,7 @@ function HeroAmount({
             >
                 {fraction}
             </AppText>
-        </AppText>
+        </AnimatedText>
     );
 }
 

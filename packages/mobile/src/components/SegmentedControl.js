@@ -1,12 +1,24 @@
+import { useState } from 'react';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { FONT_FAMILIES, RADII, SPACING } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
+import { useTransitionStyle } from '../hooks/useTransitionStyle';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
 /** The segments share this percentage of the width equally, and long labels take the rest. */
 const EQUAL_WIDTH_PCT = 90;
+
+/** Returns the `{left, width}` of the segment at `index`, or null until it has been measured. */
+function getThumbPosition(widths, index) {
+    if (index < 0 || widths.includes(undefined)) {
+        return null;
+    }
+    const left = widths.slice(0, index).reduce((sum, width) => sum + width, TRACK_PADDING);
+    return { left, width: widths[index] };
+}
 
 /**
  * A choice among a few `options`, each `{value, label, accessibilityLabel?}`, on one line.
@@ -14,12 +26,28 @@ const EQUAL_WIDTH_PCT = 90;
  */
 function SegmentedControl({ label, options, value, onChange, isCompact = false, style }) {
     const styles = useStyles();
+    const transitionStyle = useTransitionStyle(['left', 'width']);
+    const [widthsByValue, setWidthsByValue] = useState({});
+    const thumbPosition = getThumbPosition(
+        options.map((option) => widthsByValue[option.value]),
+        options.findIndex((option) => option.value === value),
+    );
     const segmentStyle = isCompact
         ? styles.compactSegment
         : { minWidth: `${EQUAL_WIDTH_PCT / options.length}%` };
     return (
         <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
             <View style={[styles.track, isCompact && styles.compactTrack]} />
+            {thumbPosition && (
+                <Animated.View
+                    style={[
+                        styles.thumb,
+                        isCompact && styles.compactThumb,
+                        thumbPosition,
+                        transitionStyle,
+                    ]}
+                />
+            )}
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
@@ -29,13 +57,19 @@ function SegmentedControl({ label, options, value, onChange, isCompact = false, 
                         aria-label={option.accessibilityLabel ?? option.label}
                         aria-checked={isSelected}
                         style={[styles.segment, segmentStyle]}
+                        onLayout={({ nativeEvent: { layout } }) =>
+                            setWidthsByValue((widths) => ({
+                                ...widths,
+                                [option.value]: layout.width,
+                            }))
+                        }
                         onPress={() => onChange(option.value)}
                     >
                         <View
                             style={[
                                 styles.content,
                                 isCompact && styles.compactContent,
-                                isSelected && styles.selected,
+                                isSelected && !thumbPosition && styles.selected,
                             ]}
                         >
                             <AppText
@@ -70,6 +104,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
         backgroundColor: colors.raised,
     },
     compactTrack: { top: COMPACT_MARGIN, bottom: COMPACT_MARGIN },
+    thumb: {
+        position: 'absolute',
+        top: TRACK_PADDING,
+        bottom: TRACK_PADDING,
+        borderRadius: RADII.input - TRACK_PADDING,
+        backgroundColor: colors.selectedSegment,
+    },
+    compactThumb: { top: COMPACT_MARGIN + TRACK_PADDING, bottom: COMPACT_MARGIN + TRACK_PADDING },
     segment: { flexGrow: 1, flexShrink: 1, paddingVertical: TRACK_PADDING },
     compactSegment: { paddingVertical: COMPACT_MARGIN + TRACK_PADDING },
     content: {

@@ -1,9 +1,32 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../constants/theme';
+import { useDoubleTapGuard } from './overlays/DoubleTapGuard';
 
-/** The base of every control: it has a role, a thumb-sized target and a pressed state. */
-function Touchable({ role = 'button', disabled = false, style, ...pressableProps }) {
+/** Controls with these roles stay in place when they are pressed. */
+const REPEATABLE_ROLES = ['checkbox', 'switch', 'tab'];
+
+/**
+ * The base of every control: it has a role, a thumb-sized target and a pressed state. A double tap
+ * counts as one press, unless the control `isRepeatable`, as a stepper is.
+ */
+function Touchable({
+    role = 'button',
+    isRepeatable = REPEATABLE_ROLES.includes(role),
+    disabled = false,
+    style,
+    onPress,
+    ...pressableProps
+}) {
+    const blockSecondTap = useDoubleTapGuard();
+
+    function handlePress(event) {
+        if (!isRepeatable) {
+            blockSecondTap(event);
+        }
+        return onPress?.(event);
+    }
+
     return (
         <Pressable
             role={role}
@@ -14,6 +37,7 @@ function Touchable({ role = 'button', disabled = false, style, ...pressableProps
                 pressed && styles.pressed,
                 disabled && styles.disabled,
             ]}
+            onPress={handlePress}
             {...pressableProps}
         />
     );

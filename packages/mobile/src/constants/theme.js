@@ -146,6 +146,9 @@ export const RADII = { input: 14, list: 16, group: 20, card: 24, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** The duration of a control's motion. */
+export const MOTION_DURATION_MS = 180;
+
 /** Text follows the system font size up to this factor. */
 export const MAX_FONT_SCALE = 1.5;
 

@@ -3,7 +3,7 @@ import { formatCalendarDate } from '../utils/dateFormat';
 import { formatCompactMoney, formatMoney, splitMoney } from '../utils/moneyFormat';
 import { i18n } from './i18n';
 
-const HIDDEN_AMOUNT = '••••';
+export const HIDDEN_AMOUNT = '••••';
 
 /** The style that replaces a yearless one for a date outside the current year. */
 const STYLES_WITH_YEAR = { monthDay: 'monthDayYear', weekdayMonthDay: 'weekdayMonthDayYear' };

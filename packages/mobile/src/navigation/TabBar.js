@@ -1,8 +1,9 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { Platform, View } from 'react-native';
 
+import { useToastClearance } from '../components/overlays/ToastInsetProvider';
 import { applyOpacity, RADII, SPACING } from '../constants/theme';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import TabButton from './TabButton';
@@ -13,16 +14,21 @@ const TAB_LIST_ROLE = Platform.select({
     default: { role: 'tablist' },
 });
 
-/** The floating pill of tabs. It reports its height, so that content can scroll clear of it. */
+/** The floating pill of tabs. It reports its height, so that content and toasts clear it. */
 function TabBar({ state, descriptors, navigation, insets }) {
     const { colors } = useTheme();
     const styles = useStyles();
     const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+    const [height, setHeight] = useState(0);
+    useToastClearance(height);
 
     return (
         <View
             style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
-            onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => {
+                setHeight(nativeEvent.layout.height);
+                reportHeight(nativeEvent.layout.height);
+            }}
         >
             <LinearGradient
                 colors={[applyOpacity(colors.background, 0), colors.background]}

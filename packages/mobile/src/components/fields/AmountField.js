@@ -1,20 +1,40 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectLocale } from '../../store/sessionSlice';
 import { getCurrencyAffixes } from './amountDisplay';
-import TextField from './TextField';
+import Field from './Field';
+import Input from './Input';
+import InputBox from './InputBox';
+import MaskedAmount from './MaskedAmount';
+import { useAmountController } from './useAmountController';
 
 /** An amount as typed text, which createAmountTextSchema converts to minor units. */
-function AmountField({ currency, ...fieldProps }) {
+function AmountField({ control, name, label, hint, currency, ...otherInputProps }) {
     const locale = useSelector(selectLocale);
+    const { error, isMasked, focusInput, inputProps } = useAmountController({ control, name });
     return (
-        <TextField
-            inputMode="decimal"
-            {...getCurrencyAffixes({ locale, currency })}
-            selectTextOnFocus
-            {...fieldProps}
-        />
+        <Field label={label} hint={hint} error={error}>
+            {isMasked ? (
+                <InputBox isInvalid={Boolean(error)}>
+                    <MaskedAmount label={label} style={styles.mask} onPress={focusInput} />
+                </InputBox>
+            ) : (
+                <Input
+                    aria-label={label}
+                    isInvalid={Boolean(error)}
+                    selectTextOnFocus
+                    {...getCurrencyAffixes({ locale, currency })}
+                    {...inputProps}
+                    {...otherInputProps}
+                />
+            )}
+        </Field>
     );
 }
+
+const styles = StyleSheet.create({
+    mask: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+});
 
 export default AmountField;

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
 import { applyOpacity, MAX_FONT_SCALE } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -22,8 +22,3 @@ export function useTextInputProps() {
         selectionHandleColor: colors.balanceLine,
     };
 }
-
-export const fieldStyles = StyleSheet.create({
-    /** The box or the caret shows the focus, in place of the platform's outline. */
-    input: { padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
-});

@@ -1,17 +1,26 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
+import { useToastClearance } from '../overlays/ToastInsetProvider';
 
-/** The fixed bottom of a screen or sheet, which keeps the content clear of the home indicator. */
-function Footer({ children }) {
+/** The fixed bottom of a screen or sheet. It clears the home indicator, and toasts clear it. */
+function Footer({ onHeightChange, children }) {
     const { bottom } = useSafeAreaInsets();
-    return children ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottom + SPACING.xs, SPACING.md) }]}>
+    const [height, setHeight] = useState(0);
+    useToastClearance(height);
+    const paddingBottom = Math.max(bottom + SPACING.xs, SPACING.md);
+    return (
+        <View
+            style={children ? [styles.footer, { paddingBottom }] : { height: bottom }}
+            onLayout={({ nativeEvent }) => {
+                setHeight(nativeEvent.layout.height);
+                onHeightChange?.(nativeEvent.layout.height);
+            }}
+        >
             {children}
         </View>
-    ) : (
-        <View style={{ height: bottom }} />
     );
 }
 

@@ -14,7 +14,7 @@ function FrameTitle(textProps) {
     function focusTitleOnce() {
         if (titleRef.current && !hasAppearedRef.current) {
             hasAppearedRef.current = true;
-            AccessibilityInfo.sendAccessibilityEvent?.(titleRef.current, 'focus');
+            AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
         }
     }
 

@@ -1,5 +1,6 @@
 import { FlatList } from 'react-native';
 
+import KeyboardScrollView from './KeyboardScrollView';
 import { useContentStyle } from './useContentStyle';
 
 /** The virtualized body of a screen, tab or sheet, for content that grows with the user's data. */
@@ -8,7 +9,7 @@ function ScreenList({ contentContainerStyle, ...listProps }) {
     return (
         <FlatList
             contentContainerStyle={[contentStyle, contentContainerStyle]}
-            keyboardShouldPersistTaps="handled"
+            renderScrollComponent={(props) => <KeyboardScrollView {...props} />}
             windowSize={5}
             {...listProps}
         />

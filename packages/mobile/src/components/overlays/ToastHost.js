@@ -1,47 +1,62 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { MOTION_DURATION_MS, SPACING } from '../../constants/theme';
+import { useToastInset } from './ToastInsetProvider';
 import ToastNotice from './ToastNotice';
 
-/** Clears the tab bar and a footer's button. */
-const BOTTOM_OFFSET = 92;
 const NOTICE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
 
+let toastCount = 0;
+
 /** Shows and announces a passing notice, with an optional `action` of `{label, onPress}`. */
 export function showToast({ message, action }) {
+    toastCount += 1;
     Toast.show({
         type: 'notice',
         text1: message,
-        props: { action },
+        props: { id: toastCount, action },
         visibilityTime: action ? ACTION_DURATION_MS : NOTICE_DURATION_MS,
     });
-    AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Removes the current notice when the calling screen opens, so that it covers no new control. */
-export function useToastDismissal() {
-    useEffect(() => Toast.hide(), []);
+export function hideToast() {
+    Toast.hide();
 }
 
 const TOAST_CONFIG = {
-    notice: ({ text1: message, props: { action }, isVisible, hide }) =>
-        isVisible && <ToastNotice message={message} action={action} onHide={hide} />,
+    // The key remounts the notice, so that a repeated message is announced again.
+    notice: ({ text1: message, props: { id, action }, isVisible, hide }) =>
+        isVisible && <ToastNotice key={id} message={message} action={action} onHide={hide} />,
 };
 
-/** Renders the notices of showToast above every screen. */
+/** Renders the notices of showToast above everything, clear of the keyboard and any bottom bar. */
 function ToastHost() {
-    const { bottom } = useSafeAreaInsets();
+    const bottom = Math.max(useToastInset(), useSafeAreaInsets().bottom);
+    const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
     return (
-        <Toast
-            config={TOAST_CONFIG}
-            type="notice"
-            position="bottom"
-            bottomOffset={bottom + BOTTOM_OFFSET}
-        />
+        <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+            {/* Toast reads `bottomOffset` only as a notice opens, and the bar can change later. */}
+            <View style={[styles.area, { marginBottom: bottom }]}>
+                <Toast
+                    config={TOAST_CONFIG}
+                    type="notice"
+                    position="bottom"
+                    bottomOffset={SPACING.sm}
+                    avoidKeyboard={false}
+                    animationConfig={{ type: 'timing', duration }}
+                />
+            </View>
+        </KeyboardStickyView>
     );
 }
+
+const styles = StyleSheet.create({
+    area: { flex: 1, pointerEvents: 'box-none' },
+});
 
 export default ToastHost;

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -8,6 +9,7 @@ import Button from '../Button';
 /** The content of a toast. Pressing its `action` calls `onHide` first. */
 function ToastNotice({ message, action, onHide }) {
     const styles = useStyles();
+    useAnnouncement(message);
     return (
         <View role="status" style={styles.toast}>
             <AppText variant="detail" style={styles.message}>
