@@ -28,6 +28,7 @@ import { parseOccurrenceKey } from './occurrenceKeys';
  * @typedef {object} Account An account with its stated balances, in day numbers.
  * @property {string} id
  * @property {StatedBalance} start
+ * @property {number} latestDay The day of its latest stated balance.
  * @property {Map<number, StatedBalance>} statedBalances By day, ascending. On the start day a
  *     reconciliation replaces `start`.
  * @property {Map<string, TimingMark>} marks By key.
@@ -84,6 +85,7 @@ function compileAccount(record, reconciliations, findSeriesId) {
     return {
         id: record.id,
         start: statedBalances[0],
+        latestDay: statedBalances[statedBalances.length - 1].day,
         statedBalances: new Map(statedBalances.map((entry) => [entry.day, entry])),
         marks,
         marksBySeriesId: groupByField(Array.from(marks.values()), 'seriesId'),

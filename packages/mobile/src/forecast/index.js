@@ -51,7 +51,8 @@ export { listScheduledDates, shiftDate } from './schedules';
 
 /** The rules that the edits share with the engine. */
 export { applyYearlyIncrease, getAmountStep } from './amountSteps';
-export { getSeriesType, listSeriesAccountIds } from './links';
+export { getSeriesType, listLinkedAccountIds, listSeriesAccountIds } from './links';
+export { MAX_SHIFT_DAY_COUNT } from './schedules';
 export { parseOccurrenceKey } from './occurrenceKeys';
 export { createStatusReader } from './postingRule';
 export { indexChildRecords, listSeries } from './series';

@@ -20,6 +20,11 @@ export function listSeriesAccountIds({ type, accountId, toAccountId }) {
     return type === 'transfer' ? [accountId, toAccountId] : [accountId];
 }
 
+/** Lists the accounts that the current or any previous links of `record` name. */
+export function listLinkedAccountIds(record) {
+    return Array.from(new Set([record, ...record.previousLinks].flatMap(listSeriesAccountIds)));
+}
+
 /** Lists the links of `record`, each with the first and last final day to which they apply. */
 export function listLinkPeriods(record) {
     const endDays = record.previousLinks.map(({ endDate }) => toDayNumber(endDate));

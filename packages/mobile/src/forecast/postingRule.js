@@ -1,6 +1,6 @@
 /** The one rule for when an occurrence reaches an account, and whether a stated balance holds it. */
 import { toDayNumber } from '../utils/calendar';
-import { createAccountFinder, findLatestBalance } from './accounts';
+import { createAccountFinder } from './accounts';
 import { getSeriesType } from './links';
 
 /**
@@ -38,26 +38,28 @@ export function placeOccurrence(account, key, dueDay, isIncome) {
     return { day: dueDay, timing: null, isIncluded, isInStartingBalance };
 }
 
-/**
- * Returns `readStatus(accountId, occurrence)` for a SeriesOccurrence. Its result is the `timing` of
- * the Placement, and `isHeld`: whether the account's latest stated balance holds the occurrence. In
- * a deleted account an occurrence is neither early, late nor held.
- */
+/** Returns the queries of the stated balances of `records` that the edits need. */
 export function createStatusReader(records) {
     const findAccount = createAccountFinder(records);
-    return function readStatus(accountId, { key, date, links }) {
-        const account = findAccount(accountId);
-        if (!account) {
-            return { timing: null, isHeld: false };
-        }
-        const isIncome = getSeriesType(links) === 'income';
-        const { day, timing, isIncluded } = placeOccurrence(
-            account,
-            key,
-            toDayNumber(date),
-            isIncome,
-        );
-        const isBeforeLatest = day < findLatestBalance(account, Infinity).day;
-        return { timing, isHeld: timing !== 'awaited' && (isIncluded || isBeforeLatest) };
+    return {
+        /**
+         * Returns the `timing` of a SeriesOccurrence in an account, and `isHeld`: whether the
+         * account's latest stated balance holds it. A deleted account holds nothing.
+         */
+        readStatus(accountId, { key, date, links }) {
+            const account = findAccount(accountId);
+            if (!account) {
+                return { timing: null, isHeld: false };
+            }
+            const isIncome = getSeriesType(links) === 'income';
+            const placement = placeOccurrence(account, key, toDayNumber(date), isIncome);
+            const { day, timing, isIncluded } = placement;
+            const isBeforeLatest = day < account.latestDay;
+            return { timing, isHeld: timing !== 'awaited' && (isIncluded || isBeforeLatest) };
+        },
+
+        /** Lists the keys of a series that an account lists as early or late. */
+        listMarkedKeys: (accountId, seriesId) =>
+            (findAccount(accountId)?.marksBySeriesId.get(seriesId) ?? []).map(({ key }) => key),
     };
 }

@@ -3,7 +3,7 @@ import { searchForward } from './horizon';
 import { findLinks, listLinkPeriods } from './links';
 import { getOccurrenceKey } from './occurrenceKeys';
 import { compileSeries, indexChildRecords, listSeries } from './series';
-import { findOverride, listOccurrences, listOccurrencesByKey } from './traversal';
+import { findOverride, listOccurrences, listOccurrencesByKey, visitOccurrences } from './traversal';
 
 /**
  * @typedef {object} SeriesOccurrence
@@ -61,6 +61,16 @@ export function createOccurrenceReader(record, childRecords) {
             searchForward(toDayNumber(date) + 1, 1, (fromDay, toDay) =>
                 listInRange(fromDay, toDay).filter(predicate),
             )[0],
+
+        /** Counts and sums those in the range that are not skipped. */
+        sumBetween(fromDate, toDate) {
+            const sum = { count: 0, total: 0 };
+            visitOccurrences(series, toDayNumber(fromDate), toDayNumber(toDate), (_day, amount) => {
+                sum.count += 1;
+                sum.total += amount;
+            });
+            return sum;
+        },
 
         findByKey: (key) => toSeriesOccurrences(series, listOccurrencesByKey(series, key, true))[0],
     };

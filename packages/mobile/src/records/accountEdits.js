@@ -1,17 +1,32 @@
 import { MAX_ACCOUNT_COUNT } from '../constants/limits';
 import { sortByField } from '../utils/collections';
 import { getCurrencyDecimals } from '../utils/currencies';
-import { createDeletions, createUpserts, mergeChangeSets } from './changeSet';
+import { projectBalance } from './applyToChoices';
+import { applyChangeSet, createUpserts } from './changeSet';
 import { EditError } from './EditError';
+import { listStartingItems } from './reconciliationItems';
 import {
     findEditedRecord,
     findRecord,
     listAccountSeries,
     listSeriesAccountIds,
+    pickChangedFields,
     requireRecord,
 } from './recordQueries';
-import { deleteScenario } from './scenarioEdits';
-import { readSeriesStates, writeSeriesState } from './seriesState';
+import { holdOccurrence, removeKeys } from './statedBalances';
+
+const EDITABLE_FIELDS = [
+    'name',
+    'kind',
+    'currency',
+    'startBalance',
+    'startDate',
+    'minimumBalance',
+    'colour',
+    'includeInCombined',
+];
+
+const NO_HELD_KEYS = { includedOccurrenceKeys: [], earlyOccurrenceKeys: [] };
 
 /** Lists all accounts in the user's order. Two phones can assign one `sortOrder`; ids break ties. */
 export function listSortedAccounts(records) {
@@ -45,7 +60,9 @@ function listOwnedRecords(records, table, accountId) {
 
 function checkCurrencyChange(records, stored, { currency, startBalance }) {
     const series = listAccountSeries(records, stored.id);
-    if (series.some(({ type }) => type === 'transfer')) {
+    const isBetweenAccounts = (transfer) =>
+        listSeriesAccountIds(transfer).every((id) => findRecord(records, 'accounts', id));
+    if (series.filter(({ type }) => type === 'transfer').some(isBetweenAccounts)) {
         throw new EditError('currencyLockedByTransfer');
     }
     // A starting balance with a new value was entered in the new currency.
@@ -69,6 +86,10 @@ function createAccountDefaults(records, id, { now, createId }) {
     }
     return {
         id: id ?? createId(),
+        type: 'cash',
+        debtTerms: [],
+        minimumBalance: 0,
+        ...NO_HELD_KEYS,
         sortOrder: Math.max(-1, ...records.accounts.map(({ sortOrder }) => sortOrder)) + 1,
         archived: false,
         includeInCombined: true,
@@ -76,39 +97,57 @@ function createAccountDefaults(records, id, { now, createId }) {
     };
 }
 
+/** Returns `account` with the user's answers for the results of listStartingItems. */
+function applyStartingAnswers(records, account, isClearedByKey) {
+    const { id: accountId, startDate } = account;
+    const items = listStartingItems(records, { accountId, startDate }).filter(
+        ({ key }) => key in isClearedByKey,
+    );
+    return items.reduce(
+        (balance, item) =>
+            isClearedByKey[item.key]
+                ? holdOccurrence(balance, item)
+                : removeKeys(balance, [item.key]),
+        { record: account, date: startDate },
+    ).record;
+}
+
 /**
  * Creates or updates an account. A new currency converts no amount.
  *
  * @param {object} records
- * @param {{
- *     id?: string, isExisting?: boolean, name: string, kind: 'personal'|'business',
- *     currency: string, startBalance: number, startDate: string, colour: string,
- *     includeInCombined?: boolean, includedOccurrenceKeys?: string[],
- * }} input `includedOccurrenceKeys` are keys from `listAccountOccurrences` on `startDate`. When
- *     omitted, the stored keys remain unless `startDate` changes.
+ * @param {{id?: string, isExisting?: boolean, isClearedByKey?: Object<string, boolean>}} input With
+ *     those of EDITABLE_FIELDS that the user changed. A new `startDate` discards the stored answers.
  * @param {import('./changeSet').EditContext} context
  * @throws {EditError} tooManyAccounts, currencyLockedByTransfer, currencyDecimalsDiffer
  */
 export function saveAccount(records, input, context) {
-    const { name, kind, currency, startBalance, startDate, colour } = input;
     const stored = findEditedRecord(records, 'accounts', input);
-    if (stored && stored.currency !== currency) {
-        checkCurrencyChange(records, stored, input);
+    const fields = pickChangedFields({ ...input, name: input.name?.trim() }, EDITABLE_FIELDS);
+    if (!stored) {
+        return createUpserts('accounts', [
+            { ...createAccountDefaults(records, input.id, context), ...fields },
+        ]);
     }
-    const baseAccount = stored ?? createAccountDefaults(records, input.id, context);
-    const storedKeys = stored?.startDate === startDate ? stored.includedOccurrenceKeys : [];
-    const account = {
-        ...baseAccount,
-        name: name.trim(),
-        kind,
-        currency,
-        startBalance,
-        startDate,
-        colour,
-        includeInCombined: input.includeInCombined ?? baseAccount.includeInCombined,
-        includedOccurrenceKeys: input.includedOccurrenceKeys ?? storedKeys,
+    const isStartMoved = (fields.startDate ?? stored.startDate) !== stored.startDate;
+    const account = { ...stored, ...fields, ...(isStartMoved && NO_HELD_KEYS) };
+    if (account.currency !== stored.currency) {
+        checkCurrencyChange(records, stored, account);
+    }
+    return createUpserts('accounts', [
+        input.isClearedByKey
+            ? applyStartingAnswers(records, account, input.isClearedByKey)
+            : account,
+    ]);
+}
+
+/** Returns today's `storedBalance` of an account, and its `editedBalance` after saveAccount. */
+export function previewAccountSave(records, input, context) {
+    const nextRecords = applyChangeSet(records, saveAccount(records, input, context));
+    return {
+        storedBalance: projectBalance(records, input.id, context.today),
+        editedBalance: projectBalance(nextRecords, input.id, context.today),
     };
-    return createUpserts('accounts', [account]);
 }
 
 /** Orders the accounts as in `accountIds`. The accounts that it omits follow, in their order. */
@@ -135,24 +174,4 @@ export function archiveAccount(records, { id }) {
 export function restoreAccount(records, { id }) {
     const account = requireRecord(records, 'accounts', id);
     return createUpserts('accounts', [{ ...account, archived: false }]);
-}
-
-/** Deletes an account and its children. A transfer remains while its other account exists. */
-export function deleteAccount(records, { id }) {
-    const account = requireRecord(records, 'accounts', id);
-    const deletedSeries = listAccountSeries(records, id).filter((series) =>
-        listSeriesAccountIds(series).every(
-            (accountId) => accountId === id || !findRecord(records, 'accounts', accountId),
-        ),
-    );
-    return mergeChangeSets(
-        createDeletions('accounts', [account]),
-        ...readSeriesStates(records, deletedSeries).map((state) => writeSeriesState(state, null)),
-        ...['savingsGoals', 'reconciliations'].map((table) =>
-            createDeletions(table, listOwnedRecords(records, table, id)),
-        ),
-        ...listOwnedRecords(records, 'scenarios', id).map((scenario) =>
-            deleteScenario(records, scenario),
-        ),
-    );
 }

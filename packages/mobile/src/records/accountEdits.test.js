@@ -1,6 +1,8 @@
 import {
     buildAccount,
+    buildExpense,
     buildExpenseTables,
+    buildGoalUpdate,
     buildIncomeTables,
     buildOverride,
     buildReconciliation,
@@ -18,6 +20,7 @@ import {
     restoreAccount,
     saveAccount,
 } from './index';
+import { pickLinks } from './schemas';
 import { applyEdit, getBalance, getErrorCode } from './testing/editHelpers';
 
 const TODAY = '2027-03-20';
@@ -38,6 +41,19 @@ describe('saveAccount', () => {
     test('adds a new account last', () => {
         const { accounts } = applyEdit(buildRecords(ACCOUNTS), saveAccount, INPUT, TODAY);
         expect(accounts[2]).toMatchObject({ name: 'Joint', sortOrder: 2, createdAt: 1000 });
+    });
+
+    test('keeps the fields that it does not name', () => {
+        const input = { id: 'personal', name: 'Main' };
+        const { accounts } = applyEdit(buildRecords(ACCOUNTS), saveAccount, input, TODAY);
+        expect(accounts[0]).toEqual({ ...PERSONAL, name: 'Main' });
+    });
+
+    test('lets the starting balance hold a bill that was paid early', () => {
+        const bill = buildExpenseTables({ anchorDate: '2027-01-04', amount: 100 });
+        const input = { id: 'personal', isClearedByKey: { 'rent:2027-01-04': true } };
+        const records = applyEdit(buildRecords(ACCOUNTS, bill), saveAccount, input, TODAY);
+        expect(getBalance(records, '2027-01-31')).toBe(0);
     });
 
     test('refuses the 51st account', () => {
@@ -116,6 +132,7 @@ describe('deleteAccount', () => {
             {
                 overrides: [buildOverride({ skipped: true })],
                 savingsGoals: [buildSavingsGoal()],
+                goalUpdates: [buildGoalUpdate()],
                 reconciliations: [buildReconciliation()],
                 scenarios: [buildScenario()],
                 scenarioChanges: [buildScenarioChange()],
@@ -129,6 +146,26 @@ describe('deleteAccount', () => {
     test("leaves the balance of a transfer's other account as it was", () => {
         const records = applyEdit(buildRecords(ACCOUNTS, TRANSFER), deleteAccount, PERSONAL, TODAY);
         expect(getBalance(records, TODAY, 'business')).toBe(300);
+    });
+
+    test('stops a transfer with the deleted account', () => {
+        const records = applyEdit(buildRecords(ACCOUNTS, TRANSFER), deleteAccount, BUSINESS, TODAY);
+        expect(getBalance(records, '2030-01-01')).toBe(-200);
+    });
+
+    describe.each([
+        ['from', 'business', 'personal', -900],
+        ['to', 'personal', 'business', -200],
+    ])('with a bill that moved %s the deleted account', (_, earlierId, accountId, expected) => {
+        const previousLinks = [
+            { ...pickLinks(buildExpense()), accountId: earlierId, endDate: '2027-03-10' },
+        ];
+        const bill = buildExpenseTables({ accountId, previousLinks, amount: 100 });
+
+        test("keeps the other account's payments", () => {
+            const records = applyEdit(buildRecords(ACCOUNTS, bill), deleteAccount, BUSINESS, TODAY);
+            expect(getBalance(records, '2027-12-31')).toBe(expected);
+        });
     });
 
     test('removes a transfer with the last of its accounts', () => {

@@ -2,23 +2,28 @@
  * The edits, and the queries that their screens need. An edit is a pure function
  * `(records, input, context)` that returns a change set or throws an EditError.
  */
+export { deleteAccount } from './accountDeletion';
 export {
     archiveAccount,
-    deleteAccount,
     getCombinedScope,
     listSortedAccounts,
+    previewAccountSave,
     reorderAccounts,
     restoreAccount,
     saveAccount,
 } from './accountEdits';
-export { findLatestCheckpoint, listAccountOccurrences } from './checkpoints';
+export { listApplyToChoices } from './applyToChoices';
 export { EditError } from './EditError';
-export { deleteGoal, saveGoal } from './goalEdits';
+export {
+    deleteGoal,
+    hasGoalPaidBill,
+    listGoalApplyToChoices,
+    saveGoal,
+    updateGoalAmount,
+} from './goalEdits';
 export {
     findOccurrence,
     listOverriddenOccurrences,
-    previewOccurrenceReset,
-    previewOccurrenceSave,
     resetOccurrence,
     saveOccurrence,
     skipOccurrence,
@@ -26,18 +31,18 @@ export {
 export { removeOrphans } from './orphans';
 export {
     deleteReconciliation,
-    listReconciliationItems,
-    listStoredReconciliationItems,
+    previewReconciliation,
     saveReconciliation,
-    updateReconciliation,
 } from './reconciliationEdits';
-export { findSeries, getSeriesType, listAccountSeries } from './recordQueries';
-export { deleteScenario, renameScenario, saveScenario } from './scenarioEdits';
 export {
-    deleteSeries,
-    endSeries,
-    getSeriesStatus,
-    previewSeriesSave,
-    saveSeries,
-} from './seriesEdits';
-export { createSchedule, DEFAULT_SERIES_VALUES, getSeriesValues } from './seriesValues';
+    listOtherReconciliationItems,
+    listReconciliationItems,
+    listStartingItems,
+} from './reconciliationItems';
+export { findSeries, getSeriesType, listAccountSeries, listOpenGoals } from './recordQueries';
+export { deleteScenario, renameScenario, saveScenario } from './scenarioEdits';
+export { createSeries, deleteSeries, endSeries, updateSeries } from './seriesEdits';
+export { previewEdit } from './seriesMoves';
+export { getSeriesValues, summarizeSeries } from './seriesValues';
+export { getShownEndDate, resolveEndDate } from './shownDates';
+export { findLatestStatedBalance } from './statedBalances';

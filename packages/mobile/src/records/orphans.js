@@ -1,3 +1,5 @@
+import { listLinkedAccountIds } from '../forecast';
+
 function collectField(tableRecords, field) {
     return new Set(tableRecords.map((record) => record[field]));
 }
@@ -10,10 +12,6 @@ function filterTable(tableRecords, predicate) {
 function filterByParent(tableRecords, parentField, parents) {
     const parentIds = collectField(parents, 'id');
     return filterTable(tableRecords, (record) => parentIds.has(record[parentField]));
-}
-
-function hasAccount({ accountId, type, toAccountId }, accountIds) {
-    return accountIds.has(accountId) || (type === 'transfer' && accountIds.has(toAccountId));
 }
 
 /**
@@ -29,7 +27,7 @@ export function removeOrphans(records) {
     const accountIds = collectField(accounts, 'id');
     const seriesIdsWithAmount = collectField(records.amountSegments, 'seriesId');
     const isSeriesComplete = (series) =>
-        [series, ...series.previousLinks].some((links) => hasAccount(links, accountIds)) &&
+        listLinkedAccountIds(series).some((id) => accountIds.has(id)) &&
         (series.frequency === 'irregular' || seriesIdsWithAmount.has(series.id));
 
     const savingsGoals = filterByParent(records.savingsGoals, 'accountId', accounts);

@@ -1,169 +1,152 @@
-/** "Update balance": states what the bank shows today, and which items have gone through. */
-import { addDays, getLatestDate } from '../utils/calendar';
+/**
+ * "Update balance": states what the bank shows, and which items have gone through. It writes to one
+ * account, and moves no occurrence except late income, which needs a date.
+ *
+ * @typedef {object} ReconciliationInput It holds only what the user changed.
+ * @property {string} accountId
+ * @property {string} [date] Today by default. A stored update of that date is changed.
+ * @property {number} [reportedBalance] Required for a new update.
+ * @property {Object<string, boolean>} [isClearedByKey] Any other item takes its preset.
+ * @property {Object<string, number>} [amountByKey] Corrected amounts.
+ * @property {Object<string, string>} [dateByKey] New dates for late income.
+ */
+import { buildTimeline } from '../forecast';
 import { groupByField } from '../utils/collections';
+import { projectBalance } from './applyToChoices';
 import { applyChangeSet, createDeletions, createUpserts, mergeChangeSets } from './changeSet';
-import {
-    findLatestCheckpoint,
-    isCoveredByCheckpoint,
-    listAccountOccurrences,
-    preserveTodayBalance,
-    setIncludedKeys,
-    writeReconciliation,
-} from './checkpoints';
 import { EditError } from './EditError';
 import { changeOccurrence } from './occurrenceEdits';
-import { listSeries, requireRecord } from './recordQueries';
-import { readSeriesStates, writeSeriesState } from './seriesState';
+import { findReconciliation, listReconciliationItems } from './reconciliationItems';
+import { deriveRecordId } from './recordIds';
+import { requireRecord } from './recordQueries';
+import { createSeriesChangeSet, readSeriesState } from './seriesState';
+import {
+    addKey,
+    changeStatedBalances,
+    holdOccurrence,
+    listStatedBalances,
+    removeKeys,
+} from './statedBalances';
 
-const PAST_DAY_COUNT = 7;
-const FUTURE_DAY_COUNT = 3;
-
-/**
- * Lists the items to confirm in today's update: those of the last 7 days that no update of an
- * earlier day covers, and those of the next 3. A second update on one day replaces the first, so
- * it lists the same items and starts from the first one's answers.
- *
- * @returns {object[]} The results of `listAccountOccurrences`, with the preset `isCleared`.
- */
-export function listReconciliationItems(records, accountId, { today }) {
-    const { startDate } = requireRecord(records, 'accounts', accountId);
-    const previousCheckpoint = findLatestCheckpoint(records, accountId, addDays(today, -1));
-    const checkpoint = findLatestCheckpoint(records, accountId, today);
-    const isSecondUpdate = checkpoint?.table === 'reconciliations' && checkpoint.date === today;
-    const range = {
-        fromDate: getLatestDate([addDays(today, -PAST_DAY_COUNT), startDate]),
-        toDate: addDays(today, FUTURE_DAY_COUNT),
-    };
-    return listAccountOccurrences(records, accountId, range)
-        .filter((item) => !isCoveredByCheckpoint(previousCheckpoint, item))
-        .map((item) => ({
-            ...item,
-            isCleared: isSecondUpdate
-                ? isCoveredByCheckpoint(checkpoint, item)
-                : item.date <= today,
-        }));
-}
-
-/** Returns the date that the answer `isCleared` gives to `item`, or null if it stays. */
-function findNewDate(item, isCleared, isCountedByOtherAccount, today) {
-    if (isCleared ? item.date > today : item.date < today) {
-        return today;
-    }
-    // Unticking an item that an update of today brought forward returns it to its usual date.
-    const isWithdrawn =
-        item.isCleared && !isCleared && item.date === today && item.baseDate > today;
-    return isWithdrawn && !isCountedByOtherAccount ? item.baseDate : null;
+/** Applies `input` to `item`. `newDate` is set for late income that was ticked or given a date. */
+function answerItem(item, { isClearedByKey = {}, amountByKey = {}, dateByKey = {} }, date) {
+    const { key } = item;
+    const isDated = key in dateByKey;
+    const isCleared = isClearedByKey[key] ?? (item.isCleared && !isDated);
+    const hasArrived = isCleared && item.wasLate && item.type === 'income';
+    const newDate = hasArrived ? date : dateByKey[key];
+    const newAmount = amountByKey[key];
+    return { ...item, isCleared, isDated, newDate, newAmount, date: newDate ?? item.date };
 }
 
 /**
- * Lists the items whose date contradicts their answer, as `{seriesId, key, date, counterpart}`.
- * `counterpart` is the checkpoint of a transfer's other account if it includes the item, or null.
+ * An unticked item of the update's own day is pending, unless it is income that `lateKeys` shows
+ * was late before. A late key also withdraws an earlier balance's early key.
  */
-function listMoves(records, accountId, items, isCleared, today) {
-    const otherCheckpoints = new Map(
-        records.accounts
-            .filter(({ id }) => id !== accountId)
-            .map(({ id }) => [id, findLatestCheckpoint(records, id, today)]),
-    );
-    return items.flatMap((item) => {
-        const checkpoint = otherCheckpoints.get(item.otherAccountId) ?? null;
-        const counterpart = isCoveredByCheckpoint(checkpoint, item) ? checkpoint : null;
-        const date = findNewDate(item, isCleared(item), counterpart !== null, today);
-        return date ? [{ seriesId: item.seriesId, key: item.key, date, counterpart }] : [];
+function isLate(item, date, lateKeys) {
+    const isStillAwaited = item.type === 'income' && !item.isDated && lateKeys.has(item.key);
+    return item.date < date || item.wasEarly || (item.date === date && isStillAwaited);
+}
+
+function createOccurrenceChanges(records, items) {
+    const changedItems = items.filter(({ newDate, newAmount }) => newDate || newAmount);
+    return Array.from(groupByField(changedItems, 'seriesId'), ([seriesId, seriesItems]) => {
+        const storedState = readSeriesState(records, seriesId);
+        const state = seriesItems
+            .map(({ key, newDate, newAmount }) => ({ key, date: newDate, amount: newAmount }))
+            .reduce(changeOccurrence, storedState);
+        return createSeriesChangeSet(storedState, state);
     });
 }
 
-function writeNewDates(records, moves) {
-    const movesBySeriesId = groupByField(moves, 'seriesId');
-    const series = listSeries(records).filter(({ id }) => movesBySeriesId.has(id));
-    const changeSets = readSeriesStates(records, series).map((state) =>
-        writeSeriesState(
-            state,
-            movesBySeriesId.get(state.record.id).reduce(changeOccurrence, state),
-        ),
-    );
-    return mergeChangeSets(...changeSets);
-}
-
-/** Moves transfers that `counterpart` includes, so that its account does not count them again. */
-function writeCountedMoves(records, counterpart, moves, today) {
-    const changeSet = writeNewDates(records, moves);
-    const keys = moves.map(({ key }) => key);
-    return counterpart.date === today
-        ? mergeChangeSets(changeSet, setIncludedKeys(counterpart, keys, true))
-        : preserveTodayBalance(records, changeSet, counterpart.accountId, today);
-}
-
-/** The uncounted moves come first, because they do change the other account's balance today. */
-function writeMoves(records, moves, today) {
-    const movesByCounterpart = groupByField(moves, 'counterpart');
-    let changeSet = writeNewDates(records, movesByCounterpart.get(null) ?? []);
-    movesByCounterpart.delete(null);
-    movesByCounterpart.forEach((countedMoves, counterpart) => {
-        const nextRecords = applyChangeSet(records, changeSet);
-        changeSet = mergeChangeSets(
-            changeSet,
-            writeCountedMoves(nextRecords, counterpart, countedMoves, today),
-        );
-    });
-    return changeSet;
-}
-
 /**
- * Records `reportedBalance` for today. A past item that has not gone through moves to today as
- * pending, and a future item that has gone through moves to today as included.
- *
  * @param {object} records
- * @param {{accountId: string, reportedBalance: number, isClearedByKey?: Object<string, boolean>}}
- *     input An item of `listReconciliationItems` that `isClearedByKey` omits takes its preset.
+ * @param {ReconciliationInput} input
  * @param {import('./changeSet').EditContext} context
- * @throws {EditError} accountNotFound, accountNotStarted
+ * @throws {EditError} accountNotFound, accountNotStarted, reconciliationNotFound
  */
 export function saveReconciliation(records, input, { today }) {
-    const { accountId, reportedBalance, isClearedByKey = {} } = input;
+    const { accountId, date = today, isClearedByKey, amountByKey, dateByKey } = input;
     const { startDate } = requireRecord(records, 'accounts', accountId);
-    if (startDate > today) {
+    if (startDate > date) {
         throw new EditError('accountNotStarted', { date: startDate });
     }
-    const items = listReconciliationItems(records, accountId, { today });
-    const isCleared = (item) => isClearedByKey[item.key] ?? item.isCleared;
-    const moves = listMoves(records, accountId, items, isCleared, today);
-    const includedOccurrenceKeys = items
-        .filter((item) => isCleared(item) && item.date >= today)
-        .map(({ key }) => key);
-    const fields = { accountId, date: today, reportedBalance, includedOccurrenceKeys };
-    return mergeChangeSets(writeMoves(records, moves, today), writeReconciliation(records, fields));
-}
-
-/** Lists the items on the day of the stored update `id`, with its answers as `isCleared`. */
-export function listStoredReconciliationItems(records, id) {
-    const { accountId, date, includedOccurrenceKeys } = requireRecord(
-        records,
-        'reconciliations',
-        id,
+    const stored = findReconciliation(records, accountId, date);
+    const reportedBalance = input.reportedBalance ?? stored?.reportedBalance;
+    if (reportedBalance === undefined) {
+        throw new EditError('reconciliationNotFound');
+    }
+    const extraKeys = Object.keys({ ...isClearedByKey, ...amountByKey, ...dateByKey });
+    const items = listReconciliationItems(records, { accountId, date, extraKeys }).map((item) =>
+        answerItem(item, input, date),
     );
-    return listAccountOccurrences(records, accountId, { fromDate: date, toDate: date }).map(
-        (item) => ({ ...item, isCleared: includedOccurrenceKeys.includes(item.key) }),
+
+    const otherBalances = listStatedBalances(records, accountId).filter(
+        ({ record }) => record !== stored,
+    );
+    const lateKeys = new Set(
+        otherBalances.flatMap(({ record }) => record.lateOccurrenceKeys ?? []),
+    );
+    const storedOrNew = stored ?? {
+        id: deriveRecordId('reconciliations', accountId, date),
+        accountId,
+        date,
+        includedOccurrenceKeys: [],
+        earlyOccurrenceKeys: [],
+        lateOccurrenceKeys: [],
+    };
+    const { record } = items.reduce(
+        (balance, item) => {
+            if (item.isCleared) {
+                return holdOccurrence(balance, item);
+            }
+            return isLate(item, date, lateKeys)
+                ? addKey(balance, 'lateOccurrenceKeys', item.key)
+                : removeKeys(balance, [item.key]);
+        },
+        { record: { ...storedOrNew, reportedBalance }, date },
+    );
+
+    // After a tick an earlier late key has no effect, and it lets an untick make the item late again.
+    const listDatedKeys = (balance) =>
+        items
+            .filter(({ newDate, isDated }) => isDated || (newDate && balance.date > date))
+            .map(({ key }) => key);
+    return mergeChangeSets(
+        ...createOccurrenceChanges(records, items),
+        changeStatedBalances(otherBalances, (balance) =>
+            removeKeys(balance, listDatedKeys(balance)),
+        ),
+        createUpserts('reconciliations', [record]),
     );
 }
 
 /**
- * Corrects the balance and the answers of the stored update `id`. No item moves.
- *
- * @param {object} records
- * @param {{id: string, reportedBalance: number, isClearedByKey?: Object<string, boolean>}} input
+ * Returns `expectedBalance`, which the bank would show if the forecast were exact given the answers
+ * in `input`, and `todayBalance` after the save. Without a reported balance they assume no
+ * difference.
  */
-export function updateReconciliation(records, { id, reportedBalance, isClearedByKey = {} }) {
-    const stored = requireRecord(records, 'reconciliations', id);
-    const includedOccurrenceKeys = listStoredReconciliationItems(records, id)
-        .filter(({ key, isCleared }) => isClearedByKey[key] ?? isCleared)
-        .map(({ key }) => key);
-    return createUpserts('reconciliations', [
-        { ...stored, reportedBalance, includedOccurrenceKeys },
-    ]);
+export function previewReconciliation(records, input, context) {
+    const { accountId, date = context.today } = input;
+    const applyUpdate = (reportedBalance) =>
+        applyChangeSet(
+            records,
+            saveReconciliation(records, { ...input, reportedBalance }, context),
+        );
+    const reportedBalance =
+        input.reportedBalance ?? findReconciliation(records, accountId, date)?.reportedBalance;
+    const nextRecords = applyUpdate(reportedBalance ?? projectBalance(records, accountId, date));
+    const query = { accountIds: [accountId], fromDate: date, toDate: date };
+    const { expectedBalance } = buildTimeline(nextRecords, query).entries.find(
+        ({ kind }) => kind === 'balanceUpdate',
+    );
+    const finalRecords = reportedBalance === undefined ? applyUpdate(expectedBalance) : nextRecords;
+    return {
+        expectedBalance,
+        todayBalance: projectBalance(finalRecords, accountId, context.today),
+    };
 }
 
-/** Removes the update `id`. The items that it moved keep their dates. */
 export function deleteReconciliation(records, { id }) {
     return createDeletions('reconciliations', [requireRecord(records, 'reconciliations', id)]);
 }

@@ -8,171 +8,222 @@ import {
 } from '../../testing/recordFactories';
 import {
     deleteReconciliation,
+    listOtherReconciliationItems,
     listReconciliationItems,
+    previewReconciliation,
+    saveOccurrence,
     saveReconciliation,
-    updateReconciliation,
 } from './index';
-import { applyEdit, getBalance, getErrorCode } from './testing/editHelpers';
+import {
+    applyEdit,
+    createContext,
+    getBalance,
+    getErrorCode,
+    updateBalance,
+} from './testing/editHelpers';
 
-const RENT_KEY = 'rent:2027-03-01';
+const LOAN_KEY = 'loan:2027-01-20';
+const RENT_KEY = 'rent:2027-02-01';
 const ACCOUNTS = {
-    accounts: [buildAccount({ startBalance: 2000 }), buildAccount({ id: 'business' })],
+    accounts: [buildAccount({ startBalance: 3000 }), buildAccount({ id: 'business' })],
 };
+const BILLS = buildRecords(
+    ACCOUNTS,
+    buildExpenseTables({ id: 'loan', name: 'Loan', anchorDate: '2027-01-20', amount: 342 }),
+    buildExpenseTables({ anchorDate: '2027-02-01', amount: 1200 }),
+);
+const LATE_AND_EARLY = { isClearedByKey: { [LOAN_KEY]: false, [RENT_KEY]: true } };
 
-function buildRent(fields) {
-    const rent = buildExpenseTables({ amount: 1250, anchorDate: '2027-03-01', ...fields });
-    return buildRecords(ACCOUNTS, rent);
-}
+const tick = (key, isCleared) => ({ isClearedByKey: { [key]: isCleared } });
 
-function updateBalance(records, today, reportedBalance, isClearedByKey, accountId = 'personal') {
-    const input = { accountId, reportedBalance, isClearedByKey };
-    return applyEdit(records, saveReconciliation, input, today);
-}
-
-function listPresets(records, today) {
-    return listReconciliationItems(records, 'personal', { today }).map(({ date, isCleared }) => [
-        date,
-        isCleared,
-    ]);
+function listPresets(records, date) {
+    return listReconciliationItems(records, { accountId: 'personal', date }).map(
+        ({ key, isCleared }) => [key, isCleared],
+    );
 }
 
 describe('the items of an update', () => {
-    test.each([
-        ['2027-02-25', []],
-        ['2027-02-26', [['2027-03-01', false]]],
-        ['2027-03-01', [['2027-03-01', true]]],
-        ['2027-03-08', [['2027-03-01', true]]],
-        ['2027-03-09', []],
-    ])('on %s are %j', (today, expected) => {
-        expect(listPresets(buildRent(), today)).toEqual(expected);
+    test('are everything since the previous balance and in the next five days', () => {
+        expect(listPresets(BILLS, '2027-01-28')).toEqual([
+            [LOAN_KEY, true],
+            [RENT_KEY, false],
+        ]);
     });
 
-    test.each(['2027-03-01', '2027-03-02'])('omit what an update on %s covered', (date) => {
-        expect(listPresets(updateBalance(buildRent(), date, 300), '2027-03-03')).toEqual([]);
+    test('omit what the previous update covered', () => {
+        const records = updateBalance(BILLS, '2027-01-20', 2658);
+        expect(listPresets(records, '2027-01-22')).toEqual([]);
     });
 
-    test("start from the answers of today's first update", () => {
-        const records = updateBalance(buildRent(), '2027-03-01', 1550, { [RENT_KEY]: false });
-        expect(listPresets(records, '2027-03-01')).toEqual([['2027-03-01', false]]);
+    test('include what was unticked on the day of the previous update', () => {
+        const records = updateBalance(BILLS, '2027-01-20', 3000, tick(LOAN_KEY, false));
+        expect(listPresets(records, '2027-01-22')).toEqual([[LOAN_KEY, true]]);
+    });
+
+    test('include a bill that is still late, unticked', () => {
+        const records = updateBalance(BILLS, '2027-02-12', 1800, tick(LOAN_KEY, false));
+        expect(listPresets(records, '2027-02-20')).toEqual([
+            [LOAN_KEY, false],
+            ['loan:2027-02-20', true],
+        ]);
+    });
+
+    test("start from the answers of that day's stored update", () => {
+        const records = updateBalance(BILLS, '2027-01-28', 1800, LATE_AND_EARLY);
+        expect(listPresets(records, '2027-01-28')).toEqual([
+            [LOAN_KEY, false],
+            [RENT_KEY, true],
+        ]);
+    });
+
+    test('include something else that the stored update names', () => {
+        const records = updateBalance(BILLS, '2027-01-10', 1800, tick(RENT_KEY, true));
+        expect(listPresets(records, '2027-01-10')).toEqual([[RENT_KEY, true]]);
+    });
+
+    test('leave three more of each series on each side to search', () => {
+        const records = updateBalance(BILLS, '2027-01-25', 2658);
+        const query = { accountId: 'personal', date: '2027-01-28' };
+        const items = listOtherReconciliationItems(records, query);
+        expect(items.filter(({ seriesId }) => seriesId === 'loan').map(({ date }) => date)).toEqual(
+            ['2027-01-20', '2027-02-20', '2027-03-20', '2027-04-20'],
+        );
     });
 });
 
-describe('an update', () => {
-    test("of 300 with that day's rent already paid shows 300", () => {
-        expect(getBalance(updateBalance(buildRent(), '2027-03-01', 300), '2027-03-01')).toBe(300);
+describe('1,800 on January 28 with the loan late and the rent early', () => {
+    const records = updateBalance(BILLS, '2027-01-28', 1800, LATE_AND_EARLY);
+
+    test.each(['2027-01-28', '2027-02-02'])('gives 1,458 on %s', (date) => {
+        expect(getBalance(records, date)).toBe(1458);
     });
 
-    test('to 785 changes today and leaves earlier days as they were', () => {
-        const week = buildRecords(
-            { accounts: [buildAccount({ startBalance: 500, startDate: '2027-03-01' })] },
-            buildExpenseTables({ amount: 650, anchorDate: '2027-03-02' }),
-            buildIncomeTables({ amount: 900, anchorDate: '2027-03-05' }),
-        );
-        const records = updateBalance(week, '2027-03-06', 785);
-        const balances = ['01', '02', '05', '06'].map((day) =>
-            getBalance(records, `2027-03-${day}`),
-        );
-        expect(balances).toEqual([500, -150, 750, 785]);
-    });
-
-    test('subtracts rent paid two days early once', () => {
-        const records = updateBalance(buildRent(), '2027-02-27', 750, { [RENT_KEY]: true });
-        expect(getBalance(records, '2027-03-31')).toBe(750);
-    });
-
-    test('subtracts rent paid a day late once', () => {
-        const records = updateBalance(buildRent(), '2027-03-02', 2000, { [RENT_KEY]: false });
-        expect([getBalance(records, '2027-03-01'), getBalance(records, '2027-03-31')]).toEqual([
-            2000, 750,
-        ]);
-    });
-
-    test('carries an item that is still pending to the next update', () => {
-        const first = updateBalance(buildRent(), '2027-03-01', 2000, { [RENT_KEY]: false });
-        const second = updateBalance(first, '2027-03-03', 1990, { [RENT_KEY]: false });
-        expect(getBalance(second, '2027-03-31')).toBe(740);
-    });
-
-    test('replaces one of the same day', () => {
-        const first = updateBalance(buildRent(), '2027-03-01', 2000, { [RENT_KEY]: false });
-        const second = updateBalance(first, '2027-03-01', 750, { [RENT_KEY]: true });
-        expect(second.reconciliations).toMatchObject([
-            { reportedBalance: 750, includedOccurrenceKeys: [RENT_KEY] },
-        ]);
-    });
-
-    test('that withdraws an early payment of the same day restores its date', () => {
-        const first = updateBalance(buildRent(), '2027-02-27', 750, { [RENT_KEY]: true });
-        const second = updateBalance(first, '2027-02-27', 2000, { [RENT_KEY]: false });
-        expect(second.overrides).toEqual([]);
-    });
-
-    test('moves irregular pay that has not arrived to today', () => {
-        const freelance = buildRecords(ACCOUNTS, {
-            incomeSources: [buildIncomeSource({ frequency: 'irregular' })],
-            irregularPays: [buildIrregularPay({ id: 'invoice', date: '2027-03-01', amount: 70 })],
+    test('is previewed with the expected balance and what today becomes', () => {
+        const input = { accountId: 'personal', reportedBalance: 1750, ...LATE_AND_EARLY };
+        expect(previewReconciliation(BILLS, input, createContext('2027-01-28'))).toEqual({
+            expectedBalance: 1800,
+            todayBalance: 1408,
         });
-        const records = updateBalance(freelance, '2027-03-03', 2000, { invoice: false });
-        expect(records.irregularPays).toMatchObject([{ date: '2027-03-03' }]);
-        expect(getBalance(records, '2027-03-03')).toBe(2070);
     });
 
-    test('is refused before the account starts', () => {
-        const input = { accountId: 'personal', reportedBalance: 1 };
-        expect(getErrorCode(buildRent(), saveReconciliation, input, '2026-12-31')).toBe(
-            'accountNotStarted',
-        );
+    test('is undone by removing the update', () => {
+        const [{ id }] = records.reconciliations;
+        expect(applyEdit(records, deleteReconciliation, { id }, '2027-01-28')).toEqual(BILLS);
+    });
+
+    test.each([
+        ['the same day', '2027-01-28'],
+        ['a later update', '2027-01-30'],
+    ])('puts the rent back on its date when unticked in %s', (_, date) => {
+        const unticked = updateBalance(records, date, 3000, tick(RENT_KEY, false));
+        expect([getBalance(unticked, '2027-01-31'), getBalance(unticked, '2027-02-01')]).toEqual([
+            2658, 1458,
+        ]);
+    });
+
+    test('counts the loan no more once a later update ticks it', () => {
+        const ticked = updateBalance(records, '2027-01-30', 1458, tick(LOAN_KEY, true));
+        expect(getBalance(ticked, '2027-02-02')).toBe(1458);
+    });
+
+    test('keeps the rent paid when a later update is left and this one removed', () => {
+        const [{ id }] = records.reconciliations;
+        const later = updateBalance(records, '2027-01-30', 1800);
+        const removed = applyEdit(later, deleteReconciliation, { id }, '2027-01-30');
+        expect(getBalance(removed, '2027-02-02')).toBe(1458);
+    });
+
+    test('keeps its answers when only its balance is corrected later', () => {
+        const corrected = updateBalance(records, '2027-02-10', 1900, { date: '2027-01-28' });
+        expect(getBalance(corrected, '2027-02-02')).toBe(1558);
     });
 });
 
-describe('a transfer that one side unticks', () => {
-    const transfer = buildRent({ type: 'transfer', toAccountId: 'business' });
-
-    test('is listed as incoming on its destination', () => {
-        const items = listReconciliationItems(transfer, 'business', { today: '2027-03-01' });
-        expect(items).toMatchObject([{ type: 'transfer', signedAmount: 1250 }]);
-    });
-
-    test.each(['2027-03-01', '2027-03-02', '2027-03-03'])(
-        'is not credited again to the side that confirmed it on %s',
-        (date) => {
-            const confirmed = updateBalance(transfer, date, 1250, {}, 'business');
-            const records = updateBalance(confirmed, '2027-03-03', 2000, { [RENT_KEY]: false });
-            expect(getBalance(records, '2027-03-31', 'business')).toBe(1250);
-            expect(getBalance(records, '2027-03-31')).toBe(750);
+describe.each([
+    [
+        'scheduled',
+        buildIncomeTables({ frequency: 'once', anchorDate: '2027-01-20', amount: 4200 }),
+        'pay:2027-01-20',
+    ],
+    [
+        'irregular',
+        {
+            incomeSources: [buildIncomeSource({ frequency: 'irregular' })],
+            irregularPays: [buildIrregularPay({ id: 'invoice', date: '2027-01-20', amount: 4200 })],
         },
-    );
-});
+        'invoice',
+    ],
+])('late %s income', (_, tables, key) => {
+    const income = buildRecords(ACCOUNTS, tables);
+    const late = updateBalance(income, '2027-01-25', 3800, tick(key, false));
 
-describe('an earlier update', () => {
-    const records = updateBalance(buildRent(), '2027-03-01', 300);
-    const { id } = records.reconciliations[0];
-
-    test('can get another balance and other answers', () => {
-        const input = { id, reportedBalance: 1500, isClearedByKey: { [RENT_KEY]: false } };
-        const result = applyEdit(records, updateReconciliation, input, '2027-03-10');
-        expect(getBalance(result, '2027-03-10')).toBe(250);
+    test('is not counted', () => {
+        expect(getBalance(late, '2027-12-31')).toBe(3800);
     });
 
-    test('can be removed', () => {
-        expect(applyEdit(records, deleteReconciliation, { id }, '2027-03-10')).toEqual(buildRent());
+    test('is pending when it is unticked on its own day', () => {
+        const records = updateBalance(income, '2027-01-20', 3800, tick(key, false));
+        expect(getBalance(records, '2027-01-20')).toBe(8000);
+    });
+
+    test('is listed unticked in the next update', () => {
+        expect(listPresets(late, '2027-03-01')).toEqual([[key, false]]);
+    });
+
+    test('is dated on the day of the update that ticks it', () => {
+        const records = updateBalance(late, '2027-02-03', 8000, tick(key, true));
+        const query = { accountId: 'personal', date: '2027-02-03' };
+        expect(listReconciliationItems(records, query)).toMatchObject([
+            { date: '2027-02-03', isCleared: true },
+        ]);
+    });
+
+    test('is not counted when that tick is withdrawn', () => {
+        const ticked = updateBalance(late, '2027-02-03', 8000, tick(key, true));
+        const records = updateBalance(ticked, '2027-02-03', 3800, tick(key, false));
+        expect(getBalance(records, '2027-12-31')).toBe(3800);
+    });
+
+    test('counts from a date that the update gives it', () => {
+        const records = updateBalance(late, '2027-02-03', 3800, {
+            dateByKey: { [key]: '2027-02-10' },
+        });
+        expect([getBalance(records, '2027-02-09'), getBalance(records, '2027-02-10')]).toEqual([
+            3800, 8000,
+        ]);
+    });
+
+    test("counts when it is moved to the update's own day", () => {
+        const input = { seriesId: 'pay', key, date: '2027-01-25', includedAccountIds: [] };
+        const records = applyEdit(late, saveOccurrence, input, '2027-01-25');
+        expect(getBalance(records, '2027-01-25')).toBe(8000);
     });
 });
 
-test('an update moves several transfers, of which the other account has counted one', () => {
-    const buildTransfer = (id, anchorDate, amount) =>
-        buildExpenseTables({ id, type: 'transfer', toAccountId: 'business', anchorDate, amount });
-    const transfers = buildRecords(
-        ACCOUNTS,
-        buildTransfer('late', '2027-03-01', 100),
-        buildTransfer('early', '2027-03-05', 30),
+test('a corrected amount of a late bill is what is still counted', () => {
+    const input = { ...tick(LOAN_KEY, false), amountByKey: { [LOAN_KEY]: 350 } };
+    expect(getBalance(updateBalance(BILLS, '2027-01-22', 3000, input), '2027-01-22')).toBe(2650);
+});
+
+test('a transfer unticked by its receiver writes only that update', () => {
+    const transfer = buildExpenseTables({ type: 'transfer', toAccountId: 'business', amount: 200 });
+    const input = { accountId: 'business', reportedBalance: 0, ...tick('rent:2027-01-01', false) };
+    const changeSet = saveReconciliation(
+        buildRecords(ACCOUNTS, transfer),
+        input,
+        createContext('2027-01-03'),
     );
-    const records = updateBalance(
-        updateBalance(transfers, '2027-03-01', 100, {}, 'business'),
-        '2027-03-03',
-        1970,
-        { 'late:2027-03-01': false, 'early:2027-03-05': true },
-    );
-    expect(getBalance(records, '2027-03-31')).toBe(1870);
-    expect(getBalance(records, '2027-03-31', 'business')).toBe(130);
+    expect(changeSet.upserts).toMatchObject([
+        { table: 'reconciliations', record: { accountId: 'business' } },
+    ]);
+});
+
+test('a second update on one day replaces the first', () => {
+    const records = updateBalance(updateBalance(BILLS, '2027-01-10', 1), '2027-01-10', 2);
+    expect(records.reconciliations).toMatchObject([{ reportedBalance: 2 }]);
+});
+
+test('an update before the account starts is refused', () => {
+    const input = { accountId: 'personal', reportedBalance: 1 };
+    expect(getErrorCode(BILLS, saveReconciliation, input, '2026-12-31')).toBe('accountNotStarted');
 });

@@ -1,4 +1,5 @@
 import { getSeriesType, listSeries, listSeriesAccountIds } from '../forecast';
+import { pickFields } from '../utils/collections';
 import { EditError } from './EditError';
 
 export { getSeriesType, listSeries, listSeriesAccountIds };
@@ -38,6 +39,24 @@ export function findSeries(records, seriesId) {
 /** Lists the series of an account, including the transfers into it. */
 export function listAccountSeries(records, accountId) {
     return listSeries(records).filter((series) => listSeriesAccountIds(series).includes(accountId));
+}
+
+/** Lists the goals that have not been closed. */
+export function listOpenGoals(records) {
+    return records.savingsGoals.filter(({ closedDate }) => closedDate === null);
+}
+
+/** @throws {EditError} goalNotFound, also for a closed goal. */
+export function requireOpenGoal(records, id) {
+    return requireRecord({ savingsGoals: listOpenGoals(records) }, 'savingsGoals', id);
+}
+
+/** Returns those of `fields` that `input` gives a value, which are the ones the user changed. */
+export function pickChangedFields(input, fields) {
+    return pickFields(
+        input,
+        fields.filter((field) => input[field] !== undefined),
+    );
 }
 
 /** Checks whether a series is irregular income that can take pay after `today`. */

@@ -1,156 +1,196 @@
-/** Applies the amount, adjustments and irregular pay of the editor to a series state. */
-import { getEarliestDate, getLatestDate } from '../utils/calendar';
+/** Applies a new amount, and amount changes from a date, to the segments of a series. */
+import { applyYearlyIncrease, getAmountStep } from '../forecast';
+import { addDays, getEarliestDate, getLatestDate } from '../utils/calendar';
 import { sortByField } from '../utils/collections';
 import { EditError } from './EditError';
-import { listPastOccurrences, splitScheduledDates } from './seriesHistory';
+import { amountSchema } from './fieldSchemas';
+import { splitOccurrences } from './seriesPast';
 import { listSchedules } from './seriesState';
-import { getAmountOnDate } from './seriesValues';
+import { toScheduledStartDate } from './shownDates';
 
-/** Replaces the segments from `fromDate` to `toDate` with one of `amount` at `fromDate`. */
-function setSegment(segments, amount, fromDate, toDate = fromDate) {
-    const storedSegment = segments.find(({ effectiveFrom }) => effectiveFrom === fromDate);
-    const otherSegments = segments.filter(
+function getIncreasedAmount(earlierSegments, { effectiveFrom, yearlyIncreasePct }) {
+    const { amount } = getAmountStep(earlierSegments, addDays(effectiveFrom, -1));
+    return applyYearlyIncrease(amount, yearlyIncreasePct);
+}
+
+/** Checks whether `segments[index]` only starts a yearly increase on the amount before it. */
+export function isIncreaseSegment(segments, index) {
+    const segment = segments[index];
+    return (
+        index > 0 &&
+        segment.yearlyIncreasePct > 0 &&
+        segment.amount === getIncreasedAmount(segments.slice(0, index), segment)
+    );
+}
+
+/** Gives each increase a null amount, so that it follows an edit of the amount before it. */
+function toRelativeSegments(segments) {
+    return segments.map((segment, index) =>
+        isIncreaseSegment(segments, index) ? { ...segment, amount: null } : segment,
+    );
+}
+
+/** The inverse of toRelativeSegments. @throws {EditError} increaseTooLarge */
+function toAbsoluteSegments(relativeSegments) {
+    return sortByField(relativeSegments, 'effectiveFrom').reduce((segments, segment) => {
+        const amount = segment.amount ?? getIncreasedAmount(segments, segment);
+        if (segment.amount === null && !amountSchema.safeParse(amount).success) {
+            throw new EditError('increaseTooLarge');
+        }
+        return [...segments, { ...segment, amount }];
+    }, []);
+}
+
+/** Sets `amount` from `fromDate` through the step of `toDate`. A yearly increase keeps its date. */
+function setAmount(segments, amount, fromDate, toDate) {
+    const step = getAmountStep(segments, toDate);
+    const { yearlyIncreasePct } = step;
+    const keptSegments = toRelativeSegments(segments).filter(
         ({ effectiveFrom }) => effectiveFrom < fromDate || effectiveFrom > toDate,
     );
-    const segment = { ...storedSegment, effectiveFrom: fromDate, amount };
-    return sortByField([...otherSegments, segment], 'effectiveFrom');
+    if (step.fromDate === fromDate || yearlyIncreasePct === 0) {
+        const segment = { effectiveFrom: fromDate, amount, yearlyIncreasePct };
+        return toAbsoluteSegments([...keptSegments, segment]);
+    }
+    const isReplacedLater = keptSegments.some(
+        ({ effectiveFrom }) => effectiveFrom === step.nextDate,
+    );
+    const increase = { effectiveFrom: step.nextDate, amount: null, yearlyIncreasePct };
+    return toAbsoluteSegments([
+        ...keptSegments,
+        { effectiveFrom: fromDate, amount, yearlyIncreasePct: 0 },
+        ...(isReplacedLater ? [] : [increase]),
+    ]);
 }
 
-function listScheduledAnchors(record) {
-    return listSchedules(record)
+/** Makes the first segment start by the first scheduled date, so that a later one cannot be first. */
+function coverFirstDate({ record, segments }, amount) {
+    const anchorDates = listSchedules(record)
         .filter(({ frequency }) => frequency !== 'irregular')
         .map(({ anchorDate }) => anchorDate);
-}
-
-/** Dates the first segment at the first anchor, so that a later segment never precedes it. */
-function alignFirstSegment({ record, segments }) {
-    const firstDate = getEarliestDate(listScheduledAnchors(record));
-    const [firstSegment] = segments;
-    return firstSegment?.effectiveFrom > firstDate
-        ? setSegment(segments, firstSegment.amount, firstDate, firstSegment.effectiveFrom)
+    const firstDate = getEarliestDate(anchorDates);
+    const [first] = segments;
+    if (!first) {
+        return [{ effectiveFrom: firstDate, amount, yearlyIncreasePct: 0 }];
+    }
+    return first.effectiveFrom > firstDate
+        ? setAmount(segments, first.amount, firstDate, first.effectiveFrom)
         : segments;
 }
 
-/** A new or formerly irregular series needs a segment before it has scheduled occurrences. */
-function ensureFirstSegment(state, amount) {
-    const firstSegment = { effectiveFrom: state.record.anchorDate, amount };
-    return state.segments.length > 0 ? state : { ...state, segments: [firstSegment] };
+/** @throws {EditError} adjustmentDateDuplicate, adjustmentBeforeStart */
+function createAddedSegments(record, addedChanges, segments) {
+    const dates = segments.map(({ effectiveFrom }) => effectiveFrom);
+    return addedChanges.map(({ date, amount, yearlyIncreasePct = 0 }) => {
+        const effectiveFrom = toScheduledStartDate(record, date);
+        if (effectiveFrom <= dates[0]) {
+            throw new EditError('adjustmentBeforeStart', { date: dates[0] });
+        }
+        if (dates.includes(effectiveFrom)) {
+            throw new EditError('adjustmentDateDuplicate', { date });
+        }
+        dates.push(effectiveFrom);
+        return { effectiveFrom, amount, yearlyIncreasePct };
+    });
 }
 
-/** Lists the entries of `adjustments` that `otherAdjustments` does not have. */
-function subtractAdjustments(adjustments, otherAdjustments) {
-    return adjustments.filter(
-        ({ effectiveFrom, amount }) =>
-            !otherAdjustments.some(
-                (other) => other.effectiveFrom === effectiveFrom && other.amount === amount,
-            ),
-    );
-}
-
-function checkAdjustmentDates(adjustments, addedAdjustments, firstDate) {
-    const dates = adjustments.map(({ effectiveFrom }) => effectiveFrom);
-    const duplicateDate = dates.find((date, index) => dates.indexOf(date) !== index);
-    if (duplicateDate) {
-        throw new EditError('adjustmentDateDuplicate', { date: duplicateDate });
-    }
-    if (addedAdjustments.some(({ effectiveFrom }) => effectiveFrom <= firstDate)) {
-        throw new EditError('adjustmentBeforeStart', { date: firstDate });
-    }
-}
-
-function requireNextDate(nextDate) {
+function requireNextDate({ nextDate }) {
     if (!nextDate) {
         throw new EditError('noUpcomingOccurrence');
     }
     return nextDate;
 }
 
-/** Returns `segments` with the stored ones before the next date, if they would alter the past. */
-function restorePastSegments(state, segments, { boundaryDate, upcomingDates }, today) {
-    const storedSegments = alignFirstSegment(state);
-    const altersPast = listPastOccurrences(state, today).some(
+/** Returns the first date that a new amount replaces. */
+function findAmountStartDate(segments, split, applyTo) {
+    if (applyTo === 'all') {
+        return segments[0].effectiveFrom;
+    }
+    if (applyTo === 'since') {
+        return getAmountStep(segments, split.boundaryDate).fromDate;
+    }
+    // A step that no past occurrence has used is edited, not followed by another.
+    const { fromDate } = getAmountStep(segments, requireNextDate(split));
+    return fromDate > split.boundaryDate ? fromDate : split.nextDate;
+}
+
+/** If `segments` would alter the past, keeps `storedSegments` until the next date. */
+function keepPastSegments(storedSegments, segments, split) {
+    const altersPast = split.past.some(
         ({ scheduledDate, isIrregular }) =>
             !isIrregular &&
-            scheduledDate <= boundaryDate &&
-            getAmountOnDate(segments, scheduledDate) !==
-                getAmountOnDate(storedSegments, scheduledDate),
+            scheduledDate <= split.boundaryDate &&
+            getAmountStep(segments, scheduledDate).amount !==
+                getAmountStep(storedSegments, scheduledDate).amount,
     );
     if (!altersPast) {
         return segments;
     }
-    const nextDate = requireNextDate(upcomingDates[0]);
-    const joinedSegments = [
-        ...storedSegments.filter(({ effectiveFrom }) => effectiveFrom < nextDate),
-        ...segments.filter(({ effectiveFrom }) => effectiveFrom >= nextDate),
+    const nextDate = requireNextDate(split);
+    const { amount } = getAmountStep(segments, nextDate);
+    return [
+        ...storedSegments.filter(({ effectiveFrom }) => effectiveFrom <= split.boundaryDate),
+        ...setAmount(segments, amount, nextDate, nextDate).filter(
+            ({ effectiveFrom }) => effectiveFrom >= nextDate,
+        ),
     ];
-    return setSegment(joinedSegments, getAmountOnDate(segments, nextDate), nextDate);
+}
+
+/** Irregular income keeps only the segments that its previous schedules use. */
+function removeUnusedSegments(state) {
+    const schedules = state.record.previousSchedules.filter(
+        ({ frequency }) => frequency !== 'irregular',
+    );
+    const segments = state.segments.filter(({ effectiveFrom }, index) =>
+        schedules.some(({ endDate }) => index === 0 || effectiveFrom <= endDate),
+    );
+    return { ...state, segments };
 }
 
 /**
- * Applies `values.amount` and `values.adjustments` to a state whose schedule is already updated.
- * With `keepsPast` the amount starts at the next occurrence; otherwise it also replaces the earlier
- * amounts. An adjustment that was added in the same save wins over the amount.
+ * Applies the amount intents of `input` to a state whose schedule is already updated. An added
+ * amount change wins over `input.amount` from its own date on.
  *
- * @throws {EditError} noUpcomingOccurrence, adjustmentDateDuplicate, adjustmentBeforeStart
+ * @param {import('./seriesState').SeriesState} state
+ * @param {object} input `amount`, `addedAmountChanges`, `removedAmountChanges` and `applyTo`.
+ * @param {{shownDate?: string, lastPastDate: string}} dates `shownDate` is the scheduled date whose amount
+ *     the editor showed. When the next date moves before it, that amount moves along.
+ * @throws {EditError}
  */
-export function applyAmounts(scheduledState, values, storedValues, { keepsPast, today }) {
-    const state = ensureFirstSegment(scheduledState, values.amount);
-    const added = subtractAdjustments(values.adjustments, storedValues.adjustments);
-    const removed = subtractAdjustments(storedValues.adjustments, values.adjustments);
-    const split = splitScheduledDates(state, today);
-    const [nextDate] = split.upcomingDates;
-    const shownDate = storedValues.nextDate ?? values.nextDate;
-    let segments = subtractAdjustments(alignFirstSegment(state), removed);
+export function applyAmounts(state, input, { shownDate, lastPastDate }) {
+    const { addedAmountChanges = [], removedAmountChanges = [], applyTo } = input;
+    if (state.record.frequency === 'irregular') {
+        return removeUnusedSegments(state);
+    }
+    const storedSegments = coverFirstDate(state, input.amount);
+    const split = splitOccurrences({ ...state, segments: storedSegments }, lastPastDate);
+    let segments = toAbsoluteSegments(
+        toRelativeSegments(storedSegments).filter(
+            ({ effectiveFrom }, index) =>
+                index === 0 || !removedAmountChanges.includes(effectiveFrom),
+        ),
+    );
+    const addedSegments = createAddedSegments(state.record, addedAmountChanges, segments);
 
-    // When the next date moves before the segment that the editor showed, that amount follows it.
-    const followsNextDate =
-        removed.length === 0 &&
-        values.nextDate < shownDate &&
-        nextDate < shownDate &&
-        getAmountOnDate(segments, nextDate) !== values.amount;
-    const isAmountChanged = values.amount !== storedValues.amount;
-    if (isAmountChanged || followsNextDate) {
-        const startDates = [
-            ...listScheduledAnchors(state.record),
-            ...segments.map(({ effectiveFrom }) => effectiveFrom),
-        ];
-        const fromDate =
-            keepsPast || !isAmountChanged ? requireNextDate(nextDate) : getEarliestDate(startDates);
-        const toDate = getLatestDate([fromDate, shownDate, nextDate ?? shownDate]);
-        segments = setSegment(segments, values.amount, fromDate, toDate);
+    const nextDate = split.nextDate ?? split.boundaryDate;
+    const toDate = getLatestDate([nextDate, shownDate ?? nextDate]);
+    const shownAmount = getAmountStep(segments, toDate).amount;
+    if (input.amount !== undefined) {
+        const fromDate = findAmountStartDate(segments, split, applyTo);
+        segments = setAmount(segments, input.amount, fromDate, getLatestDate([fromDate, toDate]));
+    } else if (input.schedule && getAmountStep(segments, nextDate).amount !== shownAmount) {
+        segments = setAmount(segments, shownAmount, nextDate, toDate);
     }
 
-    checkAdjustmentDates(values.adjustments, added, segments[0].effectiveFrom);
-    for (const { effectiveFrom, amount } of added) {
-        segments = setSegment(segments, amount, effectiveFrom);
-    }
+    const isReplaced = ({ effectiveFrom }) =>
+        addedSegments.some((added) => added.effectiveFrom === effectiveFrom);
+    segments = toAbsoluteSegments([
+        ...toRelativeSegments(segments).filter((segment) => !isReplaced(segment)),
+        ...addedSegments,
+    ]);
+    const includesPast = applyTo === 'all' || applyTo === 'since';
     return {
         ...state,
-        segments: keepsPast ? restorePastSegments(state, segments, split, today) : segments,
+        segments: includesPast ? segments : keepPastSegments(storedSegments, segments, split),
     };
-}
-
-/**
- * Replaces the irregular pay of `state` with `values.irregularPays`, and keeps only the segments
- * that its previous schedules use.
- *
- * @throws {EditError} payAfterEndDate
- */
-export function applyIrregularPays(state, values, { createId }) {
-    const { endDate, previousSchedules } = state.record;
-    const latePay = values.irregularPays.find(({ date }) => endDate !== null && date > endDate);
-    if (latePay) {
-        throw new EditError('payAfterEndDate', { date: latePay.date, endDate });
-    }
-    const irregularPays = values.irregularPays.map(({ id, date, amount }) => ({
-        ...state.irregularPays.find((pay) => pay.id === id),
-        id: id ?? createId(),
-        date,
-        amount,
-    }));
-    const endedSchedules = previousSchedules.filter(({ frequency }) => frequency !== 'irregular');
-    const segments = state.segments.filter(({ effectiveFrom }, index) =>
-        endedSchedules.some((schedule) => index === 0 || effectiveFrom <= schedule.endDate),
-    );
-    return { ...state, segments, irregularPays };
 }

@@ -1,226 +1,225 @@
 /**
- * @typedef {import('./seriesValues').SeriesValues & {
- *     applyTo?: 'future'|'today'|'all', includedAccountIds?: string[],
- * }} SeriesInput `includedAccountIds` are the accounts of the preview's `sameDayBalances` whose
- *     balance already includes the item. An omitted field keeps its stored value. 'today' is
- *     'future' with today counted as upcoming.
+ * Edits of an income source, bill, allocation or transfer. An input holds only what the user
+ * changed, and is applied to the records as they are at the moment of the save.
+ *
+ * @typedef {object} SeriesUpdate
+ * @property {string} id
+ * @property {string} [name] Also `icon`, `startsPayCycle` and `isEverydaySpending`.
+ * @property {object} [links] Some of `type`, `accountId`, `goalId` and `toAccountId`.
+ * @property {object} [schedule] Every schedule field but `endDate`.
+ * @property {{date: string}|{paymentCount: number}|null} [end]
+ * @property {number} [amount]
+ * @property {{date: string, amount: number|null, yearlyIncreasePct?: number}[]} [addedAmountChanges]
+ *     With a null `amount`, the amount before `date` rises on it and on each anniversary.
+ * @property {string[]} [removedAmountChanges] Their `effectiveFrom` dates.
+ * @property {{date: string, amount: number}[]} [addedPayments]
+ * @property {{id: string, date?: string, amount?: number}[]} [changedPayments]
+ * @property {string[]} [removedPaymentIds]
+ * @property {'future'|'today'|'since'|'all'} [applyTo] With the default, 'future', no past
+ *     occurrence changes but the payments that the input names. 'today' also lets a new schedule
+ *     have a date today, and 'since' also corrects the amount back to its last change.
+ * @property {string[]} [includedAccountIds] See createRevisionChangeSet.
  */
 import { MAX_SERIES_COUNT } from '../constants/limits';
-import { addDays } from '../utils/calendar';
-import { createUpserts, mergeChangeSets } from './changeSet';
-import { previewCheckpointOverlaps, writeIncludedAnswers } from './checkpoints';
+import { addDays, countDaysBetween } from '../utils/calendar';
 import { EditError } from './EditError';
-import { findSeries, isOpenIrregular, getSeriesType, listSeries } from './recordQueries';
-import { hasSamePast, hasScheduledDate, listPastOccurrences, stopSeries } from './seriesHistory';
-import { listRelatedSeries } from './seriesLineage';
-import { compareSeriesValues, createSeriesState, reviseSeries } from './seriesRevision';
-import { listAllOccurrences, readSeriesState, writeSeriesState } from './seriesState';
+import { applyPayments } from './irregularPayments';
+import { getSeriesType, isOpenIrregular, listSeries, pickChangedFields } from './recordQueries';
+import { findCounterpartDate, replaceAllSchedules } from './scheduleCorrection';
+import { pickSchedule } from './schemas';
+import { applyAmounts } from './seriesAmounts';
 import {
-    checkSeriesLinks,
-    createSchedule,
-    DEFAULT_SERIES_VALUES,
-    getSeriesValues,
-} from './seriesValues';
+    changeAllLinks,
+    changeFutureLinks,
+    checkLinks,
+    createLinks,
+    mergeLinks,
+} from './seriesLinks';
+import { createRevisionChangeSet } from './seriesMoves';
+import { keepOutOfOrderPayments, splitOccurrences } from './seriesPast';
+import {
+    changeFutureEndDate,
+    findDateFrom,
+    replaceFutureSchedule,
+    setSchedules,
+    stopSeries,
+    UNUSED_SCHEDULE_FIELDS,
+} from './seriesSchedule';
+import {
+    createSeriesChangeSet,
+    getOverrideKey,
+    listSchedules,
+    readSeriesState,
+    readSeriesStates,
+    removeUnusedChildren,
+    setRecordFields,
+} from './seriesState';
+import { findEditorDates } from './seriesValues';
+import { getShownEndDate, resolveEndDate } from './shownDates';
 
-function mergeValues(baseValues, input) {
-    const definedEntries = Object.entries(input).filter(([, value]) => value !== undefined);
-    return { ...baseValues, ...Object.fromEntries(definedEntries) };
+function pickLabelFields(input, isIncome) {
+    const flagField = isIncome ? 'startsPayCycle' : 'isEverydaySpending';
+    return pickChangedFields({ ...input, name: input.name?.trim() }, ['name', 'icon', flagField]);
 }
 
-/** Pairs `input` with the stored series. `storedState` is null for a new one. */
-function readEdit(records, input, context) {
-    if (!input.isExisting && !findSeries(records, input.id)) {
-        const values = mergeValues(DEFAULT_SERIES_VALUES, input);
-        checkSeriesLinks(records, values);
-        return { storedState: null, values };
-    }
-    const storedValues = getSeriesValues(records, input.id, context);
-    const values = mergeValues(storedValues, input);
-    if ((values.type === 'income') !== (storedValues.type === 'income')) {
-        throw new EditError('seriesKindChanged');
-    }
-    const changes = compareSeriesValues(values, storedValues);
-    // Unchanged links are not checked: a transfer stays editable after one account is deleted.
-    if (changes.isLinkChanged) {
-        checkSeriesLinks(records, values);
-    }
-    return { storedState: readSeriesState(records, input.id), storedValues, values, changes };
-}
-
-function computeStates(records, edit, applyTo, context) {
-    if (applyTo === 'today') {
-        return computeStates(records, edit, 'future', {
-            ...context,
-            today: addDays(context.today, -1),
-        });
-    }
-    const [state, successor] = edit.storedState
-        ? reviseSeries(edit, applyTo, context)
-        : [createSeriesState(edit.values, context)];
-    const addsSeries = !edit.storedState || successor !== undefined;
-    if (addsSeries && listSeries(records).length >= MAX_SERIES_COUNT) {
-        throw new EditError('tooManySeries', { limit: MAX_SERIES_COUNT });
-    }
-    if (successor && findSeries(records, successor.record.id)) {
-        return [state, { ...successor, record: { ...successor.record, id: context.createId() } }];
-    }
-    return [state, successor];
-}
-
-/** New irregular pay gets one fixed id, so that the results for both options can compare equal. */
-function draftRevision(edit, applyTo, today) {
-    return reviseSeries(edit, applyTo, { today, createId: () => 'draft' })[0];
-}
-
-/** Returns the series revised from the next occurrence on, or null when there is none. */
-function draftFutureRevision(edit, today) {
-    try {
-        return draftRevision(edit, 'future', today);
-    } catch (error) {
-        if (error.code !== 'noUpcomingOccurrence') {
-            throw error;
-        }
-        return null;
-    }
-}
-
-/** Returns the first date of a new schedule in `state`, if that is later than the entered one. */
-function findDeferredDate({ storedState, values, changes }, { record }, today) {
-    const isDeferred =
-        storedState &&
-        changes.isRecurrenceChanged &&
-        values.nextDate <= today &&
-        record.anchorDate > today;
-    return isDeferred ? record.anchorDate : null;
-}
-
-/** Checks whether the new schedule has a date `today` that the past of the series leaves free. */
-function canStartToday({ storedState, values, changes }, today) {
-    return (
-        changes.isRecurrenceChanged &&
-        values.frequency !== 'irregular' &&
-        hasScheduledDate(createSchedule(values), today) &&
-        listPastOccurrences(storedState, today).every(({ date }) => date < today)
-    );
-}
-
-function listApplyToOptions(edit, { today }) {
-    const { storedState, changes } = edit;
-    if (!storedState) {
-        return [];
-    }
-    const futureState = draftFutureRevision(edit, today);
-    if (!futureState) {
-        return ['all'];
-    }
-    const isHistoryAffected =
-        (changes.isAmountChanged || changes.isRecurrenceChanged || changes.isLinkChanged) &&
-        listPastOccurrences(storedState, today).length > 0;
-    const hasChoice =
-        isHistoryAffected || !hasSamePast(futureState, draftRevision(edit, 'all', today), today);
-    if (!hasChoice) {
-        return [];
-    }
-    return canStartToday(edit, today) ? ['future', 'today', 'all'] : ['future', 'all'];
-}
-
-function listDroppedOverrides(storedState, states) {
-    const keptDates = new Set(
-        states.flatMap((state) => state?.overrides.map(({ originalDate }) => originalDate) ?? []),
-    );
-    return listAllOccurrences(storedState).filter(
-        ({ isOverridden, scheduledDate }) => isOverridden && !keptDates.has(scheduledDate),
-    );
-}
-
-/**
- * Tells the editor what to ask before `saveSeries`. Call it again with the chosen `applyTo`, on
- * which the other results depend. It throws the same errors as `saveSeries`.
- *
- * @param {object} records
- * @param {SeriesInput} input
- * @param {import('./changeSet').EditContext} context
- * @returns {{
- *     applyToOptions: ('future'|'today'|'all')[], deferredDate: string|null,
- *     droppedOverrides: object[], sameDayBalances: object[], laterBalances: object[],
- * }} `applyToOptions` is empty when there is nothing to ask, and `['all']` when no occurrence is
- *     left to apply the change to. `droppedOverrides` are SeriesOccurrences. The balances are those
- *     of `previewCheckpointOverlaps`. `deferredDate` is where a new schedule starts instead of a
- *     `nextDate` that is today or earlier.
- */
-export function previewSeriesSave(records, input, context) {
-    const edit = readEdit(records, input, context);
-    const applyToOptions = listApplyToOptions(edit, context);
-    const applyTo = input.applyTo ?? applyToOptions[0] ?? 'future';
-    const [state, successor] = computeStates(records, edit, applyTo, context);
-    return {
-        applyToOptions,
-        deferredDate: findDeferredDate(edit, successor ?? state, context.today),
-        droppedOverrides: edit.storedState
-            ? listDroppedOverrides(edit.storedState, [state, successor])
-            : [],
-        ...previewCheckpointOverlaps(records, edit.storedState, state),
+function createSchedule(fields, end, today) {
+    const schedule = {
+        ...UNUSED_SCHEDULE_FIELDS,
+        weekendShift: 'none',
+        holidayCalendar: null,
+        ...pickSchedule(fields),
+        anchorDate: fields.anchorDate ?? today,
     };
+    return { ...schedule, endDate: resolveEndDate(schedule, end) };
+}
+
+function checkHasDate({ record }) {
+    const hasDate = listSchedules(record).some(
+        (schedule) =>
+            schedule.frequency === 'irregular' || findDateFrom(schedule, schedule.anchorDate),
+    );
+    if (!hasDate) {
+        const { anchorDate: nextDate, endDate } = record;
+        throw new EditError('endBeforeNextDate', { nextDate, endDate });
+    }
 }
 
 /**
- * Creates or updates an income source, bill, allocation or transfer with its amounts. With the
- * default `applyTo`, 'future', no past occurrence changes, apart from edited `irregularPays`.
+ * Adds a series. Its input has `type`, `accountId`, `name` and `schedule`, and can have `goalId`,
+ * `toAccountId` and the fields of a SeriesUpdate that add something.
  *
- * @param {object} records
- * @param {SeriesInput} input
- * @param {import('./changeSet').EditContext} context
  * @throws {EditError}
  */
-export function saveSeries(records, input, context) {
-    const edit = readEdit(records, input, context);
-    const [state, successor] = computeStates(records, edit, input.applyTo ?? 'future', context);
-    const changeSet = mergeChangeSets(
-        writeSeriesState(edit.storedState, state),
-        writeIncludedAnswers(records, edit.storedState, state, input.includedAccountIds),
-    );
-    if (!successor) {
-        return changeSet;
+export function createSeries(records, input, { today, createId }) {
+    if (listSeries(records).length >= MAX_SERIES_COUNT) {
+        throw new EditError('tooManySeries', { limit: MAX_SERIES_COUNT });
     }
-    // Scenarios change only the future, which now belongs to the successor.
-    const scenarioChanges = records.scenarioChanges
-        .filter(({ seriesId }) => seriesId === state.record.id)
-        .map((change) => ({ ...change, seriesId: successor.record.id }));
-    return mergeChangeSets(
-        changeSet,
-        writeSeriesState(null, successor),
-        createUpserts('scenarioChanges', scenarioChanges),
+    const isIncome = input.type === 'income';
+    const links = createLinks(input);
+    checkLinks(records, links);
+    const record = {
+        id: input.id ?? createId(),
+        icon: null,
+        ...(isIncome ? { startsPayCycle: true } : { isEverydaySpending: false }),
+        ...pickLabelFields(input, isIncome),
+        ...links,
+        previousLinks: [],
+        ...createSchedule(input.schedule, input.end ?? null, today),
+        previousSchedules: [],
+    };
+    const [emptyState] = readSeriesStates(records, [record]);
+    checkHasDate(emptyState);
+    const amountState = applyAmounts(
+        emptyState,
+        { ...input, applyTo: 'all' },
+        { lastPastDate: today },
     );
+    const revision = { storedState: null, state: applyPayments(amountState, input, createId) };
+    return createRevisionChangeSet(records, revision, input.includedAccountIds, today);
+}
+
+/** Returns `{state}` with `input.schedule` and `input.end`, and `findCounterpartKey` if needed. */
+function applySchedule(state, input, { nextDate, lastPastDate, today }) {
+    const { record } = state;
+    const { applyTo } = input;
+    if (!input.schedule) {
+        if (input.end === undefined) {
+            return { state };
+        }
+        const anchorDate = input.end?.paymentCount ? nextDate : record.anchorDate;
+        const endDate = resolveEndDate({ ...record, anchorDate }, input.end);
+        return {
+            state:
+                applyTo === 'all'
+                    ? setSchedules(state, { endDate }, record.previousSchedules)
+                    : changeFutureEndDate(state, endDate, lastPastDate),
+        };
+    }
+    const hasStoredEnd = record.endDate !== null && record.frequency !== 'once';
+    const storedEnd = hasStoredEnd ? { date: getShownEndDate(record) } : null;
+    const schedule = createSchedule(
+        input.schedule,
+        input.end === undefined ? storedEnd : input.end,
+        today,
+    );
+    if (applyTo !== 'all') {
+        return { state: replaceFutureSchedule(state, schedule, lastPastDate) };
+    }
+    const delayDayCount = Math.max(countDaysBetween(nextDate, schedule.anchorDate), 0);
+    const correctedState = replaceAllSchedules(state, schedule, delayDayCount, lastPastDate);
+    const findCounterpartKey = (scheduledDate) => {
+        const originalDate = findCounterpartDate(
+            correctedState.record,
+            scheduledDate,
+            delayDayCount,
+        );
+        return originalDate && getOverrideKey(state, { originalDate });
+    };
+    return { state: correctedState, findCounterpartKey };
+}
+
+function applyLinks(state, links, applyTo, lastPastDate) {
+    if (applyTo === 'all') {
+        return changeAllLinks(state, links);
+    }
+    const hasUpcoming =
+        isOpenIrregular(state.record, lastPastDate) ||
+        splitOccurrences(state, lastPastDate).nextDate;
+    if (!hasUpcoming) {
+        throw new EditError('noUpcomingOccurrence');
+    }
+    return changeFutureLinks(state, links, lastPastDate);
 }
 
 /**
- * Tells which removals to offer: "Stop from now on" needs both a past and an upcoming occurrence.
- *
- * @returns {{hasPast: boolean, hasUpcoming: boolean}}
+ * @param {object} records
+ * @param {SeriesUpdate} input
+ * @param {import('./changeSet').EditContext} context
+ * @returns {import('./seriesMoves').Revision}
+ * @throws {EditError}
  */
-export function getSeriesStatus(records, seriesId, { today }) {
-    const state = readSeriesState(records, seriesId);
-    return {
-        hasPast: listPastOccurrences(state, today).length > 0,
-        hasUpcoming:
-            isOpenIrregular(state.record, today) ||
-            listAllOccurrences(state, today).some(
-                ({ date, isSkipped }) => date > today && !isSkipped,
-            ),
-    };
+export function reviseSeries(records, input, { today, createId }) {
+    const { applyTo } = input;
+    const lastPastDate = applyTo === 'today' ? addDays(today, -1) : today;
+    const storedState = readSeriesState(records, input.id);
+    const { record } = storedState;
+    const links = mergeLinks(records, record, input.links);
+    const { nextDate, amountDate } = findEditorDates(storedState, today);
+    const labelFields = pickLabelFields(input, getSeriesType(record) === 'income');
+    const labeledState = setRecordFields(storedState, labelFields);
+
+    const isScheduleChanged = input.schedule !== undefined || input.end !== undefined;
+    const { state: scheduledState, findCounterpartKey } = applySchedule(
+        isScheduleChanged ? removeUnusedChildren(labeledState) : labeledState,
+        input,
+        { nextDate, lastPastDate, today },
+    );
+    let state = applyAmounts(scheduledState, input, { shownDate: amountDate, lastPastDate });
+    state = applyPayments(state, input, createId);
+    if (isScheduleChanged) {
+        checkHasDate(state);
+        state = removeUnusedChildren(state);
+    }
+    if (applyTo !== 'all') {
+        state = keepOutOfOrderPayments(storedState, state, lastPastDate);
+    }
+    state = links ? applyLinks(state, links, applyTo, lastPastDate) : state;
+    return { storedState, state, findCounterpartKey };
 }
 
-/** "Stop from now on": keeps the past of the series `id` and removes every later occurrence. */
+/** Applies a SeriesUpdate. @throws {EditError} */
+export function updateSeries(records, input, context) {
+    const revision = reviseSeries(records, input, context);
+    return createRevisionChangeSet(records, revision, input.includedAccountIds, context.today);
+}
+
+/** "Stop from now on": keeps the past of the series `id` and removes what is upcoming. */
 export function endSeries(records, { id }, { today }) {
     const state = readSeriesState(records, id);
-    return writeSeriesState(state, stopSeries(state, today));
+    return createSeriesChangeSet(state, stopSeries(state, today));
 }
 
 /** Deletes the series `id` with its history: segments, overrides and irregular pay. */
 export function deleteSeries(records, { id }) {
-    const state = readSeriesState(records, id);
-    const table = getSeriesType(state.record) === 'income' ? 'incomeSources' : 'expenses';
-    // This stores an end date that so far only follows from the series being deleted.
-    const relatedSeries = createUpserts(table, listRelatedSeries(records[table], state.record));
-    return mergeChangeSets(writeSeriesState(state, null), relatedSeries);
+    return createSeriesChangeSet(readSeriesState(records, id), null);
 }

@@ -1,146 +1,185 @@
-/** Applies the schedule of the editor to a series state. */
-import { listScheduledDates } from '../forecast';
-import {
-    addDays,
-    addMonths,
-    countDaysBetween,
-    DAYS_PER_WEEK,
-    getLatestDate,
-    getMonthStartDate,
-    MIN_DATE,
-    MONTHS_PER_YEAR,
-} from '../utils/calendar';
+/** Changes the schedule of a series from its next occurrence on, or stops it. */
+import { listScheduledDates, MAX_SHIFT_DAY_COUNT, shiftDate } from '../forecast';
+import { addDays, getEarliestDate, getLatestDate } from '../utils/calendar';
 import { EditError } from './EditError';
-import {
-    findDateAfter,
-    hasSamePast,
-    hasScheduledDate,
-    listPastOccurrences,
-    listPastSchedules,
-    splitScheduledDates,
-    stopSeries,
-} from './seriesHistory';
-import { listAllOccurrences } from './seriesState';
+import { pickSchedule } from './schemas';
+import { hasSamePast, splitOccurrences } from './seriesPast';
+import { listSchedules, removeUnusedChildren, setRecordFields } from './seriesState';
+import { toScheduledStartDate } from './shownDates';
 
-const MEAN_MONTH_LENGTH = 365.25 / MONTHS_PER_YEAR;
-const RECURRENCE_FIELDS = ['frequency', 'dayA', 'dayB', 'intervalCount', 'weekendShift'];
+/** The values of the schedule fields that a frequency does not use. */
+export const UNUSED_SCHEDULE_FIELDS = {
+    dayA: null,
+    dayB: null,
+    weekdayOrdinal: null,
+    weekday: null,
+    intervalCount: 1,
+    months: null,
+};
 
-function setSchedules(state, schedule, previousSchedules) {
-    const record = { ...state.record, ...schedule };
-    // An early date that the new schedule also has stays one occurrence.
+export function hasScheduledDate(schedule, date) {
+    return listScheduledDates(schedule, { fromDate: date, toDate: date }).length > 0;
+}
+
+/** Returns the first scheduled date of `schedule` that is `date` or later, if there is one. */
+export function findDateFrom(schedule, date) {
+    return listScheduledDates(schedule, { fromDate: date, limit: 1 })[0];
+}
+
+/** A payment out of order that `schedule` also has stays one occurrence. */
+export function setSchedules(state, schedule, previousSchedules) {
     const distinctSchedules = previousSchedules.filter(
         ({ frequency, anchorDate }) =>
-            frequency !== 'once' || !hasScheduledDate(record, anchorDate),
+            frequency !== 'once' || !hasScheduledDate({ ...state.record, ...schedule }, anchorDate),
     );
-    return { ...state, record: { ...record, previousSchedules: distinctSchedules } };
+    return setRecordFields(state, { ...schedule, previousSchedules: distinctSchedules });
 }
 
-export function setEndDate(state, endDate) {
-    return setSchedules(state, { endDate }, state.record.previousSchedules);
+function endSchedule(schedule, lastDate) {
+    const endDate = getEarliestDate([schedule.endDate ?? lastDate, lastDate]);
+    return { ...pickSchedule(schedule), endDate };
 }
 
-/** Returns the anchor that keeps the phase of `schedule` and starts it nearest to `firstDate`. */
-function findBackdatedAnchor(schedule, firstDate) {
-    const { frequency, anchorDate, intervalCount } = schedule;
-    const dayCount = countDaysBetween(firstDate, anchorDate);
-    if (frequency === 'once' || dayCount <= 0) {
-        return anchorDate;
-    }
-    if (frequency === 'weekly' || frequency === 'biweekly') {
-        const dayStep = DAYS_PER_WEEK * (frequency === 'weekly' ? intervalCount : 2);
-        return addDays(anchorDate, -Math.round(dayCount / dayStep) * dayStep);
-    }
-    if (frequency === 'semimonthly') {
-        const searchDate = addDays(firstDate, -DAYS_PER_WEEK);
-        return findDateAfter({ ...schedule, anchorDate: searchDate, endDate: null }, searchDate);
-    }
-    const monthStep = frequency === 'yearly' ? MONTHS_PER_YEAR : intervalCount;
-    const monthCount = Math.round(dayCount / (monthStep * MEAN_MONTH_LENGTH)) * monthStep;
-    const backdatedDate = addMonths(anchorDate, -monthCount);
-    // A monthly schedule takes its day from `dayA`, which can precede the day of the anchor.
-    return frequency === 'monthly' && monthCount > 0
-        ? getMonthStartDate(backdatedDate)
-        : backdatedDate;
-}
-
-/** Checks whether `schedule` is the schedule of `record` started at another of its own dates. */
-function isSameRecurrence(record, schedule) {
-    return (
-        RECURRENCE_FIELDS.every((field) => record[field] === schedule[field]) &&
-        hasScheduledDate({ ...record, endDate: null }, schedule.anchorDate)
+/** Irregular pay counts up to its schedule's end, so that end covers all the pay of `state`. */
+function endIrregularSchedule(state, schedule, lastPastDate) {
+    return endSchedule(
+        schedule,
+        getLatestDate([lastPastDate, ...state.irregularPays.map((pay) => pay.date)]),
     );
+}
+
+/** Lists the irregular schedules of `state`, ended so that their pay remains. */
+export function listEndedIrregularSchedules(state, lastPastDate) {
+    return listSchedules(state.record)
+        .filter(({ frequency }) => frequency === 'irregular' && state.irregularPays.length > 0)
+        .map((schedule) => endIrregularSchedule(state, schedule, lastPastDate));
+}
+
+/** Each payment after `lastDate` that is past becomes a schedule, which preserves its key. */
+function listOutOfOrderSchedules(state, past, lastDate) {
+    return past
+        .filter(({ isIrregular, scheduledDate }) => !isIrregular && scheduledDate > lastDate)
+        .map(({ scheduledDate }) => ({
+            ...pickSchedule(
+                listSchedules(state.record).find((each) => hasScheduledDate(each, scheduledDate)),
+            ),
+            ...UNUSED_SCHEDULE_FIELDS,
+            frequency: 'once',
+            anchorDate: scheduledDate,
+            endDate: scheduledDate,
+        }));
+}
+
+function endSchedules(state, schedules, lastDate, lastPastDate) {
+    return schedules
+        .map((schedule) =>
+            schedule.frequency === 'irregular'
+                ? endIrregularSchedule(state, schedule, lastPastDate)
+                : endSchedule(schedule, lastDate),
+        )
+        .filter(
+            ({ frequency, anchorDate, endDate }) =>
+                frequency === 'irregular' || anchorDate <= endDate,
+        );
+}
+
+/** Returns `state` with its past and nothing upcoming. It keeps its schedule, so it can resume. */
+export function stopSeries(storedState, lastPastDate) {
+    const { record } = storedState;
+    const { past, boundaryDate } = splitOccurrences(storedState, lastPastDate);
+    const irregularPays = storedState.irregularPays.filter(({ id }) =>
+        past.some(({ key }) => key === id),
+    );
+    const state = { ...storedState, irregularPays };
+    const firstRemovedDate = findDateFrom(record, addDays(boundaryDate, 1));
+    const lastDates = [getLatestDate([lastPastDate, boundaryDate])].concat(
+        firstRemovedDate ? addDays(firstRemovedDate, -1) : [],
+    );
+    const { endDate } =
+        record.frequency === 'irregular'
+            ? endIrregularSchedule(state, record, lastPastDate)
+            : endSchedule(record, getEarliestDate(lastDates));
+    const previousSchedules = [
+        ...endSchedules(state, record.previousSchedules, boundaryDate, lastPastDate),
+        ...listOutOfOrderSchedules(state, past, boundaryDate),
+    ];
+    return removeUnusedChildren(setRecordFields(state, { endDate, previousSchedules }));
 }
 
 /**
- * Replaces every schedule of `state` with `schedule`, extended back to where its past begins. If
- * only the first date differs, extending would undo the edit, so `schedule` starts as given.
+ * Returns the last scheduled date that stays with the stored schedules. That is the last past one,
+ * or an upcoming one that the shift of `schedule` would move into the past.
  */
-export function replaceAllSchedules(state, schedule, today) {
-    if (schedule.frequency === 'irregular') {
-        return setSchedules(state, { ...schedule, anchorDate: today }, []);
+function findLastKeptDate(state, schedule, boundaryDate, lastPastDate) {
+    const range = {
+        fromDate: addDays(boundaryDate, 1),
+        toDate: addDays(lastPastDate, MAX_SHIFT_DAY_COUNT),
+    };
+    const shiftedDates = listSchedules(state.record)
+        .flatMap((storedSchedule) => listScheduledDates(storedSchedule, range))
+        .filter(
+            (date) => hasScheduledDate(schedule, date) && shiftDate(schedule, date) <= lastPastDate,
+        );
+    return getLatestDate([boundaryDate, ...shiftedDates]);
+}
+
+/** Returns null when `schedule` leaves nothing upcoming. */
+function continueWithSchedule(state, schedule, lastPastDate) {
+    const { past, boundaryDate } = splitOccurrences(state, lastPastDate);
+    const isIrregular = schedule.frequency === 'irregular';
+    const lastDate = findLastKeptDate(state, schedule, boundaryDate, lastPastDate);
+    const firstDate = getLatestDate([
+        addDays(lastDate, 1),
+        toScheduledStartDate(schedule, addDays(lastPastDate, 1)),
+    ]);
+    const anchorDate = isIrregular ? schedule.anchorDate : findDateFrom(schedule, firstDate);
+    if (!anchorDate) {
+        return null;
     }
-    const anchorDate =
-        listPastOccurrences(state, today).length > 0 && !isSameRecurrence(state.record, schedule)
-            ? findBackdatedAnchor(schedule, listAllOccurrences(state)[0].scheduledDate)
-            : schedule.anchorDate;
-    return setSchedules(
-        state,
-        { ...schedule, anchorDate: anchorDate < MIN_DATE ? schedule.anchorDate : anchorDate },
-        [],
-    );
+    const previousSchedules = [
+        ...endSchedules(state, listSchedules(state.record), lastDate, lastPastDate),
+        ...listOutOfOrderSchedules(state, past, lastDate),
+    ];
+    return setSchedules(state, { ...schedule, anchorDate }, previousSchedules);
 }
 
 /**
- * Returns the first date of `schedule` that does not reach into the past of `state`. It is `today`
- * or earlier only for an occurrence that a weekend shift or an override still keeps in the future.
- */
-function findUpcomingAnchor(state, schedule, today) {
-    const { boundaryDate, upcomingDates } = splitScheduledDates(state, today);
-    const elapsedDates = listScheduledDates(schedule, { fromDate: MIN_DATE, toDate: today });
-    return (
-        elapsedDates.find((date) => upcomingDates.includes(date)) ??
-        findDateAfter(schedule, getLatestDate([today, boundaryDate]))
-    );
-}
-
-/** Checks whether `state` consists of one one-time occurrence, which is past. */
-function isPastOneTimeSeries(state, today) {
-    const { frequency, previousSchedules } = state.record;
-    return (
-        frequency === 'once' &&
-        previousSchedules.length === 0 &&
-        listPastOccurrences(state, today).length > 0
-    );
-}
-
-/**
- * Moves the past of `state` into `previousSchedules` and continues with `schedule`.
+ * Moves the past of `state` into `previousSchedules`, and continues with the dates of `schedule`
+ * that the app shows after `lastPastDate`.
  *
  * @throws {EditError} noUpcomingOccurrence
  */
-export function replaceFutureSchedule(state, schedule, today) {
-    const anchorDate =
-        schedule.frequency === 'irregular' ? today : findUpcomingAnchor(state, schedule, today);
+export function replaceFutureSchedule(state, schedule, lastPastDate) {
     // A new date for a past one-time item is a correction; continuing it would add a payment.
-    if (!anchorDate || (schedule.frequency === 'once' && isPastOneTimeSeries(state, today))) {
+    const isCorrection =
+        [state.record, schedule].every(({ frequency }) => frequency === 'once') &&
+        splitOccurrences(state, lastPastDate).nextDate === undefined;
+    const nextState = isCorrection ? null : continueWithSchedule(state, schedule, lastPastDate);
+    if (!nextState) {
         throw new EditError('noUpcomingOccurrence');
     }
-    return setSchedules(state, { ...schedule, anchorDate }, listPastSchedules(state, today));
+    return nextState;
 }
 
 /**
- * Applies `schedule.endDate` without removing past occurrences, and without adding the ones that
- * fell between a stop and today.
+ * Applies `endDate` without removing past occurrences, and without adding the ones that fell
+ * between a stop and `lastPastDate`.
  *
  * @throws {EditError} noUpcomingOccurrence
  */
-export function changeFutureEndDate(state, schedule, today) {
-    const nextState = setEndDate(state, schedule.endDate);
-    if (schedule.frequency === 'irregular' || hasSamePast(state, nextState, today)) {
-        return nextState;
+export function changeFutureEndDate(state, endDate, lastPastDate) {
+    const { record } = state;
+    const endedState = setSchedules(state, { endDate }, record.previousSchedules);
+    if (record.frequency === 'irregular' || hasSamePast(state, endedState, lastPastDate)) {
+        return endedState;
     }
-    const isRunning = splitScheduledDates(state, today).upcomingDates.length > 0;
-    return isRunning && !findUpcomingAnchor(state, schedule, today)
-        ? stopSeries(state, today)
-        : replaceFutureSchedule(state, schedule, today);
+    const nextState = continueWithSchedule(
+        state,
+        { ...pickSchedule(record), endDate },
+        lastPastDate,
+    );
+    if (!nextState && splitOccurrences(state, lastPastDate).nextDate === undefined) {
+        throw new EditError('noUpcomingOccurrence');
+    }
+    return nextState ?? stopSeries(state, lastPastDate);
 }

@@ -1,160 +1,145 @@
-/**
- * The values of the series editor.
- *
- * @typedef {object} SeriesValues
- * @property {string} [id]
- * @property {boolean} [isExisting] Makes a save fail if the series has been deleted meanwhile.
- * @property {string} accountId The source account of a transfer.
- * @property {'income'|'bill'|'allocation'|'transfer'} type
- * @property {string} name
- * @property {number|null} amount The amount at `nextDate`; null for irregular income.
- * @property {string} frequency
- * @property {string|null} nextDate A scheduled date, before any shift; null for irregular income.
- * @property {number|null} [dayA] For a monthly series, null selects the day of `nextDate`.
- * @property {number|null} [dayB]
- * @property {number} [intervalCount]
- * @property {'none'|'before'|'after'} [weekendShift]
- * @property {string|null} [endDate]
- * @property {boolean} [startsPayCycle]
- * @property {string|null} [goalId]
- * @property {string|null} [toAccountId]
- * @property {{effectiveFrom: string, amount: number}[]} [adjustments] Every amount after the first.
- * @property {{id?: string, date: string, amount: number}[]} [irregularPays] Past and future pay.
- */
-import { listScheduledDates } from '../forecast';
-import { getDayOfMonth } from '../utils/calendar';
+/** What the lists and the editor show of a series. */
+import { getAmountStep } from '../forecast';
+import { addDays, getLatestDate, MAX_DATE } from '../utils/calendar';
 import { sortByField } from '../utils/collections';
-import { EditError } from './EditError';
-import { findRecord, getSeriesType, requireRecord } from './recordQueries';
-import { hasScheduledDate, splitScheduledDates } from './seriesHistory';
-import { readSeriesState, removeUnusedChildren } from './seriesState';
-
-export const DEFAULT_SERIES_VALUES = {
-    amount: null,
-    nextDate: null,
-    dayA: null,
-    dayB: null,
-    intervalCount: 1,
-    weekendShift: 'none',
-    endDate: null,
-    startsPayCycle: true,
-    goalId: null,
-    toAccountId: null,
-    adjustments: [],
-    irregularPays: [],
-};
-
-/** Returns the amount that ascending `segments` give to `date`. */
-export function getAmountOnDate(segments, date) {
-    const segment = segments.filter(({ effectiveFrom }) => effectiveFrom <= date).pop();
-    return (segment ?? segments[0])?.amount ?? null;
-}
+import { getSeriesType, isOpenIrregular, listOpenGoals, listSeries } from './recordQueries';
+import { pickSchedule } from './schemas';
+import { isIncreaseSegment } from './seriesAmounts';
+import {
+    BEFORE_FIRST_DATE,
+    isEarly,
+    isPast,
+    listNamedOccurrences,
+    splitOccurrences,
+} from './seriesPast';
+import { findDateFrom, hasScheduledDate } from './seriesSchedule';
+import { readOccurrences, readSeriesState, readSeriesStates } from './seriesState';
+import { getShownEndDate, getShownStartDate, toScheduledStartDate } from './shownDates';
 
 /**
- * Returns the schedule that starts at `values.nextDate`, with defaults in the fields that its
- * frequency does not use. The editor passes it to `listScheduledDates` to preview dates.
+ * @typedef {object} SeriesSummary
+ * @property {object|null} next The first SeriesOccurrence that is neither past nor skipped.
+ * @property {object[]} postponed Those that have been due, and were moved to after today.
+ * @property {number|null} amount The amount of `next`, or else of the last payment.
+ * @property {boolean} isEnded Irregular income has not ended just because no pay is entered.
+ * @property {boolean} hasPast
+ * @property {{count: number, total: number}|null} remaining For a repeating series with an end.
  */
-export function createSchedule(values) {
-    const { frequency, nextDate, dayA, dayB, intervalCount, weekendShift, endDate } = values;
-    const hasInterval = frequency === 'weekly' || frequency === 'monthly';
-    const hasDays = frequency === 'monthly' || frequency === 'semimonthly';
-    const isIrregular = frequency === 'irregular';
+
+function summarizeState(state, today) {
+    const { record } = state;
+    const reader = readOccurrences(state);
+    const isUpcoming = (occurrence) => !occurrence.isSkipped && !isPast(state, occurrence, today);
+    const next = reader.findAfter(today, isUpcoming) ?? null;
+    const namedPast = listNamedOccurrences(state, reader).filter(
+        (occurrence) => !occurrence.isSkipped && occurrence.date > today && !isUpcoming(occurrence),
+    );
+    const early = namedPast.filter((occurrence) => isEarly(state, occurrence));
+    const postponed = namedPast.filter((occurrence) => !early.includes(occurrence));
+    const isIrregular = record.frequency === 'irregular';
+    const findLastPayment = () =>
+        [...reader.listBetween(BEFORE_FIRST_DATE, today), ...sortByField(namedPast, 'date')]
+            .filter(({ isSkipped }) => !isSkipped)
+            .pop();
+    const sumRemaining = () =>
+        early.reduce(
+            ({ count, total }, { amount }) => ({ count: count - 1, total: total - amount }),
+            reader.sumBetween(addDays(today, 1), MAX_DATE),
+        );
+    const hasEnd = record.endDate !== null && !isIrregular && record.frequency !== 'once';
     return {
-        frequency,
-        anchorDate: isIrregular ? null : nextDate,
-        dayA: hasDays ? (dayA ?? getDayOfMonth(nextDate)) : null,
-        dayB: frequency === 'semimonthly' ? dayB : null,
-        intervalCount: hasInterval ? (intervalCount ?? 1) : 1,
-        weekendShift: isIrregular ? 'none' : (weekendShift ?? 'none'),
-        endDate: frequency === 'once' ? null : (endDate ?? null),
+        next,
+        postponed,
+        amount: (next ?? (isIrregular ? null : findLastPayment()))?.amount ?? null,
+        isEnded: !next && postponed.length === 0 && !isOpenIrregular(record, today),
+        hasPast: namedPast.length > 0 || reader.sumBetween(BEFORE_FIRST_DATE, today).count > 0,
+        remaining: hasEnd ? sumRemaining() : null,
     };
 }
 
-/** Returns the fields of a record that decide which balances and goals the series affects. */
-export function createLinkFields({ type, accountId, goalId, toAccountId }) {
-    if (type === 'income') {
-        return { accountId };
-    }
-    return type === 'transfer'
-        ? { accountId, type, goalId: null, toAccountId }
-        : { accountId, type, goalId, toAccountId: null };
-}
-
-/** Returns the current schedule's next date that is not skipped, or its last date if it has ended. */
-function findNextDate(state, today) {
-    const { record, overrides } = state;
-    const isSkipped = (date) =>
-        overrides.some(({ originalDate, skipped }) => skipped && originalDate === date);
-    const { upcomingDates } = splitScheduledDates(state, today);
-    const currentDates = upcomingDates.filter((date) => hasScheduledDate(record, date));
-    const pastRange = { fromDate: record.anchorDate, toDate: record.endDate ?? today };
-    return (
-        currentDates.find((date) => !isSkipped(date)) ??
-        currentDates[0] ??
-        listScheduledDates(record, pastRange).pop() ??
-        record.anchorDate
+/** @returns {Object<string, SeriesSummary>} By series id, for `seriesIds` or for every series. */
+export function summarizeSeries(records, { today, seriesIds }) {
+    const seriesRecords = listSeries(records).filter(({ id }) => seriesIds?.includes(id) ?? true);
+    return Object.fromEntries(
+        readSeriesStates(records, seriesRecords).map((state) => [
+            state.record.id,
+            summarizeState(state, today),
+        ]),
     );
 }
 
 /**
- * Returns the editor's initial values for a stored series. An ended series has its last date as
- * `nextDate`; removing its `endDate` resumes it with the first date after today.
+ * Returns the scheduled dates that the editor stands on. `nextDate` is the current schedule's first
+ * upcoming date or, when it has none, the date on which it would resume. `amountDate` is the same,
+ * or the last past date when nothing is upcoming.
+ */
+export function findEditorDates(state, today) {
+    const { record } = state;
+    const next = readOccurrences(state).findAfter(
+        today,
+        (occurrence) =>
+            !occurrence.isSkipped &&
+            !occurrence.isIrregular &&
+            !isPast(state, occurrence, today) &&
+            hasScheduledDate(record, occurrence.scheduledDate),
+    );
+    if (next) {
+        return { nextDate: next.scheduledDate, amountDate: next.scheduledDate };
+    }
+    const { boundaryDate } = splitOccurrences(state, today);
+    const firstDate = getLatestDate([
+        addDays(boundaryDate, 1),
+        toScheduledStartDate(record, addDays(today, 1)),
+    ]);
+    const nextDate = findDateFrom({ ...record, endDate: null }, firstDate) ?? record.anchorDate;
+    return { nextDate, amountDate: boundaryDate };
+}
+
+function listAmountChanges({ record, segments }) {
+    return segments
+        .map(({ effectiveFrom, amount, yearlyIncreasePct }, index) => ({
+            effectiveFrom,
+            date: getShownStartDate(record, effectiveFrom),
+            amount,
+            yearlyIncreasePct,
+            isIncrease: isIncreaseSegment(segments, index),
+        }))
+        .slice(1);
+}
+
+/**
+ * Returns the editor's initial values for a stored series.
  *
- * @returns {SeriesValues}
+ * - `schedule` has no `endDate`, and its `anchorDate` is the `nextDate` of findEditorDates.
+ * - `amountChanges` are the segments after the first, identified by `effectiveFrom` and shown on
+ *   `date`. `isIncrease` marks one that only starts a yearly increase, first on `date`.
+ * - `payments` are the irregular ones, which remain when the series gets a schedule.
+ *
  * @throws {EditError} seriesNotFound
  */
 export function getSeriesValues(records, seriesId, { today }) {
-    const state = removeUnusedChildren(readSeriesState(records, seriesId));
+    const state = readSeriesState(records, seriesId);
     const { record } = state;
     const isIrregular = record.frequency === 'irregular';
-    const nextDate = isIrregular ? null : findNextDate(state, today);
-    const segments = isIrregular ? [] : state.segments;
+    const { nextDate, amountDate } = findEditorDates(state, today);
+    const { endDate, ...schedule } = pickSchedule(record);
+    const { findByKey } = readOccurrences(state);
     return {
         id: record.id,
-        isExisting: true,
-        accountId: record.accountId,
         type: getSeriesType(record),
-        name: record.name,
-        amount: getAmountOnDate(segments, nextDate),
-        frequency: record.frequency,
-        nextDate,
-        dayA: record.dayA,
-        dayB: record.dayB,
-        intervalCount: record.intervalCount,
-        weekendShift: record.weekendShift,
-        endDate: record.endDate,
-        startsPayCycle: record.startsPayCycle ?? true,
-        goalId: findRecord(records, 'savingsGoals', record.goalId)?.id ?? null,
+        accountId: record.accountId,
+        goalId: listOpenGoals(records).find(({ id }) => id === record.goalId)?.id ?? null,
         toAccountId: record.toAccountId ?? null,
-        adjustments: segments
-            .slice(1)
-            .map(({ effectiveFrom, amount }) => ({ effectiveFrom, amount })),
-        irregularPays: sortByField(state.irregularPays, 'date').map(({ id, date, amount }) => ({
-            id,
-            date,
-            amount,
-        })),
+        name: record.name,
+        icon: record.icon,
+        startsPayCycle: record.startsPayCycle ?? false,
+        isEverydaySpending: record.isEverydaySpending ?? false,
+        schedule: { ...schedule, anchorDate: isIrregular ? null : nextDate },
+        end: endDate && { date: getShownEndDate(record) },
+        amount: isIrregular ? null : getAmountStep(state.segments, amountDate).amount,
+        amountChanges: isIrregular ? [] : listAmountChanges(state),
+        payments: sortByField(state.irregularPays, 'date')
+            .filter(({ id }) => findByKey(id))
+            .map(({ id, date, amount }) => ({ id, date, amount })),
     };
-}
-
-/** @throws {EditError} When `values` links accounts or a goal that cannot be linked. */
-export function checkSeriesLinks(records, values) {
-    const { accountId, type, goalId, toAccountId } = createLinkFields(values);
-    const account = requireRecord(records, 'accounts', accountId);
-    if (goalId && requireRecord(records, 'savingsGoals', goalId).accountId !== accountId) {
-        throw new EditError('goalInOtherAccount');
-    }
-    if (type !== 'transfer') {
-        return;
-    }
-    if (toAccountId === null || toAccountId === accountId) {
-        throw new EditError('destinationRequired');
-    }
-    const destination = requireRecord(records, 'accounts', toAccountId);
-    if (destination.currency !== account.currency) {
-        throw new EditError('transferCurrencyMismatch', {
-            fromCurrency: account.currency,
-            toCurrency: destination.currency,
-        });
-    }
 }

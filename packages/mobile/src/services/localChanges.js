@@ -1,5 +1,4 @@
 import { RECORD_SCHEMAS } from '../records/schemas';
-import { upgradeRecord } from '../records/upgrade';
 import { indexByKey } from './sync/conflicts/references';
 import {
     BULK_EDIT_NUMBER,
@@ -45,7 +44,7 @@ export async function writeLocalChanges(queries, { upserts, deletions, startsGen
         ...upserts.map(({ table, record }) => ({
             table,
             id: record.id,
-            record: RECORD_SCHEMAS[table].parse(upgradeRecord(table, { ...record, updatedAt: 0 })),
+            record: RECORD_SCHEMAS[table].parse({ ...record, updatedAt: 0 }),
         })),
     ];
     const clockOffsetMs = (await queries.readSyncState())?.clockOffsetMs ?? 0;

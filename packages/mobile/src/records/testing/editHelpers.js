@@ -2,8 +2,8 @@ import { expect } from '@jest/globals';
 
 import { listSeriesOccurrences, projectDailyBalances } from '../../forecast';
 import { applyChangeSet } from '../changeSet';
+import { saveReconciliation } from '../reconciliationEdits';
 import { RECORD_SCHEMAS } from '../schemas';
-import { upgradeRecord } from '../upgrade';
 
 let idCount = 0;
 
@@ -19,7 +19,7 @@ export function createContext(today) {
 export function applyEdit(records, edit, input, today) {
     const { upserts, deletions } = edit(records, input, createContext(today));
     const validatedUpserts = upserts.map(({ table, record }) => {
-        const stampedRecord = upgradeRecord(table, { ...record, updatedAt: 1 });
+        const stampedRecord = { ...record, updatedAt: 1 };
         expect(RECORD_SCHEMAS[table].parse(stampedRecord)).toEqual(stampedRecord);
         return { table, record: stampedRecord };
     });
@@ -42,6 +42,12 @@ export function getErrorCode(records, edit, input, today) {
 export function getBalance(records, date, accountId = 'personal') {
     const query = { accountIds: [accountId], fromDate: date, toDate: date };
     return projectDailyBalances(records, query)[0];
+}
+
+/** Saves a balance update of the account 'personal', or of `input.accountId`. */
+export function updateBalance(records, today, reportedBalance, input) {
+    const fullInput = { accountId: 'personal', reportedBalance, ...input };
+    return applyEdit(records, saveReconciliation, fullInput, today);
 }
 
 /** Lists the unskipped occurrences of a series in 2027 up to `toDate`, as "MM-DD amount". */

@@ -3,8 +3,9 @@ import {
     buildExpenseTables,
     buildOverride,
     buildRecords,
+    buildSchedule,
 } from '../../../testing/recordFactories';
-import { getSeriesValues, previewSeriesSave, saveSeries } from '../index';
+import { listApplyToChoices, updateSeries } from '../index';
 import { applyEdit, createContext } from './editHelpers';
 
 export const TODAY = '2027-03-20';
@@ -17,14 +18,20 @@ export const ACCOUNTS = {
     ],
 };
 export const PAID_RENT = ['01-01 900', '02-01 900', '03-01 900'];
+
+/** The `schedule` of an edit: monthly on the day of `anchorDate`, unless `fields` say otherwise. */
+export function buildInputSchedule(anchorDate, fields) {
+    const { endDate, ...schedule } = buildSchedule({ anchorDate, ...fields });
+    return schedule;
+}
+
 export const NEW_BILL = {
     id: 'gym',
     accountId: 'personal',
     type: 'bill',
     name: ' Gym ',
     amount: 40,
-    frequency: 'monthly',
-    nextDate: '2027-03-25',
+    schedule: buildInputSchedule('2027-03-25'),
 };
 
 /** Rent of 900 on the first of each month from January. */
@@ -36,14 +43,10 @@ export function buildMove(originalDate, newDate) {
     return { overrides: [buildOverride({ originalDate, newDate })] };
 }
 
-function createInput(records, fields, today) {
-    return { ...getSeriesValues(records, fields.id ?? 'rent', { today }), ...fields };
+export function editSeries(records, input, today = TODAY) {
+    return applyEdit(records, updateSeries, { id: 'rent', ...input }, today);
 }
 
-export function editSeries(records, fields, today = TODAY) {
-    return applyEdit(records, saveSeries, createInput(records, fields, today), today);
-}
-
-export function previewEdit(records, fields, today = TODAY) {
-    return previewSeriesSave(records, createInput(records, fields, today), createContext(today));
+export function listChoices(records, input, today = TODAY) {
+    return listApplyToChoices(records, { id: 'rent', ...input }, createContext(today));
 }

@@ -1,0 +1,87 @@
+/** "All, including past" for a schedule: replaces every date of a series. */
+import isEqual from 'fast-deep-equal';
+
+import { listScheduledDates } from '../forecast';
+import {
+    addDays,
+    addMonths,
+    countDaysBetween,
+    DAYS_PER_WEEK,
+    getEarliestDate,
+    getMonthStartDate,
+    MIN_DATE,
+    MONTHS_PER_YEAR,
+} from '../utils/calendar';
+import { pickSchedule } from './schemas';
+import { splitOccurrences } from './seriesPast';
+import {
+    findDateFrom,
+    hasScheduledDate,
+    listEndedIrregularSchedules,
+    setSchedules,
+} from './seriesSchedule';
+
+const SHORTEST_MONTH_LENGTH = 28;
+
+/** Returns an anchor on or before `date` that keeps the phase of `schedule`. */
+function rewindAnchor({ frequency, anchorDate, intervalCount }, date) {
+    const dayCount = Math.max(countDaysBetween(date, anchorDate), 0);
+    const dayStep = {
+        daily: intervalCount,
+        weekly: intervalCount * DAYS_PER_WEEK,
+        biweekly: 2 * DAYS_PER_WEEK,
+    }[frequency];
+    if (dayStep) {
+        return addDays(anchorDate, -Math.ceil(dayCount / dayStep) * dayStep);
+    }
+    const monthStep = frequency === 'yearly' ? MONTHS_PER_YEAR : intervalCount;
+    const monthCount = Math.ceil(dayCount / SHORTEST_MONTH_LENGTH / monthStep) * monthStep;
+    const rewoundDate = addMonths(anchorDate, -monthCount);
+    // Only a yearly schedule takes its day from the anchor.
+    return frequency === 'yearly' ? rewoundDate : getMonthStartDate(rewoundDate);
+}
+
+/**
+ * Returns the date of `schedule` that takes the place of the stored `scheduledDate`: the nearest
+ * one, after the same delay that the user gave the next date. It is undefined when there is none.
+ */
+export function findCounterpartDate(schedule, scheduledDate, delayDayCount) {
+    const date = addDays(scheduledDate, delayDayCount);
+    const getDistance = (otherDate) => Math.abs(countDaysBetween(date, otherDate));
+    const earlierDate = listScheduledDates(schedule, { fromDate: MIN_DATE, toDate: date }).pop();
+    return [earlierDate, findDateFrom(schedule, date)]
+        .filter(Boolean)
+        .sort((left, right) => getDistance(left) - getDistance(right))[0];
+}
+
+/** Checks whether `schedule` is the schedule of `record` started at another of its own dates. */
+function isSameRecurrence(record, schedule) {
+    const { anchorDate, endDate } = schedule;
+    return (
+        isEqual({ ...pickSchedule(record), anchorDate, endDate }, schedule) &&
+        hasScheduledDate({ ...record, endDate: null }, anchorDate)
+    );
+}
+
+/**
+ * Replaces every schedule of `state` with `schedule`, extended back to where its past begins. If
+ * only the first date differs, extending would undo the edit, so `schedule` starts as given.
+ */
+export function replaceAllSchedules(state, schedule, delayDayCount, lastPastDate) {
+    const first = splitOccurrences(state, lastPastDate).past.find(
+        ({ isIrregular }) => !isIrregular,
+    );
+    const isExtended =
+        first !== undefined &&
+        !['once', 'irregular'].includes(schedule.frequency) &&
+        !isSameRecurrence(state.record, schedule);
+    let { anchorDate } = schedule;
+    if (isExtended) {
+        const rewound = { ...schedule, anchorDate: rewindAnchor(schedule, first.scheduledDate) };
+        const firstDate = findCounterpartDate(rewound, first.scheduledDate, delayDayCount);
+        anchorDate = getEarliestDate([anchorDate, firstDate ?? anchorDate]);
+    }
+    const previousSchedules =
+        schedule.frequency === 'irregular' ? [] : listEndedIrregularSchedules(state, lastPastDate);
+    return setSchedules(state, { ...schedule, anchorDate }, previousSchedules);
+}
