@@ -10,7 +10,7 @@ import { createAccountOption } from '../../components/createAccountOption';
 import OptionDialog from '../../components/overlays/OptionDialog';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { findLatestCheckpoint } from '../../records';
+import { findLatestStatedBalance } from '../../records';
 import { selectRecords, selectScope, selectScopeAccounts } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
 
@@ -26,9 +26,9 @@ function BalanceActions() {
     const [isChoosingAccount, setIsChoosingAccount] = useState(false);
 
     function describeLastUpdate({ id, startDate }) {
-        const checkpoint = findLatestCheckpoint(records, id, today);
-        return checkpoint
-            ? t('dashboard.lastUpdated', { when: formatRelativeDate(checkpoint.date) })
+        const statedBalance = findLatestStatedBalance(records, id, today);
+        return statedBalance
+            ? t('dashboard.lastUpdated', { when: formatRelativeDate(statedBalance.date) })
             : t('dashboard.startsOn', { date: formatDate(startDate) });
     }
 
