@@ -3,7 +3,6 @@ import { isValidDateString } from '../utils/calendar';
 import { formatCalendarDate } from '../utils/dateFormat';
 import { i18n } from './i18n';
 
-/** The month is spelled out, so the date reads the same way in every region. */
 function formatParam(value) {
     return isValidDateString(value)
         ? formatCalendarDate(value, { locale: i18n.language, style: 'monthDayYear' })

@@ -1,12 +1,21 @@
 import { countDaysBetween } from '../utils/calendar';
 import { formatCalendarDate } from '../utils/dateFormat';
-import { formatCompactMoney, formatMoney, splitMoney } from '../utils/moneyFormat';
+import {
+    formatCompactMoney,
+    formatMoney,
+    formatShortAmount,
+    splitMoney,
+} from '../utils/moneyFormat';
 import { i18n } from './i18n';
 
 export const HIDDEN_AMOUNT = '••••';
 
 /** The style that replaces a yearless one for a date outside the current year. */
 const STYLES_WITH_YEAR = { monthDay: 'monthDayYear', weekdayMonthDay: 'weekdayMonthDayYear' };
+
+function isSameYear(leftDate, rightDate) {
+    return leftDate.slice(0, 4) === rightDate.slice(0, 4);
+}
 
 /**
  * Binds the money and date formats to the user's preferences. Money options are those of
@@ -26,8 +35,7 @@ export function createFormatters({ locale, currency, hideAmounts, today }) {
     }
 
     function formatDate(date, style = 'weekdayMonthDay') {
-        const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-        const resolvedStyle = isCurrentYear ? style : (STYLES_WITH_YEAR[style] ?? style);
+        const resolvedStyle = isSameYear(date, today) ? style : (STYLES_WITH_YEAR[style] ?? style);
         return formatCalendarDate(date, { locale, style: resolvedStyle });
     }
 
@@ -40,6 +48,9 @@ export function createFormatters({ locale, currency, hideAmounts, today }) {
         formatCompactMoney: (amount, options) =>
             getSubstitute(amount) ?? formatCompactMoney(amount, resolveOptions(options)),
 
+        formatShortAmount: (amount, options) =>
+            getSubstitute(amount) ?? formatShortAmount(amount, resolveOptions(options)),
+
         splitMoney(amount, options) {
             const substitute = getSubstitute(amount);
             return substitute === null
@@ -47,10 +58,16 @@ export function createFormatters({ locale, currency, hideAmounts, today }) {
                 : { whole: substitute, fraction: '' };
         },
 
-        /** "Jan 11 – Jan 17", with the year at the end when that is not the current one. */
+        /**
+         * "Jan 11 – Jan 17", or one date for one day. A range across years has both of them, and a
+         * range within another year has it at the end.
+         */
         formatDateRange(fromDate, toDate) {
-            const startText = formatCalendarDate(fromDate, { locale, style: 'monthDay' });
-            return `${startText} – ${formatDate(toDate, 'monthDay')}`;
+            if (fromDate === toDate) {
+                return formatDate(toDate, 'monthDay');
+            }
+            const style = isSameYear(fromDate, toDate) ? 'monthDay' : 'monthDayYear';
+            return `${formatCalendarDate(fromDate, { locale, style })} – ${formatDate(toDate, style)}`;
         },
 
         /** "today", "tomorrow", "in 3 days", "yesterday" or "3 days ago". */

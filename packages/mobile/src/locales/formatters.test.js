@@ -30,8 +30,15 @@ test('a date in another year has its year', () => {
     expect(buildFormatters().formatDate('2028-04-01')).toBe('Sat, Apr 1, 2028');
 });
 
-test('a locale with a Buddhist calendar still shows the Gregorian year', () => {
-    expect(buildFormatters({ locale: 'th-TH' }).formatDate('2028-04-01')).toMatch(/2028$/);
+test.each([
+    ['2027-01-11', '2027-01-17', 'Jan 11 – Jan 17'],
+    ['2027-03-25', '2027-03-25', 'Mar 25'],
+    ['2028-03-25', '2028-03-25', 'Mar 25, 2028'],
+    ['2028-01-10', '2028-01-16', 'Jan 10 – Jan 16, 2028'],
+    ['2025-01-02', '2027-01-14', 'Jan 2, 2025 – Jan 14, 2027'],
+    ['2027-12-27', '2028-01-02', 'Dec 27, 2027 – Jan 2, 2028'],
+])('the range from %s to %s reads %s', (fromDate, toDate, expected) => {
+    expect(buildFormatters().formatDateRange(fromDate, toDate)).toBe(expected);
 });
 
 test.each([

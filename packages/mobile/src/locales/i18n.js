@@ -6,7 +6,7 @@ import { en } from './en';
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-    lng: 'en',
+    lng: 'en-US',
     resources: { en: { translation: en } },
     // React Native renders plain text, so HTML escaping would corrupt names.
     interpolation: { escapeValue: false },

@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { i18n } from '../locales/i18n';
 import { toLocalDateString } from '../utils/calendar';
+import { getTextLocale } from '../utils/dateFormat';
 import { recordsLoaded } from './recordsSlice';
 
 /** State that lasts until the app closes: start-up progress, today's date and the region. */
@@ -54,6 +56,12 @@ export const selectDeviceCurrency = (state) => state.session.currency;
 export function refreshEnvironment() {
     return (dispatch, _getState, { clock, device }) => {
         const today = toLocalDateString(clock.now());
-        dispatch(sessionSlice.actions.environmentRead({ today, ...device.getRegion() }));
+        const region = device.getRegion();
+        // Texts that are built without the store order their dates by `i18n.language`.
+        const textLocale = getTextLocale(region.locale);
+        if (i18n.language !== textLocale) {
+            i18n.changeLanguage(textLocale);
+        }
+        dispatch(sessionSlice.actions.environmentRead({ today, ...region }));
     };
 }

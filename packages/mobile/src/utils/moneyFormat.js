@@ -1,10 +1,17 @@
 import { getCurrencyDecimals } from './currencies';
-import { getCurrencyFormatter, getNumberSymbols } from './moneyLocale';
+import {
+    getCurrencyFormatter,
+    getNumberFormatter,
+    getNumberSymbols,
+    removeBidiMarks,
+} from './moneyLocale';
 
 export { getCurrencySymbol } from './moneyLocale';
 
 const MINUS_SIGN = '\u2212';
 const COMPACT_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
+/** The most characters of formatShortAmount, as in "−9,999". */
+const MAX_SHORT_LENGTH = 6;
 
 /** Splits the magnitude of `amount` by integer arithmetic, which is exact for every safe integer. */
 function splitUnits(amount, currency) {
@@ -12,6 +19,13 @@ function splitUnits(amount, currency) {
     const scale = 10 ** decimals;
     const minorUnits = Math.abs(amount) % scale;
     return { majorUnits: (Math.abs(amount) - minorUnits) / scale, minorUnits, decimals, scale };
+}
+
+/** Returns the magnitude of `amount` in whole units, or null if that would hide it as zero. */
+function roundUnits(amount, currency) {
+    const { majorUnits, minorUnits, scale } = splitUnits(amount, currency);
+    const roundedUnits = majorUnits + Math.round(minorUnits / scale);
+    return roundedUnits === 0 && amount !== 0 ? null : roundedUnits;
 }
 
 function formatSign(amount, showPlus) {
@@ -33,12 +47,11 @@ function localizeDigits(text, locale) {
  * @returns {{whole: string, fraction: string}}
  */
 export function splitMoney(amount, { locale, currency, showPlus = false, wholeUnits = false }) {
-    const { majorUnits, minorUnits, decimals, scale } = splitUnits(amount, currency);
-    if (wholeUnits || decimals === 0) {
-        const roundedUnits = majorUnits + Math.round(minorUnits / scale);
-        const sign = roundedUnits === 0 ? '' : formatSign(amount, showPlus);
+    const { majorUnits, minorUnits, decimals } = splitUnits(amount, currency);
+    const roundedUnits = wholeUnits || decimals === 0 ? roundUnits(amount, currency) : null;
+    if (roundedUnits !== null) {
         const text = getCurrencyFormatter({ locale, currency }, 0).format(roundedUnits);
-        return { whole: sign + text, fraction: '' };
+        return { whole: formatSign(amount, showPlus) + text, fraction: '' };
     }
     // Intl receives only the integer part; the minor units replace the zeros that it appends.
     const text = getCurrencyFormatter({ locale, currency }, decimals).format(majorUnits);
@@ -56,30 +69,53 @@ export function splitMoney(amount, { locale, currency, showPlus = false, wholeUn
  *
  * @param {number} amount
  * @param {{locale: string, currency: string, showPlus?: boolean, wholeUnits?: boolean}} options
- *     `showPlus` prefixes a positive amount with "+"; `wholeUnits` rounds half away from zero.
+ *     `showPlus` prefixes a positive amount with "+"; `wholeUnits` rounds half away from zero,
+ *     except an amount that would then read as zero.
  */
 export function formatMoney(amount, options) {
     const { whole, fraction } = splitMoney(amount, options);
     return whole + fraction;
 }
 
-/** Formats `amount` to three significant digits for a chart axis: "$950", "$3K", "$1.25M". */
-export function formatCompactMoney(amount, { locale, currency }) {
-    const { minorUnits, scale } = splitUnits(amount, currency);
-    const roundedUnits = Number((Math.abs(amount) / scale).toPrecision(3));
-    if (roundedUnits < 1000) {
-        const wholeUnits = minorUnits === 0 || roundedUnits >= 100;
-        return formatMoney(amount, { locale, currency, wholeUnits });
-    }
+/** Abbreviates `units` to three significant digits: "950", "3K", "1.25M". */
+function abbreviateUnits(units, locale) {
+    const roundedUnits = Number(units.toPrecision(3));
     const suffixIndex = Math.min(
         Math.floor((String(roundedUnits).length - 1) / 3),
         COMPACT_SUFFIXES.length - 1,
     );
-    const { digits, decimalSeparator } = getNumberSymbols(locale);
-    const mantissa = String(roundedUnits / 1000 ** suffixIndex).replace('.', decimalSeparator);
-    const figure = localizeDigits(mantissa, locale) + COMPACT_SUFFIXES[suffixIndex];
+    const mantissa = getNumberFormatter(locale).format(roundedUnits / 1000 ** suffixIndex);
+    return mantissa + COMPACT_SUFFIXES[suffixIndex];
+}
+
+/**
+ * Formats `amount` in whole units for a chart axis: "$950", "$3K", "$1.25M". Where the symbol follows
+ * the figure, an English suffix has no place, so the figure is in full: "50.000 €".
+ */
+export function formatCompactMoney(amount, { locale, currency }) {
+    const units = roundUnits(amount, currency);
     const zeroAmount = getCurrencyFormatter({ locale, currency }, 0).format(0);
-    return formatSign(amount, false) + zeroAmount.replace(digits[0], figure);
+    const [zeroDigit] = getNumberSymbols(locale).digits;
+    if (units === null || !removeBidiMarks(zeroAmount).endsWith(zeroDigit)) {
+        return formatMoney(amount, { locale, currency, wholeUnits: true });
+    }
+    return (
+        formatSign(amount, false) + zeroAmount.replace(zeroDigit, abbreviateUnits(units, locale))
+    );
+}
+
+/**
+ * Formats `amount` without a symbol, as precisely as MAX_SHORT_LENGTH characters allow: "2,169",
+ * "123K", "−12.3K". It has decimals only if it would otherwise read as zero: "−0.40".
+ */
+export function formatShortAmount(amount, { locale, currency }) {
+    const sign = formatSign(amount, false);
+    const units = roundUnits(amount, currency);
+    if (units === null) {
+        return sign + formatAmountInput(Math.abs(amount), { locale, currency });
+    }
+    const text = sign + getNumberFormatter(locale).format(units);
+    return text.length <= MAX_SHORT_LENGTH ? text : sign + abbreviateUnits(units, locale);
 }
 
 /**

@@ -2,6 +2,7 @@ import {
     formatAmountInput,
     formatCompactMoney,
     formatMoney,
+    formatShortAmount,
     getCurrencySymbol,
     splitMoney,
 } from './moneyFormat';
@@ -16,7 +17,8 @@ test.each([
     [100, { ...USD, showPlus: true }, '+$1.00'],
     [0, { ...USD, showPlus: true }, '$0.00'],
     [-150, { ...USD, wholeUnits: true }, '\u2212$2'],
-    [-49, { ...USD, wholeUnits: true }, '$0'],
+    [-49, { ...USD, wholeUnits: true }, '\u2212$0.49'],
+    [0, { ...USD, wholeUnits: true }, '$0'],
     [123456, EUR, '1.234,56\u00a0€'],
     [85000, JPY, '¥85,000'],
     [1250, { locale: 'en-US', currency: 'IQD' }, 'IQD\u00a01.250'],
@@ -36,17 +38,32 @@ test.each([
 
 test.each([
     [0, USD, '$0'],
-    [250, USD, '$2.50'],
     [95000, USD, '$950'],
     [99999, USD, '$1K'],
     [300000, USD, '$3K'],
     [-125000, USD, '\u2212$1.25K'],
     [99999900, USD, '$1M'],
     [150000000, USD, '$1.5M'],
-    [150000, EUR, '1,5K\u00a0€'],
+    [5000000, EUR, '50.000\u00a0€'],
+    [150000, { ...EUR, locale: 'nl-NL' }, '€\u00a01,5K'],
     [2000000000, JPY, '¥2B'],
 ])('formatCompactMoney formats %i with %j as %s', (amount, options, expected) => {
     expect(formatCompactMoney(amount, options)).toBe(expected);
+});
+
+test.each([
+    [0, USD, '0'],
+    [216890, USD, '2,169'],
+    [-40, USD, '\u22120.40'],
+    [40, EUR, '0,40'],
+    [-124340, EUR, '\u22121.243'],
+    [9999949, USD, '99,999'],
+    [-1234500, USD, '\u221212.3K'],
+    [12345678, { locale: 'en-IN', currency: 'INR' }, '123K'],
+    [99999999999, USD, '1B'],
+    [85000, JPY, '85,000'],
+])('formatShortAmount formats %i with %j as %s', (amount, options, expected) => {
+    expect(formatShortAmount(amount, options)).toBe(expected);
 });
 
 test.each([

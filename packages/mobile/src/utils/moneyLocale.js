@@ -8,6 +8,14 @@ export function removeBidiMarks(text) {
     return text.replace(BIDI_MARKS, '');
 }
 
+/** Returns a cached formatter of numbers without a currency. */
+export function getNumberFormatter(locale) {
+    if (!formatterCache.has(locale)) {
+        formatterCache.set(locale, new Intl.NumberFormat(locale));
+    }
+    return formatterCache.get(locale);
+}
+
 /** Returns a cached currency formatter that prints exactly `fractionDigits` decimals. */
 export function getCurrencyFormatter({ locale, currency }, fractionDigits) {
     const cacheKey = `${locale}|${currency}|${fractionDigits}`;
@@ -31,7 +39,7 @@ export function getCurrencyFormatter({ locale, currency }, fractionDigits) {
  */
 export function getNumberSymbols(locale) {
     if (!numberSymbolsCache.has(locale)) {
-        const formatter = new Intl.NumberFormat(locale);
+        const formatter = getNumberFormatter(locale);
         const digits = Array.from({ length: 10 }, (_, digit) => formatter.format(digit));
         const findSeparator = (sample) =>
             Array.from(sample.slice(sample.indexOf(digits[1]))).find(
