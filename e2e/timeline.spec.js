@@ -71,6 +71,26 @@ for (const { weekStart, firstWeekDate, firstColumnDate } of [
     });
 }
 
+for (const balance of ['1,23,456', '88,888', '88,88,88,888']) {
+    test(`calendar: a balance of ₹${balance} stays within its cell at 320 points`, async ({
+        page,
+    }) => {
+        await page.setViewportSize({ width: 320, height: 568 });
+        await openApp(page, { locale: 'en-IN' });
+        await createFirstAccount(page, { name: 'Personal', balance });
+        await openTab(page, 'Weekly');
+        await chooseOption(page, 'Calendar');
+
+        const cell = getCalendarDay(page, '2027-01-20');
+        const textWidth = await cell
+            .locator('[dir]')
+            .last()
+            .evaluate((text) => text.scrollWidth);
+
+        expect((await cell.boundingBox()).width - textWidth).toBeGreaterThanOrEqual(3);
+    });
+}
+
 test('calendar: a new bill starts on the selected day', async ({ page }) => {
     await openApp(page, { example: 'empty' });
     await openTab(page, 'Weekly');

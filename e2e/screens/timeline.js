@@ -70,6 +70,26 @@ module.exports = [
             await expect(getDialog(page)).toBeVisible();
         },
     },
+    {
+        name: 'calendar-low-days',
+        parameters: { example: 'negative', locale: 'de-DE' },
+        async open(page) {
+            await openWeekly(page);
+            await chooseOption(page, 'Calendar');
+            await pressButton(page, 'Next month');
+            await waitForText(page, 'February 2027');
+        },
+    },
+    {
+        name: 'pay-cycle-month-change',
+        parameters: { example: 'typical', now: '2027-02-03' },
+        open: (page) => openPayCycle(page, 'February 2027'),
+    },
+    {
+        name: 'pay-cycle',
+        parameters: { example: 'series200' },
+        open: (page) => openPayCycle(page, /^Now · /),
+    },
     { name: 'pay-cycle', open: (page) => openPayCycle(page, 'Now · payday in 2 days') },
     {
         name: 'pay-cycle',

@@ -103,10 +103,12 @@ async function readWeek(page, date) {
 async function readCycle(page, date) {
     const list = await openList(page, CYCLES);
     const header = getCardPart(list, await readCard(list, date), 'header');
-    if (await header.getByRole('button', { expanded: false }).isVisible()) {
+    // The current cycle starts with only its first rows; collapsing and expanding shows them all.
+    if (await header.getByRole('button', { expanded: true }).isVisible()) {
         await header.getByRole('button').click();
-        await expect(header.getByRole('button', { expanded: true })).toBeVisible();
     }
+    await header.getByRole('button', { expanded: false }).click();
+    await expect(header.getByRole('button', { expanded: true })).toBeVisible();
     return readCard(list, date);
 }
 

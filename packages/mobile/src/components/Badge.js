@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
         paddingVertical: 2,
         borderRadius: RADII.input,
     },
-    label: { fontSize: 11.5 },
+    label: { fontSize: 11.5, lineHeight: 16 },
 });
 
 export default memo(Badge);

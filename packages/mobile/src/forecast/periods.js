@@ -6,7 +6,7 @@ import { compilePlan, getStartDay } from './plan';
 
 /**
  * A range of days. `openingBalance + net = closingBalance`, and `net` is the sum of the entries'
- * `delta`. Balance updates and transfers within the scope count in `net` only.
+ * `delta`. Balance updates and transfers within the scope are neither incoming nor outgoing.
  *
  * @typedef {object} Period
  * @property {string} fromDate
@@ -15,6 +15,7 @@ import { compilePlan, getStartDay } from './plan';
  * @property {number} closingBalance
  * @property {number} incoming Income and transfers in.
  * @property {number} outgoing Bills, allocations and transfers out, as a positive amount.
+ * @property {number} balanceUpdates The signed sum of the balance updates' differences.
  * @property {number} net
  * @property {number[]} balances The closing balance of each day.
  * @property {{balance: number, date: string}} lowest The earliest lowest closing balance.
@@ -47,6 +48,9 @@ function buildPeriod(ledger, fromDay, toDay, entries) {
         closingBalance,
         incoming: sumMagnitudes(entries, INCOMING_KINDS),
         outgoing: sumMagnitudes(entries, OUTGOING_KINDS),
+        balanceUpdates: sumAmounts(
+            entries.filter(({ kind }) => kind === 'balanceUpdate').map(({ delta }) => delta),
+        ),
         net: subtractAmounts(closingBalance, openingBalance),
         balances,
         ...summarizeBalances(balances, fromDay),

@@ -5,9 +5,13 @@ import {
     addDays,
     countDaysBetween,
     DAYS_PER_WEEK,
+    getDayOfMonth,
+    getEarliestDate,
+    getLatestDate,
     getMonthEndDate,
     getWeekStartDate,
 } from '../utils/calendar';
+import { groupByField } from '../utils/collections';
 import { selectAccounts, selectRecords, selectScope, selectWeekStart } from './selectors';
 import { selectToday } from './sessionSlice';
 
@@ -96,16 +100,26 @@ export const selectPayCyclePage = createSelector(
         }).filter(({ fromDate }) => fromDate <= toDate),
 );
 
-/** `(state, monthDate)`: `{date, balance, entries}` for each day of the month from `monthDate`. */
-export const selectMonthDays = createSelector(
-    [selectRecords, selectAccountIds, (_state, monthDate) => monthDate],
-    (records, accountIds, fromDate) => {
-        const toDate = getMonthEndDate(fromDate);
-        const { balances, entries } = buildTimeline(records, { accountIds, fromDate, toDate });
-        return balances.map((balance, index) => {
-            const date = addDays(fromDate, index);
-            return { date, balance, entries: entries.filter((entry) => entry.date === date) };
+/**
+ * `(state, monthDate)`: the Period of the month from `monthDate`, as far as the timeline covers it.
+ * Its `days` are `{date, balance, entries}` for the whole month, with a null balance outside it.
+ */
+export const selectMonth = createSelector(
+    [selectRecords, selectAccountIds, selectTimelineRange, (_state, monthDate) => monthDate],
+    (records, accountIds, range, monthDate) => {
+        const monthEndDate = getMonthEndDate(monthDate);
+        const period = buildTimeline(records, {
+            accountIds,
+            fromDate: getLatestDate([monthDate, range.fromDate]),
+            toDate: getEarliestDate([monthEndDate, range.toDate]),
         });
+        const entriesByDate = groupByField(period.entries, 'date');
+        const days = Array.from({ length: getDayOfMonth(monthEndDate) }, (_, index) => {
+            const date = addDays(monthDate, index);
+            const balance = period.balances[countDaysBetween(period.fromDate, date)] ?? null;
+            return { date, balance, entries: entriesByDate.get(date) ?? [] };
+        });
+        return { ...period, days };
     },
 );
 

@@ -7,7 +7,7 @@ import {
 import { createTestStore } from '../../testing/testServices';
 import {
     selectHasSeries,
-    selectMonthDays,
+    selectMonth,
     selectPastWeekPage,
     selectPayCyclePage,
     selectWeekPage,
@@ -78,7 +78,7 @@ test('each day of a month has its closing balance and entries', async () => {
         buildExpenseTables({ amount: 12000, anchorDate: '2027-02-02' }),
     );
 
-    const days = selectMonthDays(state, '2027-02-01');
+    const { days } = selectMonth(state, '2027-02-01');
 
     expect(days).toHaveLength(28);
     expect(days.slice(0, 3)).toMatchObject([
@@ -86,6 +86,18 @@ test('each day of a month has its closing balance and entries', async () => {
         { date: '2027-02-02', balance: 38000, entries: [{ name: 'Rent' }] },
         { date: '2027-02-03', balance: 38000, entries: [] },
     ]);
+});
+
+test('the last month ends with the timeline', async () => {
+    const state = await createState(
+        {},
+        buildExpenseTables({ amount: 100, anchorDate: '2027-01-20' }),
+    );
+
+    const { days, outgoing } = selectMonth(state, '2029-01-01');
+
+    expect(days[14]).toEqual({ date: '2029-01-15', balance: null, entries: [] });
+    expect(outgoing).toBe(0);
 });
 
 test('a transfer from another account counts as a series of its destination', async () => {

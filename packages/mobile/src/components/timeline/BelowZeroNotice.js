@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import Banner from '../Banner';
 
@@ -27,14 +25,9 @@ function BelowZeroNotice({ period: { fromDate, openingBalance, firstNegativeDate
             icon="trending-down"
             color="negative"
             message={lines.join('\n')}
-            style={styles.notice}
             testID="belowZero"
         />
     );
 }
-
-const styles = StyleSheet.create({
-    notice: { marginBottom: SPACING.sm },
-});
 
 export default BelowZeroNotice;

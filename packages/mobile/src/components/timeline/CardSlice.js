@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import Surface from '../Surface';
 
-/** One list item's share of a card. `part` is 'header', 'row' or 'footer'. */
+/** One list item's share of a card. `part` is 'header', 'month', 'row' or 'footer'. */
 function CardSlice({ part, ...viewProps }) {
     return <Surface style={[styles.slice, styles[part]]} {...viewProps} />;
 }
@@ -16,10 +16,8 @@ const styles = StyleSheet.create({
         borderTopRightRadius: RADII.card,
     },
     footer: {
-        gap: SPACING.sm + SPACING.xs,
         marginBottom: SPACING.sm + SPACING.xs,
-        paddingTop: SPACING.sm,
-        paddingBottom: SPACING.md - 2,
+        paddingBottom: SPACING.md,
         borderBottomLeftRadius: RADII.card,
         borderBottomRightRadius: RADII.card,
     },

@@ -11,27 +11,20 @@ import { selectEntryContext } from '../../store/timelineSelectors';
 import { getDayOfMonth } from '../../utils/calendar';
 import AppText from '../AppText';
 import Badge from '../Badge';
+import { getBalanceColor } from '../getBalanceColor';
 import Icon from '../Icon';
 import ItemTile from '../ItemTile';
 import Touchable from '../Touchable';
 import { describeEntry } from './describeEntry';
 
-const MAX_TITLE_LINE_COUNT = 3;
+/** With less room than this beside the figures, a name takes the whole line. */
 const MIN_TITLE_WIDTH = 76;
-
-/** Mean advance width of a title's character, with an allowance for word wrapping. */
-const CHARACTER_WIDTH = 9.5;
-
-/** Returns the width below which `title` would be truncated or broken within a word. */
-function getMinTitleWidth(title) {
-    const width = (title.length * CHARACTER_WIDTH) / MAX_TITLE_LINE_COUNT;
-    return Math.max(width, MIN_TITLE_WIDTH) * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
-}
 
 /** One forecast entry with its running balance. The figures wrap below a name that lacks room. */
 function EntryRow({ entry, hasDate = true, style }) {
     const styles = useStyles();
     const { colors } = useTheme();
+    const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
     const navigation = useNavigation();
     const formatters = useFormatters();
     const row = describeEntry(entry, useSelector(selectEntryContext), formatters);
@@ -55,7 +48,7 @@ function EntryRow({ entry, hasDate = true, style }) {
                     <AppText variant="caption" maxFontSizeMultiplier={1} numberOfLines={1}>
                         {formatters.formatDate(entry.date, 'weekday')}
                     </AppText>
-                    <AppText variant="strong" maxFontSizeMultiplier={1.2}>
+                    <AppText variant="row" maxFontSizeMultiplier={1.2}>
                         {getDayOfMonth(entry.date)}
                     </AppText>
                 </View>
@@ -69,11 +62,16 @@ function EntryRow({ entry, hasDate = true, style }) {
                 )}
             </View>
             <View style={styles.content}>
-                <View style={[styles.description, { flexBasis: getMinTitleWidth(row.title) }]}>
-                    <AppText numberOfLines={MAX_TITLE_LINE_COUNT} style={styles.title}>
+                <View style={[styles.description, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+                    <AppText style={styles.title}>
                         {row.title}
+                        {row.isTicked && (
+                            <>
+                                {'\u00a0'}
+                                <Icon name="checkmark" size={14} />
+                            </>
+                        )}
                     </AppText>
-                    {row.isTicked && <Icon name="checkmark" size={14} />}
                     {entry.isOverridden && <Badge label={i18n.t('timeline.changed')} />}
                     {row.note !== '' && (
                         <AppText variant="caption" style={styles.note}>
@@ -93,7 +91,7 @@ function EntryRow({ entry, hasDate = true, style }) {
                     </AppText>
                     <AppText
                         variant="caption"
-                        color={entry.balance < 0 && 'negative'}
+                        color={getBalanceColor(entry.balance)}
                         numberOfLines={1}
                         adjustsFontSizeToFit
                         style={styles.figure}

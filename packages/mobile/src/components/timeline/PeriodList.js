@@ -2,9 +2,11 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef } from 'react';
 
+import { getMonthStartDate } from '../../utils/calendar';
 import { useContentStyle } from '../layout/useContentStyle';
 import CardSlice from './CardSlice';
 import EntryRow from './EntryRow';
+import MonthLabel from './MonthLabel';
 
 /** The distance beyond the viewport within which rows are rendered. */
 const DRAW_DISTANCE = 250;
@@ -18,14 +20,19 @@ const FIRST_RENDER_PROPS = { initialDrawBatchSize: 12 };
 const getItemKey = ({ key }) => key;
 const getItemType = ({ part }) => part;
 
-function listCardItems(period, hasRows) {
+function listCardItems(period, rowCount, hasMonthLabels) {
     const createItem = (part, id, entry) => ({
         key: `${period.fromDate}/${id}`,
         part,
         period,
         entry,
     });
-    const rows = hasRows ? period.entries.map((entry) => createItem('row', entry.id, entry)) : [];
+    const rows = period.entries.slice(0, rowCount).flatMap((entry, index, entries) => {
+        const row = createItem('row', entry.id, entry);
+        const monthDate = getMonthStartDate(entry.date);
+        const isNewMonth = monthDate > (entries[index - 1]?.date ?? period.fromDate);
+        return hasMonthLabels && isNewMonth ? [createItem('month', monthDate, entry), row] : [row];
+    });
     return [createItem('header', 'header'), ...rows, createItem('footer', 'footer')];
 }
 
@@ -33,23 +40,35 @@ function listCardItems(period, hasRows) {
  * A list of period cards, virtualized by row because one period can hold hundreds of entries. It
  * recycles rows and skips those that a fling passes, so no item may keep state of its own.
  *
- * `renderHeader`, `renderFooter` and `isExpanded` take a period and must keep their identity between
- * renders. Without `isExpanded` every card shows its rows.
+ * `renderHeader`, `renderFooter` and `getRowCount` take a period and must keep their identity between
+ * renders. Without `getRowCount` every card shows all its rows. `hasMonthLabels` names the month
+ * above the row at which it changes.
  */
-function PeriodList({ periods, renderHeader, renderFooter, isExpanded, ...listProps }) {
+function PeriodList({
+    periods,
+    renderHeader,
+    renderFooter,
+    getRowCount,
+    hasMonthLabels,
+    ...listProps
+}) {
     const contentStyle = useContentStyle();
     const listRef = useRef(null);
     useScrollToTop(listRef);
 
     const items = useMemo(
-        () => periods.flatMap((period) => listCardItems(period, isExpanded?.(period) ?? true)),
-        [periods, isExpanded],
+        () =>
+            periods.flatMap((period) =>
+                listCardItems(period, getRowCount?.(period), hasMonthLabels),
+            ),
+        [periods, getRowCount, hasMonthLabels],
     );
 
     const renderItem = useCallback(
         ({ item: { part, period, entry } }) => (
             <CardSlice part={part} testID={`period/${period.fromDate}/${period.toDate}/${part}`}>
                 {part === 'header' && renderHeader(period)}
+                {part === 'month' && <MonthLabel date={entry.date} />}
                 {part === 'row' && <EntryRow entry={entry} />}
                 {part === 'footer' && renderFooter(period)}
             </CardSlice>

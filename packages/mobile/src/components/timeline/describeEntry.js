@@ -2,11 +2,24 @@ import { ENTRY_KINDS } from '../../constants/entryKinds';
 import { getAccountColorName } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 
-function isUnconfirmedToday({ date, isUnconfirmed }, today) {
-    return date === today && isUnconfirmed;
+const INCOMING_KINDS = ['income', 'transferIn'];
+
+/** Returns whether the bank had not shown `entry` when the user last stated its balance. */
+function isOutstanding({ date, isUnconfirmed, timing }, today) {
+    return timing === 'late' || timing === 'awaited' || (date === today && isUnconfirmed);
 }
 
-function listNotes(entry, { accounts, goals, isCombined, today }, formatMoney) {
+/** Returns the note of an entry that is early, late or not yet through today, or null. */
+function describeTiming(entry, today, formatDate) {
+    const { kind, timing, dueDate } = entry;
+    if (timing === null) {
+        return isOutstanding(entry, today) ? i18n.t('timeline.pending') : null;
+    }
+    const key = timing === 'early' && INCOMING_KINDS.includes(kind) ? 'receivedEarly' : timing;
+    return i18n.t(`timeline.timing.${key}`, { date: formatDate(dueDate, 'monthDay') });
+}
+
+function listNotes(entry, { accounts, goals, isCombined, today }, { formatDate, formatMoney }) {
     const { kind, amount, delta, paidFromGoal } = entry;
     const account = accounts[entry.accountId].name;
     const notes = isCombined && kind !== 'transfer' ? [account] : [];
@@ -26,10 +39,7 @@ function listNotes(entry, { accounts, goals, isCombined, today }, formatMoney) {
     } else if (entry.isIncluded && delta === 0 && kind !== 'transfer') {
         notes.push(i18n.t('timeline.inStartingBalance'));
     }
-    if (isUnconfirmedToday(entry, today)) {
-        notes.push(i18n.t('timeline.pending'));
-    }
-    return notes;
+    return [...notes, describeTiming(entry, today, formatDate)].filter(Boolean);
 }
 
 /**
@@ -39,11 +49,9 @@ function listNotes(entry, { accounts, goals, isCombined, today }, formatMoney) {
 export function describeEntry(entry, context, { formatDate, formatMoney }) {
     const { kind, date, delta } = entry;
     const isTicked =
-        date <= context.today &&
-        kind !== 'balanceUpdate' &&
-        !isUnconfirmedToday(entry, context.today);
+        date <= context.today && kind !== 'balanceUpdate' && !isOutstanding(entry, context.today);
     const title = entry.name ?? i18n.t('timeline.balanceUpdate');
-    const note = listNotes(entry, context, formatMoney).join(' · ');
+    const note = listNotes(entry, context, { formatDate, formatMoney }).join(' · ');
     const amountText =
         delta === 0 ? formatMoney(entry.amount) : formatMoney(delta, { showPlus: true });
     const balanceText = formatMoney(entry.balance);

@@ -1,6 +1,7 @@
 import {
     buildAccount,
     buildExpenseTables,
+    buildIncomeTables,
     buildOverride,
     buildReconciliation,
     buildRecords,
@@ -19,12 +20,13 @@ function buildBill(fields) {
     return buildExpenseTables({ amount: 20000, anchorDate: '2027-01-15', ...fields });
 }
 
-/** Describes the first entry of the week of January 11, on Wednesday the 13th. */
-async function describeFirstEntry(parts, { account, settings } = {}) {
+/** Describes the first entry, or the one with `key`, of the week of January 11, on Wednesday the 13th. */
+async function describeFirstEntry(parts, { account, settings, key } = {}) {
     const accounts = [buildAccount({ startBalance: 50000, ...account }), STUDIO];
     const records = buildRecords({ accounts }, ...parts);
     const state = (await createTestStore({ records, settings })).store.getState();
-    const [entry] = selectWeekPage(state, 0, '2027-01-11')[0].entries;
+    const [{ entries }] = selectWeekPage(state, 0, '2027-01-11');
+    const entry = entries.find((candidate) => key === undefined || candidate.key === key);
     return describeEntry(entry, selectEntryContext(state), selectFormatters(state));
 }
 
@@ -106,5 +108,46 @@ test('a balance update gives its difference and the reported balance', async () 
         title: 'Balance update',
         amountText: '−$35.00',
         note: 'Set to $465.00',
+    });
+});
+
+describe('after a balance update on January 12', () => {
+    function describeListedEntry(tables, field, key) {
+        const reconciliations = [buildReconciliation({ date: '2027-01-12', [field]: [key] })];
+        return describeFirstEntry([tables, { reconciliations }], { key });
+    }
+
+    test('a bill that was paid early is ticked and gives its due date', async () => {
+        expect(
+            await describeListedEntry(buildBill(), 'earlyOccurrenceKeys', 'rent:2027-01-15'),
+        ).toMatchObject({ note: 'Paid early · due Jan 15', isTicked: true });
+    });
+
+    test('income that came early is received, not paid', async () => {
+        const pay = buildIncomeTables({ id: 'pay', amount: 90000, anchorDate: '2027-01-15' });
+
+        const row = await describeListedEntry(pay, 'earlyOccurrenceKeys', 'pay:2027-01-15');
+
+        expect(row.note).toBe('Received early · due Jan 15');
+    });
+
+    test('a late bill is counted and not ticked', async () => {
+        const bill = buildBill({ anchorDate: '2027-01-11' });
+
+        expect(
+            await describeListedEntry(bill, 'lateOccurrenceKeys', 'rent:2027-01-11'),
+        ).toMatchObject({
+            note: 'Late, still counted · due Jan 11',
+            amountText: '−$200.00',
+            isTicked: false,
+        });
+    });
+
+    test('late income is neither counted nor ticked', async () => {
+        const pay = buildIncomeTables({ id: 'pay', amount: 90000, anchorDate: '2027-01-11' });
+
+        expect(
+            await describeListedEntry(pay, 'lateOccurrenceKeys', 'pay:2027-01-11'),
+        ).toMatchObject({ note: 'Late, not counted', amountText: '$900.00', isTicked: false });
     });
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
-import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
 import BelowZeroNotice from '../../components/timeline/BelowZeroNotice';
 import ListNote from '../../components/timeline/ListNote';
@@ -13,7 +12,7 @@ import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import CycleSummary from './CycleSummary';
 
-/** The top of a cycle card. A lead-in has no payday, so it has nothing left over to summarize. */
+/** The top of a cycle card. Before the first payday there is no pay to summarize. */
 function CycleHeader({ cycle, isExpanded, onExpand }) {
     const { t } = useTranslation();
     const { formatDateRange, formatRelativeDate } = useFormatters();
@@ -26,7 +25,7 @@ function CycleHeader({ cycle, isExpanded, onExpand }) {
                 onPress={() => onExpand(cycle, !isExpanded)}
             >
                 <View style={styles.title}>
-                    <AppText variant="strong">{formatDateRange(fromDate, toDate)}</AppText>
+                    <AppText variant="row">{formatDateRange(fromDate, toDate)}</AppText>
                     {cycle.isCurrent && (
                         <Badge
                             label={
@@ -41,12 +40,13 @@ function CycleHeader({ cycle, isExpanded, onExpand }) {
                 </View>
                 <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
             </Touchable>
-            <BelowZeroNotice period={cycle} />
-            {!cycle.isBeforeFirstPayday && <CycleSummary cycle={cycle} />}
-            {!cycle.isBeforeFirstPayday && isExpanded && <Divider style={styles.divider} />}
-            {isExpanded && cycle.entries.length === 0 && (
-                <ListNote>{t('timeline.nothingScheduled')}</ListNote>
-            )}
+            <View style={[styles.body, isExpanded && styles.expandedBody]}>
+                {!cycle.isBeforeFirstPayday && <CycleSummary cycle={cycle} />}
+                <BelowZeroNotice period={cycle} />
+                {isExpanded && cycle.entries.length === 0 && (
+                    <ListNote>{t('timeline.nothingScheduled')}</ListNote>
+                )}
+            </View>
         </>
     );
 }
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.xs,
+        marginBottom: -SPACING.xs,
         paddingVertical: SPACING.sm,
     },
     title: {
@@ -66,7 +67,8 @@ const styles = StyleSheet.create({
         columnGap: SPACING.sm,
         rowGap: SPACING.xs,
     },
-    divider: { marginVertical: SPACING.sm },
+    body: { gap: SPACING.sm + 2 },
+    expandedBody: { paddingBottom: SPACING.sm },
 });
 
 export default memo(CycleHeader);

@@ -4,54 +4,65 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import HeroAmount from '../../components/HeroAmount';
 import SplitBar from '../../components/SplitBar';
-import Stat from '../../components/Stat';
+import PeriodTotals from '../../components/timeline/PeriodTotals';
 import { SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { splitPay } from './splitPay';
+
+function listTotals({ pay, bills, allocations, transfers, balanceUpdates }) {
+    return [
+        { name: 'pay', labelKey: 'payCycle.pay', value: pay, color: 'income' },
+        { name: 'bills', labelKey: 'payCycle.bills', value: -bills },
+        { name: 'setAside', labelKey: 'payCycle.setAside', value: -allocations, color: 'savings' },
+        {
+            name: 'transfers',
+            labelKey: 'payCycle.transfers',
+            value: transfers,
+            color: 'transfer',
+            isOptional: true,
+        },
+        {
+            name: 'balanceUpdates',
+            labelKey: 'timeline.balanceUpdates',
+            value: balanceUpdates,
+            isOptional: true,
+        },
+    ];
+}
 
 /** What is left of a cycle's pay, and where the rest goes. */
 function CycleSummary({ cycle }) {
     const { t } = useTranslation();
-    const stats = [
-        { name: 'pay', value: cycle.pay, color: 'income' },
-        { name: 'bills', value: -cycle.bills, color: 'text' },
-        { name: 'setAside', value: -cycle.allocations, color: 'savings' },
-    ];
-    if (cycle.transfers !== 0) {
-        stats.push({ name: 'transfers', value: cycle.transfers, color: 'transfer' });
-    }
+    const { formatDateRange, formatMoney } = useFormatters();
+    const { fromDate, toDate, leftOver, openingBalance } = cycle;
+    const shortfallKey =
+        openingBalance >= -leftOver ? 'payCycle.shortfallCovered' : 'payCycle.shortfallUncovered';
     return (
         <View style={styles.summary}>
             <View accessible>
                 <AppText variant="label">{t('payCycle.leftOver')}</AppText>
-                <HeroAmount value={cycle.leftOver} maxFontSize={32} testID="leftOver" />
+                {/* The key keeps a recycled card from animating and announcing another cycle's figure. */}
+                <HeroAmount
+                    key={fromDate}
+                    label={`${formatDateRange(fromDate, toDate)}, ${t('payCycle.leftOver')}`}
+                    value={leftOver}
+                    maxFontSize={32}
+                    testID="leftOver"
+                />
             </View>
-            <SplitBar
-                segments={[
-                    { amount: cycle.bills, color: 'textSecondary' },
-                    { amount: cycle.allocations, color: 'savings' },
-                    { amount: cycle.leftOver, color: 'income' },
-                ]}
-            />
-            <View style={styles.stats}>
-                {stats.map(({ name, value, color }) => (
-                    <Stat
-                        key={name}
-                        label={t(`payCycle.${name}`)}
-                        value={value}
-                        color={color}
-                        showPlus
-                        style={styles.stat}
-                        testID={name}
-                    />
-                ))}
-            </View>
+            <SplitBar segments={splitPay(cycle)} />
+            {leftOver < 0 && openingBalance > 0 && (
+                <AppText variant="caption" color="warning">
+                    {t(shortfallKey, { amount: formatMoney(openingBalance) })}
+                </AppText>
+            )}
+            <PeriodTotals totals={listTotals(cycle)} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    summary: { gap: SPACING.sm, paddingBottom: 2 },
-    stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
-    stat: { flexGrow: 1, maxWidth: '100%' },
+    summary: { gap: SPACING.sm },
 });
 
 export default CycleSummary;

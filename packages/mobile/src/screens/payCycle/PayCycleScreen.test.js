@@ -4,6 +4,7 @@ import {
     buildAccount,
     buildExpenseTables,
     buildIncomeTables,
+    buildReconciliation,
     buildRecords,
 } from '../../../testing/recordFactories';
 import { pressButton, pressControl, renderApp } from '../../../testing/renderApp';
@@ -22,7 +23,7 @@ async function renderPayCycle(...parts) {
     await pressControl('tab', 'Pay cycle');
 }
 
-test('before the first payday the tab opens on an expanded lead-in', async () => {
+test('before the first payday the tab opens on the days until then', async () => {
     await renderPayCycle(...PLAN);
 
     expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(
@@ -48,6 +49,61 @@ test('a later cycle shows its rows once it is expanded', async () => {
     await pressButton(/^Jan 15 – Jan 28/);
 
     expect(screen.getByRole('button', { name: /^Pay, Fri, Jan 15/ })).toBeOnTheScreen();
+});
+
+test.each([
+    [207000, 'Comes out of the $500.00 you start with'],
+    [234001, 'More than the $500.00 you start with'],
+])('a shortfall from a bill of %d reads "%s"', async (amount, expectedText) => {
+    await renderPayCycle(
+        buildIncomeTables(PAY),
+        buildExpenseTables({ amount, frequency: 'once', anchorDate: '2027-01-20' }),
+    );
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a balance update has its own figure beside what is left over', async () => {
+    const reconciliations = [buildReconciliation({ date: '2027-01-13', reportedBalance: 169000 })];
+    await renderPayCycle(buildIncomeTables({ ...PAY, anchorDate: '2027-01-12' }), {
+        reconciliations,
+    });
+
+    expect(screen.getByTestId('balanceUpdates')).toHaveTextContent('−$650.00');
+});
+
+describe('a current cycle of seven rows from January 12 to February 11', () => {
+    const renderLongCycle = () =>
+        renderPayCycle(
+            buildIncomeTables({ amount: 184000, anchorDate: '2027-01-12' }),
+            buildExpenseTables({
+                name: 'Food',
+                id: 'food',
+                amount: 100,
+                frequency: 'weekly',
+                anchorDate: '2027-01-13',
+            }),
+            buildExpenseTables({ amount: 100, anchorDate: '2027-02-01' }),
+        );
+
+    test('shows the rows after the next four on request', async () => {
+        await renderLongCycle();
+        expect(screen.queryByRole('button', { name: /^Food, Wed, Feb 3,/ })).toBeNull();
+
+        await pressButton('Show 2 more');
+
+        expect(screen.getByRole('button', { name: /^Food, Wed, Feb 3,/ })).toBeOnTheScreen();
+    });
+
+    test('names the month once, where it changes', async () => {
+        await renderLongCycle();
+
+        await pressButton('Show 2 more');
+
+        expect(screen.getByTestId('period/2027-01-12/2027-02-11/month')).toHaveTextContent(
+            'February 2027',
+        );
+    });
 });
 
 test('without income the tab leads to the income editor', async () => {

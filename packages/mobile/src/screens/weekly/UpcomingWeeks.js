@@ -34,6 +34,7 @@ function UpcomingWeeks({ firstWeekDate, onShowWeek }) {
                 <Button
                     variant="link"
                     icon="arrow-up"
+                    isRepeatable
                     label={t('weekly.earlierWeek')}
                     onPress={() => onShowWeek(addDays(firstWeekDate, -DAYS_PER_WEEK))}
                 />

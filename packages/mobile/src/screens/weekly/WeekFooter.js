@@ -1,20 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Divider from '../../components/Divider';
+import FooterDivider from '../../components/timeline/FooterDivider';
 import BalanceLine from './BalanceLine';
 
-/** The bottom of a week card: its closing balance, subdued when the week has no entries. */
+/** The bottom of a week card: its closing balance. */
 function WeekFooter({ week }) {
     const { t } = useTranslation();
-    const hasEntries = week.entries.length > 0;
     return (
         <>
-            {hasEntries && <Divider />}
+            <FooterDivider />
             <BalanceLine
                 label={t('timeline.closingBalance')}
                 value={week.closingBalance}
-                variant={hasEntries ? 'title' : 'row'}
+                variant="title"
                 color="text"
                 testID="closingBalance"
             />

@@ -22,46 +22,38 @@ function WeekHeader({ week }) {
     return (
         <View style={styles.header}>
             <View style={styles.titleRow}>
-                <AppText role="heading" variant="strong" color={isEmpty && 'textSecondary'}>
+                <AppText role="heading" variant="row">
                     {formatDateRange(week.fromDate, week.toDate)}
                 </AppText>
                 {week.fromDate === currentWeekDate && <Badge label={t('weekly.thisWeek')} />}
                 {addDays(week.toDate, 1) === currentWeekDate && (
-                    <Badge label={t('weekly.lastWeek')} color="textSecondary" />
+                    <Badge label={t('weekly.lastWeek')} />
                 )}
-                <View style={styles.net} testID="net">
-                    <Badge
-                        label={t('weekly.net', {
-                            amount: formatMoney(week.net, { showPlus: true }),
-                        })}
-                        color={week.net > 0 ? 'income' : 'textSecondary'}
-                    />
-                </View>
+                <AppText variant="caption" style={styles.net} testID="net">
+                    {t('weekly.net', { amount: formatMoney(week.net, { showPlus: true }) })}
+                </AppText>
             </View>
-            <BelowZeroNotice period={week} />
             <BalanceLine
                 label={t('timeline.openingBalance')}
                 value={week.openingBalance}
                 testID="openingBalance"
             />
-            {isEmpty && (
-                <ListNote style={styles.emptyNote}>{t('timeline.nothingScheduled')}</ListNote>
-            )}
+            <BelowZeroNotice period={week} />
+            {isEmpty && <ListNote>{t('timeline.nothingScheduled')}</ListNote>}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    header: { paddingBottom: SPACING.xs },
+    header: { gap: SPACING.xs + 2, paddingBottom: SPACING.xs },
     titleRow: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
-        gap: SPACING.xs + 2,
-        paddingVertical: SPACING.sm + 2,
+        columnGap: SPACING.sm,
+        paddingTop: SPACING.sm + SPACING.xs,
     },
-    emptyNote: { paddingTop: SPACING.sm + SPACING.xs, paddingBottom: 0 },
-    net: { maxWidth: '100%', marginLeft: 'auto' },
+    net: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 });
 
 export default memo(WeekHeader);

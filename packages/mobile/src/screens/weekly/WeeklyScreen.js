@@ -8,6 +8,7 @@ import TabScreen from '../../components/layout/TabScreen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import { selectScope, selectWeekStart } from '../../store/selectors';
+import { selectToday } from '../../store/sessionSlice';
 import { selectTimelineRange } from '../../store/timelineSelectors';
 import { getWeekStartDate } from '../../utils/calendar';
 import CalendarView from './calendar/CalendarView';
@@ -36,6 +37,13 @@ function WeeklyScreen({ navigation, route: { params } }) {
         if (params?.date) {
             setView('weeks');
         }
+    }
+
+    // Today is stored as null, so that the selection moves on at midnight.
+    const today = useSelector(selectToday);
+    const [calendarDate, setCalendarDate] = useState(null);
+    if (calendarDate === today) {
+        setCalendarDate(null);
     }
 
     const firstWeekDate = params?.date ? getWeekStartDate(params.date, weekStart) : currentWeekDate;
@@ -77,7 +85,13 @@ function WeeklyScreen({ navigation, route: { params } }) {
                 />
             )}
             {isHistory && <PastWeeks key={scope.id} onShowWeek={showWeek} />}
-            {view === 'calendar' && <CalendarView onShowWeek={showWeek} />}
+            {view === 'calendar' && (
+                <CalendarView
+                    requestedDate={calendarDate ?? today}
+                    onSelect={setCalendarDate}
+                    onShowWeek={showWeek}
+                />
+            )}
         </TabScreen>
     );
 }

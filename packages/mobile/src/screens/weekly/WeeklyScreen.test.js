@@ -8,6 +8,7 @@ import {
     buildRecords,
 } from '../../../testing/recordFactories';
 import { fillField, pressButton, pressControl, renderApp } from '../../../testing/renderApp';
+import { THEMES } from '../../constants/theme';
 import { selectWeekPage } from '../../store/timelineSelectors';
 
 const ACCOUNT = { accounts: [buildAccount({ startBalance: 50000, startDate: '2027-01-11' })] };
@@ -26,8 +27,14 @@ async function renderWeekly(options) {
 }
 
 async function renderCalendar(options) {
-    await renderWeekly(options);
+    const services = await renderWeekly(options);
     await pressControl('radio', 'Calendar');
+    return services;
+}
+
+async function setLocalTime(clock, localTime) {
+    clock.setLocalTime(localTime);
+    await act(() => jest.advanceTimersByTimeAsync(5000));
 }
 
 function listWeekTitles() {
@@ -99,8 +106,7 @@ describe('weeks', () => {
         await pressControl('switch', 'Past weeks');
         await pressButton('Back to this week');
 
-        clock.setLocalTime('2027-01-18T00:00');
-        await act(() => jest.advanceTimersByTimeAsync(5000));
+        await setLocalTime(clock, '2027-01-18T00:00');
 
         expect(listWeekTitles()[0]).toBe('Jan 18 – Jan 24');
     });
@@ -158,5 +164,61 @@ describe('calendar', () => {
         await pressButton("View this day's week");
 
         expect(listWeekTitles()[0]).toBe('Feb 1 – Feb 7');
+    });
+
+    test("the selected day is kept after viewing that day's week", async () => {
+        await renderCalendar();
+        await pressButton('Next month');
+        await pressButton("View this day's week");
+
+        await pressControl('radio', 'Calendar');
+
+        expect(screen.getByRole('radio', { name: /^Mon, Feb 1,/ })).toBeChecked();
+    });
+
+    test('a selection of today moves on at midnight', async () => {
+        const { clock } = await renderCalendar();
+        await pressButton('Next month');
+        await pressButton('Today');
+
+        await setLocalTime(clock, '2027-01-14T00:00');
+
+        expect(screen.getByRole('radio', { name: /^Thu, Jan 14,/ })).toBeChecked();
+    });
+
+    test('a selection of another day stays at midnight', async () => {
+        const { clock } = await renderCalendar();
+        await pressControl('radio', /^Tue, Jan 19,/);
+
+        await setLocalTime(clock, '2027-01-14T00:00');
+
+        expect(screen.getByRole('radio', { name: /^Tue, Jan 19,/ })).toBeChecked();
+    });
+
+    test('only a day below zero is tinted', async () => {
+        await renderCalendar();
+
+        const tint = { backgroundColor: THEMES.light.tints.negative };
+        expect(screen.getByTestId('day-fill/2027-01-19')).toHaveStyle(tint);
+        expect(screen.getByTestId('day-fill/2027-01-18')).not.toHaveStyle(tint);
+    });
+
+    test('a balance just below zero keeps its sign and decimals', async () => {
+        const accounts = [buildAccount({ startBalance: -40 })];
+        await renderCalendar({ records: buildRecords({ accounts }) });
+
+        expect(screen.getByTestId('day/2027-01-19')).toHaveTextContent('19−0.40');
+    });
+
+    test("the month's totals add up to its net amount", async () => {
+        const reconciliations = [
+            buildReconciliation({ date: '2027-01-12', reportedBalance: 46550 }),
+        ];
+        await renderCalendar({ records: buildRecords(RECORDS, { reconciliations }) });
+
+        expect(screen.getByTestId('incoming')).toHaveTextContent('+$900.00');
+        expect(screen.getByTestId('outgoing')).toHaveTextContent('−$650.00');
+        expect(screen.getByTestId('balanceUpdates')).toHaveTextContent('−$34.50');
+        expect(screen.getByTestId('net')).toHaveTextContent('+$215.50');
     });
 });

@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -12,8 +12,7 @@ import EntryRow from '../../../components/timeline/EntryRow';
 import ListNote from '../../../components/timeline/ListNote';
 import { SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { selectToday } from '../../../store/sessionSlice';
-import { selectMonthDays, selectTimelineRange } from '../../../store/timelineSelectors';
+import { selectMonth, selectTimelineRange } from '../../../store/timelineSelectors';
 import { getDayOfMonth, getMonthStartDate } from '../../../utils/calendar';
 import MonthCard from './MonthCard';
 
@@ -24,17 +23,18 @@ function clampDate(date, { fromDate, toDate }) {
     return [fromDate, date, toDate].sort()[1];
 }
 
-/** The month of the selected day, above that day's entries. `onShowWeek(date)` opens its week. */
-function CalendarView({ onShowWeek }) {
+/**
+ * The month of the selected day, above that day's entries. The selected day is the nearest to
+ * `requestedDate` within the timeline. `onShowWeek(date)` opens its week.
+ */
+function CalendarView({ requestedDate, onSelect, onShowWeek }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatDate, formatMoney } = useFormatters();
-    const today = useSelector(selectToday);
     const range = useSelector(selectTimelineRange);
-    const [requestedDate, setRequestedDate] = useState(null);
-    const date = clampDate(requestedDate ?? today, range);
-    const days = useSelector((state) => selectMonthDays(state, getMonthStartDate(date)));
-    const { balance, entries } = days[getDayOfMonth(date) - 1];
+    const date = clampDate(requestedDate, range);
+    const month = useSelector((state) => selectMonth(state, getMonthStartDate(date)));
+    const { balance, entries } = month.days[getDayOfMonth(date) - 1];
     const listRef = useRef(null);
     useScrollToTop(listRef);
 
@@ -50,7 +50,7 @@ function CalendarView({ onShowWeek }) {
             )}
             ListHeaderComponent={
                 <>
-                    <MonthCard days={days} selectedDate={date} onSelect={setRequestedDate} />
+                    <MonthCard month={month} selectedDate={date} onSelect={onSelect} />
                     <Section
                         title={`${formatDate(date)} · ${formatMoney(balance)}`}
                         action={{

@@ -1,26 +1,33 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
+import { getBalanceColor } from '../../../components/getBalanceColor';
 import Touchable from '../../../components/Touchable';
-import { RADII, SPACING } from '../../../constants/theme';
-import { createThemedStyles } from '../../../hooks/useTheme';
+import { FONT_FAMILIES, RADII, SPACING } from '../../../constants/theme';
+import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
 import { i18n } from '../../../locales/i18n';
 import { getDayOfMonth } from '../../../utils/calendar';
 import DayMarker from './DayMarker';
-import { listMarkerKinds } from './monthGrid';
+import { listMarkerKinds } from './markerKinds';
 
 /** Seven columns leave no room for text at the full font scale. */
 const MAX_CELL_FONT_SCALE = 1.2;
 
-/** One day of the month grid. A `disabled` day is outside the timeline and has no figures. */
-function DayCell({ day, balanceText, isToday, isSelected, disabled, formatters, onSelect }) {
+/** A window narrower than this has a smaller balance in each cell. */
+const REGULAR_WINDOW_WIDTH = 375;
+
+/** One day of the month grid, tinted when its balance is low. A day without a balance is disabled. */
+function DayCell({ day: { date, balance, entries }, isToday, isSelected, formatters, onSelect }) {
     const styles = useStyles();
-    const { date, balance, entries } = day;
-    const markerKinds = disabled ? [] : listMarkerKinds(entries);
+    const { tints } = useTheme();
+    const isNarrow = useWindowDimensions().width < REGULAR_WINDOW_WIDTH;
+    const hasBalance = balance !== null;
+    const balanceColor = hasBalance && getBalanceColor(balance);
+    const markerKinds = listMarkerKinds(entries);
     const labelParts = [
         formatters.formatDate(date),
-        !disabled && i18n.t('timeline.balanceAfter', { amount: formatters.formatMoney(balance) }),
+        hasBalance && i18n.t('timeline.balanceAfter', { amount: formatters.formatMoney(balance) }),
         isToday && i18n.t('calendar.today'),
         ...markerKinds.map((kind) => i18n.t(`calendar.markers.${kind}`)),
     ];
@@ -28,29 +35,38 @@ function DayCell({ day, balanceText, isToday, isSelected, disabled, formatters, 
         <Touchable
             role="radio"
             aria-label={labelParts.filter(Boolean).join(', ')}
-            aria-checked={Boolean(isSelected)}
-            disabled={disabled}
+            aria-checked={isSelected}
+            disabled={!hasBalance}
             style={styles.cell}
             testID={`day/${date}`}
             onPress={() => onSelect(date)}
         >
-            {isSelected && <View style={styles.selection} />}
+            <View
+                testID={`day-fill/${date}`}
+                style={[
+                    styles.fill,
+                    balanceColor && { backgroundColor: tints[balanceColor] },
+                    isSelected && styles.selectedFill,
+                ]}
+            />
             <AppText
-                variant="strong"
+                variant={isToday ? 'captionStrong' : 'caption'}
+                color={isToday && 'onAccent'}
                 maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
                 style={isToday && styles.today}
             >
                 {getDayOfMonth(date)}
             </AppText>
-            {!disabled && (
+            {hasBalance && (
                 <AppText
-                    variant="small"
+                    variant="captionStrong"
+                    color={balanceColor}
                     maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
                     numberOfLines={1}
                     adjustsFontSizeToFit
-                    style={balance < 0 && [styles.negative, isSelected && styles.selectedNegative]}
+                    style={[styles.balance, isNarrow && styles.narrowBalance]}
                 >
-                    {balanceText}
+                    {formatters.formatShortAmount(balance)}
                 </AppText>
             )}
             <View style={styles.markers}>
@@ -62,30 +78,18 @@ function DayCell({ day, balanceText, isToday, isSelected, disabled, formatters, 
     );
 }
 
-const useStyles = createThemedStyles(({ colors, tints }) => ({
-    cell: { flex: 1, alignItems: 'center', gap: 1, minWidth: 0, paddingVertical: SPACING.xs + 1 },
-    selection: {
-        position: 'absolute',
-        inset: 0,
-        borderRadius: RADII.input,
-        borderWidth: 1,
-        borderColor: colors.accent,
-        backgroundColor: colors.accentTint,
-    },
+const useStyles = createThemedStyles(({ colors }) => ({
+    cell: { flex: 1, alignItems: 'center', minWidth: 0, paddingVertical: SPACING.xs + 1 },
+    fill: { position: 'absolute', inset: 1, borderRadius: RADII.input - 2 },
+    selectedFill: { borderWidth: 1.5, borderColor: colors.balanceLine },
     today: {
         paddingHorizontal: SPACING.xs + 2,
         borderRadius: RADII.input,
         overflow: 'hidden',
-        color: colors.onAccent,
         backgroundColor: colors.accent,
     },
-    negative: {
-        borderRadius: SPACING.xs,
-        color: colors.negative,
-        backgroundColor: tints.negative,
-    },
-    // The red tint over the selection's tint has less than 4.5:1 contrast with the text.
-    selectedNegative: { backgroundColor: colors.surface },
+    balance: { fontFamily: FONT_FAMILIES.bold, fontSize: 12.5 },
+    narrowBalance: { fontSize: 10.5 },
     markers: { flexDirection: 'row', alignItems: 'center', gap: 2, height: SPACING.sm },
 }));
 

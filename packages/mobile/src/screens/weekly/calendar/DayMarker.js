@@ -4,13 +4,13 @@ import { ENTRY_KINDS } from '../../../constants/entryKinds';
 import { RADII } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useTheme';
 
-/** The mark of one of MARKER_KINDS: a triangle, a dot, a square or a dash. */
+/** The mark of a result of listMarkerKinds: a triangle, a dot, a square or a dash. */
 function DayMarker({ kind }) {
     const styles = useStyles();
     return <View style={styles[kind]} />;
 }
 
-const SIZE = 6;
+const SIZE = 5;
 
 const useStyles = createThemedStyles(({ colors }) => ({
     income: {

@@ -1,55 +1,47 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import FooterDivider from '../../../components/timeline/FooterDivider';
+import PeriodTotals from '../../../components/timeline/PeriodTotals';
 import { SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { selectScope, selectWeekStart } from '../../../store/selectors';
-import { selectLocale, selectToday } from '../../../store/sessionSlice';
-import { selectTimelineRange } from '../../../store/timelineSelectors';
-import { DAYS_PER_WEEK } from '../../../utils/calendar';
-import { getCurrencySymbol } from '../../../utils/moneyFormat';
+import { selectWeekStart } from '../../../store/selectors';
+import { selectToday } from '../../../store/sessionSlice';
 import { listWeekRows } from '../../../utils/weekRows';
 import DayCell from './DayCell';
-import DayMarker from './DayMarker';
-import { formatDayBalance, MARKER_KINDS } from './monthGrid';
 import MonthPager from './MonthPager';
 
-/** Horizontal space that the screen's margins and the card's border and padding take. */
-const GRID_INSET = 42;
+function listTotals({ incoming, outgoing, net, balanceUpdates }) {
+    return [
+        { name: 'incoming', labelKey: 'calendar.incoming', value: incoming, color: 'income' },
+        { name: 'outgoing', labelKey: 'calendar.outgoing', value: -outgoing },
+        {
+            name: 'balanceUpdates',
+            labelKey: 'timeline.balanceUpdates',
+            value: balanceUpdates,
+            isOptional: true,
+        },
+        { name: 'net', labelKey: 'calendar.net', value: net },
+    ];
+}
 
-/** Mean advance width of a character of a day's balance. */
-const CHARACTER_WIDTH = 6;
-
-/** A month as a grid of `days`, the result of selectMonthDays. */
-function MonthCard({ days, selectedDate, onSelect }) {
+/** A result of selectMonth as a grid of days above its totals. */
+function MonthCard({ month, selectedDate, onSelect }) {
     const { t } = useTranslation();
     const formatters = useFormatters();
-    const { width } = useWindowDimensions();
     const today = useSelector(selectToday);
-    const locale = useSelector(selectLocale);
-    const { currency } = useSelector(selectScope);
-    const { fromDate, toDate } = useSelector(selectTimelineRange);
-    const weekRows = listWeekRows(days, useSelector(selectWeekStart));
-    const balanceFormat = {
-        currencySymbol: getCurrencySymbol({ locale, currency }),
-        maxLength: Math.floor((width - GRID_INSET) / DAYS_PER_WEEK / CHARACTER_WIDTH),
-    };
+    const weekRows = listWeekRows(month.days, useSelector(selectWeekStart));
 
     function renderCell(day, index) {
-        if (day === null) {
-            return <View key={index} style={styles.column} />;
-        }
-        if (day.date < fromDate || day.date > toDate) {
-            return <DayCell key={index} day={day} disabled formatters={formatters} />;
-        }
-        return (
+        return day === null ? (
+            <View key={index} style={styles.column} />
+        ) : (
             <DayCell
                 key={index}
                 day={day}
-                balanceText={formatDayBalance(day.balance, formatters, balanceFormat)}
                 isToday={day.date === today}
                 isSelected={day.date === selectedDate}
                 formatters={formatters}
@@ -76,31 +68,20 @@ function MonthCard({ days, selectedDate, onSelect }) {
                     </View>
                 ))}
             </View>
-            <View aria-hidden style={styles.legend}>
-                {MARKER_KINDS.map((kind) => (
-                    <View key={kind} style={styles.legendItem}>
-                        <DayMarker kind={kind} />
-                        <AppText variant="small">{t(`calendar.markers.${kind}`)}</AppText>
-                    </View>
-                ))}
+            <View style={styles.footer}>
+                <FooterDivider />
+                <PeriodTotals totals={listTotals(month)} />
             </View>
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { gap: 0, padding: SPACING.xs, marginBottom: SPACING.xs },
+    card: { gap: 0, padding: SPACING.xs + 2, marginBottom: SPACING.sm + SPACING.xs },
     row: { flexDirection: 'row' },
     column: { flex: 1 },
     weekday: { paddingBottom: SPACING.xs, textAlign: 'center' },
-    legend: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'center',
-        columnGap: SPACING.sm + SPACING.xs,
-        paddingVertical: SPACING.sm,
-    },
-    legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    footer: { paddingHorizontal: SPACING.sm + 2, paddingBottom: SPACING.sm + 2 },
 });
 
 export default MonthCard;

@@ -10,6 +10,7 @@ import IconButton from '../../../components/IconButton';
 import DatePickerDialog from '../../../components/overlays/DatePickerDialog';
 import Touchable from '../../../components/Touchable';
 import { SPACING } from '../../../constants/theme';
+import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectToday } from '../../../store/sessionSlice';
 import { selectTimelineRange } from '../../../store/timelineSelectors';
@@ -25,6 +26,7 @@ function MonthPager({ selectedDate, onSelect }) {
     const currentMonthDate = getMonthStartDate(today);
     const monthDate = getMonthStartDate(selectedDate);
     const month = formatDate(monthDate, 'longMonthYear');
+    useChangeAnnouncement(month);
 
     function pickDate(date) {
         setIsPickerOpen(false);
@@ -43,7 +45,7 @@ function MonthPager({ selectedDate, onSelect }) {
                 style={styles.month}
                 onPress={() => setIsPickerOpen(true)}
             >
-                <AppText aria-live="polite" variant="strong" style={styles.title}>
+                <AppText variant="row" style={styles.title}>
                     {month}
                 </AppText>
                 <Icon name="chevron-down" size={14} />
@@ -58,6 +60,8 @@ function MonthPager({ selectedDate, onSelect }) {
             <IconButton
                 icon="chevron-back"
                 size={20}
+                color="accentText"
+                isRepeatable
                 label={t('calendar.previousMonth')}
                 disabled={monthDate <= fromDate}
                 onPress={() => pageBy(-1)}
@@ -65,6 +69,8 @@ function MonthPager({ selectedDate, onSelect }) {
             <IconButton
                 icon="chevron-forward"
                 size={20}
+                color="accentText"
+                isRepeatable
                 label={t('calendar.nextMonth')}
                 disabled={getMonthEndDate(monthDate) >= toDate}
                 onPress={() => pageBy(1)}
@@ -84,7 +90,7 @@ function MonthPager({ selectedDate, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-    pager: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.sm + SPACING.xs },
+    pager: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.sm + 2 },
     month: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     title: { flexShrink: 1 },
 });
