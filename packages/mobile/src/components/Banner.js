@@ -7,18 +7,22 @@ import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
-/** A tinted notice, which screen readers announce. `action` holds the props of a link at its end. */
+/**
+ * A tinted notice, which screen readers announce unless it `isSilent`, as in a scrolling list.
+ * `action` holds the props of a link at its end.
+ */
 function Banner({
     title,
     message,
     icon = 'information-circle-outline',
     color = 'transfer',
     action,
+    isSilent = false,
     style,
     ...viewProps
 }) {
     const backgroundColor = applyOpacity(useColor(color), useTheme().bannerOpacity);
-    useAnnouncement([title, message].filter(Boolean).join('. '));
+    useAnnouncement(isSilent ? null : [title, message].filter(Boolean).join('. '));
     return (
         <View style={[styles.banner, { backgroundColor }, style]} {...viewProps}>
             <Icon name={icon} size={18} color={color} />

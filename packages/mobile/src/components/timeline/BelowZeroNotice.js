@@ -25,6 +25,7 @@ function BelowZeroNotice({ period: { fromDate, openingBalance, firstNegativeDate
             icon="trending-down"
             color="negative"
             message={lines.join('\n')}
+            isSilent
             testID="belowZero"
         />
     );
