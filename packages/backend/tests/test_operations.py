@@ -49,7 +49,7 @@ def test_unexpected_error_rolls_back_the_upload(device, engine, failing_page_que
 
 
 def test_unexpected_error_is_logged_without_its_message(capsys, create_client, failing_page_query):
-    response = DeviceClient(create_client()).post_sync()
+    response = DeviceClient(create_client()).post_sync(0, [create_change()])
     log_output = capsys.readouterr().err
     assert '"exception": "RuntimeError"' in log_output
     assert 'private-value' not in log_output + response.text

@@ -42,15 +42,17 @@ def sync_records(device_id: str, body: SyncRequest, settings: Settings, now: int
             if uploads and is_stored
             else MergeResult(accepted=[], winners=[])
         )
+        last_revision = accepted[-1].revision if accepted else group.last_revision
         max_bytes = settings.max_page_bytes - count_bytes(winners)
-        page = records.load_page(
-            connection, group.id, body.since, settings.max_page_rows, max_bytes
+        page = (
+            records.load_page(connection, group.id, body.since, settings.max_page_rows, max_bytes)
+            if body.since < last_revision
+            else []
         )
         server_time = page[-1].revision if page else body.since
         connection.execute(
             UPDATE_DEVICE, {'device_id': device_id, 'now': now, 'server_time': server_time}
         )
-    last_revision = accepted[-1].revision if accepted else group.last_revision
     versions = {version.key: version for version in (*page, *winners)}
     changes, tombstones = split_versions(versions.values())
     return SyncResponse(
