@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 
 import click
 from flask.cli import with_appcontext
+from sqlalchemy.exc import DBAPIError
 
 from paytide_server import clock
 from paytide_server.services.idle_groups import IdleGroup, delete_idle_group, list_idle_groups
@@ -29,7 +30,12 @@ def manage_idle_groups(day_count: int, should_delete: bool, is_confirmed: bool) 
     A group is idle while no device registers, syncs or disconnects.
     """
     cutoff_time = clock.get_current_time() - day_count * DAY_MILLISECONDS
-    groups = list_idle_groups(cutoff_time)
+    try:
+        groups = list_idle_groups(cutoff_time)
+    except DBAPIError as error:
+        raise click.ClickException(
+            f'The database at DATABASE_URL is unreachable or not migrated: {error.orig}'
+        ) from None
     for group in groups:
         click.echo(_format_group(group))
     click.echo(f'Idle groups: {len(groups)}')

@@ -86,3 +86,11 @@ def test_group_that_syncs_after_it_was_listed_is_kept(client, device):
 def test_invalid_day_count_deletes_nothing(device, run_command, count_rows, option):
     assert run_command(f'{option} --delete --yes').exit_code == 2
     assert count_rows() == [1, 1, 1]
+
+
+def test_unmigrated_database_is_reported_without_a_traceback(create_client, tmp_path):
+    app = create_client(database_url=f'sqlite:///{tmp_path}/empty.sqlite3').application
+    assert app.test_cli_runner().invoke(args='idle-groups --days 30').output == (
+        'Error: The database at DATABASE_URL is unreachable or not migrated: '
+        'no such table: sync_groups\n'
+    )
