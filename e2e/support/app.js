@@ -61,19 +61,38 @@ async function selectOption(page, label, option, searchText) {
     await chooseOption(getDialog(page), option);
 }
 
-/** Picks a 'YYYY-MM-DD' date in the date field called `label`, paging the calendar to its month. */
-async function pickDate(page, label, date) {
-    const [year, month, day] = date.split('-').map(Number);
-    const dialog = getDialog(page);
-    const visibleTitle = dialog.getByRole('button', { name: /^[A-Z][a-z]+ \d{4}$/ });
-    await openPicker(page, label);
-    const visibleMonth = new Date(`1 ${await visibleTitle.getAttribute('aria-label')}`);
-    const monthOffset =
-        (year - visibleMonth.getFullYear()) * 12 + (month - 1 - visibleMonth.getMonth());
-    for (let step = 0; step < Math.abs(monthOffset); step += 1) {
-        await pressButton(dialog, monthOffset > 0 ? 'Next' : 'Previous');
+/** Taps a 'YYYY-MM-DD' date in `picker`, through its years and months when it shows another month. */
+async function tapPickerDate(picker, date) {
+    const getCell = (key) => picker.getByTestId(`date-picker/${key}`);
+    await picker.waitFor();
+    if ((await getCell(date).count()) === 0) {
+        const year = date.slice(0, 4);
+        await getCell('title').click();
+        while ((await getCell(year).count()) === 0) {
+            const firstYear = await picker.getByRole('radio').first().innerText();
+            await pressButton(picker, year < firstYear ? 'Earlier years' : 'Later years');
+        }
+        await getCell(year).click();
+        await getCell(date.slice(0, 7)).click();
     }
-    await dialog.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
+    await getCell(date).click();
+}
+
+/** Picks a 'YYYY-MM-DD' date in the calendar that `scope`, such as a dialog, shows. */
+function pickOpenDate(scope, date) {
+    return tapPickerDate(scope.getByTestId('date-picker').filter({ visible: true }).last(), date);
+}
+
+/** Picks a 'YYYY-MM-DD' date in the date field called `label`, whether or not it is open. */
+async function pickDate(page, label, date) {
+    const row = getControl(page, 'button', new RegExp(`^${label}, `));
+    if ((await row.getAttribute('aria-expanded')) !== 'true') {
+        await row.click();
+    }
+    await tapPickerDate(
+        getControl(page, 'group', label).and(page.getByTestId('date-picker')),
+        date,
+    );
 }
 
 module.exports = {
@@ -86,6 +105,7 @@ module.exports = {
     openPicker,
     openTab,
     pickDate,
+    pickOpenDate,
     pressButton,
     selectOption,
     toggleSwitch,

@@ -1,10 +1,10 @@
 import {
     act,
-    fireEvent,
     render,
     screen,
     userEvent,
     waitForElementToBeRemoved,
+    within,
 } from '@testing-library/react-native';
 
 import App from '../App';
@@ -37,22 +37,23 @@ export async function fillField(label, text) {
     await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
-/** Picks a 'YYYY-MM-DD' date, within a month of the current value, in the field called `label`. */
-export async function pickDate(label, date) {
-    const [year, month, day] = date.split('-').map(Number);
-    await pressButton(new RegExp(`^${label}, `));
-    // The calendar renders its months once it knows its size.
-    const dialog = await screen.findByLabelText(label);
-    for (const view of dialog.findAll(
-        (node) => typeof node.type === 'string' && node.props.onLayout,
-    )) {
-        fireEvent(view, 'layout', {
-            nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 426 } },
-        });
+/** Picks a 'YYYY-MM-DD' date from 2020 to 2039 in the calendar that opened last. */
+export async function pickOpenDate(date) {
+    const picker = within((await screen.findAllByTestId('date-picker')).at(-1));
+    const isInView = picker.queryByTestId(`date-picker/${date}`) !== null;
+    for (const key of isInView ? [date] : ['title', date.slice(0, 4), date.slice(0, 7), date]) {
+        await userEvent.press(picker.getByTestId(`date-picker/${key}`));
     }
-    await userEvent.press(
-        await screen.findByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`),
-    );
+}
+
+/** As pickOpenDate, in the date field called `label`, whether or not it is open. */
+export async function pickDate(label, date) {
+    const name = new RegExp(`^${label}, `);
+    await screen.findByRole('button', { name });
+    if (!screen.queryByRole('button', { name, expanded: true })) {
+        await pressButton(name);
+    }
+    await pickOpenDate(date);
 }
 
 /** Returns the records of `table` as the database holds them, once queued writes have finished. */

@@ -1,121 +1,140 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
-import Chip from '../Chip';
-import ColumnRow from '../ColumnRow';
-import ChoiceField from '../fields/ChoiceField';
-import DateField from '../fields/DateField';
-import TextField from '../fields/TextField';
+import { shiftDate } from '../../forecast';
+import { useFormatters } from '../../hooks/useFormatters';
+import { describeRepeat } from '../../locales/describeSchedule';
+import { selectToday } from '../../store/sessionSlice';
+import DateRow from '../fields/DateRow';
+import FormRow from '../fields/FormRow';
 import ListGroup from '../ListGroup';
-import { hasCustomInterval } from './scheduleForm';
-import SchedulePreview from './SchedulePreview';
+import CustomRepeatSheet from './CustomRepeatSheet';
+import EndSheet from './EndSheet';
+import { applyPreset, PRESETS_WITH_SHEET } from './repeatPresets';
+import RepeatSheet from './RepeatSheet';
+import { findLastPaymentDate, listShownDates } from './scheduleDates';
+import { setNextDate } from './scheduleEdits';
 
-const INCOME_PATTERNS = ['weekly', 'biweekly', 'semimonthly', 'monthly', 'irregular'];
-const EXPENSE_PATTERNS = ['weekly', 'biweekly', 'monthly', 'yearly', 'once'];
-const EXTRA_PATTERNS = [
-    'yearly',
-    'once',
-    'semimonthly',
-    'monthEnd',
-    'quarterly',
-    'semiannual',
-    'weekInterval',
-    'monthInterval',
-];
-const WEEKEND_SHIFTS = ['none', 'before', 'after'];
+const LATER_DATE_COUNT = 3;
 
 /**
- * The fields of a form's `schedule` object (see scheduleForm), with a preview of the next dates.
- * `isIncome` selects the patterns that show before "More…". `children` follow the patterns.
- * `overriddenOccurrences` are the changed and skipped SeriesOccurrences of a stored series.
+ * The rows Next date, Repeats and Ends of a form's `schedule` value (see scheduleForm), with the
+ * dates that follow. `overriddenOccurrences` are the changed and skipped ones of a stored series.
  */
-function ScheduleFields({
-    control,
-    isIncome = false,
-    allowsIrregular = false,
-    overriddenOccurrences = [],
-    children,
-}) {
+function ScheduleFields({ control, allowsIrregular = false, overriddenOccurrences = [], minDate }) {
     const { t } = useTranslation();
-    const [pattern, weekendShift] = useWatch({
-        control,
-        name: ['schedule.pattern', 'schedule.weekendShift'],
-    });
-    const commonPatterns = (isIncome ? INCOME_PATTERNS : EXPENSE_PATTERNS).filter(
-        (value) => allowsIrregular || value !== 'irregular',
+    const { formatDate } = useFormatters();
+    const today = useSelector(selectToday);
+    const { field, fieldState } = useController({ control, name: 'schedule' });
+    const [openSheet, setOpenSheet] = useState(null);
+    const { value } = field;
+    const { frequency, anchorDate, end } = value;
+    const errors = fieldState.error ?? {};
+    const startDate = minDate ?? today;
+    // A stopped series shows the date on which it would resume.
+    const [nextDate = anchorDate] = listShownDates(
+        { ...value, end: null },
+        overriddenOccurrences,
+        1,
     );
-    const [isExpanded, setIsExpanded] = useState(false);
-    const [hasInitialShift] = useState(weekendShift !== 'none');
-    // A selected pattern from behind "More…" is listed while the others are collapsed.
-    const patterns = new Set([...commonPatterns, ...(isExpanded ? EXTRA_PATTERNS : [pattern])]);
-    const hasFixedDays = pattern === 'semimonthly' || pattern === 'monthEnd';
-    const numberProps = { control, inputMode: 'numeric', selectTextOnFocus: true };
+    const isShifted = nextDate !== anchorDate && nextDate === shiftDate(value, anchorDate);
+    const lastPaymentDate = findLastPaymentDate(value);
+    const closeSheet = () => setOpenSheet(null);
+
+    function submitValue(nextValue) {
+        closeSheet();
+        field.onChange(nextValue);
+    }
+
+    function selectPreset(preset) {
+        if (PRESETS_WITH_SHEET.includes(preset)) {
+            setOpenSheet(preset);
+        } else {
+            submitValue(applyPreset(value, preset, startDate));
+        }
+    }
+
+    function describeEnd() {
+        if (end === null) {
+            return t('schedule.end.never');
+        }
+        return end.date
+            ? formatDate(end.date, 'monthDayYear')
+            : t('schedule.end.afterCount', { count: end.paymentCount });
+    }
+
+    function describeLaterDates() {
+        if (anchorDate === null || frequency === 'once' || fieldState.invalid) {
+            return null;
+        }
+        const dates = listShownDates(value, overriddenOccurrences, LATER_DATE_COUNT + 1);
+        const dateList = dates.slice(1).map((date) => formatDate(date));
+        return t('schedule.laterDates', {
+            dateList: dateList.join(' · '),
+            context: ['none', 'last'][dates.length],
+        });
+    }
 
     return (
         <>
-            <ChoiceField
-                control={control}
-                name="schedule.pattern"
-                label={t('schedule.repeats')}
-                options={Array.from(patterns, (value) => ({
-                    value,
-                    label: t(`schedule.patterns.${value}`),
-                }))}
-            >
-                {!isExpanded && (
-                    <Chip label={t('schedule.more')} onPress={() => setIsExpanded(true)} />
-                )}
-            </ChoiceField>
-            {children}
-            {hasCustomInterval(pattern) && (
-                <TextField
-                    {...numberProps}
-                    name="schedule.intervalCount"
-                    label={t(`schedule.intervalLabels.${pattern}`)}
-                />
-            )}
-            {pattern === 'semimonthly' && (
-                <ColumnRow>
-                    <TextField {...numberProps} name="schedule.dayA" label={t('schedule.dayA')} />
-                    <TextField
-                        {...numberProps}
-                        name="schedule.dayB"
-                        label={t('schedule.dayB')}
-                        hint={t('schedule.dayBHint')}
-                    />
-                </ColumnRow>
-            )}
-            <ListGroup>
-                {pattern !== 'irregular' && (
-                    <DateField
-                        control={control}
-                        name="schedule.nextDate"
+            <ListGroup note={describeLaterDates()}>
+                {frequency !== 'irregular' && (
+                    <DateRow
                         label={t('schedule.nextDate')}
-                        hint={hasFixedDays && t('schedule.nextDateHint')}
+                        date={nextDate}
+                        dateStyle="weekdayMonthDay"
+                        minDate={minDate}
+                        opensWhenEmpty
+                        hint={
+                            isShifted && t('schedule.movedFrom', { date: formatDate(anchorDate) })
+                        }
+                        error={errors.anchorDate}
+                        onSelect={(date) =>
+                            date !== nextDate && field.onChange(setNextDate(value, date))
+                        }
                     />
                 )}
-                {pattern !== 'once' && (
-                    <DateField
-                        control={control}
-                        name="schedule.endDate"
-                        label={t('schedule.endDate')}
-                        emptyLabel={t('schedule.never')}
+                <FormRow
+                    label={t('schedule.repeats')}
+                    value={describeRepeat(value)}
+                    error={errors.frequency}
+                    onPress={() => setOpenSheet('repeat')}
+                />
+                {frequency !== 'once' && (
+                    <FormRow
+                        label={t('schedule.end.title')}
+                        value={describeEnd()}
+                        hint={
+                            lastPaymentDate &&
+                            t('schedule.end.lastPayment', { date: formatDate(lastPaymentDate) })
+                        }
+                        error={errors.end}
+                        onPress={() => setOpenSheet('end')}
                     />
                 )}
             </ListGroup>
-            {(isExpanded || hasInitialShift) && pattern !== 'irregular' && (
-                <ChoiceField
-                    control={control}
-                    name="schedule.weekendShift"
-                    label={t('schedule.weekendShift')}
-                    options={WEEKEND_SHIFTS.map((value) => ({
-                        value,
-                        label: t(`schedule.weekendShifts.${value}`),
-                    }))}
+            {openSheet === 'repeat' && (
+                <RepeatSheet
+                    value={value}
+                    allowsIrregular={allowsIrregular}
+                    onSelect={selectPreset}
+                    onDismiss={closeSheet}
                 />
             )}
-            <SchedulePreview control={control} overriddenOccurrences={overriddenOccurrences} />
+            {PRESETS_WITH_SHEET.includes(openSheet) && (
+                <CustomRepeatSheet
+                    value={value}
+                    preset={openSheet}
+                    minDate={minDate}
+                    onSubmit={submitValue}
+                    onDismiss={closeSheet}
+                />
+            )}
+            {openSheet === 'end' && (
+                <EndSheet value={value} onSubmit={submitValue} onDismiss={closeSheet} />
+            )}
         </>
     );
 }

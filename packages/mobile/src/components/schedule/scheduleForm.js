@@ -1,147 +1,107 @@
 /**
- * Maps schedule values (`frequency`, `nextDate`, `dayA`, `dayB`, `intervalCount`, `weekendShift`,
- * `endDate`) to and from the `schedule` object of a form. A pattern is one choice under "Repeats".
+ * The `schedule` value of a form: the schedule fields of a record without `endDate`, and an `end`
+ * of null, `{date}` or `{paymentCount}`. Only the functions of scheduleEdits and repeatPresets
+ * change it, so a schedule that the user leaves alone is saved as it was read.
  */
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { listScheduledDates, shiftDate } from '../../forecast';
-import { LAST_DAY_OF_MONTH } from '../../locales/describeSchedule';
-import { createSchedule } from '../../records';
-import {
-    checkSchedule,
-    dateSchema,
-    dayOfMonthSchema,
-    intervalCountSchema,
-} from '../../records/schemas';
-import { getDayOfMonth, getMonthEndDate } from '../../utils/calendar';
+import { MAX_HORIZON_YEARS } from '../../forecast/horizon';
+import { checkSchedule, scheduleShape } from '../../records/scheduleSchema';
+import { addFieldIssue, SCHEDULE_FIELDS } from '../../records/schemas';
+import { SCHEDULE_DEFAULTS } from '../../records/upgrade';
+import { addMonths, getDayOfMonth, MAX_DATE, MONTHS_PER_YEAR } from '../../utils/calendar';
+import { pickFields } from '../../utils/collections';
+import { findFirstScheduledDate, listShownDates } from './scheduleDates';
 
-/** The schedule values that each pattern fixes. `findPattern` takes the first one that matches. */
-const PATTERNS = {
-    weekly: { frequency: 'weekly', intervalCount: 1 },
-    biweekly: { frequency: 'biweekly' },
-    semimonthly: { frequency: 'semimonthly' },
-    monthEnd: { frequency: 'monthly', intervalCount: 1, dayA: LAST_DAY_OF_MONTH },
-    monthly: { frequency: 'monthly', intervalCount: 1 },
-    quarterly: { frequency: 'monthly', intervalCount: 3 },
-    semiannual: { frequency: 'monthly', intervalCount: 6 },
-    yearly: { frequency: 'yearly' },
-    once: { frequency: 'once' },
-    irregular: { frequency: 'irregular' },
-    weekInterval: { frequency: 'weekly' },
-    monthInterval: { frequency: 'monthly' },
+const FORM_FIELDS = SCHEDULE_FIELDS.filter((field) => field !== 'endDate');
+
+const NEW_SCHEDULE = {
+    ...SCHEDULE_DEFAULTS,
+    frequency: 'monthly',
+    anchorDate: null,
+    dayA: null,
+    dayB: null,
+    intervalCount: 1,
+    weekendShift: 'none',
 };
 
-const DEFAULT_INTERVAL_COUNT = 4;
+const recurrenceSchema = z
+    .object(pickFields(scheduleShape, FORM_FIELDS))
+    .superRefine(checkSchedule);
 
-export function hasCustomInterval(pattern) {
-    return pattern === 'weekInterval' || pattern === 'monthInterval';
+/** Returns the form value of a `schedule`, whose omitted fields are those of a new monthly one. */
+export function toScheduleFormValue({ schedule = {}, end = null } = {}) {
+    const value = { ...NEW_SCHEDULE, ...pickFields(schedule, FORM_FIELDS), end };
+    const { frequency, anchorDate, dayA, weekdayOrdinal } = value;
+    return frequency === 'monthly' && anchorDate && dayA === null && weekdayOrdinal === null
+        ? { ...value, dayA: getDayOfMonth(anchorDate) }
+        : value;
 }
 
-function findPattern(values) {
-    return Object.keys(PATTERNS).find((pattern) =>
-        Object.entries(PATTERNS[pattern]).every(([field, value]) => values[field] === value),
-    );
+/** Returns `{field, message}` for the first fault of `value` apart from its end, or null. */
+export function findRecurrenceError(value, today) {
+    const [issue] = recurrenceSchema.safeParse(value).error?.issues ?? [];
+    if (issue) {
+        return { field: issue.path[0], message: issue.message };
+    }
+    const horizonDate = addMonths(today, MAX_HORIZON_YEARS * MONTHS_PER_YEAR);
+    const firstDate = findFirstScheduledDate(value);
+    if (!firstDate || firstDate > horizonDate) {
+        const field = value.anchorDate > horizonDate ? 'anchorDate' : 'months';
+        return { field, message: 'noDateInHorizon' };
+    }
+    return null;
 }
 
-/** Returns the form's `schedule` object for schedule values, all of which are optional. */
-export function toScheduleFormValues({
-    frequency = 'monthly',
-    nextDate = null,
-    dayA = null,
-    dayB = null,
-    intervalCount = 1,
-    weekendShift = 'none',
-    endDate = null,
-} = {}) {
-    const pattern = findPattern({ frequency, intervalCount, dayA });
-    const isSemimonthly = pattern === 'semimonthly';
-    return {
-        pattern,
-        nextDate,
-        endDate,
-        weekendShift,
-        intervalCount: String(hasCustomInterval(pattern) ? intervalCount : DEFAULT_INTERVAL_COUNT),
-        dayA: String(isSemimonthly ? dayA : 1),
-        dayB: String(isSemimonthly ? dayB : 15),
-        storedMonthlyDay: frequency === 'monthly' && pattern !== 'monthEnd' ? dayA : null,
-    };
-}
-
-/** A series due on the 30th keeps that day while its next date is clamped to February 28. */
-function getMonthlyDay({ nextDate, storedMonthlyDay }) {
-    const day = getDayOfMonth(nextDate);
-    return nextDate === getMonthEndDate(nextDate) && storedMonthlyDay > day
-        ? storedMonthlyDay
-        : day;
-}
-
-/** Fields that the pattern does not show get defaults, so that their text cannot fail a save. */
-function toScheduleValues(formValues) {
-    const { pattern, nextDate, endDate, weekendShift } = formValues;
-    const { frequency } = PATTERNS[pattern];
-    return {
-        nextDate: frequency === 'irregular' ? null : nextDate,
-        dayA: frequency === 'monthly' ? (nextDate ? getMonthlyDay(formValues) : 1) : null,
-        dayB: null,
-        intervalCount: hasCustomInterval(pattern) ? Number(formValues.intervalCount) : 1,
-        weekendShift,
-        endDate: frequency === 'once' ? null : endDate,
-        ...(frequency === 'semimonthly' && {
-            dayA: Number(formValues.dayA),
-            dayB: Number(formValues.dayB),
-        }),
-        ...PATTERNS[pattern],
-    };
-}
-
-const scheduleValuesSchema = z
-    .looseObject({
-        nextDate: dateSchema.nullable(),
-        dayA: dayOfMonthSchema.nullable(),
-        dayB: dayOfMonthSchema.nullable(),
-        intervalCount: intervalCountSchema,
-        endDate: dateSchema.nullable(),
-    })
-    .superRefine(checkSchedule)
-    .refine(({ frequency, nextDate }) => frequency === 'irregular' || nextDate !== null, {
-        path: ['nextDate'],
-        error: 'dateRequired',
-    });
-
-/** Lists the first `limit` scheduled dates of valid schedule `values`. */
-function listNextDates(values, limit) {
-    return values.frequency === 'irregular'
-        ? []
-        : listScheduledDates(createSchedule(values), { fromDate: values.nextDate, limit });
-}
-
-/** Lists the first `limit` final dates of valid schedule `values`, without the skipped ones. */
-export function listPreviewDates(values, overriddenOccurrences, limit) {
-    return listNextDates(values, limit + overriddenOccurrences.length)
-        .flatMap((date) => {
-            const occurrence = overriddenOccurrences.find(
-                ({ scheduledDate }) => scheduledDate === date,
-            );
-            if (occurrence?.isSkipped) {
-                return [];
-            }
-            const isMoved = occurrence && occurrence.date !== occurrence.baseDate;
-            return isMoved ? occurrence.date : shiftDate(values, date);
-        })
-        .sort()
-        .slice(0, limit);
+/** Returns the first fault of `value`, whose `field` is that of the row that shows it, or null. */
+function findScheduleError(value, { today, hasPast, minDate }) {
+    if (value.frequency === 'irregular') {
+        return null;
+    }
+    const error = findRecurrenceError(value, today);
+    if (error) {
+        return { ...error, field: error.field === 'anchorDate' ? 'anchorDate' : 'frequency' };
+    }
+    if (minDate && shiftDate(value, findFirstScheduledDate(value)) < minDate) {
+        return { field: 'anchorDate', message: 'dateNotAfterToday' };
+    }
+    if (!hasPast && listShownDates(value, [], 1).length === 0) {
+        return { field: 'end', message: 'endBeforeNextDate' };
+    }
+    const paymentCount = value.end?.paymentCount ?? 0;
+    const range = { fromDate: value.anchorDate, toDate: MAX_DATE, limit: paymentCount };
+    return paymentCount > 0 && listScheduledDates(value, range).length < paymentCount
+        ? { field: 'end', message: 'lastPaymentOutOfRange' }
+        : null;
 }
 
 /**
- * Converts the form's `schedule` object to schedule values, which `createSchedule` turns into the
- * fields of a record. It accepts an end date before the next date, which stops a stored series.
+ * Returns the schema of the form value, whose output is `{schedule, end}`.
+ *
+ * @param {object} rules
+ * @param {string} rules.today
+ * @param {object} [rules.storedValue] The form value of an existing item, which is always valid.
+ * @param {boolean} [rules.hasPast] Allows an end before the next date, which stops a series.
+ * @param {string} [rules.minDate] The day after today, for an item of a scenario.
  */
-export const storedScheduleSchema = z.transform(toScheduleValues).pipe(scheduleValuesSchema);
+export function createScheduleSchema({ storedValue, ...rules }) {
+    return z
+        .any()
+        .superRefine((value, refinement) => {
+            const error = !isEqual(value, storedValue) && findScheduleError(value, rules);
+            if (error) {
+                addFieldIssue(refinement, error.field, error.message);
+            }
+        })
+        .transform(({ end, ...schedule }) => ({ schedule, end }));
+}
 
-/** As `storedScheduleSchema`, for a schedule that must have at least one date. */
-export const scheduleSchema = storedScheduleSchema.pipe(
-    z.any().refine((values) => values.frequency === 'irregular' || listNextDates(values, 1)[0], {
-        path: ['endDate'],
-        error: 'endBeforeNextDate',
-    }),
-);
+/** Returns those of the schema's `schedule` and `end` that differ from `storedValue`. */
+export function getScheduleChanges({ end: storedEnd, ...storedSchedule }, { schedule, end }) {
+    return {
+        ...(!isEqual(schedule, storedSchedule) && { schedule }),
+        ...(!isEqual(end, storedEnd) && { end }),
+    };
+}

@@ -1,75 +1,80 @@
-import { scheduleSchema, storedScheduleSchema, toScheduleFormValues } from './scheduleForm';
+import fc from 'fast-check';
 
-const MONTHLY_VALUES = {
-    frequency: 'monthly',
-    nextDate: '2027-02-28',
-    dayA: 28,
-    dayB: null,
-    intervalCount: 1,
-    weekendShift: 'none',
-    endDate: null,
-};
+import { schedule as scheduleArbitrary } from '../../../testing/scheduleArbitraries';
+import { createScheduleSchema, getScheduleChanges, toScheduleFormValue } from './scheduleForm';
 
-function parseEdits(edits, { storedValues = MONTHLY_VALUES, schema = scheduleSchema } = {}) {
-    return schema.safeParse({ ...toScheduleFormValues(storedValues), ...edits });
+const today = '2027-01-13';
+
+function buildValue(schedule, end) {
+    return toScheduleFormValue({ schedule: { anchorDate: '2027-02-01', ...schedule }, end });
 }
 
+function listIssues(value, rules) {
+    const { error } = createScheduleSchema({ today, ...rules }).safeParse(value);
+    return error?.issues.map(({ path, message }) => [path[0], message]) ?? [];
+}
+
+test('any stored schedule is saved as it was read', () => {
+    fc.assert(
+        fc.property(scheduleArbitrary, ({ endDate, ...schedule }) => {
+            const end = endDate && { date: endDate };
+            const storedValue = toScheduleFormValue({ schedule, end });
+
+            const output = createScheduleSchema({ today, storedValue }).parse({ ...storedValue });
+
+            expect(output).toEqual({ schedule, end });
+            expect(getScheduleChanges(storedValue, output)).toEqual({});
+        }),
+        { seed: 20270111, numRuns: 300 },
+    );
+});
+
+test('a monthly schedule without a day takes that of its anchor date', () => {
+    expect(buildValue({ anchorDate: '2027-02-09' }).dayA).toBe(9);
+});
+
+test('a changed end is the only change', () => {
+    const output = createScheduleSchema({ today }).parse(buildValue({}, { paymentCount: 17 }));
+
+    expect(getScheduleChanges(buildValue(), output)).toEqual({ end: { paymentCount: 17 } });
+});
+
+test('a changed shift is a change of the schedule alone', () => {
+    const output = createScheduleSchema({ today }).parse(buildValue({ weekendShift: 'after' }));
+
+    expect(Object.keys(getScheduleChanges(buildValue(), output))).toEqual(['schedule']);
+});
+
 test.each([
-    ['weekly', { frequency: 'weekly', dayA: null }],
-    ['weekInterval', { frequency: 'weekly', dayA: null, intervalCount: 4 }],
-    ['biweekly', { frequency: 'biweekly', dayA: null, weekendShift: 'before' }],
-    ['semimonthly', { frequency: 'semimonthly', dayA: 15, dayB: 31 }],
-    ['monthly', { dayA: 30, endDate: '2027-12-31' }],
-    ['monthEnd', { dayA: 31 }],
-    ['quarterly', { dayA: 31, intervalCount: 3 }],
-    ['semiannual', { intervalCount: 6 }],
-    ['monthInterval', { intervalCount: 2 }],
-    ['yearly', { frequency: 'yearly', dayA: null }],
-    ['once', { frequency: 'once', dayA: null }],
-    ['irregular', { frequency: 'irregular', dayA: null, nextDate: null }],
-])('an unedited %s schedule parses to its stored values', (pattern, fields) => {
-    const storedValues = { ...MONTHLY_VALUES, ...fields };
-
-    expect(toScheduleFormValues(storedValues).pattern).toBe(pattern);
-    expect(parseEdits({}, { storedValues }).data).toEqual(storedValues);
+    ['anchorDate', 'dateRequired', buildValue({ anchorDate: null })],
+    ['anchorDate', 'noDateInHorizon', buildValue({ anchorDate: '2037-01-14' })],
+    ['frequency', 'monthRequired', buildValue({ months: [] })],
+    ['frequency', 'noDateInHorizon', buildValue({ intervalCount: 6, months: [3] })],
+    ['frequency', 'dayIntervalOutOfRange', buildValue({ frequency: 'daily', intervalCount: 366 })],
+    ['end', 'endBeforeNextDate', buildValue({}, { date: '2027-01-31' })],
+    ['end', 'lastPaymentOutOfRange', buildValue({ frequency: 'yearly' }, { paymentCount: 75 })],
+])('the row of %s shows %s', (field, message, value) => {
+    expect(listIssues(value)).toEqual([[field, message]]);
 });
 
-test('a new next date replaces the stored day of a monthly schedule', () => {
-    const storedValues = { ...MONTHLY_VALUES, dayA: 30 };
+test('an end is compared with the shifted date', () => {
+    const schedule = { anchorDate: '2027-05-01', weekendShift: 'before' };
 
-    expect(parseEdits({ nextDate: '2027-03-05' }, { storedValues }).data.dayA).toBe(5);
+    expect(listIssues(buildValue(schedule, { date: '2027-04-30' }))).toEqual([]);
 });
 
-test('changing from the last day to monthly takes the day of the next date', () => {
-    const storedValues = { ...MONTHLY_VALUES, dayA: 31 };
-
-    expect(parseEdits({ pattern: 'monthly' }, { storedValues }).data.dayA).toBe(28);
+test('a series with a past can end before its next date', () => {
+    expect(listIssues(buildValue({}, { date: '2027-01-13' }), { hasPast: true })).toEqual([]);
 });
 
-test('text in a field that the pattern hides does not fail validation', () => {
-    expect(parseEdits({ intervalCount: 'x', dayA: '', dayB: '99' }).data).toEqual(MONTHLY_VALUES);
+test('a date that shifts to before minDate is refused', () => {
+    const value = buildValue({ anchorDate: '2027-01-16', weekendShift: 'before' });
+
+    expect(listIssues(value, { today: '2027-01-15', minDate: '2027-01-16' })).toEqual([
+        ['anchorDate', 'dateNotAfterToday'],
+    ]);
 });
 
-test.each([
-    ['nextDate', 'dateRequired', { nextDate: null }],
-    ['endDate', 'endBeforeNextDate', { endDate: '2027-02-27' }],
-    [
-        'endDate',
-        'endBeforeNextDate',
-        { pattern: 'monthEnd', nextDate: '2027-02-01', endDate: '2027-02-10' },
-    ],
-    ['intervalCount', 'intervalOutOfRange', { pattern: 'weekInterval', intervalCount: '' }],
-    ['intervalCount', 'intervalOutOfRange', { pattern: 'weekInterval', intervalCount: '1.5' }],
-    ['intervalCount', 'intervalOutOfRange', { pattern: 'monthInterval', intervalCount: '53' }],
-    ['dayA', 'dayOutOfRange', { pattern: 'semimonthly', dayA: 'abc' }],
-    ['dayB', 'dayOutOfRange', { pattern: 'semimonthly', dayB: '32' }],
-    ['dayB', 'daysOutOfOrder', { pattern: 'semimonthly', dayA: '15', dayB: '15' }],
-])('reports %s as %s for %j', (field, message, edits) => {
-    expect(parseEdits(edits).error.issues).toMatchObject([{ path: [field], message }]);
-});
-
-test('a stored schedule accepts an end date before its next date', () => {
-    const { data } = parseEdits({ endDate: '2027-02-01' }, { schema: storedScheduleSchema });
-
-    expect(data.endDate).toBe('2027-02-01');
+test('irregular income needs no date', () => {
+    expect(listIssues(buildValue({ frequency: 'irregular', anchorDate: null }))).toEqual([]);
 });

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { describeMonth } from '../../locales/describeSchedule';
+import Chip from '../Chip';
+import FieldMessage from '../fields/FieldMessage';
+import Section from '../Section';
+import { ALL_MONTHS, toggleMonth } from './scheduleEdits';
+
+const MONTH_ROWS = [ALL_MONTHS.slice(0, 6), ALL_MONTHS.slice(6)];
+
+/** Twelve switches for the months in which a schedule runs. */
+function MonthsField({ value, error, onChange }) {
+    const { t } = useTranslation();
+    const months = value.months ?? ALL_MONTHS;
+
+    function renderMonth(month) {
+        const isIncluded = months.includes(month);
+        return (
+            <Chip
+                key={month}
+                role="checkbox"
+                aria-label={describeMonth(month, 'longMonth')}
+                aria-checked={isIncluded}
+                label={describeMonth(month, 'month')}
+                isSelected={isIncluded}
+                style={styles.chip}
+                labelStyle={!isIncluded && styles.excludedLabel}
+                onPress={() => onChange(toggleMonth(value, month))}
+            />
+        );
+    }
+
+    return (
+        <Section title={t('schedule.months')}>
+            <View role="group" aria-label={t('schedule.months')} style={styles.grid}>
+                {MONTH_ROWS.map((monthRow) => (
+                    <View key={monthRow[0]} style={styles.row}>
+                        {monthRow.map(renderMonth)}
+                    </View>
+                ))}
+                <FieldMessage error={error} style={styles.message} />
+            </View>
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { gap: SPACING.xs },
+    row: { flexDirection: 'row', gap: SPACING.xs },
+    chip: { flex: 1, paddingHorizontal: 0 },
+    excludedLabel: { textDecorationLine: 'line-through' },
+    message: { paddingHorizontal: SPACING.xs },
+});
+
+export default MonthsField;

@@ -1,0 +1,43 @@
+/** The dates of a schedule's form value (see scheduleForm), which needs a valid recurrence. */
+import { listScheduledDates, shiftDate } from '../../forecast';
+import { getShownEndDate, resolveEndDate } from '../../records';
+
+const hasDates = ({ frequency, anchorDate }) => frequency !== 'irregular' && anchorDate !== null;
+
+/** Returns the first scheduled date from `anchorDate` on, whatever the end, or undefined. */
+export function findFirstScheduledDate(value) {
+    return hasDates(value)
+        ? listScheduledDates(value, { fromDate: value.anchorDate, limit: 1 })[0]
+        : undefined;
+}
+
+/** Lists the first `limit` dates that the app shows: shifted or moved, and without skipped ones. */
+export function listShownDates({ end, ...schedule }, overriddenOccurrences, limit) {
+    if (!hasDates(schedule)) {
+        return [];
+    }
+    const scheduledDates = listScheduledDates(
+        { ...schedule, endDate: resolveEndDate(schedule, end) },
+        { fromDate: schedule.anchorDate, limit: limit + overriddenOccurrences.length },
+    );
+    return scheduledDates
+        .flatMap((date) => {
+            const occurrence = overriddenOccurrences.find(
+                ({ scheduledDate }) => scheduledDate === date,
+            );
+            if (occurrence?.isSkipped) {
+                return [];
+            }
+            const isMoved = occurrence && occurrence.date !== occurrence.baseDate;
+            return isMoved ? occurrence.date : shiftDate(schedule, date);
+        })
+        .sort()
+        .slice(0, limit);
+}
+
+/** Returns the shown date of the last payment of an end with a `paymentCount`, or null. */
+export function findLastPaymentDate({ end, ...schedule }) {
+    return end?.paymentCount && findFirstScheduledDate(schedule)
+        ? getShownEndDate({ ...schedule, endDate: resolveEndDate(schedule, end) })
+        : null;
+}
