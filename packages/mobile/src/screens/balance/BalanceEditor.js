@@ -14,7 +14,7 @@ import Section from '../../components/Section';
 import { useCommit } from '../../hooks/useCommit';
 import { useEditor } from '../../hooks/useEditor';
 import { useFormatters } from '../../hooks/useFormatters';
-import { deleteReconciliation } from '../../records';
+import { deleteReconciliation, saveReconciliation } from '../../records';
 import { balanceSchema } from '../../records/fieldSchemas';
 import { selectLocale, selectToday } from '../../store/sessionSlice';
 import { formatAmountInput } from '../../utils/moneyFormat';
@@ -38,14 +38,14 @@ function BalanceEditor({ records, update }) {
             reportedBalance: stored
                 ? formatAmountInput(stored.reportedBalance, { locale, currency })
                 : '',
-            isClearedByKey: Object.fromEntries(items.map((item) => [item.key, item.isCleared])),
+            isClearedByKey: {},
         },
     });
     const { field: answers } = useController({ control: editor.control, name: 'isClearedByKey' });
 
     async function saveBalance(values) {
         await commit(
-            update.edit,
+            saveReconciliation,
             { ...update.target, ...values },
             { undoMessage: t('balance.saved') },
         );
@@ -100,7 +100,7 @@ function BalanceEditor({ records, update }) {
                         <OccurrenceCheckRow
                             occurrence={item}
                             currency={currency}
-                            isChecked={answers.value[item.key]}
+                            isChecked={answers.value[item.key] ?? item.isCleared}
                             onChange={(key, isChecked) =>
                                 answers.onChange({ ...answers.value, [key]: isChecked })
                             }

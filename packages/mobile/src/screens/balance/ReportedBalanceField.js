@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import HeroAmountField from '../../components/fields/HeroAmountField';
 import { useFormatters } from '../../hooks/useFormatters';
-import { projectExpectedBalance } from '../../records/reconciliationPreview';
+import { previewReconciliation } from '../../records';
 import { selectLocale } from '../../store/sessionSlice';
 import { parseAmount } from '../../utils/money';
 
@@ -16,17 +16,11 @@ function ReportedBalanceField({ control, records, update, label }) {
     const locale = useSelector(selectLocale);
     const text = useWatch({ control, name: 'reportedBalance' });
     const isClearedByKey = useWatch({ control, name: 'isClearedByKey' });
-    const { account, date, edit, target } = update;
+    const { account, date, target } = update;
     const { currency } = account;
-    const expectedBalance = useMemo(
-        () =>
-            projectExpectedBalance(records, {
-                edit,
-                input: { ...target, isClearedByKey },
-                accountId: account.id,
-                date,
-            }),
-        [records, edit, target, isClearedByKey, account, date],
+    const { expectedBalance } = useMemo(
+        () => previewReconciliation(records, { ...target, isClearedByKey }, { today: date }),
+        [records, target, isClearedByKey, date],
     );
     const reportedBalance = parseAmount(text, { locale, currency });
     const forecast = formatMoney(expectedBalance, { currency });
