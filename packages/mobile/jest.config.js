@@ -10,7 +10,6 @@ const TRANSFORMED_PACKAGES = [
     '@reduxjs',
     '@scure',
     '@shopify',
-    'color',
     'immer',
     'react-redux',
     'standard-navigation',

@@ -10,17 +10,6 @@ import { createPaperTheme } from '../constants/libraryThemes';
 import { THEMES } from '../constants/theme';
 import { ThemeContext } from '../hooks/useTheme';
 import { selectAppearance } from '../store/settingsSlice';
-import Icon from './Icon';
-
-/** The Ionicons glyph for each Material icon that the date picker requests through Paper. */
-const PAPER_ICONS = {
-    'chevron-left': 'chevron-back',
-    'chevron-right': 'chevron-forward',
-    'menu-down': 'chevron-down',
-    'menu-up': 'chevron-up',
-};
-
-const PAPER_SETTINGS = { icon: ({ name }) => <Icon name={PAPER_ICONS[name]} color="accentText" /> };
 
 /** Applies the Appearance setting to `children`, Paper, the system bars and the root view. */
 function ThemeProvider({ children }) {
@@ -38,9 +27,7 @@ function ThemeProvider({ children }) {
         <ThemeContext value={theme}>
             <StatusBar style={barContentStyle} />
             <NavigationBar style={barContentStyle} />
-            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                {children}
-            </PaperProvider>
+            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
         </ThemeContext>
     );
 }
