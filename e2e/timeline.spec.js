@@ -100,7 +100,7 @@ test('calendar: a new bill starts on the selected day', async ({ page }) => {
     await pressButton(page, 'Add on Thu, Jan 21');
     await pressButton(page, /^Bill/);
 
-    await expect(getControl(page, 'button', 'Next date, Jan 21, 2027')).toBeVisible();
+    await expect(getControl(page, 'button', 'Next date, Thu, Jan 21')).toBeVisible();
 });
 
 test('weekly: the list scrolls to 104 weeks ahead and ends there', async ({ page }) => {

@@ -137,7 +137,7 @@ describe('after a balance update on January 12', () => {
         expect(
             await describeListedEntry(bill, 'lateOccurrenceKeys', 'rent:2027-01-11'),
         ).toMatchObject({
-            note: 'Late, still counted · due Jan 11',
+            note: 'Late since Jan 11 · still counted',
             amountText: '−$200.00',
             isTicked: false,
         });
@@ -148,6 +148,6 @@ describe('after a balance update on January 12', () => {
 
         expect(
             await describeListedEntry(pay, 'lateOccurrenceKeys', 'pay:2027-01-11'),
-        ).toMatchObject({ note: 'Late, not counted', amountText: '$900.00', isTicked: false });
+        ).toMatchObject({ note: 'Late · not counted', amountText: '$900.00', isTicked: false });
     });
 });

@@ -21,6 +21,7 @@ function PastWeeks({ onShowWeek }) {
                 <EmptyState
                     icon="time-outline"
                     title={t('weekly.noHistory')}
+                    description={t('weekly.noHistoryDescription')}
                     action={{
                         label: t('weekly.backToThisWeek'),
                         onPress: () => onShowWeek(currentWeekDate),

@@ -151,6 +151,20 @@ describe('calendar', () => {
         expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
     });
 
+    test('only the years of the forecast can be chosen', async () => {
+        await renderCalendar();
+        await pressButton('January 2027, go to a date');
+
+        await pressButton('January 2027, choose a year');
+
+        const years = screen.getAllByRole('radio', { name: /^\d{4}$/, disabled: false });
+        expect(years.map(({ props }) => props.accessibilityLabel)).toEqual([
+            '2027',
+            '2028',
+            '2029',
+        ]);
+    });
+
     test('hidden amounts are absent from the grid', async () => {
         await renderCalendar({ settings: { hideAmounts: true } });
 
