@@ -57,7 +57,8 @@ export function listOverriddenOccurrences(records, seriesId) {
 
 function reviseOccurrence(records, input, today, changeState) {
     const storedState = readSeriesState(records, input.seriesId);
-    const revision = { storedState, state: changeState(storedState) };
+    const datedKey = input.date && input.key;
+    const revision = { storedState, state: changeState(storedState), datedKey };
     return createRevisionChangeSet(records, revision, input.includedAccountIds, today);
 }
 

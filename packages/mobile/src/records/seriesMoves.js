@@ -21,6 +21,8 @@ import {
  * @property {import('./seriesState').SeriesState} state
  * @property {(scheduledDate: string) => string|undefined} [findCounterpartKey] Given when every
  *     date was replaced. It returns the key that takes the place of a stored date.
+ * @property {string} [datedKey] The occurrence that the user gave a date. Late income counts
+ *     from then on, even if that date is the one that it had.
  */
 
 /**
@@ -39,8 +41,8 @@ function findInAccount(reader, key, accountId) {
     return isInAccount && !occurrence.isSkipped ? occurrence : undefined;
 }
 
-/** Lists the occurrences that are new in the account of `latest` or have another date in it. */
-function listMoves({ storedState, state }, latest, today) {
+/** Lists the occurrences that are new in the account of `latest` or were given a date in it. */
+function listMoves({ storedState, state, datedKey }, latest, today) {
     const { accountId } = latest;
     const states = [storedState, state].filter(Boolean);
     const keys = states
@@ -53,16 +55,17 @@ function listMoves({ storedState, state }, latest, today) {
     return Array.from(new Set(keys)).flatMap((key) => {
         const stored = findInAccount(storedReader, key, accountId);
         const occurrence = findInAccount(reader, key, accountId);
-        if (!occurrence || occurrence.date === stored?.date) {
+        if (!occurrence) {
             return [];
         }
         const { date } = occurrence;
         const { timing, isHeld: wasHeld } = stored
             ? state.statusReader.readStatus(accountId, stored)
             : { timing: null, isHeld: false };
+        const isMoved = date !== stored?.date || (timing === 'awaited' && key === datedKey);
         const staysEarly = timing === 'early' && date > latest.date;
         const staysLate = timing === 'late' && !wasHeld && date <= latest.date;
-        return staysEarly || staysLate ? [] : { key, date, wasHeld };
+        return !isMoved || staysEarly || staysLate ? [] : { key, date, wasHeld };
     });
 }
 

@@ -1,4 +1,4 @@
-import { buildRecords } from '../../testing/recordFactories';
+import { buildIncomeTables, buildRecords } from '../../testing/recordFactories';
 import { createSeries, previewEdit, resetOccurrence, saveOccurrence } from './index';
 import { applyEdit, createContext, getBalance, updateBalance } from './testing/editHelpers';
 import {
@@ -99,6 +99,18 @@ describe('a late bill', () => {
         const input = { schedule: buildInputSchedule('2027-04-05'), applyTo: 'all' };
         expect(getBalance(editSeries(late, input), TODAY)).toBe(2300);
     });
+});
+
+test('late income that is given its own date counts on that date', () => {
+    const key = 'pay:2027-03-15';
+    const pay = buildRecords(
+        ACCOUNTS,
+        buildIncomeTables({ amount: 400, anchorDate: '2027-03-15' }),
+    );
+    const awaited = updateBalance(pay, TODAY, 5400, { isClearedByKey: { [key]: false } });
+    const input = { seriesId: 'pay', key, date: '2027-03-15' };
+    expect(getBalance(awaited, '2027-03-15')).toBe(5000);
+    expect(getBalance(applyEdit(awaited, saveOccurrence, input, TODAY), '2027-03-15')).toBe(5400);
 });
 
 describe("April's rent, ticked as paid early on March 28", () => {
