@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useDialog } from '../components/overlays/DialogProvider';
 import { useAsyncAction } from './useAsyncAction';
+import { useDiscardQuestion } from './useDiscardQuestion';
 import { useGoBack } from './useGoBack';
 
 /**
@@ -15,10 +14,9 @@ import { useGoBack } from './useGoBack';
  * or a function that builds one from the current values.
  */
 export function useEditor({ schema, defaultValues, describeError }) {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const goBack = useGoBack();
-    const showDialog = useDialog();
+    const askToDiscard = useDiscardQuestion();
     const { runAction, isBusy, errorMessage } = useAsyncAction(describeError);
     const isClosedRef = useRef(false);
     const form = useForm({
@@ -33,12 +31,7 @@ export function useEditor({ schema, defaultValues, describeError }) {
     async function confirmDiscard() {
         // After a prevented back swipe the stack refocuses the input, which is behind the dialog.
         navigation.setOptions({ keyboardHandlingEnabled: false });
-        const isConfirmed = await showDialog({
-            title: t('editor.discardTitle'),
-            message: t('editor.discardMessage'),
-            choices: [{ value: true, label: t('editor.discard'), variant: 'danger' }],
-            cancelLabel: t('editor.keepEditing'),
-        });
+        const isConfirmed = await askToDiscard();
         navigation.setOptions({ keyboardHandlingEnabled: true });
         return isConfirmed;
     }

@@ -5,6 +5,7 @@
  * @property {'future'|'today'|'since'|'all'} applyTo
  * @property {('amount'|'dates'|'links')[]} changedParts
  * @property {number} changedCount The number of past payments that change.
+ * @property {number} [countDifference] The number of past payments gained, or lost if negative.
  * @property {string|null} firstChangedDate
  * @property {{accountId: string, amount: number}[]} todayDifferences Only those that are not 0.
  * @property {string} [sinceDate] For 'since', the date from which the amount has applied.

@@ -49,6 +49,11 @@ test('the default names the date on which a schedule with a date today starts', 
     expect(choice.deferredDate).toBe('2027-04-20');
 });
 
+test('an earlier end counts the past payments that it removes', () => {
+    const [, choice] = listChoices(buildRent(), { end: { date: '2027-01-15' } });
+    expect(choice).toMatchObject({ applyTo: 'all', changedCount: 2, countDifference: -2 });
+});
+
 test('a correction after a change in May offers since May, and names each effect on today', () => {
     const addedAmountChanges = [{ date: '2027-05-01', amount: 1300 }];
     const rent = editSeries(buildRent({ amount: 1200 }), { addedAmountChanges });

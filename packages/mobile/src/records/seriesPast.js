@@ -90,8 +90,8 @@ function listChangedParts(payment, otherPayment) {
 /**
  * Describes how the past payments of `state` differ from those of `storedState`.
  *
- * @returns {{changedParts: string[], changedCount: number, firstChangedDate: string|null}} A part
- *     is 'amount', 'dates' or 'links'.
+ * @returns {object} The `changedParts`, `changedCount`, `countDifference` and `firstChangedDate`
+ *     of an ApplyToChoice.
  */
 export function comparePasts(storedState, state, lastPastDate) {
     const [storedPayments, payments] = [storedState, state].map((each) =>
@@ -108,6 +108,7 @@ export function comparePasts(storedState, state, lastPastDate) {
     return {
         changedParts: Array.from(new Set(changes.flatMap(({ parts }) => parts))),
         changedCount: Math.max(storedChanges.length, newChanges.length),
+        countDifference: payments.size - storedPayments.size,
         firstChangedDate: changes[0]?.date ?? null,
     };
 }

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import AppText from '../AppText';
@@ -11,7 +11,7 @@ const DialogContext = createContext(null);
 
 /**
  * Returns `showDialog({title, message, choices, cancelLabel})`, which resolves to the `value` of
- * the chosen `{value, label, variant}`, or to null when the user cancels.
+ * the chosen `{value, label, variant, description}`, or to null when the user cancels.
  */
 export function useDialog() {
     return useContext(DialogContext);
@@ -45,12 +45,15 @@ function DialogProvider({ children }) {
                                 {request.message}
                             </AppText>
                         )}
-                        {request.choices?.map(({ value, ...buttonProps }) => (
-                            <Button
-                                key={value}
-                                onPress={() => closeDialog(value)}
-                                {...buttonProps}
-                            />
+                        {request.choices?.map(({ value, description, ...buttonProps }) => (
+                            <View key={value}>
+                                <Button onPress={() => closeDialog(value)} {...buttonProps} />
+                                {description && (
+                                    <AppText variant="caption" style={styles.description}>
+                                        {description}
+                                    </AppText>
+                                )}
+                            </View>
                         ))}
                         <Button
                             variant="secondary"
@@ -67,6 +70,7 @@ function DialogProvider({ children }) {
 const styles = StyleSheet.create({
     content: { gap: SPACING.sm },
     message: { marginBottom: SPACING.sm },
+    description: { padding: SPACING.xs + 2, textAlign: 'center' },
 });
 
 export default DialogProvider;
