@@ -1,7 +1,8 @@
 import { toDayNumber } from '../utils/calendar';
+import { listFinalPostings } from './computedPostings';
 import { toEntries } from './entries';
-import { indexGoalBills, listPaidPostings } from './goalPayments';
 import { compilePlan } from './plan';
+import { settlePlan } from './settlement';
 
 /**
  * Lists the entries of one account from `fromDate` to `toDate`, and its early and late ones of any
@@ -12,12 +13,12 @@ import { compilePlan } from './plan';
 export function listAccountEntries(records, { accountId, fromDate, toDate }) {
     const plan = compilePlan(records, [accountId]);
     const [fromDay, toDay] = [toDayNumber(fromDate), toDayNumber(toDate)];
-    const goalBills = indexGoalBills(plan, toDay);
+    const { computedPostings } = settlePlan(plan, toDay);
     const postings = plan.legs.flatMap((leg) => {
-        const earlierPostings = (goalBills.get(leg) ?? leg.markedPostings).filter(
+        const earlierPostings = (computedPostings.get(leg) ?? leg.markedPostings).filter(
             ({ day, timing }) => timing !== null && day < fromDay,
         );
-        return earlierPostings.concat(listPaidPostings(leg, goalBills, fromDay, toDay));
+        return earlierPostings.concat(listFinalPostings(leg, computedPostings, fromDay, toDay));
     });
     return toEntries(postings);
 }

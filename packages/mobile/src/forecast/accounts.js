@@ -27,6 +27,7 @@ import { parseOccurrenceKey } from './occurrenceKeys';
 /**
  * @typedef {object} Account An account with its stated balances, in day numbers.
  * @property {string} id
+ * @property {boolean} isDebt It is a card or a loan.
  * @property {StatedBalance} start
  * @property {number} latestDay The day of its latest stated balance.
  * @property {Map<number, StatedBalance>} statedBalances By day, ascending. On the start day a
@@ -84,6 +85,7 @@ function compileAccount(record, reconciliations, findSeriesId) {
     });
     return {
         id: record.id,
+        isDebt: record.type !== 'cash',
         start: statedBalances[0],
         latestDay: statedBalances[statedBalances.length - 1].day,
         statedBalances: new Map(statedBalances.map((entry) => [entry.day, entry])),

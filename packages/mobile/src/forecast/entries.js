@@ -1,7 +1,7 @@
 import { toDateString } from '../utils/calendar';
 import { compareStrings, groupByField } from '../utils/collections';
 import { subtractAmounts, sumAmounts } from './amounts';
-import { listPaidPostings } from './goalPayments';
+import { listFinalPostings } from './computedPostings';
 import { findOverride } from './traversal';
 
 /**
@@ -9,9 +9,10 @@ import { findOverride } from './traversal';
  *
  * @typedef {object} Entry
  * @property {string} id Unique within one result.
- * @property {string|null} key The occurrence key; null for a balance update.
+ * @property {string|null} key The occurrence key; null for interest and a balance update.
  * @property {string} kind 'income', 'bill', 'allocation', 'transferIn', 'transferOut',
- *     'transfer' (both accounts are in scope) or 'balanceUpdate'.
+ *     'transfer' (both accounts are in scope), 'payment' (into a debt in scope), 'interest' or
+ *     'balanceUpdate'. A payment from the scope into a debt outside it is a 'bill'.
  * @property {string|null} seriesId
  * @property {string|null} name
  * @property {string|null} icon
@@ -29,6 +30,8 @@ import { findOverride } from './traversal';
  * @property {boolean} isOverridden
  * @property {boolean} isIrregular Then `key` is the id of the irregular pay record.
  * @property {boolean} isEverydaySpending
+ * @property {boolean} isDebtPayment
+ * @property {string|null} statementDate For a payment that is forecast from a statement, its date.
  * @property {boolean} isIncluded The day's stated balance already holds it.
  * @property {boolean} isUnconfirmed The day has a stated balance that does not hold it.
  * @property {string|null} reconciliationId Of a balance update.
@@ -42,8 +45,16 @@ import { findOverride } from './traversal';
  * @typedef {{day: number, phase: number, postings: object[], entry: Entry}} Row
  */
 
-const PHASES = { included: 0, balanceUpdate: 1, added: 2 };
-const KIND_ORDER = ['income', 'transferIn', 'allocation', 'bill', 'transferOut', 'transfer'];
+const PHASES = { interest: 0, included: 1, balanceUpdate: 2, added: 3 };
+const KIND_ORDER = [
+    'income',
+    'transferIn',
+    'allocation',
+    'bill',
+    'transferOut',
+    'transfer',
+    'payment',
+];
 
 /** The days before the start date already show what the starting balance holds. */
 function getDelta({ leg, amount, isInStartingBalance }) {
@@ -55,10 +66,10 @@ function getDelta({ leg, amount, isInStartingBalance }) {
 
 /** `postings` are those of one occurrence on one day: two for a transfer within the scope. */
 function buildOccurrenceRow(postings) {
-    const [{ leg, occurrence, key, day, paidFromGoal }] = postings;
+    const [{ leg, occurrence, key, day, paidFromGoal, statementDay }] = postings;
     const { series, links, kind } = leg;
     const [accountId, otherAccountId] =
-        kind === 'transferIn'
+        kind === 'transferIn' || kind === 'payment'
             ? [links.toAccountId, links.accountId]
             : [links.accountId, links.toAccountId ?? null];
     const date = toDateString(day);
@@ -84,6 +95,8 @@ function buildOccurrenceRow(postings) {
         isOverridden: findOverride(series, occurrence) !== undefined,
         isIrregular: occurrence.irregularPayId !== null,
         isEverydaySpending: series.record.isEverydaySpending ?? false,
+        isDebtPayment: leg.debt !== null,
+        statementDate: statementDay === null ? null : toDateString(statementDay),
         isIncluded: postings.some(({ isIncluded }) => isIncluded),
         isUnconfirmed: postings.some(
             (posting) => !posting.isIncluded && posting.leg.account.statedBalances.has(day),
@@ -111,19 +124,10 @@ function buildOccurrenceRows(postings) {
         .map(buildOccurrenceRow);
 }
 
-function buildBalanceUpdateRow(ledger, account, statedBalance, dayRows = []) {
-    const { day, balance: reportedBalance, reconciliationId } = statedBalance;
-    const previousBalance = ledger.accountBalances.get(account)[day - 1 - ledger.fromDay];
-    const includedDeltas = dayRows
-        .flatMap((row) => row.postings)
-        .filter(({ leg, isIncluded }) => leg.account === account && isIncluded)
-        .map(getDelta);
-    const expectedBalance = sumAmounts([previousBalance, ...includedDeltas]);
-    const delta = subtractAmounts(reportedBalance, expectedBalance);
+/** Builds the row of something that changes the balance of `account` and is not an occurrence. */
+function buildAccountRow(account, day, fields) {
     const entry = {
-        id: reconciliationId,
         key: null,
-        kind: 'balanceUpdate',
         seriesId: null,
         name: null,
         icon: null,
@@ -134,20 +138,54 @@ function buildBalanceUpdateRow(ledger, account, statedBalance, dayRows = []) {
         dueDate: null,
         scheduledDate: null,
         timing: null,
-        amount: Math.abs(delta),
-        delta,
+        amount: Math.abs(fields.delta),
         paidFromGoal: 0,
         balance: null,
         isOverridden: false,
         isIrregular: false,
         isEverydaySpending: false,
+        isDebtPayment: false,
+        statementDate: null,
         isIncluded: false,
         isUnconfirmed: false,
+        reconciliationId: null,
+        reportedBalance: null,
+        expectedBalance: null,
+        ...fields,
+    };
+    return { day, phase: PHASES[fields.kind], postings: [], entry };
+}
+
+function listInterestCharges(ledger, account) {
+    return ledger.debtHistories.get(account)?.interestCharges ?? [];
+}
+
+function buildInterestRow(account, { day, amount }) {
+    const id = `interest:${account.id}:${day}`;
+    return buildAccountRow(account, day, { id, kind: 'interest', delta: -amount });
+}
+
+function buildBalanceUpdateRow(ledger, account, statedBalance, dayRows = []) {
+    const { day, balance: reportedBalance, reconciliationId } = statedBalance;
+    const previousBalance = ledger.accountBalances.get(account)[day - 1 - ledger.fromDay];
+    const interest = listInterestCharges(ledger, account).find((charge) => charge.day === day);
+    const includedDeltas = dayRows
+        .flatMap((row) => row.postings)
+        .filter(({ leg, isIncluded }) => leg.account === account && isIncluded)
+        .map(getDelta);
+    const expectedBalance = sumAmounts([
+        previousBalance,
+        -(interest?.amount ?? 0),
+        ...includedDeltas,
+    ]);
+    return buildAccountRow(account, day, {
+        id: reconciliationId,
+        kind: 'balanceUpdate',
+        delta: subtractAmounts(reportedBalance, expectedBalance),
         reconciliationId,
         reportedBalance,
         expectedBalance,
-    };
-    return { day, phase: PHASES.balanceUpdate, postings: [], entry };
+    });
 }
 
 function compareRows(left, right) {
@@ -170,7 +208,7 @@ function toSortedEntries(rows) {
 }
 
 function listLedgerPostings(ledger, legs, fromDay, toDay) {
-    return legs.flatMap((leg) => listPaidPostings(leg, ledger.goalBills, fromDay, toDay));
+    return legs.flatMap((leg) => listFinalPostings(leg, ledger.computedPostings, fromDay, toDay));
 }
 
 /** @returns {Entry[]} The entries of `postings` in timeline order, with a null `balance`. */
@@ -193,14 +231,16 @@ export function listEntries(ledger, fromDay, toDay) {
     const { accounts, legs } = ledger.plan;
     const occurrenceRows = buildOccurrenceRows(listLedgerPostings(ledger, legs, fromDay, toDay));
     const rowsByDay = groupByField(occurrenceRows, 'day');
-    const updateRows = accounts.flatMap((account) =>
-        Array.from(account.statedBalances.values())
-            .filter(
-                ({ day, reconciliationId }) => reconciliationId && day >= fromDay && day <= toDay,
-            )
+    const isInRange = ({ day }) => day >= fromDay && day <= toDay;
+    const accountRows = accounts.flatMap((account) => [
+        ...listInterestCharges(ledger, account)
+            .filter(isInRange)
+            .map((charge) => buildInterestRow(account, charge)),
+        ...Array.from(account.statedBalances.values())
+            .filter((update) => update.reconciliationId && isInRange(update))
             .map((update) =>
                 buildBalanceUpdateRow(ledger, account, update, rowsByDay.get(update.day)),
             ),
-    );
-    return toSortedEntries(occurrenceRows.concat(updateRows));
+    ]);
+    return toSortedEntries(occurrenceRows.concat(accountRows));
 }

@@ -1,25 +1,17 @@
 /** What a goal holds, and what it pays of its bills. Growth is only projected, and pays nothing. */
-import { compareStrings, groupByField } from '../utils/collections';
+import { groupByField } from '../utils/collections';
 import { OVERFLOWED_AMOUNT } from './amounts';
 import { groupLegsByGoal } from './plan';
-import { listPostings, sumDailyAmounts } from './postings';
+import { comparePostings, listPostings, sumDailyAmounts } from './postings';
 
 const { MAX_SAFE_INTEGER } = Number;
-
-function compareBills(left, right) {
-    return (
-        left.day - right.day ||
-        compareStrings(left.leg.series.id, right.leg.series.id) ||
-        compareStrings(left.key, right.key)
-    );
-}
 
 /** Lists the postings of the bills among `legs` in the order in which a goal pays them. */
 export function listBillsInPaymentOrder(legs, fromDay, toDay) {
     return legs
         .filter(({ type }) => type === 'bill')
         .flatMap((leg) => listPostings(leg, fromDay, toDay))
-        .sort(compareBills);
+        .sort(comparePostings);
 }
 
 /**
@@ -80,12 +72,4 @@ export function indexGoalBills(plan, toDay) {
         .filter(([goal, legs]) => goal !== null && legs.some(({ type }) => type === 'bill'))
         .flatMap(([goal, legs]) => replayGoal(goal, legs, toDay).bills);
     return groupByField(bills, 'leg');
-}
-
-/** listPostings, with what a goal pays taken from `goalBills`, the result of indexGoalBills. */
-export function listPaidPostings(leg, goalBills, fromDay, toDay) {
-    return (
-        goalBills.get(leg)?.filter(({ day }) => day >= fromDay && day <= toDay) ??
-        listPostings(leg, fromDay, toDay)
-    );
 }

@@ -17,6 +17,9 @@ export { sumAmounts } from './amounts';
  */
 export { projectAccountBalances, projectDailyBalances } from './ledger';
 
+/** summarizeDebt(records, {accountId, today}): DebtSummary */
+export { MAX_PAYOFF_YEARS, summarizeDebt } from './debtSummary';
+
 /** buildForecastSummary(records, {accountIds, today, weekStart}): ForecastSummary */
 export { buildForecastSummary } from './forecastSummary';
 

@@ -2,9 +2,9 @@ import { toDateString, toDayNumber } from '../utils/calendar';
 import { groupByField } from '../utils/collections';
 import { findLatestBalance } from './accounts';
 import { addAmounts } from './amounts';
-import { indexGoalBills, listPaidPostings } from './goalPayments';
+import { visitAddedAmounts } from './computedPostings';
 import { compilePlan } from './plan';
-import { visitPostings } from './postings';
+import { settlePlan } from './settlement';
 
 /**
  * The closing balances of a plan. Index 0 of every array is `fromDay`.
@@ -15,32 +15,27 @@ import { visitPostings } from './postings';
  * @property {number[]} balances The sum of the accounts in scope.
  * @property {Map<object, number[]>} accountBalances By plan account.
  * @property {Object<string, Float64Array>} dailyTotals By entry kind, the amount posted per day.
- * @property {Map<object, object[]>} goalBills The result of indexGoalBills.
+ * @property {import('./computedPostings').ComputedPostings} computedPostings
+ * @property {Map<object, import('./debts').DebtHistory>} debtHistories By plan account.
  */
 
-const SERIES_KINDS = ['income', 'bill', 'allocation', 'transferIn', 'transferOut', 'transfer'];
+const POSTED_KINDS = [
+    'income',
+    'bill',
+    'allocation',
+    'transferIn',
+    'transferOut',
+    'transfer',
+    'payment',
+    'interest',
+];
 
 function createDailyArray(fromDay, toDay) {
     return new Float64Array(Math.max(toDay - fromDay + 1, 0));
 }
 
-/**
- * Calls `visit(day, amount)` for what `leg` adds to the stated balances of its account. Postings
- * are needed as objects only while a goal pays them or a stated balance can include them.
- */
-function visitAddedAmounts(leg, goalBills, fromDay, toDay, visit) {
-    const lastListedDay = goalBills.has(leg)
-        ? toDay
-        : Math.min(leg.account.lastListedDays.get(leg.series.id) ?? -Infinity, toDay);
-    if (lastListedDay >= fromDay) {
-        listPaidPostings(leg, goalBills, fromDay, lastListedDay)
-            .filter(({ isIncluded }) => !isIncluded)
-            .forEach(({ day, amount }) => visit(day, amount));
-    }
-    visitPostings(leg, Math.max(fromDay, lastListedDay + 1), toDay, visit);
-}
-
-function projectAccount(account, legs, { fromDay, toDay, goalBills, dailyTotals }) {
+function projectAccount(account, legs, context) {
+    const { fromDay, toDay, computedPostings, debtHistories, dailyTotals } = context;
     // No day before the latest stated balance affects the result.
     const replayDay = findLatestBalance(account, fromDay)?.day ?? fromDay;
     const statedBalances = new Array(Math.max(toDay - replayDay + 1, 0)).fill(null);
@@ -53,16 +48,24 @@ function projectAccount(account, legs, { fromDay, toDay, goalBills, dailyTotals 
     // Credits and debits are summed apart: a sum of positive amounts cannot hide an overflow.
     const credits = createDailyArray(replayDay, toDay);
     const debits = createDailyArray(replayDay, toDay);
+    const createAdder = (amounts, kindTotals) => (day, amount) => {
+        amounts[day - replayDay] += amount;
+        if (day >= fromDay) {
+            kindTotals[day - fromDay] += amount;
+        }
+    };
     legs.forEach((leg) => {
-        const amounts = leg.isCredit ? credits : debits;
-        const kindTotals = dailyTotals[leg.kind];
-        visitAddedAmounts(leg, goalBills, replayDay, toDay, (day, amount) => {
-            amounts[day - replayDay] += amount;
-            if (day >= fromDay) {
-                kindTotals[day - fromDay] += amount;
-            }
-        });
+        const addAmount = createAdder(leg.isCredit ? credits : debits, dailyTotals[leg.kind]);
+        visitAddedAmounts(leg, computedPostings, replayDay, toDay, addAmount);
     });
+    // Interest comes first in its day, so a stated balance holds it.
+    const addInterest = createAdder(debits, dailyTotals.interest);
+    debtHistories
+        .get(account)
+        ?.interestCharges.filter(
+            ({ day }) => day > replayDay && day <= toDay && !account.statedBalances.has(day),
+        )
+        .forEach(({ day, amount }) => addInterest(day, amount));
 
     let { balance } = account.start;
     const balances = statedBalances.map((statedBalance, index) => {
@@ -74,11 +77,11 @@ function projectAccount(account, legs, { fromDay, toDay, goalBills, dailyTotals 
 
 /** @returns {Ledger} */
 export function projectLedger(plan, fromDay, toDay) {
-    const goalBills = indexGoalBills(plan, toDay);
+    const settlement = settlePlan(plan, toDay);
     const dailyTotals = Object.fromEntries(
-        SERIES_KINDS.map((kind) => [kind, createDailyArray(fromDay, toDay)]),
+        POSTED_KINDS.map((kind) => [kind, createDailyArray(fromDay, toDay)]),
     );
-    const context = { fromDay, toDay, goalBills, dailyTotals };
+    const context = { fromDay, toDay, dailyTotals, ...settlement };
     const legsByAccount = groupByField(plan.legs, 'account');
     const accountBalances = new Map(
         plan.accounts.map((account) => [
@@ -91,7 +94,7 @@ export function projectLedger(plan, fromDay, toDay) {
         (sums, addends) => sums.map((sum, index) => addAmounts(sum, addends[index])),
         firstBalances ?? Array.from(createDailyArray(fromDay, toDay)),
     );
-    return { plan, fromDay, balances, accountBalances, dailyTotals, goalBills };
+    return { plan, fromDay, balances, accountBalances, dailyTotals, ...settlement };
 }
 
 /** Returns the closing balances of `ledger` from `fromDay` to `toDay`. */

@@ -13,8 +13,8 @@ import { compilePlan, getStartDay } from './plan';
  * @property {string} toDate
  * @property {number} openingBalance The closing balance of the day before `fromDate`.
  * @property {number} closingBalance
- * @property {number} incoming Income and transfers in.
- * @property {number} outgoing Bills, allocations and transfers out, as a positive amount.
+ * @property {number} incoming Income, transfers in and payments into a debt.
+ * @property {number} outgoing Bills, interest, allocations and transfers out, as a positive amount.
  * @property {number} balanceUpdates The signed sum of the balance updates' differences.
  * @property {number} net
  * @property {number[]} balances The closing balance of each day.
@@ -24,8 +24,9 @@ import { compilePlan, getStartDay } from './plan';
  * @property {import('./entries').Entry[]} entries
  */
 
-const INCOMING_KINDS = ['income', 'transferIn'];
-const OUTGOING_KINDS = ['bill', 'allocation', 'transferOut'];
+export const INCOMING_KINDS = ['income', 'transferIn', 'payment'];
+export const SPENDING_KINDS = ['bill', 'transferOut', 'interest'];
+const OUTGOING_KINDS = [...SPENDING_KINDS, 'allocation'];
 
 function sumMagnitudes(entries, kinds) {
     const matches = entries.filter(({ kind }) => kinds.includes(kind));

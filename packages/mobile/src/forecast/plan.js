@@ -11,8 +11,10 @@ import { compileSeries, indexChildRecords, listSeries } from './series';
  * @typedef {object} Plan
  * @property {import('./accounts').Account[]} accounts The accounts in scope.
  * @property {Goal[]} goals The goals of those accounts, closed ones included.
- * @property {Leg[]} legs The legs in those accounts.
- * @property {Leg[]} outsideLegs The legs in other accounts that share a goal with the scope.
+ * @property {import('./accounts').Account[]} debts The cards and loans in scope or paid from it.
+ * @property {Leg[]} legs The legs in the accounts in scope.
+ * @property {Leg[]} outsideLegs The legs in other accounts that an amount in scope depends on: those
+ *     of its debts, and those that share a goal.
  */
 
 /**
@@ -36,6 +38,7 @@ import { compileSeries, indexChildRecords, listSeries } from './series';
  * @property {'income'|'bill'|'allocation'|'transfer'} type
  * @property {string} kind The kind of its entries in this scope.
  * @property {Goal|null} goal
+ * @property {import('./accounts').Account|null} debt For a payment, the card or loan that it pays.
  * @property {import('./postings').Posting[]} markedPostings Those that are early or late.
  */
 
@@ -55,64 +58,96 @@ function compileGoals(records) {
         }));
 }
 
-function getKind(links, isCredit, scopeIds) {
+function getKind({ links, isCredit, debt }, scopeIds) {
     const type = getSeriesType(links);
     if (type !== 'transfer' || listSeriesAccountIds(links).every((id) => scopeIds.has(id))) {
         return type;
     }
+    if (debt) {
+        return isCredit ? 'payment' : 'bill';
+    }
     return isCredit ? 'transferIn' : 'transferOut';
 }
 
-/** @returns {Leg} The leg of `series` in `account` for `period`, a result of listLinkPeriods. */
-export function createLeg(series, period, account, goal, scopeIds) {
-    const { links, firstDay, lastDay } = period;
+/**
+ * @param {import('./series').Series} series
+ * @param {object} period A result of listLinkPeriods.
+ * @param {{account: object, goal: Goal|null, debt: object|null}} targets
+ * @param {Set<string>} scopeIds
+ * @returns {Leg}
+ */
+export function createLeg(series, { links, firstDay, lastDay }, { account, goal, debt }, scopeIds) {
     const type = getSeriesType(links);
     const isCredit = type === 'income' || account.id !== links.accountId;
-    const kind = getKind(links, isCredit, scopeIds);
-    const leg = { series, links, firstDay, lastDay, account, isCredit, type, kind, goal };
+    const leg = { series, links, firstDay, lastDay, account, isCredit, type, goal, debt };
+    leg.kind = getKind(leg, scopeIds);
     leg.markedPostings = listMarkedPostings(leg);
     return leg;
 }
 
-/** @returns {Plan} */
-export function compilePlan(records, accountIds) {
-    const findAccount = createAccountFinder(records);
+/** Returns `compileLegs(isSelected)`, which compiles those that meet `isSelected(accountId, goal)`. */
+function createLegCompiler(records, findAccount, goals, scopeIds) {
     const childRecords = indexChildRecords(records);
-    const scopeIds = new Set(
-        records.accounts.map(({ id }) => id).filter((id) => accountIds.includes(id)),
-    );
-    const allGoals = compileGoals(records);
-    const goalsById = new Map(allGoals.map((goal) => [goal.record.id, goal]));
+    const goalsById = new Map(goals.map((goal) => [goal.record.id, goal]));
+    const periodsByRecord = listSeries(records).map((record) => [record, listLinkPeriods(record)]);
 
-    const compileLegs = (seriesRecords, isSelected) => {
+    function findTargets({ type, goalId, toAccountId }) {
+        if (type !== 'transfer') {
+            return { goal: goalsById.get(goalId) ?? null, debt: null };
+        }
+        const destination = findAccount(toAccountId);
+        return { goal: null, debt: destination?.isDebt ? destination : null };
+    }
+
+    return function compileLegs(isSelected) {
         const legs = [];
-        seriesRecords.forEach((record) => {
+        periodsByRecord.forEach(([record, periods]) => {
             let series;
-            listLinkPeriods(record).forEach((period) => {
-                const { type, goalId } = period.links;
-                const goal = (type !== 'transfer' && goalsById.get(goalId)) || null;
+            periods.forEach((period) => {
+                const { goal, debt } = findTargets(period.links);
                 listSeriesAccountIds(period.links).forEach((accountId) => {
-                    if (isSelected(accountId, goal) && findAccount(accountId)) {
+                    const account = isSelected(accountId, goal) && findAccount(accountId);
+                    if (account) {
                         series ??= compileSeries(record, childRecords);
-                        legs.push(
-                            createLeg(series, period, findAccount(accountId), goal, scopeIds),
-                        );
+                        legs.push(createLeg(series, period, { account, goal, debt }, scopeIds));
                     }
                 });
             });
         });
         return legs;
     };
+}
 
-    const goals = allGoals.filter(({ record }) => scopeIds.has(record.accountId));
-    const legs = compileLegs(listSeries(records), (accountId) => scopeIds.has(accountId));
-    const sharedGoals = new Set([...goals, ...legs.map(({ goal }) => goal).filter(Boolean)]);
-    const hasOutside = sharedGoals.size > 0 && scopeIds.size < records.accounts.length;
-    const outsideLegs = compileLegs(
-        hasOutside ? records.expenses : [],
-        (accountId, goal) => !scopeIds.has(accountId) && sharedGoals.has(goal),
+/** Returns the set of the values of `field` in `legs` that are not null. */
+function collectTargets(legs, field) {
+    return new Set(legs.map((leg) => leg[field]).filter(Boolean));
+}
+
+/** @returns {Plan} */
+export function compilePlan(records, accountIds) {
+    const findAccount = createAccountFinder(records);
+    const scopeIds = new Set(
+        records.accounts.map(({ id }) => id).filter((id) => accountIds.includes(id)),
     );
-    return { accounts: Array.from(scopeIds, findAccount), goals, legs, outsideLegs };
+    const accounts = Array.from(scopeIds, findAccount);
+    const allGoals = compileGoals(records);
+    const goals = allGoals.filter(({ record }) => scopeIds.has(record.accountId));
+    const compileLegs = createLegCompiler(records, findAccount, allGoals, scopeIds);
+    const legs = compileLegs((accountId) => scopeIds.has(accountId));
+    const debts = Array.from(
+        new Set([...accounts.filter(({ isDebt }) => isDebt), ...collectTargets(legs, 'debt')]),
+    );
+    if (scopeIds.size === records.accounts.length) {
+        return { accounts, goals, debts, legs, outsideLegs: [] };
+    }
+
+    const outsideDebtIds = new Set(debts.map(({ id }) => id).filter((id) => !scopeIds.has(id)));
+    const debtLegs = outsideDebtIds.size > 0 ? compileLegs((id) => outsideDebtIds.has(id)) : [];
+    const sharedGoals = new Set([...goals, ...collectTargets(legs.concat(debtLegs), 'goal')]);
+    const goalLegs = compileLegs(
+        (id, goal) => sharedGoals.has(goal) && !scopeIds.has(id) && !outsideDebtIds.has(id),
+    );
+    return { accounts, goals, debts, legs, outsideLegs: debtLegs.concat(goalLegs) };
 }
 
 /** Returns a Map from each goal to the legs that fill it or that it pays, and from null to the rest. */

@@ -1,3 +1,4 @@
+import { compareStrings } from '../utils/collections';
 import { getOccurrenceKey } from './occurrenceKeys';
 import { placeOccurrence } from './postingRule';
 import { collectOccurrences, listOccurrencesByKey, visitOccurrences } from './traversal';
@@ -7,7 +8,7 @@ import { collectOccurrences, listOccurrencesByKey, visitOccurrences } from './tr
  *
  * @typedef {import('./postingRule').Placement & {
  *     leg: import('./plan').Leg, occurrence: import('./traversal').Occurrence, key: string,
- *     amount: number, paidFromGoal: number,
+ *     amount: number, paidFromGoal: number, statementDay: number|null,
  * }} Posting `amount` is what it moves in the account. It is never negative.
  */
 
@@ -30,6 +31,7 @@ function createPosting(leg, occurrence) {
         isInStartingBalance,
         amount,
         paidFromGoal: 0,
+        statementDay: null,
     };
 }
 
@@ -96,6 +98,15 @@ export function listPostings(leg, fromDay, toDay) {
 export function visitPostings(leg, fromDay, toDay, visit) {
     visitUnmarkedOccurrences(leg, fromDay, toDay, visit);
     selectMarkedPostings(leg, fromDay, toDay).forEach(({ day, amount }) => visit(day, amount));
+}
+
+/** Orders postings by day, and within a day by series id. */
+export function comparePostings(left, right) {
+    return (
+        left.day - right.day ||
+        compareStrings(left.leg.series.id, right.leg.series.id) ||
+        compareStrings(left.key, right.key)
+    );
 }
 
 /** Lists the day of each posting of `legs`, ascending and with repetitions. */

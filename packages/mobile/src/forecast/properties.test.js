@@ -115,7 +115,7 @@ test('disabling an expense in a scenario equals skipping its future occurrences'
         const { toDate, scenario } = compareScenario(baseline, [buildScenarioChange({ seriesId })]);
 
         // A scenario changes only its own account, where an early or late occurrence is past.
-        const readStatus = createStatusReader(records);
+        const { readStatus } = createStatusReader(records);
         const isAffected = (occurrence) =>
             listSeriesAccountIds(occurrence.links).includes('personal') &&
             readStatus('personal', occurrence).timing === null;

@@ -1,10 +1,11 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
-import { addAmounts } from './amounts';
+import { sumAmounts } from './amounts';
 import { replayGoal } from './goalPayments';
 import { projectGoal, UNLINKED_SAVINGS } from './goals';
 import { assessTargetDate } from './goalTarget';
 import { addYears } from './horizon';
 import { projectLedger } from './ledger';
+import { INCOMING_KINDS, SPENDING_KINDS } from './periods';
 import { compilePlan, groupLegsByGoal } from './plan';
 
 /**
@@ -41,7 +42,9 @@ import { compilePlan, groupLegsByGoal } from './plan';
  */
 export function listSavingsHolders(plan) {
     const legsByGoal = groupLegsByGoal(plan);
-    const unlinkedLegs = (legsByGoal.get(null) ?? []).filter(({ type }) => type === 'allocation');
+    const unlinkedLegs = plan.legs.filter(
+        ({ type, goal }) => type === 'allocation' && goal === null,
+    );
     return plan.goals
         .map((goal) => ({
             goal,
@@ -99,8 +102,8 @@ function buildYear(ledger, savings, today, yearIndex) {
     return {
         fromDate: toDateString(fromDay),
         toDate,
-        incoming: addAmounts(sumKind('income'), sumKind('transferIn')),
-        outgoing: addAmounts(sumKind('bill'), sumKind('transferOut')),
+        incoming: sumAmounts(INCOMING_KINDS.map(sumKind)),
+        outgoing: sumAmounts(SPENDING_KINDS.map(sumKind)),
         setAside: sumKind('allocation'),
         closingBalance: ledger.balances[toIndex],
         closingSavings: savings[toIndex],

@@ -82,5 +82,10 @@ export function compileAddedLeg(change, account, goals, today) {
     const goal = goals.find(
         (candidate) => change.type === 'allocation' && candidate.record.id === change.goalId,
     );
-    return createLeg(series, period, account, goal ?? null, new Set([account.id]));
+    return createLeg(
+        series,
+        period,
+        { account, goal: goal ?? null, debt: null },
+        new Set([account.id]),
+    );
 }
