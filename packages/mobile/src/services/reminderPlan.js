@@ -18,6 +18,11 @@ export function getReminderTime(date) {
     return toLocalDate(date).setHours(REMINDER_HOUR);
 }
 
+/** A stated balance includes a bill that has gone through, on its date or early. */
+function needsReminder({ kind, isIncluded, isEverydaySpending }) {
+    return kind === 'bill' && !isIncluded && !isEverydaySpending;
+}
+
 /** Lists `[dueDate, entries]` for the unpaid bills from `firstDate` on, in date order. */
 function listBillsByDate(records, accountIds, firstDate) {
     const billDays = [];
@@ -25,8 +30,7 @@ function listBillsByDate(records, accountIds, firstDate) {
         const fromDate = addDays(firstDate, index * RANGE_DAY_COUNT);
         const toDate = addDays(fromDate, RANGE_DAY_COUNT - 1);
         const { entries } = buildTimeline(records, { accountIds, fromDate, toDate });
-        const bills = entries.filter(({ kind, isIncluded }) => kind === 'bill' && !isIncluded);
-        billDays.push(...groupByField(bills, 'date'));
+        billDays.push(...groupByField(entries.filter(needsReminder), 'date'));
     }
     return billDays.slice(0, MAX_REMINDER_COUNT);
 }

@@ -99,6 +99,26 @@ test('ignores income, allocations and a bill that has already gone through', () 
     expect(planTables(parts, { leadDays: 0 })).toEqual([]);
 });
 
+test('ignores Everyday spending', () => {
+    const fields = { frequency: 'weekly', isEverydaySpending: true };
+
+    expect(planTables([PERSONAL, buildBill('Spending', '2027-01-20', fields)])).toEqual([]);
+});
+
+test('ignores a bill that was paid early', () => {
+    const reconciliation = buildReconciliation({
+        date: '2027-01-13',
+        earlyOccurrenceKeys: ['Rent:2027-01-16'],
+    });
+    const parts = [
+        PERSONAL,
+        buildBill('Rent', '2027-01-16'),
+        { reconciliations: [reconciliation] },
+    ];
+
+    expect(planTables(parts, { leadDays: 0 })).toEqual([]);
+});
+
 test('keeps the earliest 64 reminders', () => {
     const bills = ['2027-01-14', '2027-01-15'].map((date) =>
         buildBill(date, date, { frequency: 'weekly' }),
