@@ -16,6 +16,7 @@ import {
     deleteAccount,
     getCombinedScope,
     listSortedAccounts,
+    listStartingItems,
     reorderAccounts,
     restoreAccount,
     saveAccount,
@@ -54,6 +55,15 @@ describe('saveAccount', () => {
         const input = { id: 'personal', isClearedByKey: { 'rent:2027-01-04': true } };
         const records = applyEdit(buildRecords(ACCOUNTS, bill), saveAccount, input, TODAY);
         expect(getBalance(records, '2027-01-31')).toBe(0);
+    });
+
+    test('lists an early item of the starting balance, however far ahead it is due', () => {
+        const accounts = [buildAccount({ earlyOccurrenceKeys: ['rent:2027-02-20'] })];
+        const bill = buildExpenseTables({ anchorDate: '2027-01-20', amount: 100 });
+        const query = { accountId: 'personal', startDate: '2027-01-01' };
+        expect(listStartingItems(buildRecords({ accounts }, bill), query)).toMatchObject([
+            { key: 'rent:2027-02-20', isCleared: true },
+        ]);
     });
 
     test('refuses the 51st account', () => {

@@ -142,13 +142,17 @@ export function listOtherReconciliationItems(records, { accountId, date }) {
 
 /**
  * Lists the items that a starting balance on `startDate` could hold: those of that day and the next
- * few. The presets are the stored answers, unless `startDate` is a new date.
+ * few, and any later one that it holds. The presets are the stored answers, unless `startDate` is a
+ * new date.
  *
  * @returns {BalanceItem[]}
  */
 export function listStartingItems(records, { accountId, startDate }) {
     const account = requireRecord(records, 'accounts', accountId);
-    const heldKeys = [...account.includedOccurrenceKeys, ...account.earlyOccurrenceKeys];
+    const heldKeys =
+        startDate === account.startDate
+            ? [...account.includedOccurrenceKeys, ...account.earlyOccurrenceKeys]
+            : [];
     const bareAccount = {
         ...account,
         startDate,
@@ -156,15 +160,13 @@ export function listStartingItems(records, { accountId, startDate }) {
         earlyOccurrenceKeys: [],
     };
     const accounts = records.accounts.map((other) => (other === account ? bareAccount : other));
-    const range = { fromDate: startDate, toDate: addDays(startDate, LOOKAHEAD_DAY_COUNT) };
+    const lastDate = addDays(startDate, LOOKAHEAD_DAY_COUNT);
+    const heldDates = heldKeys.map((key) => findDueDate(records, key)).filter(Boolean);
     const items = listItems(
         { ...records, accounts },
         { accountId, date: startDate },
-        range,
-        Boolean,
+        { fromDate: startDate, toDate: getLatestDate([lastDate, ...heldDates]) },
+        ({ key, date }) => date <= lastDate || heldKeys.includes(key),
     );
-    return items.map((item) => ({
-        ...item,
-        isCleared: startDate === account.startDate && heldKeys.includes(item.key),
-    }));
+    return items.map((item) => ({ ...item, isCleared: heldKeys.includes(item.key) }));
 }
