@@ -11,6 +11,9 @@ export { listAccountEntries } from './accountEntries';
 /** sumAmounts(amounts): a sum that stays outside the safe integer range once it leaves it. */
 export { sumAmounts } from './amounts';
 
+/** projectAverageMonth(records, {accountIds, today}): {month, year, monthlyAmounts} */
+export { projectAverageMonth } from './averageMonth';
+
 /**
  * projectDailyBalances(records, {accountIds, fromDate, toDate}): number[]
  * projectAccountBalances(records, {date}): {[accountId]: number}
@@ -58,7 +61,7 @@ export { getSeriesType, listLinkedAccountIds, listSeriesAccountIds } from './lin
 export { MAX_SHIFT_DAY_COUNT } from './schedules';
 export { parseOccurrenceKey } from './occurrenceKeys';
 export { createStatusReader } from './postingRule';
-export { indexChildRecords, listSeries } from './series';
+export { indexChildRecords, isRepeating, listSeries } from './series';
 
 /**
  * listSeriesOccurrences(records, seriesId, {fromDate, toDate}): SeriesOccurrence[]

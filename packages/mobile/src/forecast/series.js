@@ -20,6 +20,10 @@ export function listSeries(records) {
     return records.incomeSources.concat(records.expenses);
 }
 
+export function isRepeating({ frequency }) {
+    return frequency !== 'once' && frequency !== 'irregular';
+}
+
 /** Groups the child tables of `records` by series id. */
 export function indexChildRecords(records) {
     return {

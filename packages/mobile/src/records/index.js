@@ -29,6 +29,7 @@ export {
     skipOccurrence,
 } from './occurrenceEdits';
 export { removeOrphans } from './orphans';
+export { getDefaultStartsPayCycle } from './paydayDefault';
 export {
     deleteReconciliation,
     previewReconciliation,

@@ -24,6 +24,7 @@ import { MAX_SERIES_COUNT } from '../constants/limits';
 import { addDays, countDaysBetween } from '../utils/calendar';
 import { EditError } from './EditError';
 import { applyPayments } from './irregularPayments';
+import { getDefaultStartsPayCycle } from './paydayDefault';
 import { getSeriesType, isOpenIrregular, listSeries, pickChangedFields } from './recordQueries';
 import { findCounterpartDate, replaceAllSchedules } from './scheduleCorrection';
 import { pickSchedule } from './schemas';
@@ -97,10 +98,13 @@ export function createSeries(records, input, { today, createId }) {
     const isIncome = input.type === 'income';
     const links = createLinks(input);
     checkLinks(records, links);
+    const paydayQuery = { accountId: links.accountId, frequency: input.schedule.frequency, today };
     const record = {
         id: input.id ?? createId(),
         icon: null,
-        ...(isIncome ? { startsPayCycle: true } : { isEverydaySpending: false }),
+        ...(isIncome
+            ? { startsPayCycle: getDefaultStartsPayCycle(records, paydayQuery) }
+            : { isEverydaySpending: false }),
         ...pickLabelFields(input, isIncome),
         ...links,
         previousLinks: [],

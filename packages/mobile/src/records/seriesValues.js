@@ -1,5 +1,5 @@
 /** What the lists and the editor show of a series. */
-import { getAmountStep } from '../forecast';
+import { getAmountStep, isRepeating } from '../forecast';
 import { addDays, getLatestDate, MAX_DATE } from '../utils/calendar';
 import { sortByField } from '../utils/collections';
 import { getSeriesType, isOpenIrregular, listOpenGoals, listSeries } from './recordQueries';
@@ -21,10 +21,21 @@ import { getShownEndDate, getShownStartDate, toScheduledStartDate } from './show
  * @property {object|null} next The first SeriesOccurrence that is neither past nor skipped.
  * @property {object[]} postponed Those that have been due, and were moved to after today.
  * @property {number|null} amount The amount of `next`, or else of the last payment.
+ * @property {number} yearlyIncreasePct The first increase that applies from `next` on, or 0.
  * @property {boolean} isEnded Irregular income has not ended just because no pay is entered.
  * @property {boolean} hasPast
  * @property {{count: number, total: number}|null} remaining For a repeating series with an end.
  */
+
+function findYearlyIncreasePct({ record, segments }, { scheduledDate }) {
+    const segment = segments.find(
+        ({ effectiveFrom, yearlyIncreasePct }, index) =>
+            yearlyIncreasePct > 0 &&
+            effectiveFrom <= (record.endDate ?? MAX_DATE) &&
+            (segments[index + 1]?.effectiveFrom ?? MAX_DATE) > scheduledDate,
+    );
+    return segment?.yearlyIncreasePct ?? 0;
+}
 
 function summarizeState(state, today) {
     const { record } = state;
@@ -46,11 +57,12 @@ function summarizeState(state, today) {
             ({ count, total }, { amount }) => ({ count: count - 1, total: total - amount }),
             reader.sumBetween(addDays(today, 1), MAX_DATE),
         );
-    const hasEnd = record.endDate !== null && !isIrregular && record.frequency !== 'once';
+    const hasEnd = record.endDate !== null && isRepeating(record);
     return {
         next,
         postponed,
         amount: (next ?? (isIrregular ? null : findLastPayment()))?.amount ?? null,
+        yearlyIncreasePct: next && isRepeating(record) ? findYearlyIncreasePct(state, next) : 0,
         isEnded: !next && postponed.length === 0 && !isOpenIrregular(record, today),
         hasPast: namedPast.length > 0 || reader.sumBetween(BEFORE_FIRST_DATE, today).count > 0,
         remaining: hasEnd ? sumRemaining() : null,
@@ -59,7 +71,8 @@ function summarizeState(state, today) {
 
 /** @returns {Object<string, SeriesSummary>} By series id, for `seriesIds` or for every series. */
 export function summarizeSeries(records, { today, seriesIds }) {
-    const seriesRecords = listSeries(records).filter(({ id }) => seriesIds?.includes(id) ?? true);
+    const idSet = seriesIds && new Set(seriesIds);
+    const seriesRecords = listSeries(records).filter(({ id }) => idSet?.has(id) ?? true);
     return Object.fromEntries(
         readSeriesStates(records, seriesRecords).map((state) => [
             state.record.id,

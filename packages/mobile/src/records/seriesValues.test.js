@@ -1,4 +1,4 @@
-import { buildOverride } from '../../testing/recordFactories';
+import { buildOverride, buildSegment } from '../../testing/recordFactories';
 import { endSeries, getSeriesValues, summarizeSeries } from './index';
 import { applyEdit, updateBalance } from './testing/editHelpers';
 import { buildMove, buildRent, editSeries, TODAY } from './testing/seriesFixtures';
@@ -41,6 +41,26 @@ test('a postponed payment is named apart', () => {
 test('what remains leaves out a payment that was made early', () => {
     const records = payAprilEarly(buildRent({ endDate: '2027-06-01' }));
     expect(summarizeRent(records).remaining).toEqual({ count: 2, total: 1800 });
+});
+
+test.each([
+    ['is in effect', {}, [['2027-02-01', 3]], 3],
+    ['starts later', {}, [['2028-01-01', 3]], 3],
+    ['starts after the end', { endDate: '2027-12-01' }, [['2028-01-01', 3]], 0],
+    [
+        'was replaced',
+        {},
+        [
+            ['2027-02-01', 3],
+            ['2027-03-01', 0],
+        ],
+        0,
+    ],
+])('the summary of a yearly increase that %s', (_, fields, segments, expected) => {
+    const amountSegments = segments.map(([effectiveFrom, yearlyIncreasePct]) =>
+        buildSegment({ effectiveFrom, yearlyIncreasePct }),
+    );
+    expect(summarizeRent(buildRent(fields, { amountSegments })).yearlyIncreasePct).toBe(expected);
 });
 
 describe('a stopped bill with an amount that never applied', () => {
