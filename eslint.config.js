@@ -90,7 +90,7 @@ module.exports = defineConfig([
     },
     {
         files: [`${SOURCE}/{${UI_LAYERS}}/**`],
-        ignores: [...TEST_FILES, '**/ThemeProvider.js', '**/useTheme.js'],
+        ignores: [...TEST_FILES, '**/useTheme.js'],
         rules: {
             'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS, ...COLOR_RESTRICTIONS],
         },

@@ -153,6 +153,24 @@ test('"Hide amounts" removes the amounts from the widgets', async ({ page }) => 
     await expect(getWidget(homeScreen, 2)).not.toContainText('$');
 });
 
+test('appearance: a widget follows the system', async ({ page }) => {
+    const homeScreen = await openPinnedExample(page);
+    await expect(getWidget(homeScreen, 1)).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+
+    await homeScreen.emulateMedia({ colorScheme: 'dark' });
+
+    await expect(getWidget(homeScreen, 1)).toHaveCSS('background-color', 'rgb(18, 18, 18)');
+});
+
+test('appearance: Dark overrides a light system in a widget', async ({ page }) => {
+    const homeScreen = await openPinnedExample(page);
+
+    await openSettings(page);
+    await chooseOption(page, 'Dark');
+
+    await expect(getWidget(homeScreen, 1)).toHaveCSS('background-color', 'rgb(18, 18, 18)');
+});
+
 test('"Erase all data" clears every widget', async ({ page }) => {
     const homeScreen = await openPinnedExample(page);
 

@@ -1,5 +1,6 @@
 import Button from '@paytide/mobile/src/components/Button';
 import { SPACING } from '@paytide/mobile/src/constants/theme';
+import { useTheme } from '@paytide/mobile/src/hooks/useTheme';
 import { buildWidget } from '@paytide/mobile/src/widget/android/buildWidget';
 import WidgetConfigurationScreen from '@paytide/mobile/src/widget/android/WidgetConfigurationScreen';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -17,12 +18,14 @@ const UPDATE_PERIOD_MS = 1000;
 /** One instance of the Android widget, with the configuration screen that a launcher would open. */
 function WidgetInstance({ widgetInfo }) {
     const { widgetId, width, height } = widgetInfo;
-    const [element, setElement] = useState(null);
+    const { scheme } = useTheme();
+    const [representation, setRepresentation] = useState(null);
+    const element = representation?.[scheme] ?? representation;
     const [isConfiguring, setIsConfiguring] = useState(false);
 
     useEffect(() => {
         const updateWidget = () =>
-            buildWidget(AsyncStorage, widgetInfo, clock.now()).then(setElement);
+            buildWidget(AsyncStorage, widgetInfo, clock.now()).then(setRepresentation);
         updateWidget();
         const interval = setInterval(updateWidget, UPDATE_PERIOD_MS);
         window.addEventListener('storage', updateWidget);
@@ -46,7 +49,7 @@ function WidgetInstance({ widgetInfo }) {
                     <WidgetConfigurationScreen
                         services={SERVICES}
                         widgetInfo={widgetInfo}
-                        renderWidget={setElement}
+                        renderWidget={setRepresentation}
                         setResult={() => setIsConfiguring(false)}
                     />
                 </Modal>

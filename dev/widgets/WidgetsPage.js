@@ -3,13 +3,14 @@ import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medi
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import AppText from '@paytide/mobile/src/components/AppText';
 import { SPACING } from '@paytide/mobile/src/constants/theme';
+import { ThemeContext, useAppearanceTheme } from '@paytide/mobile/src/hooks/useTheme';
 import { useFonts } from 'expo-font';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { queryParameters } from '../queryParameters';
 import WidgetInstance from './WidgetInstance';
 
-const WALLPAPER_COLOR = '#2B303A';
+const WALLPAPER_COLORS = { dark: '#2B303A', light: '#E0E6EE' };
 const FONTS = { SpaceGrotesk_400Regular, SpaceGrotesk_500Medium, SpaceGrotesk_700Bold };
 
 /** `?cell=110` sets the side of the small widget, which varies by launcher. */
@@ -23,22 +24,28 @@ const INSTANCES = [
 /** A home screen with two widgets. It reads the snapshot that the app writes in another tab. */
 function WidgetsPage() {
     const [areFontsLoaded] = useFonts(FONTS);
+    const theme = useAppearanceTheme('system');
     return (
         areFontsLoaded && (
-            <ScrollView role="main" style={styles.page} contentContainerStyle={styles.content}>
-                <AppText role="heading" variant="title">
-                    Home screen
-                </AppText>
-                {INSTANCES.map((widgetInfo) => (
-                    <WidgetInstance key={widgetInfo.widgetId} widgetInfo={widgetInfo} />
-                ))}
-            </ScrollView>
+            <ThemeContext value={theme}>
+                <ScrollView
+                    role="main"
+                    style={{ backgroundColor: WALLPAPER_COLORS[theme.scheme] }}
+                    contentContainerStyle={styles.content}
+                >
+                    <AppText role="heading" variant="title">
+                        Home screen
+                    </AppText>
+                    {INSTANCES.map((widgetInfo) => (
+                        <WidgetInstance key={widgetInfo.widgetId} widgetInfo={widgetInfo} />
+                    ))}
+                </ScrollView>
+            </ThemeContext>
         )
     );
 }
 
 const styles = StyleSheet.create({
-    page: { backgroundColor: WALLPAPER_COLOR },
     content: { gap: SPACING.md, paddingHorizontal: 13, paddingVertical: SPACING.lg },
 });
 

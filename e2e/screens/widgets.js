@@ -10,6 +10,14 @@ async function openConfiguration(page) {
 }
 
 module.exports = [
+    ...['130', '110'].map((cell) => ({
+        name: `widgets-${cell}`,
+        async open(page) {
+            await waitForSnapshot(page, 'Personal');
+            await openApp(page, { page: 'widgets', cell });
+            await getWidget(page, 1).waitFor();
+        },
+    })),
     {
         name: 'widget-account-dialog',
         async open(page) {

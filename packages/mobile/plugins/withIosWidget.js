@@ -10,21 +10,36 @@ const { FONT_PATHS, WIDGET_STRINGS } = require('./widgetResources');
 const OUTPUT_DIRECTORY = 'targets/widget/generated';
 const ASSET_INFO = { author: 'xcode', version: 1 };
 
-/** The target's build settings name the first two, for the system's configuration sheet. */
-const COLOR_SETS = {
-    $accent: THEMES.dark.colors.accent,
-    $widgetBackground: THEMES.dark.colors.background,
-    text: THEMES.dark.colors.text,
-    textSecondary: THEMES.dark.colors.textSecondary,
-    income: THEMES.dark.colors.income,
-    negative: THEMES.dark.colors.negative,
+/** The token of each colour set. The first two also colour the system's configuration sheet. */
+const COLOR_TOKENS = {
+    $accent: 'accentText',
+    $widgetBackground: 'surface',
+    inset: 'inset',
+    text: 'text',
+    textSecondary: 'textSecondary',
+    income: 'income',
+    negative: 'negative',
 };
 
+/** Lists the variants of an asset, where `buildVariant(scheme)` gives the content of each. */
+function listVariants(buildVariant) {
+    const appearances = [{ appearance: 'luminosity', value: 'dark' }];
+    return [
+        { idiom: 'universal', ...buildVariant('light') },
+        { idiom: 'universal', appearances, ...buildVariant('dark') },
+    ];
+}
+
 /** The `colors` option of apple-targets would read these sRGB values as Display P3. */
-function buildColorSet(hexColor) {
-    const [red, green, blue] = hexColor.match(/\w\w/g).map((byte) => `0x${byte}`);
-    const color = { 'color-space': 'srgb', components: { red, green, blue, alpha: '1.000' } };
-    return { colors: [{ color, idiom: 'universal' }], info: ASSET_INFO };
+function buildColorSet(token) {
+    const colors = listVariants((scheme) => {
+        const bytes = THEMES[scheme].colors[token].match(/\w\w/g);
+        const [red, green, blue] = bytes.map((byte) => `0x${byte}`);
+        return {
+            color: { 'color-space': 'srgb', components: { red, green, blue, alpha: '1.000' } },
+        };
+    });
+    return { colors, info: ASSET_INFO };
 }
 
 function buildStringCatalog() {
@@ -50,12 +65,14 @@ function writeResources(outputDirectory) {
     fs.rmSync(outputDirectory, { recursive: true, force: true });
     writeJson('Localizable.xcstrings', buildStringCatalog());
     writeJson('Assets.xcassets/Contents.json', { info: ASSET_INFO });
-    for (const [name, color] of Object.entries(COLOR_SETS)) {
-        writeJson(`Assets.xcassets/${name}.colorset/Contents.json`, buildColorSet(color));
+    for (const [name, token] of Object.entries(COLOR_TOKENS)) {
+        writeJson(`Assets.xcassets/${name}.colorset/Contents.json`, buildColorSet(token));
     }
-    writeFile('Assets.xcassets/logo.imageset/logo.svg', buildLogoSvg(THEMES.dark.colors));
+    for (const { scheme, colors } of Object.values(THEMES)) {
+        writeFile(`Assets.xcassets/logo.imageset/${scheme}.svg`, buildLogoSvg(colors));
+    }
     writeJson('Assets.xcassets/logo.imageset/Contents.json', {
-        images: [{ filename: 'logo.svg', idiom: 'universal' }],
+        images: listVariants((scheme) => ({ filename: `${scheme}.svg` })),
         info: ASSET_INFO,
     });
     for (const fontPath of FONT_PATHS) {

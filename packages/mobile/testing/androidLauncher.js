@@ -10,7 +10,7 @@ const INSTANCES = [
 const treesByWidgetId = new Map();
 
 NativeModules.AndroidWidget = {
-    drawWidgetById: ({ light }, _widgetName, widgetId) => treesByWidgetId.set(widgetId, light),
+    drawWidgetById: (trees, _widgetName, widgetId) => treesByWidgetId.set(widgetId, trees),
     finishWidgetConfiguration: jest.fn(),
     getWidgetInfo: async (name) => INSTANCES.filter(({ widgetName }) => widgetName === name),
 };
@@ -19,9 +19,10 @@ export function getWidgetInfo(widgetId) {
     return INSTANCES.find((instance) => instance.widgetId === widgetId);
 }
 
-/** Returns the tree that the library last sent to the native side for `widgetId`. */
-export function getWidgetTree(widgetId) {
-    return treesByWidgetId.get(widgetId);
+/** Returns the tree that a launcher in the colour scheme `scheme` shows for `widgetId`. */
+export function getWidgetTree(widgetId, scheme = 'light') {
+    const trees = treesByWidgetId.get(widgetId);
+    return trees[scheme] ?? trees.light;
 }
 
 function listTextProps({ type, props, children }) {
@@ -32,6 +33,7 @@ export function listWidgetTexts(widgetId) {
     return listTextProps(getWidgetTree(widgetId)).map(({ text }) => text);
 }
 
-export function getTextColor(widgetId, text) {
-    return listTextProps(getWidgetTree(widgetId)).find((props) => props.text === text).color;
+export function getTextColor(widgetId, text, scheme) {
+    return listTextProps(getWidgetTree(widgetId, scheme)).find((props) => props.text === text)
+        .color;
 }

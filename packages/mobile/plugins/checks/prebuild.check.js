@@ -137,6 +137,23 @@ test('iOS: every string key and asset that the Swift names is generated', () => 
     );
 });
 
+test('iOS: a colour set has the light token, and the dark one for the dark appearance', () => {
+    const { colors } = JSON.parse(
+        readText('targets/widget/generated/Assets.xcassets/income.colorset/Contents.json'),
+    );
+
+    assert.deepEqual(
+        colors.map(({ appearances, color }) => [appearances, color.components]),
+        [
+            [undefined, { red: '0x11', green: '0x70', blue: '0x3D', alpha: '1.000' }],
+            [
+                [{ appearance: 'luminosity', value: 'dark' }],
+                { red: '0x4C', green: '0xD0', blue: '0x71', alpha: '1.000' },
+            ],
+        ],
+    );
+});
+
 test('Android: both sizes have a receiver that is not exported', async () => {
     const { application } = await readManifest();
 
@@ -156,7 +173,13 @@ for (const name of ['smallbalance', 'mediumbalance']) {
         assert.equal($['android:configure'], 'app.paytide.WidgetConfigurationActivity');
         assert.equal($['android:widgetFeatures'], 'reconfigurable');
         assert.equal($['android:updatePeriodMillis'], '1800000');
-        assert.ok(fs.existsSync(resolvePath(ANDROID_MAIN, `res/drawable/${name}_preview.png`)));
+    });
+
+    test(`Android: ${name} has a light and a dark preview`, () => {
+        const readPreview = (directory) =>
+            fs.readFileSync(resolvePath(ANDROID_MAIN, 'res', directory, `${name}_preview.png`));
+
+        assert.ok(!readPreview('drawable').equals(readPreview('drawable-night')));
     });
 }
 

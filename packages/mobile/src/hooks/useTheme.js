@@ -1,9 +1,15 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 import { THEMES } from '../constants/theme';
 
 export const ThemeContext = createContext(THEMES.dark);
+
+/** Returns the member of THEMES that the Appearance setting `appearance` selects. */
+export function useAppearanceTheme(appearance) {
+    const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+    return THEMES[appearance === 'system' ? systemScheme : appearance];
+}
 
 /** Returns the active member of THEMES. */
 export function useTheme() {

@@ -104,6 +104,7 @@ test('erasing all data empties the snapshot', async () => {
 
     expect(snapshots[1]).toEqual({
         generatedAt: Date.parse('2027-01-13T09:00'),
+        appearance: 'system',
         defaultScopeId: null,
         accounts: [],
         combined: null,

@@ -5,7 +5,7 @@ import { buildEntry } from '../widget/snapshot';
 import { recordsReducer } from './recordsSlice';
 import { selectRecords, selectScopes, selectWeekStart } from './selectors';
 import { selectLocale, selectStatus, selectToday, sessionReducer } from './sessionSlice';
-import { settingsReducer } from './settingsSlice';
+import { selectAppearance, settingsReducer } from './settingsSlice';
 import { loadStoredData } from './startup';
 
 /** The scope of a new widget: the chosen one while it is available, or else the first. */
@@ -24,8 +24,9 @@ export const selectSnapshotInputs = createSelector(
         selectWeekStart,
         selectLocale,
         (state) => state.settings.hideAmounts,
+        selectAppearance,
     ],
-    (records, scopes, defaultScopeId, today, weekStart, locale, hideAmounts) => ({
+    (records, scopes, defaultScopeId, today, weekStart, locale, hideAmounts, appearance) => ({
         records,
         scopes,
         defaultScopeId,
@@ -33,6 +34,7 @@ export const selectSnapshotInputs = createSelector(
         weekStart,
         locale,
         hideAmounts,
+        appearance,
     }),
 );
 
@@ -49,6 +51,7 @@ export async function publishSnapshot(state, { clock, widgetBridge }, waitBefore
     }
     await widgetBridge.publishSnapshot({
         generatedAt: clock.now(),
+        appearance: inputs.appearance,
         defaultScopeId: inputs.defaultScopeId,
         accounts: entries.filter(({ id }) => id !== COMBINED_SCOPE_ID),
         combined: entries.find(({ id }) => id === COMBINED_SCOPE_ID) ?? null,

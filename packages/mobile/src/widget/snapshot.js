@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { buildForecastSummary } from '../forecast';
 import { createFormatters } from '../locales/formatters';
 import { i18n } from '../locales/i18n';
+import { APPEARANCES } from '../services/settings';
 import { addDays, countDaysBetween } from '../utils/calendar';
 
 /** A snapshot lasts 24 hours, which span three dates when one of them is a 23-hour day. */
@@ -34,6 +35,8 @@ const entrySchema = z.object({
 /** What the app shares with its widgets. targets/widget/Snapshot.swift decodes it on iOS. */
 export const snapshotSchema = z.object({
     generatedAt: z.int(),
+    // A snapshot that version 1 wrote has no appearance.
+    appearance: z.enum(APPEARANCES).default('system'),
     defaultScopeId: z.string().nullable(),
     accounts: z.array(entrySchema),
     combined: entrySchema.nullable(),
@@ -43,7 +46,7 @@ export function getScopeName({ account }) {
     return account?.name ?? i18n.t('common.allAccounts');
 }
 
-/** An summary also serves the later dates of its week, up to the day before its payday. */
+/** A summary also serves the later dates of its week, up to the day before its payday. */
 function listDayFigures(records, { accountIds, today, weekStart }) {
     let summary = null;
     return DAY_OFFSETS.map((offset) => {

@@ -13,7 +13,7 @@ function readSwiftFields(structName) {
 }
 
 function getSwiftType(schema) {
-    if (schema.type === 'nullable') {
+    if (schema.type === 'nullable' || schema.type === 'default') {
         return `${getSwiftType(schema.unwrap())}?`;
     }
     if (schema.type === 'array') {
@@ -22,7 +22,7 @@ function getSwiftType(schema) {
     if (schema.type === 'object') {
         return schema === daySchema ? 'SnapshotDay' : 'SnapshotEntry';
     }
-    return { boolean: 'Bool', number: 'Double', string: 'String' }[schema.type];
+    return { boolean: 'Bool', enum: 'String', number: 'Double', string: 'String' }[schema.type];
 }
 
 test.each([

@@ -1,40 +1,53 @@
 import { FlexWidget } from 'react-native-android-widget';
 
+import { FRACTION_SCALE } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 import { fitTextStyle, TEXT_STYLES } from './textStyles';
-import { WIDGET_COLORS } from './widgetColors';
 import WidgetText from './WidgetText';
 
-const FRACTION_SCALE = 0.6;
+/** The space that the caption takes beside the balance. */
+const INLINE_CAPTION_WIDTH = 44;
 
-/** The scope's name over its balance, which shrinks to fit `width`. */
-function BalanceHeader({ name, day, width, hasCaption }) {
+/**
+ * The scope's name over its balance, which shrinks to fit `width`. `captionPosition` puts "today"
+ * 'inline' with the balance or 'below' it, and null omits it.
+ */
+function BalanceHeader({ name, day, colors, width, captionPosition }) {
     const { balanceWhole, balanceFraction, isBalanceNegative } = day;
-    const characterCount = balanceWhole.length + balanceFraction.length * FRACTION_SCALE;
-    const style = fitTextStyle('balance', characterCount, width);
+    const isCaptionInline = captionPosition === 'inline';
+    const style = fitTextStyle(
+        'balance',
+        balanceWhole.length + balanceFraction.length * FRACTION_SCALE,
+        isCaptionInline ? width - INLINE_CAPTION_WIDTH : width,
+    );
+    const caption = (
+        <WidgetText
+            text={i18n.t('widget.today')}
+            color={colors.textSecondary}
+            style={{ ...TEXT_STYLES.caption, marginLeft: isCaptionInline ? 6 : 0 }}
+        />
+    );
     return (
         <FlexWidget style={{ width }}>
-            <WidgetText text={name.toUpperCase()} style={TEXT_STYLES.label} />
+            <WidgetText
+                text={name.toUpperCase()}
+                color={colors.textSecondary}
+                style={TEXT_STYLES.label}
+            />
             <FlexWidget style={{ flexDirection: 'row' }}>
                 <WidgetText
                     text={balanceWhole}
-                    style={{
-                        ...style,
-                        color: isBalanceNegative ? WIDGET_COLORS.negative : WIDGET_COLORS.text,
-                    }}
+                    color={isBalanceNegative ? colors.negative : colors.text}
+                    style={style}
                 />
                 <WidgetText
                     text={balanceFraction}
-                    style={{
-                        ...style,
-                        fontSize: style.fontSize * FRACTION_SCALE,
-                        color: isBalanceNegative
-                            ? WIDGET_COLORS.negative
-                            : WIDGET_COLORS.textSecondary,
-                    }}
+                    color={isBalanceNegative ? colors.negative : colors.textSecondary}
+                    style={{ ...style, fontSize: style.fontSize * FRACTION_SCALE }}
                 />
+                {isCaptionInline && caption}
             </FlexWidget>
-            {hasCaption && <WidgetText text={i18n.t('widget.today')} style={TEXT_STYLES.caption} />}
+            {captionPosition === 'below' && caption}
         </FlexWidget>
     );
 }

@@ -5,12 +5,10 @@ import { i18n } from '../../locales/i18n';
 import { buildWidgetLink } from '../widgetLink';
 import MediumFigures from './MediumFigures';
 import SmallFigures from './SmallFigures';
-import { WIDGET_COLORS } from './widgetColors';
 import WidgetMessage from './WidgetMessage';
 
 const MIN_MEDIUM_WIDTH = 250;
 const COMPACT_SIZE_LIMIT = 144;
-const BORDER_WIDTH = 1;
 
 function describeState({ kind, name, day }) {
     if (kind !== 'figures') {
@@ -25,10 +23,11 @@ function describeState({ kind, name, day }) {
 }
 
 /**
- * The Android widget for a result of getWidgetState, at a size in dp. The library calls widget
- * components as plain functions, so they cannot use hooks or fragments, or return null.
+ * The Android widget for a result of getWidgetState, in a theme's `colors` and at a size in dp. The
+ * library calls widget components as plain functions, so they cannot use hooks or fragments, or
+ * return null.
  */
-function BalanceWidget({ state, width, height }) {
+function BalanceWidget({ state, colors, width, height }) {
     const Figures = width >= MIN_MEDIUM_WIDTH ? MediumFigures : SmallFigures;
     const isShort = height < COMPACT_SIZE_LIMIT;
     const inset = width < COMPACT_SIZE_LIMIT ? SPACING.sm + SPACING.xs : SPACING.md;
@@ -40,23 +39,22 @@ function BalanceWidget({ state, width, height }) {
             style={{
                 width: 'match_parent',
                 height: 'match_parent',
-                paddingHorizontal: inset - BORDER_WIDTH,
-                paddingVertical: (isShort ? SPACING.sm : SPACING.md) - BORDER_WIDTH,
+                paddingHorizontal: inset,
+                paddingVertical: isShort ? SPACING.sm : SPACING.md,
                 borderRadius: isShort ? RADII.list : RADII.card,
-                borderWidth: BORDER_WIDTH,
-                borderColor: WIDGET_COLORS.divider,
-                backgroundColor: WIDGET_COLORS.background,
+                backgroundColor: colors.surface,
             }}
         >
             {state.kind === 'figures' ? (
                 <Figures
                     name={state.name}
                     day={state.day}
+                    colors={colors}
                     width={width - 2 * inset}
                     isShort={isShort}
                 />
             ) : (
-                <WidgetMessage kind={state.kind} />
+                <WidgetMessage kind={state.kind} colors={colors} />
             )}
         </FlexWidget>
     );

@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import AccountAvatar from '../../components/AccountAvatar';
 import EmptyState from '../../components/EmptyState';
-import Icon from '../../components/Icon';
 import ScreenList from '../../components/layout/ScreenList';
 import ListGroupItem from '../../components/ListGroupItem';
-import ListRow from '../../components/ListRow';
+import OptionRow from '../../components/overlays/OptionRow';
 import { SPACING } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 import { COMBINED_SCOPE_ID } from '../../services/settings';
@@ -26,16 +25,14 @@ function EntryList({ entries, selectedId, onSelect }) {
             data={entries}
             renderItem={({ item: entry, index }) => (
                 <ListGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
-                    <ListRow
-                        role="radio"
-                        aria-checked={entry.id === selectedId}
+                    <OptionRow
+                        isSelected={entry.id === selectedId}
                         leading={
                             <AccountAvatar
                                 account={entry.id === COMBINED_SCOPE_ID ? null : entry}
                             />
                         }
                         title={entry.name}
-                        trailing={entry.id === selectedId && <Icon name="checkmark" />}
                         onPress={() => onSelect(entry.id)}
                     />
                 </ListGroupItem>

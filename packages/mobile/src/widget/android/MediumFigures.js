@@ -4,53 +4,41 @@ import { buildLogoSvg } from '../../constants/logo';
 import { SPACING } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 import BalanceHeader from './BalanceHeader';
-import { fitTextStyle, TEXT_STYLES } from './textStyles';
-import { WIDGET_COLORS } from './widgetColors';
-import WidgetText from './WidgetText';
+import FigureTile from './FigureTile';
 
 const LOGO_SIZE = 30;
 
-function renderColumn({ label, text, color, width }) {
-    return (
-        <FlexWidget style={{ width }}>
-            <WidgetText text={label} style={TEXT_STYLES.caption} />
-            <WidgetText
-                text={text}
-                style={{ ...fitTextStyle('value', text.length, width), color }}
-            />
-        </FlexWidget>
-    );
-}
-
-/** The balance and the logo, over a column each for the week's net and the payday. */
-function MediumFigures({ name, day, width, isShort }) {
+/** The balance and the logo, over a tile each for the week's net and the payday. */
+function MediumFigures({ name, day, colors, width, isShort }) {
+    const tileProps = { colors, width: (width - SPACING.sm) / 2, isShort };
     return (
         <FlexWidget style={{ height: 'match_parent', justifyContent: 'space-between' }}>
             <FlexWidget style={{ flexDirection: 'row' }}>
                 <BalanceHeader
                     name={name}
                     day={day}
+                    colors={colors}
                     width={width - LOGO_SIZE - SPACING.sm}
-                    hasCaption={!isShort}
+                    captionPosition="inline"
                 />
                 <SvgWidget
-                    svg={buildLogoSvg(WIDGET_COLORS)}
+                    svg={buildLogoSvg(colors)}
                     style={{ width: LOGO_SIZE, height: LOGO_SIZE, marginLeft: SPACING.sm }}
                 />
             </FlexWidget>
-            <FlexWidget style={{ flexDirection: 'row' }}>
-                {renderColumn({
-                    label: i18n.t('widget.thisWeek'),
-                    text: day.weekNetText,
-                    color: day.isWeekNetPositive ? WIDGET_COLORS.income : WIDGET_COLORS.text,
-                    width: width / 2,
-                })}
-                {renderColumn({
-                    label: i18n.t('widget.nextPayday'),
-                    text: day.paydayText,
-                    color: WIDGET_COLORS.text,
-                    width: width / 2,
-                })}
+            <FlexWidget style={{ width, flexDirection: 'row', justifyContent: 'space-between' }}>
+                <FigureTile
+                    label={i18n.t('widget.thisWeek')}
+                    text={day.weekNetText}
+                    color={day.isWeekNetPositive ? colors.income : colors.text}
+                    {...tileProps}
+                />
+                <FigureTile
+                    label={i18n.t('widget.nextPayday')}
+                    text={day.paydayText}
+                    color={colors.text}
+                    {...tileProps}
+                />
             </FlexWidget>
         </FlexWidget>
     );

@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ColumnRow from '../../components/ColumnRow';
 import ErrorBanner from '../../components/ErrorBanner';
 import Footer from '../../components/layout/Footer';
+import SystemBars from '../../components/SystemBars';
 import { SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { ThemeContext, useAppearanceTheme } from '../../hooks/useTheme';
 import { i18n } from '../../locales/i18n';
 import { listEntries } from '../widgetState';
 import { buildWidget } from './buildWidget';
@@ -20,11 +22,12 @@ import { readInstance, writePin } from './widgetStorage';
  * store and no navigator. The props other than `services` come from react-native-android-widget.
  */
 function WidgetConfigurationScreen({ services, widgetInfo, renderWidget, setResult }) {
-    const styles = useStyles();
     const { clock, settingsStorage } = services;
     const { widgetId } = widgetInfo;
     const [entries, setEntries] = useState(null);
     const [scopeId, setScopeId] = useState(null);
+    const [appearance, setAppearance] = useState('system');
+    const theme = useAppearanceTheme(appearance);
     const { runAction, isBusy, errorMessage } = useAsyncAction();
 
     useEffect(() => {
@@ -32,6 +35,7 @@ function WidgetConfigurationScreen({ services, widgetInfo, renderWidget, setResu
             const storedEntries = listEntries(snapshot);
             const isPinListed = storedEntries.some(({ id }) => id === pinnedScopeId);
             setScopeId(isPinListed ? pinnedScopeId : (snapshot?.defaultScopeId ?? null));
+            setAppearance(snapshot?.appearance ?? 'system');
             setEntries(storedEntries);
         });
     }, [settingsStorage, widgetId]);
@@ -45,40 +49,46 @@ function WidgetConfigurationScreen({ services, widgetInfo, renderWidget, setResu
     }
 
     return (
-        <SafeAreaProvider style={styles.screen}>
-            <SafeAreaView edges={['top', 'left', 'right']} style={styles.content}>
-                <View style={styles.header}>
-                    <AppText role="heading" variant="heading">
-                        {i18n.t('widget.chooseAccount')}
-                    </AppText>
-                    <AppText color="textSecondary">{i18n.t('widget.configurationHint')}</AppText>
-                </View>
-                {entries && (
-                    <EntryList entries={entries} selectedId={scopeId} onSelect={setScopeId} />
-                )}
-            </SafeAreaView>
-            <Footer>
-                <ErrorBanner message={errorMessage} />
-                <Button
-                    label={i18n.t('common.save')}
-                    disabled={entries === null}
-                    isBusy={isBusy}
-                    onPress={() => runAction(savePin)}
-                />
-                <Button
-                    variant="link"
-                    label={i18n.t('common.cancel')}
-                    onPress={() => setResult('cancel')}
-                />
-            </Footer>
-        </SafeAreaProvider>
+        <ThemeContext value={theme}>
+            <SystemBars />
+            <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>
+                <SafeAreaView edges={['top', 'left', 'right']} style={styles.content}>
+                    <View style={styles.header}>
+                        <AppText role="heading" variant="heading">
+                            {i18n.t('widget.chooseAccount')}
+                        </AppText>
+                        <AppText color="textSecondary">
+                            {i18n.t('widget.configurationHint')}
+                        </AppText>
+                    </View>
+                    {entries && (
+                        <EntryList entries={entries} selectedId={scopeId} onSelect={setScopeId} />
+                    )}
+                </SafeAreaView>
+                <Footer>
+                    <ErrorBanner message={errorMessage} />
+                    <ColumnRow minColumnWidth={110}>
+                        <Button
+                            variant="secondary"
+                            label={i18n.t('common.cancel')}
+                            onPress={() => setResult('cancel')}
+                        />
+                        <Button
+                            label={i18n.t('common.save')}
+                            disabled={entries === null}
+                            isBusy={isBusy}
+                            onPress={() => runAction(savePin)}
+                        />
+                    </ColumnRow>
+                </Footer>
+            </SafeAreaProvider>
+        </ThemeContext>
     );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-    screen: { backgroundColor: colors.background },
+const styles = StyleSheet.create({
     content: { flex: 1 },
-    header: { gap: SPACING.xs, padding: SPACING.md, paddingTop: SPACING.lg },
-}));
+    header: { gap: SPACING.xs, padding: SPACING.md + SPACING.xs, paddingTop: SPACING.lg },
+});
 
 export default WidgetConfigurationScreen;

@@ -19,7 +19,6 @@ import { createStore } from '../../store/createStore';
 import { updateSettings } from '../../store/settingsSlice';
 import { loadStoredData } from '../../store/startup';
 import { registerAndroidWidget } from './registerAndroidWidget';
-import { WIDGET_COLORS } from './widgetColors';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -140,8 +139,36 @@ test('only a negative balance is red', async () => {
         commitLocalChanges(setStartBalance, { id: 'personal', startBalance: -100 }),
     );
 
-    expect(getTextColor(1, '−$1')).toBe(WIDGET_COLORS.negative);
-    expect(getTextColor(1, '+$740.00')).toBe(WIDGET_COLORS.income);
+    expect(getTextColor(1, '−$1')).toBe('#B93128');
+    expect(getTextColor(1, '+$740.00')).toBe('#11703D');
+});
+
+test.each([
+    ['system', 'light', '#17150F'],
+    ['system', 'dark', '#FFFFFF'],
+    ['light', 'dark', '#17150F'],
+    ['dark', 'light', '#FFFFFF'],
+])('with Appearance %s, a %s launcher shows text in %s', async (appearance, scheme, color) => {
+    await dispatchInApp(updateSettings({ appearance }));
+
+    expect(getTextColor(1, '$500', scheme)).toBe(color);
+});
+
+test('a snapshot without an appearance still shows its figures', async () => {
+    const { appearance, ...snapshot } = JSON.parse(
+        await AsyncStorage.getItem('paytide.widget.snapshot'),
+    );
+    await AsyncStorage.setItem('paytide.widget.snapshot', JSON.stringify(snapshot));
+
+    expect(await readWidgetAt('2027-01-13T09:00')).toContain('$500');
+});
+
+test('the configuration screen has the theme of the Appearance setting', async () => {
+    await dispatchInApp(updateSettings({ appearance: 'dark' }));
+
+    await openConfiguration(1);
+
+    expect(screen.getByRole('heading')).toHaveStyle({ color: '#FFFFFF' });
 });
 
 test('an instance has a spoken summary and links to its scope', () => {

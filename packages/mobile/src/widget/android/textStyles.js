@@ -1,23 +1,13 @@
 import { FONT_FAMILIES } from '../../constants/theme';
-import { WIDGET_COLORS } from './widgetColors';
 
 /** Upper bounds of the mean character width, as a fraction of the font size. */
 const WIDTH_RATIOS = { figures: 0.62, text: 0.56 };
 
 export const TEXT_STYLES = {
-    label: {
-        fontFamily: FONT_FAMILIES.medium,
-        fontSize: 11.5,
-        letterSpacing: 1,
-        color: WIDGET_COLORS.accent,
-    },
-    balance: { fontFamily: FONT_FAMILIES.bold, fontSize: 30, color: WIDGET_COLORS.text },
-    value: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, color: WIDGET_COLORS.text },
-    caption: {
-        fontFamily: FONT_FAMILIES.regular,
-        fontSize: 12.5,
-        color: WIDGET_COLORS.textSecondary,
-    },
+    label: { fontFamily: FONT_FAMILIES.medium, fontSize: 11.5, letterSpacing: 1 },
+    balance: { fontFamily: FONT_FAMILIES.bold, fontSize: 30 },
+    value: { fontFamily: FONT_FAMILIES.bold, fontSize: 15 },
+    caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12.5 },
 };
 
 /** Returns the style `variant` at a font size that fits `characterCount` characters in `width`. */
