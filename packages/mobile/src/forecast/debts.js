@@ -3,7 +3,7 @@ import { getMonthStartDay, toDayNumber, toMonthNumber } from '../utils/calendar'
 import { groupByField } from '../utils/collections';
 import { addAmounts } from './amounts';
 import { visitAddedAmounts } from './computedPostings';
-import { comparePostings, listPostings } from './postings';
+import { comparePostings, getPostingKey, listPostings } from './postings';
 import { findOverride } from './traversal';
 
 /**
@@ -110,7 +110,7 @@ function replayDebt(account, legs, goalBills, toDay) {
             balance = addAmounts(balance, changes[day - fromDay]);
             postingsByDay.get(day)?.forEach((posting) => {
                 const payment = computePayment(posting, getOwedAmount(balance), statement);
-                history.payments.set(posting.key, payment);
+                history.payments.set(getPostingKey(posting), payment);
                 balance = posting.isIncluded ? balance : addAmounts(balance, payment.amount);
                 statement.unpaidAmount = Math.max(statement.unpaidAmount - payment.amount, 0);
             });
@@ -150,7 +150,7 @@ export function replayDebts(plan, goalBills, toDay) {
 export function listPaymentPostings(leg, history, toDay) {
     return listPostings(leg, leg.account.start.day, toDay)
         .map((posting) => {
-            const payment = history.payments.get(posting.key);
+            const payment = history.payments.get(getPostingKey(posting));
             const occurrence = { ...posting.occurrence, amount: payment?.amount };
             return payment ? { ...posting, ...payment, occurrence } : posting;
         })

@@ -2,6 +2,7 @@ import { toDateString } from '../utils/calendar';
 import { compareStrings, groupByField } from '../utils/collections';
 import { subtractAmounts, sumAmounts } from './amounts';
 import { listFinalPostings } from './computedPostings';
+import { getPostingKey } from './postings';
 import { findOverride } from './traversal';
 
 /**
@@ -66,7 +67,8 @@ function getDelta({ leg, amount, isInStartingBalance }) {
 
 /** `postings` are those of one occurrence on one day: two for a transfer within the scope. */
 function buildOccurrenceRow(postings) {
-    const [{ leg, occurrence, key, day, paidFromGoal, statementDay }] = postings;
+    const key = getPostingKey(postings[0]);
+    const [{ leg, occurrence, day, paidFromGoal, statementDay }] = postings;
     const { series, links, kind } = leg;
     const [accountId, otherAccountId] =
         kind === 'transferIn' || kind === 'payment'
@@ -113,7 +115,7 @@ function buildOccurrenceRows(postings) {
     const transfers = postings
         .filter(({ leg }) => leg.kind === 'transfer')
         .sort((left, right) => left.leg.isCredit - right.leg.isCredit)
-        .map((posting) => ({ posting, pairId: `${posting.key} ${posting.day}` }));
+        .map((posting) => ({ posting, pairId: `${getPostingKey(posting)} ${posting.day}` }));
     const transferGroups = Array.from(groupByField(transfers, 'pairId').values(), (group) =>
         group.map(({ posting }) => posting),
     );

@@ -49,18 +49,17 @@ export function replayGoal(goal, legs, toDay) {
         }
     }
 
-    const bills = listBillsInPaymentOrder(legs, fromDay, toDay).map((bill) => {
-        if (bill.day > goal.closedDay) {
-            return bill;
-        }
+    function payBill(bill) {
         applyUpdatesBefore(bill.day);
         addAllocationsThrough(bill.day);
-        const paidFromGoal = Math.min(bill.amount, savedAmount);
-        const shortfall = bill.amount - paidFromGoal;
-        savedAmount -= paidFromGoal;
-        const amount = shortfall > 0 && hasOverflowed ? OVERFLOWED_AMOUNT : shortfall;
-        return { ...bill, amount, paidFromGoal };
-    });
+        bill.paidFromGoal = Math.min(bill.amount, savedAmount);
+        const shortfall = bill.amount - bill.paidFromGoal;
+        bill.amount = shortfall > 0 && hasOverflowed ? OVERFLOWED_AMOUNT : shortfall;
+        savedAmount -= bill.paidFromGoal;
+    }
+
+    const bills = listBillsInPaymentOrder(legs, fromDay, toDay);
+    bills.filter(({ day }) => day <= goal.closedDay).forEach(payBill);
     applyUpdatesBefore(toDay + 1);
     addAllocationsThrough(toDay);
     return { savedAmount: hasOverflowed ? OVERFLOWED_AMOUNT : savedAmount, bills };

@@ -35,10 +35,14 @@ function choosePaymentPlan(legs, todayDay, targetDay) {
     );
 }
 
-/** Bisects for the smallest amount from 1 to `maxAmount` that `isEnough`. */
-function findSmallestAmount(maxAmount, isEnough) {
+/** Finds the smallest positive amount that `isEnough`, searching up from `estimate`. */
+function findSmallestAmount(estimate, isEnough) {
     let low = 1;
-    let high = maxAmount;
+    let high = estimate;
+    while (!isEnough(high)) {
+        low = high + 1;
+        high *= 2;
+    }
     while (low < high) {
         const middle = Math.floor((low + high) / 2);
         if (isEnough(middle)) {
@@ -83,7 +87,7 @@ export function assessTargetDate(goal, legs, { savedAmounts, reachDate }, option
     const { allocationId, replacedLegs, days } = choosePaymentPlan(legs, todayDay, targetDay);
     const otherLegs = legs.filter((leg) => !replacedLegs.includes(leg));
     const goalDays = listGoalDays(goal, otherLegs, todayDay, targetDay, days);
-    const amount = findSmallestAmount(target, (paymentAmount) =>
+    const amount = findSmallestAmount(Math.ceil(target / days.length), (paymentAmount) =>
         isReached(goalDays, paymentAmount),
     );
     return { isOnTrack: false, requiredPayment: { amount, allocationId } };

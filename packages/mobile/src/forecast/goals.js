@@ -21,7 +21,7 @@ import { sumDailyAmounts } from './postings';
  * @property {number} allocatedAmount
  * @property {number} paymentCount The number of trial payments, see simulateGoal.
  * @property {import('./postings').Posting[]} bills In payment order.
- * @property {number|undefined} statedAmount The `savedAmount` of a goal update.
+ * @property {number|null} statedAmount The `savedAmount` of a goal update.
  */
 
 const PERCENT = 100;
@@ -34,6 +34,17 @@ function addGrowth(amount, growthRatePct) {
     return addAmounts(amount, Math.round((amount * growthRatePct) / (PERCENT * MONTHS_PER_YEAR)));
 }
 
+function createGoalDay(day, allocatedAmount) {
+    return {
+        day,
+        isGrowthDay: false,
+        allocatedAmount,
+        paymentCount: 0,
+        bills: NO_BILLS,
+        statedAmount: null,
+    };
+}
+
 /**
  * @param {number[]} [paymentDays] The days of the trial payments, which can include `todayDay`.
  * @returns {GoalDay[]} Ascending, through `toDay`.
@@ -42,21 +53,13 @@ export function listGoalDays(goal, legs, todayDay, toDay, paymentDays = []) {
     const allocationLegs = legs.filter(({ type }) => type === 'allocation');
     const allocations = sumDailyAmounts(allocationLegs, todayDay + 1, toDay);
     const bills = listBillsInPaymentOrder(legs, todayDay + 1, Math.min(toDay, goal.closedDay));
-    const goalDays = new Array(toDay - todayDay + 1);
-    const getGoalDay = (day) =>
-        (goalDays[day - todayDay] ??= {
-            day,
-            isGrowthDay: false,
-            allocatedAmount: 0,
-            paymentCount: 0,
-            bills: NO_BILLS,
-            statedAmount: undefined,
-        });
+    const goalDays = new Array(toDay - todayDay + 1).fill(null);
+    const getGoalDay = (day) => (goalDays[day - todayDay] ??= createGoalDay(day, 0));
 
     const dayCount = allocations.length;
     for (let index = 0; index < dayCount; index += 1) {
         if (allocations[index] > 0) {
-            getGoalDay(todayDay + 1 + index).allocatedAmount = allocations[index];
+            goalDays[index + 1] = createGoalDay(todayDay + 1 + index, allocations[index]);
         }
     }
     const lastMonth = toMonthNumber(toDay);
@@ -74,7 +77,14 @@ export function listGoalDays(goal, legs, todayDay, toDay, paymentDays = []) {
     paymentDays.forEach((day) => {
         getGoalDay(day).paymentCount += 1;
     });
-    return goalDays.filter(Boolean);
+    // An indexed loop, because `filter` calls a function for each of thousands of days.
+    const changeDays = [];
+    for (let index = 0; index <= dayCount; index += 1) {
+        if (goalDays[index] !== null) {
+            changeDays.push(goalDays[index]);
+        }
+    }
+    return changeDays;
 }
 
 /**
@@ -110,7 +120,7 @@ export function simulateGoal(savedAmount, goalDays, { target, growthRatePct, pay
             principal -= paidAmount;
             amount = addAmounts(amount, -paidAmount);
         }
-        if (statedAmount !== undefined) {
+        if (statedAmount !== null) {
             principal = statedAmount;
             amount = statedAmount;
         }

@@ -14,87 +14,103 @@ import { settlePlan } from './settlement';
  * @property {number} fromDay
  * @property {number[]} balances The sum of the accounts in scope.
  * @property {Map<object, number[]>} accountBalances By plan account.
- * @property {Object<string, Float64Array>} dailyTotals By entry kind, the amount posted per day.
+ * @property {object[]} projections The daily flows of each account, which sumFlow reads.
  * @property {import('./computedPostings').ComputedPostings} computedPostings
  * @property {Map<object, import('./debts').DebtHistory>} debtHistories By plan account.
  */
 
-const POSTED_KINDS = [
-    'income',
-    'bill',
-    'allocation',
-    'transferIn',
-    'transferOut',
-    'transfer',
-    'payment',
-    'interest',
-];
+/** The flow in which the postings of each kind of leg are summed. */
+const FLOWS = {
+    income: 'incoming',
+    transferIn: 'incoming',
+    payment: 'incoming',
+    bill: 'spending',
+    transferOut: 'spending',
+    interest: 'spending',
+    allocation: 'setAside',
+};
 
-function createDailyArray(fromDay, toDay) {
-    return new Float64Array(Math.max(toDay - fromDay + 1, 0));
+/** Returns 'incoming', 'spending' or 'setAside', or undefined for a kind that stays in the scope. */
+export function getFlow(kind) {
+    return FLOWS[kind];
 }
 
-function projectAccount(account, legs, context) {
-    const { fromDay, toDay, computedPostings, debtHistories, dailyTotals } = context;
-    // No day before the latest stated balance affects the result.
-    const replayDay = findLatestBalance(account, fromDay)?.day ?? fromDay;
-    const statedBalances = new Array(Math.max(toDay - replayDay + 1, 0)).fill(null);
-    account.statedBalances.forEach(({ day, balance }) => {
-        if (day >= replayDay && day <= toDay) {
-            statedBalances[day - replayDay] = balance;
-        }
-    });
-
-    // Credits and debits are summed apart: a sum of positive amounts cannot hide an overflow.
-    const credits = createDailyArray(replayDay, toDay);
-    const debits = createDailyArray(replayDay, toDay);
-    const createAdder = (amounts, kindTotals) => (day, amount) => {
-        amounts[day - replayDay] += amount;
-        if (day >= fromDay) {
-            kindTotals[day - fromDay] += amount;
-        }
+/** Each flow is summed apart: a sum of positive amounts cannot hide an overflow. */
+function sumFlows(account, legs, { computedPostings, debtHistories }, fromDay, toDay) {
+    const dayCount = Math.max(toDay - fromDay + 1, 0);
+    const flows = {
+        incoming: new Float64Array(dayCount),
+        spending: new Float64Array(dayCount),
+        setAside: new Float64Array(dayCount),
+        transfersIn: new Float64Array(dayCount),
+        transfersOut: new Float64Array(dayCount),
     };
     legs.forEach((leg) => {
-        const addAmount = createAdder(leg.isCredit ? credits : debits, dailyTotals[leg.kind]);
-        visitAddedAmounts(leg, computedPostings, replayDay, toDay, addAmount);
+        const amounts = flows[getFlow(leg.kind) ?? (leg.isCredit ? 'transfersIn' : 'transfersOut')];
+        visitAddedAmounts(leg, computedPostings, fromDay, toDay, (day, amount) => {
+            amounts[day - fromDay] += amount;
+        });
     });
     // Interest comes first in its day, so a stated balance holds it.
-    const addInterest = createAdder(debits, dailyTotals.interest);
-    debtHistories
-        .get(account)
-        ?.interestCharges.filter(
-            ({ day }) => day > replayDay && day <= toDay && !account.statedBalances.has(day),
-        )
-        .forEach(({ day, amount }) => addInterest(day, amount));
+    debtHistories.get(account)?.interestCharges.forEach(({ day, amount }) => {
+        if (day >= fromDay && day <= toDay && !account.statedBalances.has(day)) {
+            flows.spending[day - fromDay] += amount;
+        }
+    });
+    return flows;
+}
+
+function projectAccount(account, legs, settlement, fromDay, toDay) {
+    // No day before the latest stated balance affects the result.
+    const replayDay = findLatestBalance(account, fromDay)?.day ?? fromDay;
+    const flows = sumFlows(account, legs, settlement, replayDay, toDay);
+    const { incoming, spending, setAside, transfersIn, transfersOut } = flows;
+    const dayCount = incoming.length;
+    const balances = new Array(dayCount).fill(null);
+    account.statedBalances.forEach(({ day, balance }) => {
+        if (day >= replayDay && day <= toDay) {
+            balances[day - replayDay] = balance;
+        }
+    });
 
     let { balance } = account.start;
-    const balances = statedBalances.map((statedBalance, index) => {
-        balance = addAmounts(statedBalance ?? balance, addAmounts(credits[index], -debits[index]));
-        return balance;
-    });
-    return balances.slice(fromDay - replayDay);
+    for (let index = 0; index < dayCount; index += 1) {
+        const credit = incoming[index] + transfersIn[index];
+        const debit = spending[index] + setAside[index] + transfersOut[index];
+        balance = addAmounts(balances[index] ?? balance, addAmounts(credit, -debit));
+        balances[index] = balance;
+    }
+    return { balances: balances.slice(fromDay - replayDay), flows, replayDay };
 }
 
 /** @returns {Ledger} */
 export function projectLedger(plan, fromDay, toDay) {
     const settlement = settlePlan(plan, toDay);
-    const dailyTotals = Object.fromEntries(
-        POSTED_KINDS.map((kind) => [kind, createDailyArray(fromDay, toDay)]),
-    );
-    const context = { fromDay, toDay, dailyTotals, ...settlement };
     const legsByAccount = groupByField(plan.legs, 'account');
+    const projections = plan.accounts.map((account) =>
+        projectAccount(account, legsByAccount.get(account) ?? [], settlement, fromDay, toDay),
+    );
     const accountBalances = new Map(
-        plan.accounts.map((account) => [
-            account,
-            projectAccount(account, legsByAccount.get(account) ?? [], context),
-        ]),
+        plan.accounts.map((account, index) => [account, projections[index].balances]),
     );
     const [firstBalances, ...otherBalances] = accountBalances.values();
     const balances = otherBalances.reduce(
         (sums, addends) => sums.map((sum, index) => addAmounts(sum, addends[index])),
-        firstBalances ?? Array.from(createDailyArray(fromDay, toDay)),
+        firstBalances ?? new Array(Math.max(toDay - fromDay + 1, 0)).fill(0),
     );
-    return { plan, fromDay, balances, accountBalances, dailyTotals, ...settlement };
+    return { plan, fromDay, balances, accountBalances, projections, ...settlement };
+}
+
+/** Sums what `flow`, a result of getFlow, adds to the stated balances of `ledger` in a range. */
+export function sumFlow(ledger, flow, fromDay, toDay) {
+    let sum = 0;
+    ledger.projections.forEach(({ flows, replayDay }) => {
+        const amounts = flows[flow];
+        for (let day = fromDay; day <= toDay; day += 1) {
+            sum += amounts[day - replayDay];
+        }
+    });
+    return sum;
 }
 
 /** Returns the closing balances of `ledger` from `fromDay` to `toDay`. */

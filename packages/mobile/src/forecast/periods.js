@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK, toDateString, toDayNumber } from '../utils/calendar';
 import { addAmounts, subtractAmounts, sumAmounts } from './amounts';
 import { listEntries } from './entries';
-import { projectLedger, sliceBalances, summarizeBalances } from './ledger';
+import { getFlow, projectLedger, sliceBalances, summarizeBalances } from './ledger';
 import { compilePlan, getStartDay } from './plan';
 
 /**
@@ -24,12 +24,8 @@ import { compilePlan, getStartDay } from './plan';
  * @property {import('./entries').Entry[]} entries
  */
 
-export const INCOMING_KINDS = ['income', 'transferIn', 'payment'];
-export const SPENDING_KINDS = ['bill', 'transferOut', 'interest'];
-const OUTGOING_KINDS = [...SPENDING_KINDS, 'allocation'];
-
-function sumMagnitudes(entries, kinds) {
-    const matches = entries.filter(({ kind }) => kinds.includes(kind));
+function sumMagnitudes(entries, flows) {
+    const matches = entries.filter(({ kind }) => flows.includes(getFlow(kind)));
     return sumAmounts(matches.map(({ delta }) => Math.abs(delta)));
 }
 
@@ -47,8 +43,8 @@ function buildPeriod(ledger, fromDay, toDay, entries) {
         toDate: toDateString(toDay),
         openingBalance,
         closingBalance,
-        incoming: sumMagnitudes(entries, INCOMING_KINDS),
-        outgoing: sumMagnitudes(entries, OUTGOING_KINDS),
+        incoming: sumMagnitudes(entries, ['incoming']),
+        outgoing: sumMagnitudes(entries, ['spending', 'setAside']),
         balanceUpdates: sumAmounts(
             entries.filter(({ kind }) => kind === 'balanceUpdate').map(({ delta }) => delta),
         ),

@@ -16,7 +16,8 @@ function isListedAsIncluded(statedBalance, key) {
 }
 
 /**
- * Places an occurrence with `key` and the final day `dueDay` in `account`.
+ * Places an occurrence with `key` and the final day `dueDay` in `account`. No balance lists a null
+ * `key`.
  *
  * @param {import('./accounts').Account} account
  * @returns {Placement}

@@ -7,24 +7,25 @@ import { collectOccurrences, listOccurrencesByKey, visitOccurrences } from './tr
  * An occurrence in one account.
  *
  * @typedef {import('./postingRule').Placement & {
- *     leg: import('./plan').Leg, occurrence: import('./traversal').Occurrence, key: string,
+ *     leg: import('./plan').Leg, occurrence: import('./traversal').Occurrence,
  *     amount: number, paidFromGoal: number, statementDay: number|null,
  * }} Posting `amount` is what it moves in the account. It is never negative.
  */
 
+export function getPostingKey({ leg, occurrence }) {
+    return getOccurrenceKey(leg.series, occurrence);
+}
+
 function createPosting(leg, occurrence) {
-    const key = getOccurrenceKey(leg.series, occurrence);
-    const { day, timing, isIncluded, isInStartingBalance } = placeOccurrence(
-        leg.account,
-        key,
-        occurrence.day,
-        leg.type === 'income',
-    );
+    const { account, series } = leg;
+    // Building a key is slow, and it matters only for a series that a stated balance lists.
+    const key = account.lastListedDays.has(series.id) ? getOccurrenceKey(series, occurrence) : null;
+    const placement = placeOccurrence(account, key, occurrence.day, leg.type === 'income');
+    const { day, timing, isIncluded, isInStartingBalance } = placement;
     const amount = timing === 'awaited' ? 0 : occurrence.amount;
     return {
         leg,
         occurrence,
-        key,
         day,
         timing,
         isIncluded,
@@ -82,7 +83,7 @@ function selectMarkedPostings(leg, fromDay, toDay) {
     return leg.markedPostings.filter(({ day }) => day >= fromDay && day <= toDay);
 }
 
-/** @returns {Posting[]} Those of `leg` from `fromDay` to `toDay`, in no particular order. */
+/** @returns {Posting[]} New objects for those of `leg` from `fromDay` to `toDay`, in no particular order. */
 export function listPostings(leg, fromDay, toDay) {
     const occurrences = [];
     visitUnmarkedOccurrences(leg, fromDay, toDay, collectOccurrences(occurrences));
@@ -105,7 +106,7 @@ export function comparePostings(left, right) {
     return (
         left.day - right.day ||
         compareStrings(left.leg.series.id, right.leg.series.id) ||
-        compareStrings(left.key, right.key)
+        left.occurrence.scheduledDay - right.occurrence.scheduledDay
     );
 }
 

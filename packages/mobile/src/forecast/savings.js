@@ -1,11 +1,9 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
-import { sumAmounts } from './amounts';
 import { replayGoal } from './goalPayments';
 import { projectGoal, UNLINKED_SAVINGS } from './goals';
 import { assessTargetDate } from './goalTarget';
 import { addYears } from './horizon';
-import { projectLedger } from './ledger';
-import { INCOMING_KINDS, SPENDING_KINDS } from './periods';
+import { projectLedger, sumFlow } from './ledger';
 import { compilePlan, groupLegsByGoal } from './plan';
 
 /**
@@ -78,15 +76,7 @@ function buildGoalProgress(goal, legs, projection, options) {
     };
 }
 
-// The addends in both functions are never negative, so a plain sum cannot hide an overflow.
-function sumRange(amounts, fromIndex, toIndex) {
-    let sum = 0;
-    for (let index = fromIndex; index <= toIndex; index += 1) {
-        sum += amounts[index];
-    }
-    return sum;
-}
-
+// The addends are never negative, so a plain sum cannot hide an overflow.
 function addDailyAmounts(sums, addends) {
     const dayCount = sums.length;
     for (let index = 0; index < dayCount; index += 1) {
@@ -98,13 +88,13 @@ function buildYear(ledger, savings, today, yearIndex) {
     const fromDay = toDayNumber(addYears(today, yearIndex)) + 1;
     const toDate = addYears(today, yearIndex + 1);
     const toIndex = toDayNumber(toDate) - ledger.fromDay;
-    const sumKind = (kind) => sumRange(ledger.dailyTotals[kind], fromDay - ledger.fromDay, toIndex);
+    const sumYear = (flow) => sumFlow(ledger, flow, fromDay, toDayNumber(toDate));
     return {
         fromDate: toDateString(fromDay),
         toDate,
-        incoming: sumAmounts(INCOMING_KINDS.map(sumKind)),
-        outgoing: sumAmounts(SPENDING_KINDS.map(sumKind)),
-        setAside: sumKind('allocation'),
+        incoming: sumYear('incoming'),
+        outgoing: sumYear('spending'),
+        setAside: sumYear('setAside'),
         closingBalance: ledger.balances[toIndex],
         closingSavings: savings[toIndex],
     };

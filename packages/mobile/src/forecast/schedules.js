@@ -33,8 +33,10 @@ function compileShift({ weekendShift, holidayCalendar }) {
     }
     const { step, weekendOffsets } = SHIFTS[weekendShift];
     const holidayFlags = holidayCalendar ? getHolidayFlags(holidayCalendar) : NO_HOLIDAY_FLAGS;
+    // Indexed by the day number modulo 7, which saves a call per occurrence.
+    const offsets = weekendOffsets.map((_, day) => weekendOffsets[toWeekday(day)]);
     return function shiftDay(scheduledDay) {
-        const day = scheduledDay + weekendOffsets[toWeekday(scheduledDay)];
+        const day = scheduledDay + offsets[scheduledDay % DAYS_PER_WEEK];
         return holidayFlags[day] === 1 ? shiftDay(day + step) : day;
     };
 }
