@@ -33,9 +33,9 @@ test('check 10: an offline edit is saved with a banner, and "Sync now" succeeds 
     await expect(getText(page, FAILURE_MESSAGE)).toBeVisible();
 
     await page.clock.setFixedTime(Date.now() + 2 * 60 * 60 * 1000);
-    await context.setOffline(false);
     await openSettings(page);
     await expect(getText(page, /^Last synced today, 9:0\d/)).toBeVisible();
+    await context.setOffline(false);
     await pressSyncNow(page);
 
     await expect(getText(page, /^Last synced today, 11:0\d/)).toBeVisible();

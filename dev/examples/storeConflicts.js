@@ -34,17 +34,16 @@ export function storeConflicts() {
             const segment = amountSegments.find(({ seriesId }) => seriesId === bill.id);
             return ['amountSegments', segment, { amount: segment.amount - difference }];
         };
-        const weekly = { frequency: 'weekly', dayA: null, dayB: null, intervalCount: 1 };
+        const monthly = { frequency: 'monthly', dayA: 28, dayB: null, intervalCount: 1 };
         const localEdits = [
             changeAmount(first, 100),
             ['expenses', second, { icon: 'home' }],
             changeAmount(third, 100),
-            ['expenses', third, { endDate: '2030-06-30' }],
         ];
         const remoteEdits = [
             changeAmount(first, 250),
             ['expenses', second, null],
-            ['expenses', third, weekly],
+            ['expenses', third, monthly],
         ];
         const entries = await Promise.all(
             remoteEdits.map((edit) => createRemoteEntry(queries, edit)),

@@ -113,6 +113,15 @@ module.exports = [
         },
     },
     {
+        name: 'sync-join-connected',
+        parameters: FAKE_SERVER,
+        async open(page) {
+            await turnSyncOn(page);
+            await pressButton(page, /^Join with a code/);
+            await getText(page, /^With a different code/).waitFor();
+        },
+    },
+    {
         name: 'sync-join-not-set-up',
         parameters: { api: '' },
         async open(page) {

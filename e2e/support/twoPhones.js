@@ -1,6 +1,6 @@
 const { expect, test: baseTest } = require('@playwright/test');
 
-const { fillField, getControl, getText, openApp, pressButton } = require('./app');
+const { fillField, getControl, openApp, pressButton } = require('./app');
 const { closeSeriesList, openSeries } = require('./series');
 const {
     leaveScreen,
@@ -25,11 +25,16 @@ function expectClosingBalance(page, text) {
     return expect(page.getByTestId('week-closing-balance')).toContainText(text);
 }
 
-async function changeBillAmount(page, name, amount) {
+/** Opens the bill `name`, runs `fillForm()` and saves. Starts and ends on a tab. */
+async function editBill(page, name, fillForm) {
     await openSeries(page, 'bill', name);
-    await fillField(page, 'Amount', amount);
+    await fillForm();
     await pressButton(page, 'Save bill');
     await closeSeriesList(page);
+}
+
+function changeBillAmount(page, name, amount) {
+    return editBill(page, name, () => fillField(page, 'Amount', amount));
 }
 
 /**
@@ -45,7 +50,6 @@ async function connectSecondPhone(page, secondPage, parameters) {
 
     await openApp(secondPage, { device: 'Second phone', ...parameters });
     await openJoinScreen(secondPage);
-    await expect(getText(secondPage, /^Data on this phone is kept/)).toBeVisible();
     await submitSyncCode(secondPage, syncCode.toLowerCase());
     await expect(getControl(secondPage, 'tab', 'Dashboard')).toBeVisible();
     return syncCode;
@@ -69,6 +73,7 @@ module.exports = {
     changeBillAmount,
     connectSecondPhone,
     deleteBill,
+    editBill,
     expectClosingBalance,
     expectSyncedBalance,
     test,

@@ -5,22 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
 
-import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import SaveFooter from '../../components/fields/SaveFooter';
 import TextField from '../../components/fields/TextField';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
 import { showToast } from '../../components/overlays/ToastHost';
-import { SPACING } from '../../constants/theme';
+import Section from '../../components/Section';
 import { useEditor } from '../../hooks/useEditor';
 import { syncCodeSchema } from '../../services/sync/syncCode';
+import { selectAccounts } from '../../store/selectors';
 import { joinCloudCopy } from '../../store/sync/connection';
 import { selectSyncStatus } from '../../store/sync/syncSlice';
 import { describeSyncError } from './describeSyncError';
 
 const FORM_SCHEMA = z.object({ syncCode: syncCodeSchema });
+const STEP_ICONS = { settings: 'settings-outline', switch: 'cloud-outline', code: 'key-outline' };
 
 /** Takes a sync code, and returns to the tabs once the first sync has finished. */
 function JoinSyncForm() {
@@ -28,7 +31,9 @@ function JoinSyncForm() {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const { isConnected } = useSelector(selectSyncStatus);
-    const [wasConnected] = useState(isConnected);
+    const hasAccounts = useSelector(selectAccounts).length > 0;
+    // The join itself changes both, while this form is still on screen.
+    const [initialState] = useState({ isConnected, hasAccounts });
     const editor = useEditor({
         schema: FORM_SCHEMA,
         defaultValues: { syncCode: '' },
@@ -59,14 +64,11 @@ function JoinSyncForm() {
                 <SaveFooter editor={editor} label={t('sync.join.submit')} onSave={joinWithCode} />
             }
         >
-            <ScreenScrollView gap={SPACING.md}>
-                <Banner message={t('sync.join.keepsData')} />
-                {wasConnected && <AppText variant="caption">{t('sync.join.leavesGroup')}</AppText>}
+            <ScreenScrollView>
                 <TextField
                     control={editor.control}
                     name="syncCode"
                     label={t('sync.code.title')}
-                    hint={t('sync.join.hint')}
                     placeholder={t('sync.join.placeholder')}
                     autoCapitalize="characters"
                     autoComplete="off"
@@ -80,6 +82,17 @@ function JoinSyncForm() {
                     label={t('sync.join.paste')}
                     onPress={pasteCode}
                 />
+                {initialState.hasAccounts && <Banner message={t('sync.join.keepsData')} />}
+                {initialState.isConnected && (
+                    <Banner color="warning" message={t('sync.join.leavesGroup')} />
+                )}
+                <Section title={t('sync.join.stepsTitle')}>
+                    <ListGroup>
+                        {Object.entries(STEP_ICONS).map(([step, icon]) => (
+                            <ListRow key={step} icon={icon} title={t(`sync.join.steps.${step}`)} />
+                        ))}
+                    </ListGroup>
+                </Section>
             </ScreenScrollView>
         </Screen>
     );

@@ -2,7 +2,8 @@ import { upgradeRows } from './upgradeRows';
 
 /**
  * Adds what a merge by field group needs. A pending record's last synced version is unknown, so all
- * of it counts as edited. Every tombstone that was shared becomes pending, to be sent with a proof.
+ * of it counts as edited, unless the phone has never synced. Every tombstone that was shared
+ * becomes pending, to be sent with a proof.
  */
 const FIELD_MERGE_SQL = `
     ALTER TABLE records ADD COLUMN generation INTEGER NOT NULL DEFAULT 0;
@@ -20,6 +21,9 @@ const FIELD_MERGE_SQL = `
     UPDATE records SET pending_state =
         '{"baseVersion":{"generation":-1,"record":null,"updatedAt":0,"groupTimestamps":{}}}'
         WHERE data IS NOT NULL AND is_pending = 1;
+    UPDATE records SET pending_state = '{"isUnshared":true}'
+        WHERE NOT EXISTS (SELECT 1 FROM sync_state)
+        AND NOT EXISTS (SELECT 1 FROM records WHERE is_pending = 0);
     UPDATE records SET is_pending = 1, pending_state = '{"isVersion1Tombstone":true}'
         WHERE data IS NULL;`;
 
