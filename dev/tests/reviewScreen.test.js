@@ -5,13 +5,17 @@ import * as factories from '@paytide/mobile/testing/recordFactories';
 import { pressButton, renderApp } from '@paytide/mobile/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
+import { stopPeriodicSyncs } from './testing/phones';
 import { buildEditSchedule, editOnTwoPhones, PLAN_RECORDS } from './testing/twoPhonePlan';
 
 const changeRent = (fields) => [updateSeries, { id: 'rent', ...fields }];
 const raiseOnBoth = () =>
     editOnTwoPhones(changeRent({ amount: 172_500 }), changeRent({ amount: 170_000 }));
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+ jest.useRealTimers();
+ stopPeriodicSyncs();
+});
 
 async function openReview({ services }) {
     const { store } = await renderApp({ services });

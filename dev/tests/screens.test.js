@@ -4,13 +4,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 import { createFakeSync } from '../fakeSync';
+import { stopPeriodicSyncs } from './testing/phones';
 import { createSyncedPhones, RENT_RECORDS, uploadInvalidExpense } from './testing/syncedPhones';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 
 const SWITCH_NAME = /^Sync between my phones/;
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+ jest.useRealTimers();
+ stopPeriodicSyncs();
+});
 
 async function openJoinScreen(server) {
     await renderApp({ syncClient: server.client });

@@ -1,5 +1,6 @@
 import { commitLocalChanges } from '@paytide/mobile/src/store/commits';
 import { selectRecords } from '@paytide/mobile/src/store/selectors';
+import { appBackgrounded } from '@paytide/mobile/src/store/sessionSlice';
 import {
     createCloudCopy,
     joinCloudCopy,
@@ -8,6 +9,8 @@ import {
 import { syncNow } from '@paytide/mobile/src/store/sync/engine';
 import { selectReviewItems } from '@paytide/mobile/src/store/sync/review';
 import { createTestStore } from '@paytide/mobile/testing/testServices';
+
+const createdStores = [];
 
 /**
  * Creates a phone: the real store on real SQL, syncing through `client`. It takes the options of
@@ -21,6 +24,7 @@ export async function createPhone(client, options) {
             phone.interceptExchange(() => client.exchangeRows(syncKey, body), body),
     };
     const { store, services } = await createTestStore({ syncClient, ...options });
+    createdStores.push(store);
     return Object.assign(phone, {
         services,
         dispatch: store.dispatch,
@@ -73,6 +77,11 @@ export async function syncInOrder(...phones) {
     for (const phone of phones) {
         await phone.syncNow();
     }
+}
+
+/** Ends the periodic syncs of every phone, whose real timers would keep Jest from exiting. */
+export function stopPeriodicSyncs() {
+    createdStores.splice(0).forEach((store) => store.dispatch(appBackgrounded()));
 }
 
 /** Stops debounced and periodic syncs from starting by themselves, so that a test decides the order of events. */
