@@ -193,7 +193,7 @@ describe('a restored backup that joins', () => {
     test('keeps for review a cloud value that its later record replaces', async () => {
         const updatedAt = Date.parse('2027-01-13T10:00');
 
-        const phone = await joinWithBackup({ icon: 'home', updatedAt });
+        const phone = await joinWithBackup({ updatedAt });
 
         expect(phone.getReviewItems()).toMatchObject([{ droppedValues: { name: 'Flat' } }]);
     });

@@ -13,8 +13,8 @@ const raiseOnBoth = () =>
     editOnTwoPhones(changeRent({ amount: 172_500 }), changeRent({ amount: 170_000 }));
 
 afterEach(() => {
- jest.useRealTimers();
- stopPeriodicSyncs();
+    jest.useRealTimers();
+    stopPeriodicSyncs();
 });
 
 async function openReview({ services }) {

@@ -12,8 +12,8 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: 
 const SWITCH_NAME = /^Sync between my phones/;
 
 afterEach(() => {
- jest.useRealTimers();
- stopPeriodicSyncs();
+    jest.useRealTimers();
+    stopPeriodicSyncs();
 });
 
 async function openJoinScreen(server) {

@@ -37,7 +37,9 @@ export function createEditLedger() {
     /** Values that an edit replaced or deleted on a phone that showed them, or that were reviewed. */
     const settledValues = new Set();
     const deletedKeys = new Set();
-    const restoredKeys = new Set();
+    const createdKeys = new Set();
+    /** Keys that were created after a deletion, or on two phones, one of which may keep them. */
+    const recreatedKeys = new Set();
 
     return {
         writtenValues,
@@ -54,8 +56,9 @@ export function createEditLedger() {
             valuesBefore.forEach((value) => valuesAfter.has(value) || settledValues.add(value));
             entriesBefore.forEach((_, key) => entriesAfter.has(key) || deletedKeys.add(key));
             entriesAfter.forEach((_, key) => {
-                if (!entriesBefore.has(key) && deletedKeys.has(key)) {
-                    restoredKeys.add(key);
+                if (!entriesBefore.has(key)) {
+                    const isKnown = deletedKeys.has(key) || createdKeys.has(key);
+                    (isKnown ? recreatedKeys : createdKeys).add(key);
                 }
             });
         },
@@ -72,7 +75,7 @@ export function createEditLedger() {
                 ...[...writtenValues].filter(
                     (value) => !finalValues.has(value) && !settledValues.has(value),
                 ),
-                ...[...deletedKeys].filter((key) => entries.has(key) && !restoredKeys.has(key)),
+                ...[...deletedKeys].filter((key) => entries.has(key) && !recreatedKeys.has(key)),
             ];
         },
     };

@@ -40,7 +40,7 @@ export async function runSimulation(seed, { restoresServer = false } = {}) {
     const backups = [server.createBackup()];
 
     async function commitEdit(phone, edit, input) {
-        ledger.recordReviewItems(phone.getReviewItems());
+        ledger.recordReviewItems(phone.getState().review);
         const recordsBefore = phone.getRecords();
         const undoChangeSet = await phone.commitEdit(edit, input);
         ledger.recordEdit(recordsBefore, phone.getRecords());
@@ -58,7 +58,7 @@ export async function runSimulation(seed, { restoresServer = false } = {}) {
 
     async function syncPhone(phone) {
         await phone.syncNow();
-        ledger.recordReviewItems(phone.getReviewItems());
+        ledger.recordReviewItems(phone.getState().review);
     }
 
     async function commitRandomEdit(phone) {
@@ -78,7 +78,7 @@ export async function runSimulation(seed, { restoresServer = false } = {}) {
 
     async function syncWithFaults(phone) {
         phone.interceptExchange = async (sendRequest) => {
-            ledger.recordReviewItems(phone.getReviewItems());
+            ledger.recordReviewItems(phone.getState().review);
             const faultIndex = random.nextInteger(16);
             if (faultIndex === 0) {
                 throw new SyncError('network_error', 'The request was lost');

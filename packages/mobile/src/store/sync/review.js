@@ -5,7 +5,7 @@ import { findParent, indexRecords } from '../../services/sync/conflicts/referenc
 import {
     confirmOutcome,
     findItemEntry,
-    isItemOpen,
+    getItemStatus,
 } from '../../services/sync/conflicts/reviewItems';
 import { commitLocalChanges } from '../commits';
 import { recordsLoaded, rowsCommitted } from '../recordsSlice';
@@ -38,20 +38,28 @@ export const reviewReducer = reviewSlice.reducer;
 
 const selectVisibleEntries = createSelector(selectRecords, indexRecords);
 
-const selectFilteredItems = createSelector(
+const selectItemsByStatus = createSelector(
     [
         (state) => state.review,
         createSelector(selectStoredRecords, indexRecords),
         selectVisibleEntries,
     ],
-    (items, storedEntries, visibleEntries) =>
-        items.filter((item) => isItemOpen(item, storedEntries, visibleEntries)),
+    (items, storedEntries, visibleEntries) => {
+        const listItems = (status) =>
+            items.filter((item) => getItemStatus(item, storedEntries, visibleEntries) === status);
+        return { open: listItems('open'), settled: listItems('settled') };
+    },
 );
 
-/** The items that still have a question. Without any item, no record is indexed. */
-export function selectReviewItems(state) {
-    return state.review.length === 0 ? NO_ITEMS : selectFilteredItems(state);
+/** Without any item, no record is indexed. */
+function selectItems(state, status) {
+    return state.review.length === 0 ? NO_ITEMS : selectItemsByStatus(state)[status];
 }
+
+/** The items that have a question for the user. */
+export const selectReviewItems = (state) => selectItems(state, 'open');
+
+export const selectSettledItems = (state) => selectItems(state, 'settled');
 
 /**
  * Each open item as `{item, entry, ancestors}`: the `{table, id, record}` that it is about, and
@@ -76,9 +84,7 @@ export function deleteSettledItems() {
     return (dispatch, getState, { database }) =>
         database.runTransaction(
             async (queries) => {
-                const openItems = new Set(selectReviewItems(getState()));
-                const settledItems = getState().review.filter((item) => !openItems.has(item));
-                const ids = settledItems.map(({ id }) => id);
+                const ids = selectSettledItems(getState()).map(({ id }) => id);
                 await queries.deleteReviewItems(ids);
                 return ids;
             },

@@ -6,7 +6,7 @@ import { updateSettings } from '../settingsSlice';
 import { waitInForeground } from '../waitInForeground';
 import { loadConnection } from './connection';
 import { syncNow } from './engine';
-import { deleteSettledItems, selectReviewItems } from './review';
+import { deleteSettledItems, selectSettledItems } from './review';
 import { runFinished, selectIsSyncOn, selectSyncStatus } from './syncSlice';
 
 const DEBOUNCE_MS = 1000;
@@ -74,7 +74,7 @@ export function addSyncListeners(startListening) {
     });
     startListening({
         predicate: (action, state) =>
-            rowsCommitted.match(action) && selectReviewItems(state).length < state.review.length,
+            rowsCommitted.match(action) && selectSettledItems(state).length > 0,
         effect: (_action, { dispatch }) =>
             dispatch(deleteSettledItems()).catch((error) => dispatch(logError('review', error))),
     });

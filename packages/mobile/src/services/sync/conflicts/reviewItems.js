@@ -35,20 +35,26 @@ export function findItemEntry(item, visibleEntries) {
 }
 
 /**
- * Checks whether `item` still has a question, which an edit on any phone can settle. The maps are
- * from indexRecords, with and without orphans.
+ * Returns 'open' while `item` has a question, and 'settled' once an edit on any phone has removed
+ * it. The question about an orphan is 'suspended', and returns if its parent is restored. The maps
+ * are from indexRecords, with and without orphans.
  */
-export function isItemOpen(item, storedEntries, visibleEntries) {
+export function getItemStatus(item, storedEntries, visibleEntries) {
+    const key = getItemKey(item);
     const entry = findItemEntry(item, visibleEntries);
     if (item.kind === 'deletion') {
+        const hasLoss =
+            item.hasLostEdit || item.orphanKeys.some((orphanKey) => storedEntries.has(orphanKey));
         const hasParent = listParentKeys(entry).length === 0 || findParent(entry, visibleEntries);
-        const hasLoss = item.hasLostEdit || item.orphanKeys.some((key) => storedEntries.has(key));
-        return Boolean(hasParent) && hasLoss && !visibleEntries.has(getItemKey(item));
+        return hasLoss && hasParent && !visibleEntries.has(key) ? 'open' : 'settled';
     }
-    if (entry && item.kind === 'value') {
-        return !hasSameGroup(item.table, entry.record, item.droppedValues, item.group);
+    if (!entry) {
+        return storedEntries.has(key) ? 'suspended' : 'settled';
     }
-    return entry !== undefined;
+    const isReversed =
+        item.kind === 'value' &&
+        hasSameGroup(item.table, entry.record, item.droppedValues, item.group);
+    return isReversed ? 'settled' : 'open';
 }
 
 function applyDroppedValues(records, { table, recordId, group, droppedValues }) {
