@@ -1,8 +1,21 @@
 const { expect, test } = require('@playwright/test');
 
-const { addAccount, createFirstAccount, switchAccount } = require('./support/accounts');
-const { getControl, getText, openApp } = require('./support/app');
+const {
+    addAccount,
+    createFirstAccount,
+    deleteAccount,
+    switchAccount,
+} = require('./support/accounts');
+const {
+    chooseOption,
+    getControl,
+    getText,
+    openApp,
+    openTab,
+    pressButton,
+} = require('./support/app');
 const { addExpense } = require('./support/series');
+const { readWeek } = require('./support/timeline');
 
 test('check 1: a first account with 500.00 shows 500.00 left on the Dashboard', async ({
     page,
@@ -31,6 +44,26 @@ test('check 8: a Business expense changes the combined view and not Personal', a
     await switchAccount(page, 'All accounts');
     await expect(closingBalance).toHaveText('$2,380.00');
     await expect(page.getByTestId('next-bills')).toContainText('Hosting');
+});
+
+test('deleting the other account of a monthly transfer stops it', async ({ page }) => {
+    const listDraws = async (date) =>
+        (await readWeek(page, date)).rows.filter(({ name }) => name === 'Owner draw');
+    await openApp(page, { example: 'typical' });
+    await expect(page.getByTestId('today-balance')).toBeVisible();
+    // The transfer from Studio was paid on January 25, and is next due on February 25.
+    await openApp(page, { now: '2027-02-03' });
+    const todayBalance = await page.getByTestId('today-balance').innerText();
+    expect(await listDraws('2027-02-25')).toMatchObject([{ amount: '+$200.00' }]);
+
+    await deleteAccount(page, 'Studio');
+
+    expect(await listDraws('2027-02-25')).toEqual([]);
+    await openTab(page, 'Dashboard');
+    await expect(page.getByTestId('today-balance')).toHaveText(todayBalance);
+    await pressButton(page, 'Income and bills');
+    await chooseOption(page, 'Transfers');
+    await expect(getControl(page, 'button', /^Owner draw/)).toContainText('Last Jan 25');
 });
 
 test('data survives a restart', async ({ page }) => {

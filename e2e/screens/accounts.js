@@ -4,7 +4,6 @@ const { chooseAccountOption, openAccountSwitcher, switchAccount } = require('../
 const {
     fillField,
     getControl,
-    getDialog,
     getText,
     openPicker,
     pickDate,
@@ -21,6 +20,12 @@ function waitForButton(page, name) {
 async function openNewAccount(page) {
     await pressButton(page, 'Create your first account');
     await waitForButton(page, 'Save account');
+}
+
+async function openMoreOptions(page) {
+    await openNewAccount(page);
+    await openPicker(page, 'More options');
+    await waitForButton(page, /^Currency/);
 }
 
 module.exports = [
@@ -49,6 +54,7 @@ module.exports = [
         async open(page) {
             await openNewAccount(page);
             await fillField(page, 'Starting balance', '12.3456');
+            await fillField(page, 'Name', '');
             await pressButton(page, 'Save account');
             await expect(getText(page, 'Enter a name.')).toBeVisible();
         },
@@ -68,23 +74,32 @@ module.exports = [
         parameters: {},
         async open(page) {
             await openNewAccount(page);
-            await fillField(page, 'Name', 'Personal');
+            await fillField(page, 'Name', 'Joint');
             await pressButton(page, 'Back');
             await waitForButton(page, 'Keep editing');
         },
     },
+    { name: 'new-account-options', parameters: {}, open: openMoreOptions },
     ...[
-        ['date-picker', 'Balance date'],
-        ['currency-picker', 'Currency'],
-    ].map(([name, label]) => ({
+        ['date-picker', 'Balance date', 'Wednesday, January 20, 2027'],
+        ['currency-picker', 'Currency', /^AUD/],
+    ].map(([name, label, option]) => ({
         name,
         parameters: {},
         async open(page) {
-            await openNewAccount(page);
+            await openMoreOptions(page);
             await openPicker(page, label);
-            await expect(getDialog(page)).toBeVisible();
+            await expect(getControl(page, 'radio', option)).toBeVisible();
         },
     })),
+    {
+        name: 'account-starting-items',
+        async open(page) {
+            await chooseAccountOption(page, 'Personal', 'Edit account');
+            await openPicker(page, 'Already in this balance');
+            await getControl(page, 'checkbox', /^Paycheck/).click();
+        },
+    },
     {
         name: 'account-editor',
         async open(page) {

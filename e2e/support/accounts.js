@@ -30,6 +30,9 @@ async function submitNewAccount(page, { name, balance, kind, currency, startDate
 /** Goes from the first-run screen to the Dashboard. */
 async function createFirstAccount(page, account) {
     await pressButton(page, 'Create your first account');
+    if (account.kind || account.currency || account.startDate) {
+        await pressButton(page, /^More options/);
+    }
     await submitNewAccount(page, account);
 }
 

@@ -6,8 +6,10 @@ import {
     waitForElementToBeRemoved,
     within,
 } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 
 import App from '../App';
+import { commitLocalChanges } from '../src/store/commits';
 import { createTestServices } from './testServices';
 
 /**
@@ -54,6 +56,12 @@ export async function pickDate(label, date) {
         await pressButton(name);
     }
     await pickOpenDate(date);
+}
+
+/** Commits an edit to the rendered app's store without a screen, as a change from sync arrives. */
+export async function commitEdit(edit, input) {
+    const { store } = screen.UNSAFE_getByType(Provider).props;
+    await act(() => store.dispatch(commitLocalChanges(edit, input)));
 }
 
 /** Returns the records of `table` as the database holds them, once queued writes have finished. */

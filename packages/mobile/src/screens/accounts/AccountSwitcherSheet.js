@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Amount from '../../components/Amount';
@@ -8,17 +9,17 @@ import ErrorBanner from '../../components/ErrorBanner';
 import IconButton from '../../components/IconButton';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import Sheet from '../../components/layout/Sheet';
+import ListGroup from '../../components/ListGroup';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import Section from '../../components/Section';
-import { SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCommit } from '../../hooks/useCommit';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
-import { archiveAccount, reorderAccounts, restoreAccount } from '../../records';
+import { archiveAccount, restoreAccount } from '../../records';
 import { selectAccountBalances } from '../../store/summarySelectors';
 import { selectAccounts, selectActiveAccounts, selectScope } from '../../store/selectors';
-import AccountOrderList from './AccountOrderList';
+import AccountOrderEditor from './AccountOrderEditor';
 import CombinedScopeRow from './CombinedScopeRow';
 import ScopeRow from './ScopeRow';
 
@@ -54,7 +55,10 @@ function AccountSwitcherSheet({ navigation }) {
         if (choice === 'edit') {
             navigation.replace('AccountEditor', { accountId: id });
         } else if (choice === archiveChoice) {
-            await commit(archived ? restoreAccount : archiveAccount, { id });
+            const undoMessage = t(archived ? 'accounts.restored' : 'accounts.archivedNotice', {
+                name,
+            });
+            await commit(archived ? restoreAccount : archiveAccount, { id }, { undoMessage });
         }
     }
 
@@ -75,12 +79,18 @@ function AccountSwitcherSheet({ navigation }) {
                     label={t('accounts.options', { name })}
                     color="textSecondary"
                     size={18}
+                    style={styles.optionsButton}
                     onPress={() => runAction(() => showAccountOptions(account))}
                 />
             </ScopeRow>
         );
     }
 
+    if (isReordering) {
+        return (
+            <AccountOrderEditor accounts={activeAccounts} onClose={() => setIsReordering(false)} />
+        );
+    }
     return (
         <Sheet
             title={t('accounts.title')}
@@ -88,8 +98,8 @@ function AccountSwitcherSheet({ navigation }) {
                 activeAccounts.length > 1 && (
                     <Button
                         variant="link"
-                        label={t(isReordering ? 'common.done' : 'accounts.reorder')}
-                        onPress={() => setIsReordering(!isReordering)}
+                        label={t('accounts.reorder')}
+                        onPress={() => setIsReordering(true)}
                     />
                 )
             }
@@ -105,27 +115,27 @@ function AccountSwitcherSheet({ navigation }) {
                 </>
             }
         >
-            {isReordering ? (
-                <AccountOrderList
-                    accounts={activeAccounts}
-                    onReorder={(accountIds) =>
-                        runAction(() => commit(reorderAccounts, { accountIds }))
-                    }
-                />
-            ) : (
-                <ScreenScrollView gap={SPACING.sm}>
+            <ScreenScrollView>
+                <ListGroup>
                     {activeAccounts.map(renderAccount)}
                     <CombinedScopeRow
                         balances={balances}
                         isSelected={scope.account === null}
                         onSelect={openScope}
                     />
-                    {archivedAccounts.length > 0 && <Section title={t('accounts.archived')} />}
-                    {archivedAccounts.map(renderAccount)}
-                </ScreenScrollView>
-            )}
+                </ListGroup>
+                {archivedAccounts.length > 0 && (
+                    <Section title={t('accounts.archived')}>
+                        <ListGroup>{archivedAccounts.map(renderAccount)}</ListGroup>
+                    </Section>
+                )}
+            </ScreenScrollView>
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create({
+    optionsButton: { alignItems: 'flex-end' },
+});
 
 export default AccountSwitcherSheet;

@@ -56,11 +56,50 @@ test('moving an account up stores the new order', async () => {
     await pressButton('Reorder');
 
     await pressButton('Move Studio up');
+    await pressButton('Done');
 
     expect(await listStoredRecords(services, 'accounts')).toMatchObject([
         { id: 'business', sortOrder: 0 },
         { id: 'personal', sortOrder: 1 },
     ]);
+});
+
+test('Undo restores the order from before every move', async () => {
+    const pot = buildAccount({ id: 'pot', name: 'Pot', sortOrder: 2 });
+    const { services } = await openSwitcher(buildBusiness(), pot);
+    await pressButton('Reorder');
+    await pressButton('Move Pot up');
+    await pressButton('Move Pot up');
+    await pressButton('Done');
+
+    await pressButton('Undo');
+
+    expect(await listStoredRecords(services, 'accounts')).toMatchObject([
+        { id: 'business', sortOrder: 1 },
+        { id: 'personal', sortOrder: 0 },
+        { id: 'pot', sortOrder: 2 },
+    ]);
+});
+
+test('closing the sheet with an unsaved order asks first', async () => {
+    await openSwitcher(buildBusiness());
+    await pressButton('Reorder');
+    await pressButton('Move Studio up');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('Undo brings an archived account back', async () => {
+    await openSwitcher(buildBusiness());
+    await pressButton('Options for Studio');
+    await pressButton('Archive account');
+    await screen.findByText('Studio archived');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('2 accounts')).toBeOnTheScreen();
 });
 
 test('a restored account returns to the combined entry', async () => {

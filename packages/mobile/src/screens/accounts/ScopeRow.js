@@ -1,39 +1,42 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AccountAvatar from '../../components/AccountAvatar';
+import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
+import { useNestedSurfaceName } from '../../components/Surface';
 import { RADII, SPACING } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { useColor } from '../../hooks/useTheme';
 
-/** One entry of the account switcher. `children` are the buttons at its end. */
+/** A row of a ListGroup for an account or the combined scope. `children` are buttons at its end. */
 function ScopeRow({ account, isSelected = false, children, ...rowProps }) {
-    const styles = useStyles();
+    const backgroundColor = useColor(useNestedSurfaceName());
     return (
-        <View style={[styles.card, isSelected && styles.selected]}>
+        <View style={styles.container}>
             <ListRow
-                leading={<AccountAvatar account={account} />}
+                leading={
+                    <View>
+                        <AccountAvatar account={account} />
+                        {isSelected && (
+                            <View style={[styles.tick, { backgroundColor }]}>
+                                <Icon name="checkmark-circle" size={18} color="balanceLine" />
+                            </View>
+                        )}
+                    </View>
+                }
                 aria-current={isSelected}
                 accessibilityState={{ selected: isSelected }}
                 style={styles.row}
                 {...rowProps}
             />
-            <View style={styles.buttons}>{children}</View>
+            {children}
         </View>
     );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-    card: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingLeft: SPACING.md - 2,
-        borderRadius: RADII.list,
-        borderWidth: 1,
-        borderColor: colors.divider,
-    },
-    selected: { borderColor: colors.accent },
-    row: { flex: 1 },
-    buttons: { flexDirection: 'row', minWidth: SPACING.md },
-}));
+const styles = StyleSheet.create({
+    container: { flexDirection: 'row', alignItems: 'center' },
+    row: { flex: 1, paddingVertical: SPACING.sm + SPACING.xs },
+    tick: { position: 'absolute', right: -4, bottom: -4, borderRadius: RADII.pill },
+});
 
 export default ScopeRow;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createAmountTextSchema } from '../../components/fields/amountTextSchema';
 import { ACCOUNT_COLORS } from '../../constants/theme';
+import { i18n } from '../../locales/i18n';
 import { balanceSchema } from '../../records/fieldSchemas';
 import { RECORD_SCHEMAS } from '../../records/schemas';
 import { selectAccountById, selectAccounts, selectScope } from '../../store/selectors';
@@ -9,45 +10,53 @@ import { selectLocale, selectToday } from '../../store/sessionSlice';
 import { pickFields } from '../../utils/collections';
 import { formatAmountInput } from '../../utils/moneyFormat';
 
-const EDITED_FIELDS = [
-    'name',
-    'kind',
-    'currency',
-    'startDate',
-    'colour',
-    'includeInCombined',
-    'includedOccurrenceKeys',
-];
+/** The fields whose form value is the stored value. */
+const PLAIN_FIELDS = ['name', 'kind', 'currency', 'startDate', 'colour', 'includeInCombined'];
 
-/** An empty starting balance is zero. */
+/** An empty starting balance is zero. `isClearedByKey` holds only the ticks that the user changed. */
 export function createAccountFormSchema({ locale, currency }) {
     return z.object({
-        ...pickFields(RECORD_SCHEMAS.accounts.shape, EDITED_FIELDS),
+        ...pickFields(RECORD_SCHEMAS.accounts.shape, PLAIN_FIELDS),
         startBalance: createAmountTextSchema(balanceSchema, { locale, currency, emptyAmount: 0 }),
+        isClearedByKey: z.record(z.string(), z.boolean()),
     });
 }
 
-function getAccountFormValues(account, { locale }) {
-    const startBalance = formatAmountInput(account.startBalance, {
-        locale,
-        currency: account.currency,
-    });
-    return { ...account, startBalance };
+/** Returns the input of saveAccount with those parsed `values` that differ from `openedAccount`. */
+export function toAccountUpdate(openedAccount, { isClearedByKey, ...values }) {
+    const changedFields = Object.keys(values).filter(
+        (field) => values[field] !== openedAccount[field],
+    );
+    return {
+        id: openedAccount.id,
+        isExisting: true,
+        ...pickFields(values, changedFields),
+        ...(Object.keys(isClearedByKey).length > 0 && { isClearedByKey }),
+    };
 }
 
-/** A new account takes the first colour that `accounts` do not use. */
+function getAccountFormValues(account, locale) {
+    const { startBalance, currency } = account;
+    return {
+        ...pickFields(account, PLAIN_FIELDS),
+        startBalance: formatAmountInput(startBalance, { locale, currency }),
+        isClearedByKey: {},
+    };
+}
+
+/** A new account takes the first colour that `accounts` do not use. Only the first has a name. */
 function getNewAccountFormValues(accounts, { currency, today }) {
     const colors = Object.values(ACCOUNT_COLORS);
     const unusedColor = colors.find((color) => accounts.every(({ colour }) => colour !== color));
     return {
-        name: '',
+        name: accounts.length === 0 ? i18n.t('accounts.defaultName') : '',
         kind: 'personal',
         currency,
         startBalance: '',
         startDate: today,
         colour: unusedColor ?? colors[0],
         includeInCombined: true,
-        includedOccurrenceKeys: [],
+        isClearedByKey: {},
     };
 }
 
@@ -66,7 +75,7 @@ export function selectAccountDraft(state, accountId) {
         account,
         hasOtherAccounts: accounts.some(({ id }) => id !== accountId),
         defaultValues: account
-            ? getAccountFormValues(account, { locale: selectLocale(state) })
+            ? getAccountFormValues(account, selectLocale(state))
             : getNewAccountFormValues(accounts, { currency, today: selectToday(state) }),
     };
 }

@@ -1,26 +1,28 @@
-import { act, screen } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
+import { screen } from '@testing-library/react-native';
 
 import { buildAccount, buildRecords } from '../../../testing/recordFactories';
-import { fillField, pressButton, renderApp } from '../../../testing/renderApp';
+import {
+    commitEdit,
+    fillField,
+    listStoredRecords,
+    pressButton,
+    renderApp,
+} from '../../../testing/renderApp';
 import { deleteAccount } from '../../records';
-import { commitLocalChanges } from '../../store/commits';
-import { selectScope } from '../../store/selectors';
 
 const DELETED_MESSAGE = 'This account has been deleted.';
 
-/** Deletes the account of the active scope without a screen, as a sync does. */
-async function deleteActiveAccount() {
-    const { store } = screen.UNSAFE_getByType(Provider).props;
-    const { id } = selectScope(store.getState());
-    await act(() => store.dispatch(commitLocalChanges(deleteAccount, { id })));
-}
+const deletePersonalAccount = () => commitEdit(deleteAccount, { id: 'personal' });
 
-beforeEach(() => renderApp({ records: buildRecords({ accounts: [buildAccount()] }) }));
+let services;
+
+beforeEach(async () => {
+    ({ services } = await renderApp({ records: buildRecords({ accounts: [buildAccount()] }) }));
+});
 
 test('adding a bill after the last account is deleted gives a notice', async () => {
     await pressButton('Add');
-    await deleteActiveAccount();
+    await deletePersonalAccount();
 
     await pressButton(/^Bill/);
 
@@ -33,8 +35,12 @@ test('the setup of a deleted account closes with a notice', async () => {
     await fillField('Name', 'Studio');
     await pressButton('Save account');
     await screen.findByText('Set up your plan');
+    const accounts = await listStoredRecords(services, 'accounts');
 
-    await deleteActiveAccount();
+    await commitEdit(
+        deleteAccount,
+        accounts.find(({ name }) => name === 'Studio'),
+    );
 
     expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Update balance' })).toBeOnTheScreen();
@@ -43,7 +49,7 @@ test('the setup of a deleted account closes with a notice', async () => {
 test('"Edit account" for a deleted account gives a notice, not a new account', async () => {
     await pressButton('Personal, switch account');
     await pressButton('Options for Personal');
-    await deleteActiveAccount();
+    await deletePersonalAccount();
 
     await pressButton('Edit account');
 
@@ -53,9 +59,29 @@ test('"Edit account" for a deleted account gives a notice, not a new account', a
 test('an open balance update is refused once its account is deleted', async () => {
     await pressButton('Update balance');
     await fillField('What your bank shows now', '440');
-    await deleteActiveAccount();
+    await deletePersonalAccount();
 
     await pressButton('Save balance');
+
+    expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
+});
+
+test.each([
+    [
+        'account editor',
+        ['Personal, switch account', 'Options for Personal', 'Edit account'],
+        'Starting balance',
+        'Save account',
+    ],
+    ['one-off', ['Add', /^One-off/], 'Amount', 'Save one-off'],
+])('an open %s is refused once its account is deleted', async (_, buttons, field, saveButton) => {
+    for (const button of buttons) {
+        await pressButton(button);
+    }
+    await fillField(field, '40');
+    await deletePersonalAccount();
+
+    await pressButton(saveButton);
 
     expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
 });
