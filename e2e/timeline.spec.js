@@ -98,6 +98,7 @@ test('calendar: a new bill starts on the selected day', async ({ page }) => {
     await getCalendarDay(page, '2027-01-21').click();
 
     await pressButton(page, 'Add on Thu, Jan 21');
+    await pressButton(page, 'Other types');
     await pressButton(page, /^Bill/);
 
     await expect(getControl(page, 'button', 'Next date, Thu, Jan 21')).toBeVisible();

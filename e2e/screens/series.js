@@ -42,13 +42,6 @@ async function fillNewBill(page, date) {
     await pickDate(page, 'Next date', date);
 }
 
-async function openIncomeSetup(page) {
-    await pressButton(page, 'Create your first account');
-    await fillField(page, 'Name', 'Personal');
-    await pressButton(page, 'Save account');
-    await waitForButton(page, 'Skip for now');
-}
-
 async function openEntryActions(page) {
     await openTab(page, 'Weekly');
     await pressButton(page, /^Electric.*Jan 14/);
@@ -57,16 +50,6 @@ async function openEntryActions(page) {
 
 module.exports = [
     {
-        name: 'add-series-with-irregular-income',
-        parameters: { example: 'typical' },
-        async open(page) {
-            await switchAccount(page, 'Studio');
-            await pressButton(page, 'Add');
-            await getControl(page.getByRole('dialog'), 'button', /^Add a payment/).waitFor();
-        },
-    },
-    { name: 'income-setup', parameters: {}, open: openIncomeSetup },
-    {
         name: 'everyday-spending',
         parameters: {},
         async open(page) {
@@ -74,38 +57,6 @@ module.exports = [
             await openSeriesList(page, 'bill');
             await pressButton(page, /^Everyday spending/);
             await waitForButton(page, 'Save bill');
-        },
-    },
-    { name: 'series-list', open: (page) => openSeriesList(page, 'bill') },
-    { name: 'series-list', parameters: EMPTY, open: (page) => openSeriesList(page, 'bill') },
-    {
-        name: 'series-list-search',
-        parameters: { example: 'series200' },
-        async open(page) {
-            await openSeriesList(page, 'bill');
-            await fillField(page, 'Search', 'Bill 1');
-        },
-    },
-    {
-        name: 'series-list-combined',
-        parameters: TYPICAL,
-        async open(page) {
-            await switchAccount(page, 'All accounts');
-            await stopSeries(page, 'bill', 'Car loan');
-            await openSeriesList(page, 'bill');
-        },
-    },
-    {
-        name: 'series-list-transfers',
-        parameters: LONG_NAMES,
-        open: (page) => openSeriesList(page, 'transfer'),
-    },
-    {
-        name: 'add-series',
-        parameters: TYPICAL,
-        async open(page) {
-            await pressButton(page, 'Add');
-            await waitForButton(page, /^Transfer/);
         },
     },
     { name: 'new-bill', parameters: TYPICAL, open: (page) => fillNewBill(page, '2027-02-01') },

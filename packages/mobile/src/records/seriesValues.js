@@ -19,8 +19,9 @@ import { getShownEndDate, getShownStartDate, toScheduledStartDate } from './show
 /**
  * @typedef {object} SeriesSummary
  * @property {object|null} next The first SeriesOccurrence that is neither past nor skipped.
+ * @property {object|null} last Without `next`, the last payment of a series that is not irregular.
  * @property {object[]} postponed Those that have been due, and were moved to after today.
- * @property {number|null} amount The amount of `next`, or else of the last payment.
+ * @property {number|null} amount The amount of `next`, or else of `last`.
  * @property {number} yearlyIncreasePct The first increase that applies from `next` on, or 0.
  * @property {boolean} isEnded Irregular income has not ended just because no pay is entered.
  * @property {boolean} hasPast
@@ -57,11 +58,13 @@ function summarizeState(state, today) {
             ({ count, total }, { amount }) => ({ count: count - 1, total: total - amount }),
             reader.sumBetween(addDays(today, 1), MAX_DATE),
         );
+    const last = next || isIrregular ? null : (findLastPayment() ?? null);
     const hasEnd = record.endDate !== null && isRepeating(record);
     return {
         next,
+        last,
         postponed,
-        amount: (next ?? (isIrregular ? null : findLastPayment()))?.amount ?? null,
+        amount: (next ?? last)?.amount ?? null,
         yearlyIncreasePct: next && isRepeating(record) ? findYearlyIncreasePct(state, next) : 0,
         isEnded: !next && postponed.length === 0 && !isOpenIrregular(record, today),
         hasPast: namedPast.length > 0 || reader.sumBetween(BEFORE_FIRST_DATE, today).count > 0,

@@ -1,69 +1,88 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { findNextOccurrences } from '../forecast';
-import { findSeries, getSeriesType, getSeriesValues, listOverriddenOccurrences } from '../records';
+import { projectAverageMonth } from '../forecast';
+import {
+    findSeries,
+    getSeriesType,
+    getSeriesValues,
+    listOverriddenOccurrences,
+    summarizeSeries,
+} from '../records';
 import { SERIES_TYPES } from '../records/schemas';
 import { isOpenIrregular, listSeries, listSeriesAccountIds } from '../records/recordQueries';
-import { compareStrings, groupByField, sortByField } from '../utils/collections';
+import { sortByField } from '../utils/collections';
 import { selectActiveAccounts, selectRecords, selectScope } from './selectors';
 import { selectToday } from './sessionSlice';
 
 const TYPES_WITHOUT_TRANSFER = SERIES_TYPES.filter((type) => type !== 'transfer');
 
+/** `(state, accountIds)`: the result of projectAverageMonth for those accounts. */
+export const selectAverageMonth = createSelector(
+    [selectRecords, selectToday, (_state, accountIds) => accountIds],
+    (records, today, accountIds) => projectAverageMonth(records, { accountIds, today }),
+);
+
+function getStatus({ frequency }, isEnded) {
+    if (!isEnded) {
+        return 'active';
+    }
+    return frequency === 'once' ? 'pastOneOff' : 'stopped';
+}
+
+function isEveryMonth({ frequency, intervalCount, months }) {
+    return frequency === 'monthly' && intervalCount === 1 && months === null;
+}
+
 /**
- * One row of a list of series.
+ * One row of a list of series: the fields of its SeriesSummary, and these.
  *
  * @typedef {object} SeriesItem
  * @property {object} series The income source or expense.
- * @property {string|null} nextDate The final date of its first occurrence after today.
- * @property {number|null} amount The amount on `nextDate`, or else its latest amount.
- * @property {boolean} isEnded Irregular income has not ended just because no pay is entered.
+ * @property {string} name
+ * @property {string} type
+ * @property {'active'|'stopped'|'pastOneOff'} status
+ * @property {boolean} isIncoming It is income, or a transfer from outside the listed accounts.
+ * @property {string|null} date The next date, or the last one when there is no next.
+ * @property {number|null} monthlyAmount Its share of the average month, unless `amount` is monthly.
  */
-function createSeriesItem(series, nextOccurrence, segments, today) {
-    const isIrregular = series.frequency === 'irregular';
-    const latestSegment = isIrregular ? undefined : sortByField(segments, 'effectiveFrom').pop();
+function createSeriesItem(series, summary, monthlyAmount, accountIds) {
+    const type = getSeriesType(series);
     return {
+        ...summary,
         series,
-        nextDate: nextOccurrence?.date ?? null,
-        amount: (nextOccurrence ?? latestSegment)?.amount ?? null,
-        isEnded: !nextOccurrence && !isOpenIrregular(series, today),
+        name: series.name,
+        type,
+        status: getStatus(series, summary.isEnded),
+        isIncoming: type === 'income' || !accountIds.includes(series.accountId),
+        date: (summary.next ?? summary.last)?.date ?? null,
+        monthlyAmount: monthlyAmount > 0 && !isEveryMonth(series) ? monthlyAmount : null,
     };
 }
 
-function compareSeriesItems(left, right) {
-    return (
-        left.isEnded - right.isEnded ||
-        (left.nextDate === null) - (right.nextDate === null) ||
-        compareStrings(left.nextDate, right.nextDate) ||
-        compareStrings(left.series.name, right.series.name)
-    );
-}
-
-/** `(state, accountIds)`: the SeriesItems of those accounts by type, each list by next date. */
+/** `(state, accountIds)`: the SeriesItems whose current links name one of those accounts. */
 export const selectSeriesItems = createSelector(
-    [selectRecords, selectToday, (_state, accountIds) => accountIds],
-    (records, today, accountIds) => {
-        const nextOccurrences = findNextOccurrences(records, { today });
-        const segments = groupByField(records.amountSegments, 'seriesId');
-        const items = listSeries(records)
-            .filter((series) => listSeriesAccountIds(series).some((id) => accountIds.includes(id)))
-            .map((series) =>
-                createSeriesItem(
-                    series,
-                    nextOccurrences[series.id],
-                    segments.get(series.id) ?? [],
-                    today,
-                ),
-            )
-            .sort(compareSeriesItems);
-        return Object.fromEntries(
-            SERIES_TYPES.map((type) => [
-                type,
-                items.filter(({ series }) => getSeriesType(series) === type),
-            ]),
+    [selectRecords, selectToday, selectAverageMonth, (_state, accountIds) => accountIds],
+    (records, today, { monthlyAmounts }, accountIds) => {
+        const seriesRecords = listSeries(records).filter((series) =>
+            listSeriesAccountIds(series).some((id) => accountIds.includes(id)),
+        );
+        const seriesIds = seriesRecords.map(({ id }) => id);
+        const summaries = summarizeSeries(records, { today, seriesIds });
+        return seriesRecords.map((series) =>
+            createSeriesItem(
+                series,
+                summaries[series.id],
+                monthlyAmounts.get(series.id),
+                accountIds,
+            ),
         );
     },
 );
+
+/** Checks whether one of the SeriesItems `items` is Everyday spending that still runs. */
+export function hasEverydaySpending(items) {
+    return items.some(({ series, isEnded }) => series.isEverydaySpending && !isEnded);
+}
 
 /** `(state, currency)`: the active accounts that use `currency`. */
 export const selectAccountsInCurrency = createSelector(

@@ -9,6 +9,7 @@ import sandbox from './sandbox.json';
 import savings from './savings.json';
 import schedule from './schedule.json';
 import series from './series.json';
+import seriesList from './seriesList.json';
 import settings from './settings.json';
 import sync from './sync.json';
 import timeline from './timeline.json';
@@ -28,6 +29,7 @@ export const en = {
     ...savings,
     ...schedule,
     ...series,
+    ...seriesList,
     ...settings,
     ...sync,
     ...timeline,

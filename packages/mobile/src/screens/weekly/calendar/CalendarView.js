@@ -57,7 +57,7 @@ function CalendarView({ requestedDate, onSelect, onShowWeek }) {
                             icon: 'add',
                             label: t('common.add'),
                             'aria-label': t('calendar.addOn', { date: formatDate(date) }),
-                            onPress: () => navigation.navigate('AddSeries', { date }),
+                            onPress: () => navigation.navigate('OneOff', { date }),
                         }}
                     />
                 </>
