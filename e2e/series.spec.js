@@ -1,20 +1,13 @@
 const { expect, test } = require('@playwright/test');
 
 const { createFirstAccount } = require('./support/accounts');
-const {
-    chooseOption,
-    fillField,
-    getControl,
-    getDialog,
-    getText,
-    openApp,
-    pickDate,
-    pressButton,
-} = require('./support/app');
+const { fillField, getControl, getText, openApp, pickDate, pressButton } = require('./support/app');
+const { fillSchedule } = require('./support/schedule');
 const {
     addAdjustment,
     addExpense,
     addIncome,
+    addPayment,
     closeSeriesList,
     openOccurrence,
     openSeries,
@@ -186,11 +179,8 @@ test('irregular pay: a dated amount is entered, then changed from the timeline',
     await openSeriesList(page, 'income');
     await pressButton(page, 'Add income');
     await fillField(page, 'Name', 'Invoices');
-    await chooseOption(page, 'Irregular');
-    await pressButton(page, 'Add a payment');
-    await fillField(page, 'Amount', '1400');
-    await pickDate(page, 'Date', '2027-01-20');
-    await pressButton(getDialog(page), 'Done');
+    await fillSchedule(page, { schedule: 'Irregular' });
+    await addPayment(page, { amount: '1400', date: '2027-01-20' });
     await pressButton(page, 'Save income');
     await closeSeriesList(page);
 

@@ -3,11 +3,13 @@ const {
     fillField,
     getControl,
     getDialog,
+    openPicker,
     pickDate,
     pressButton,
     selectOption,
     toggleSwitch,
 } = require('./app');
+const { fillSchedule, getSheet } = require('./schedule');
 const { pressWeekRow } = require('./timeline');
 
 const SEGMENT_LABELS = {
@@ -42,46 +44,28 @@ async function closeSeriesList(page) {
         .waitFor({ state: 'detached' });
 }
 
-async function fillSchedule(page, { schedule, interval, days, weekend, date, endDate }) {
-    if (schedule || weekend) {
-        await pressButton(page, 'More…');
+/** Saves an editor that was opened from its list, presses each of `answers`, and returns to the tab. */
+async function saveSeries(page, type, answers = []) {
+    await pressButton(page, `Save ${type}`);
+    for (const answer of answers) {
+        await pressButton(getDialog(page), answer);
     }
-    if (schedule) {
-        await chooseOption(page, schedule);
-    }
-    if (interval) {
-        await fillField(page, /^Number of/, String(interval));
-    }
-    if (days) {
-        await fillField(page, 'First day', String(days[0]));
-        await fillField(page, 'Second day', String(days[1]));
-    }
-    if (weekend) {
-        await chooseOption(page, weekend);
-    }
-    await pickDate(page, 'Next date', date);
-    if (endDate) {
-        await pickDate(page, 'Ends', endDate);
-    }
+    await closeSeriesList(page);
 }
 
 /**
  * Adds a series from a tab, through its list and editor, and returns to that tab.
  *
- * @param {object} options
+ * @param {object} options Also those of fillSchedule.
  * @param {string} options.amount As typed.
- * @param {string} options.date The next date, as 'YYYY-MM-DD'.
- * @param {string} [options.schedule] A choice under "Repeats".
- * @param {number} [options.interval] For "Every few weeks" and "Every few months".
- * @param {number[]} [options.days] For "Twice a month".
- * @param {string} [options.weekend] "Friday before" or "Monday after".
  * @param {string} [options.goal] The name of the linked goal.
- * @param {string} [options.account] The account's name, in the combined scope.
+ * @param {string} [options.account] The account's name.
  * @param {string} [options.toAccount] The name of a transfer's destination.
+ * @param {boolean} [options.startsPayCycle]
  * @param {string[]} [options.answers] The buttons to press in the questions that follow Save.
  */
 async function addSeries(page, options) {
-    const { type, amount, name, goal, account, toAccount, startsPayCycle, answers = [] } = options;
+    const { type, amount, name, goal, account, toAccount, startsPayCycle, answers } = options;
     await openSeriesList(page, type);
     await pressButton(page, `Add ${type}`);
     await fillField(page, 'Amount', amount);
@@ -96,14 +80,10 @@ async function addSeries(page, options) {
     if (goal) {
         await selectOption(page, type === 'bill' ? 'Paid from a goal' : 'Savings goal', goal);
     }
-    if (startsPayCycle === false) {
-        await toggleSwitch(page, /^Starts a pay cycle/);
+    if (startsPayCycle !== undefined) {
+        await getControl(page, 'switch', /^Starts a pay cycle/).setChecked(startsPayCycle);
     }
-    await pressButton(page, `Save ${type}`);
-    for (const answer of answers) {
-        await pressButton(getDialog(page), answer);
-    }
-    await closeSeriesList(page);
+    await saveSeries(page, type, answers);
 }
 
 /** Takes the options of addSeries. `schedule` defaults to "Monthly". */
@@ -116,12 +96,24 @@ function addExpense(page, options) {
     return addSeries(page, { type: 'bill', ...options });
 }
 
-/** Adds a recurring adjustment in the open editor, without saving the series. */
+/** Adds the first amount change of the series in the open editor, without saving the series. */
 async function addAdjustment(page, { amount, date }) {
-    await pressButton(page, 'Add an amount change');
-    await fillField(page, 'New amount', amount);
+    const sheet = getSheet(page, 'Amount change');
+    await openPicker(page, 'Amount changes');
+    await fillField(sheet, 'Changes to', amount);
     await pickDate(page, 'Starting', date);
-    await pressButton(getDialog(page), 'Done');
+    await pressButton(sheet, 'Done');
+    await sheet.waitFor({ state: 'detached' });
+}
+
+/** Adds the first payment of the irregular income in the open editor, without saving it. */
+async function addPayment(page, { amount, date }) {
+    const sheet = getSheet(page, 'Payment');
+    await openPicker(page, 'Payments');
+    await fillField(sheet, 'Amount', amount);
+    await pickDate(page, 'Date', date);
+    await pressButton(sheet, 'Done');
+    await sheet.waitFor({ state: 'detached' });
 }
 
 /** Stops a series that has a past, from a tab and back to it. */
@@ -150,10 +142,12 @@ module.exports = {
     addAdjustment,
     addExpense,
     addIncome,
+    addPayment,
     closeSeriesList,
     openOccurrence,
     openSeries,
     openSeriesList,
+    saveSeries,
     skipOccurrence,
     stopSeries,
 };

@@ -1,42 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 
-import { useDialog } from '../../components/overlays/DialogProvider';
-import { useCommit } from '../../hooks/useCommit';
 import { useFormatters } from '../../hooks/useFormatters';
-import { previewOccurrenceReset, resetOccurrence } from '../../records';
-import { selectRecords } from '../../store/selectors';
+import { resetOccurrence } from '../../records';
+import { useConfirmedCommit } from './useConfirmedCommit';
 
 /**
- * Returns `resetOverride(seriesId, occurrence)`, which removes an override with Undo, and resolves
- * to false on cancel. It asks first if the usual date contradicts a stated balance.
+ * Returns `resetOverride(series, occurrence)`, which removes an override with Undo, and resolves to
+ * false on cancel.
  */
 export function useOccurrenceReset() {
     const { t } = useTranslation();
-    const store = useStore();
-    const showDialog = useDialog();
-    const commit = useCommit();
+    const commitConfirmed = useConfirmedCommit();
     const { formatDate } = useFormatters();
 
-    function confirmConflict({ balanceDate, isIncluded }, date) {
-        return showDialog({
-            title: t('series.questions.resetTitle', { date }),
-            message: t(`series.questions.${isIncluded ? 'resetIncluded' : 'resetPending'}`, {
-                balanceDate: formatDate(balanceDate),
-                date,
-            }),
-            choices: [{ value: true, label: t('series.questions.resetConfirm') }],
-        });
-    }
-
-    return async function resetOverride(seriesId, { key, baseDate }) {
-        const date = formatDate(baseDate);
-        const conflict = previewOccurrenceReset(selectRecords(store.getState()), { seriesId, key });
-        if (conflict && !(await confirmConflict(conflict, date))) {
-            return false;
-        }
-        const undoMessage = t('series.overrides.resetNotice', { date });
-        await commit(resetOccurrence, { seriesId, key }, { undoMessage });
-        return true;
+    return function resetOverride({ id: seriesId, name }, { key, baseDate }) {
+        const undoMessage = t('series.overrides.resetNotice', { date: formatDate(baseDate) });
+        return commitConfirmed(resetOccurrence, { seriesId, key }, { name, undoMessage });
     };
 }

@@ -3,68 +3,68 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import Banner from '../../../components/Banner';
-import HeroAmountField from '../../../components/fields/HeroAmountField';
+import Button from '../../../components/Button';
+import IconNameField from '../../../components/fields/IconNameField';
 import SaveFooter from '../../../components/fields/SaveFooter';
 import SegmentedField from '../../../components/fields/SegmentedField';
-import SwitchField from '../../../components/fields/SwitchField';
-import TextField from '../../../components/fields/TextField';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/layout/Screen';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import ListGroup from '../../../components/ListGroup';
 import ScheduleFields from '../../../components/schedule/ScheduleFields';
-import { useCommit } from '../../../hooks/useCommit';
 import { useEditor } from '../../../hooks/useEditor';
-import { saveSeries } from '../../../records';
-import { selectOverriddenOccurrences } from '../../../store/seriesSelectors';
-import AccountFields from './AccountFields';
-import AdjustmentsField from './AdjustmentsField';
-import DatedAmountsField from './DatedAmountsField';
-import GoalField from './GoalField';
-import OverrideList from './OverrideList';
-import { createSeriesSchema, toSeriesFormValues, toSeriesInput } from './seriesForm';
-import { useBaselineValues } from './useBaselineValues';
-import { useSaveQuestions } from './useSaveQuestions';
+import AccountField from './AccountField';
+import OptionRows from './OptionRows';
+import SeriesAmountField from './SeriesAmountField';
+import { createSeriesSchema, toSeriesFormValues } from './seriesForm';
+import SeriesNotices from './SeriesNotices';
+import { selectStoredSeries } from './storedSeries';
 import { useSeriesRemoval } from './useSeriesRemoval';
+import { useSeriesSave } from './useSeriesSave';
 
-/** The form of an income source, bill, allocation or transfer. `draft` is selectSeriesDraft's. */
-function SeriesEditor({ draft, isEverydaySpending = false, newPayment }) {
+function listExpenseTypes({ accounts, values }) {
+    const allowsTransfer = accounts.length > 1 || values.type === 'transfer';
+    return ['bill', 'allocation', ...(allowsTransfer ? ['transfer'] : [])];
+}
+
+/**
+ * The form of an income source, bill, allocation or transfer, from a SeriesDraft. `onAddAnother`
+ * gets the values that "Save and add another" has saved.
+ */
+function SeriesEditor({ draft, newPayment, onAddAnother }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const commit = useCommit();
-    const askSaveQuestions = useSaveQuestions();
-    const removeSeries = useSeriesRemoval();
-    const { accounts, currency } = draft;
-    const { id: seriesId, isExisting } = draft.values;
     const editor = useEditor({
-        schema: (formValues) => createSeriesSchema(formValues, draft),
+        schema: (formValues) =>
+            createSeriesSchema(formValues, editor.form.formState.defaultValues, draft),
         defaultValues: toSeriesFormValues(draft),
     });
-    const { control } = editor;
-    const baseline = useBaselineValues(editor.form, draft);
-    const overriddenOccurrences = useSelector((state) =>
-        selectOverriddenOccurrences(state, seriesId),
-    );
-    const [type, pattern] = useWatch({ control, name: ['type', 'schedule.pattern'] });
-    const isIncome = type === 'income';
-    const isIrregular = pattern === 'irregular';
+    const { form, control } = editor;
+    const saveSeries = useSeriesSave(form, draft);
+    const removeSeries = useSeriesRemoval();
+    const stored = useSelector((state) => selectStoredSeries(state, draft.values.id));
+    const [type, frequency, isEverydaySpending] = useWatch({
+        control,
+        name: ['type', 'schedule.frequency', 'isEverydaySpending'],
+    });
+    const isNew = draft.values.id === null;
     const typeKey = `series.types.${type}`;
 
-    async function saveValues(values) {
-        const input = await askSaveQuestions(toSeriesInput(values, baseline), values.name);
-        if (!input) {
-            return;
+    async function saveAndClose(output) {
+        if (await saveSeries(output)) {
+            const { routes, index } = navigation.getState();
+            const isFromList = routes[index - 1].name === 'SeriesList';
+            // The form can change the type, so the list returns to the segment that holds the series.
+            editor.closeEditor(
+                isFromList ? () => navigation.popTo('SeriesList', { type }) : undefined,
+            );
         }
-        const { routes, index } = navigation.getState();
-        const originName = routes[index - 1].name;
-        // A list shows the saved series. A tab often does not, so a notice confirms the save.
-        const undoMessage = originName === 'Home' && t('series.savedNotice', { name: values.name });
-        await commit(saveSeries, input, { undoMessage });
-        // The form can change the type, so the list returns to the segment that holds the series.
-        editor.closeEditor(
-            originName === 'SeriesList' ? () => navigation.popTo(originName, { type }) : undefined,
-        );
+    }
+
+    async function saveAndAddAnother(output) {
+        if (await saveSeries(output)) {
+            onAddAnother(output);
+        }
     }
 
     async function removeAndClose() {
@@ -75,93 +75,74 @@ function SeriesEditor({ draft, isEverydaySpending = false, newPayment }) {
 
     return (
         <Screen
-            title={t(`${typeKey}.${isExisting ? 'editTitle' : 'newTitle'}`)}
+            title={t(`${typeKey}.${isNew ? 'newTitle' : 'editTitle'}`)}
             headerAction={
-                isExisting && (
+                !isNew && (
                     <IconButton
                         icon="trash-outline"
                         label={t(`${typeKey}.remove`)}
-                        color="text"
                         size={22}
                         onPress={() => editor.runAction(removeAndClose)}
                     />
                 )
             }
-            footer={<SaveFooter editor={editor} label={t(`${typeKey}.save`)} onSave={saveValues} />}
+            footer={
+                <SaveFooter editor={editor} label={t(`${typeKey}.save`)} onSave={saveAndClose}>
+                    {isNew && !isEverydaySpending && (
+                        <Button
+                            variant="secondary"
+                            label={t('series.editor.saveAndAdd')}
+                            onPress={() => editor.submitForm(saveAndAddAnother)}
+                        />
+                    )}
+                </SaveFooter>
+            }
         >
             <ScreenScrollView>
-                {draft.isStopped && pattern !== 'once' && (
-                    <Banner message={t('series.editor.ended')} />
-                )}
-                {!isIncome && !isEverydaySpending && (
+                <SeriesNotices control={control} stored={stored} currency={draft.currency} />
+                {type !== 'income' && !isEverydaySpending && (
                     <SegmentedField
                         control={control}
                         name="type"
                         label={t('series.type')}
-                        options={draft.expenseTypes.map((value) => ({
+                        options={listExpenseTypes(draft).map((value) => ({
                             value,
                             label: t(`series.types.${value}.name`),
                         }))}
                     />
                 )}
-                {!isIrregular && (
-                    <HeroAmountField
-                        control={control}
-                        name="amount"
-                        label={t('series.amount')}
-                        hint={isEverydaySpending && t('series.everyday.hint')}
-                        currency={currency}
-                        autoFocus={!isExisting && !editor.form.formState.isDirty}
-                        returnKeyType="next"
-                        submitBehavior="submit"
-                        onSubmitEditing={() => editor.form.setFocus('name')}
-                    />
+                {frequency !== 'irregular' && (
+                    <SeriesAmountField form={form} draft={draft} stored={stored} />
                 )}
-                <TextField
+                <IconNameField
                     control={control}
-                    name="name"
+                    type={type}
                     label={t('common.name')}
                     placeholder={t(`${typeKey}.namePlaceholder`)}
+                    returnKeyType="done"
                 />
-                <AccountFields control={control} accounts={accounts} type={type} />
-                <ScheduleFields
-                    control={control}
-                    isIncome={isIncome}
-                    allowsIrregular={isIncome}
-                    overriddenOccurrences={overriddenOccurrences}
-                >
-                    {isIrregular && (
-                        <DatedAmountsField
-                            control={control}
-                            name="irregularPays"
-                            dateField="date"
-                            initialEditedItem={newPayment}
-                            currency={currency}
-                        />
-                    )}
-                </ScheduleFields>
-                {isIncome && (
+                {type === 'transfer' && (
                     <ListGroup>
-                        <SwitchField
+                        <AccountField
                             control={control}
-                            name="startsPayCycle"
-                            label={t('series.editor.startsPayCycle')}
-                            hint={t('series.editor.startsPayCycleHint')}
+                            name="accountId"
+                            label={t('series.editor.fromAccount')}
+                            accounts={draft.accounts}
+                        />
+                        <AccountField
+                            control={control}
+                            name="toAccountId"
+                            label={t('series.editor.toAccount')}
+                            accounts={draft.accounts}
                         />
                     </ListGroup>
                 )}
-                {(type === 'bill' || type === 'allocation') && (
-                    <GoalField form={editor.form} type={type} />
-                )}
-                {!isIrregular && !isEverydaySpending && (
-                    <AdjustmentsField
-                        control={control}
-                        currency={currency}
-                        firstSegment={draft.firstSegment}
-                        nextDate={baseline.nextDate}
-                    />
-                )}
-                <OverrideList seriesId={seriesId} occurrences={overriddenOccurrences} />
+                <ScheduleFields
+                    control={control}
+                    allowsIrregular={type === 'income'}
+                    overriddenOccurrences={stored.overriddenOccurrences}
+                />
+                <OptionRows form={form} draft={draft} stored={stored} newPayment={newPayment} />
             </ScreenScrollView>
         </Screen>
     );

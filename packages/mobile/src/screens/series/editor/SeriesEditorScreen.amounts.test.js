@@ -1,75 +1,181 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildSegment } from '../../../../testing/recordFactories';
+import { fillField, pickDate, pressButton, pressControl } from '../../../../testing/renderApp';
+import { updateSeries } from '../../../records';
 import {
-    buildExpenseTables,
-    buildOverride,
-    buildSegment,
-} from '../../../../testing/recordFactories';
-import { fillField, pressButton } from '../../../../testing/renderApp';
-import { listSegments, openBills } from './testing/editorSteps';
+    commitInBackground,
+    fillNewBill,
+    listSegments,
+    openRent,
+    queryButton,
+} from './testing/editorSteps';
 
-/** Rent is 900.00 on January 1 and 950.00 from its next date, February 1. */
-async function openAdjustedRent(overrides = []) {
-    const services = await openBills([
-        buildExpenseTables({ amount: 90000 }),
-        {
-            amountSegments: [buildSegment({ effectiveFrom: '2027-01-20', amount: 95000 })],
-            overrides,
-        },
-    ]);
-    await pressButton(/Rent/);
-    return services;
+const APRIL_RISE = { effectiveFrom: '2027-04-01', amount: 92700, yearlyIncreasePct: 3 };
+
+function openRentWithSegment(fields) {
+    return openRent({ parts: [{ amountSegments: [buildSegment(fields)] }] });
 }
 
-async function editAdjustment(buttonName) {
-    await pressButton(/From Wed, Jan 20/);
-    await fillField('New amount', '990');
-    await pressButton(buttonName);
+async function enterNewAmount(text, date) {
+    await fillField('Changes to', text);
+    await pickDate('Starting', date);
+    await pressButton('Done');
 }
 
-describe('the adjustment in effect', () => {
-    test.each([
-        ['Done', '990', ['2027-01-01 90000', '2027-01-20 99000']],
-        ['Remove', '900', ['2027-01-01 90000']],
-    ])('"%s" sets the main amount to %s', async (buttonName, expectedText, expectedSegments) => {
-        const services = await openAdjustedRent();
+async function enterRise(text, date) {
+    await pressControl('radio', 'Yearly rise');
+    await fillField('Rise each year', text);
+    await pickDate('First rise', date);
+    await pressButton('Done');
+}
 
-        await editAdjustment(buttonName);
-        expect(screen.getByLabelText('Amount')).toHaveDisplayValue(expectedText);
+/** Closes the list of amount changes, and saves the bill. */
+async function closeListAndSave() {
+    await pressButton('Done');
+    await pressButton('Save bill');
+}
+
+describe('a new amount change', () => {
+    test('is saved with a new series', async () => {
+        const services = await fillNewBill();
+        await pressButton('Amount changes, None');
+        await enterNewAmount('45', '2027-02-15');
+        expect(queryButton('Amount changes, $45.00 from Feb 15')).toBeOnTheScreen();
+
         await pressButton('Save bill');
 
-        expect(await listSegments(services)).toEqual(expectedSegments);
+        expect(await listSegments(services)).toEqual(['2027-01-20 4000', '2027-02-15 4500']);
     });
 
-    test('a main amount typed after its removal applies from the next date', async () => {
-        const services = await openAdjustedRent();
-        await editAdjustment('Remove');
-        await fillField('Amount', '950');
+    test('can be a yearly rise, which first applies on its date', async () => {
+        const services = await openRent();
+        await pressButton('Amount changes, None');
+        await enterRise('3', '2027-04-01');
+        expect(queryButton('Amount changes, Rises 3% each April')).toBeOnTheScreen();
 
         await pressButton('Save bill');
 
-        expect(await listSegments(services)).toEqual(['2027-01-01 90000', '2027-02-01 95000']);
+        expect(await listSegments(services)).toEqual(['2027-01-01 90000', '2027-04-01 92700 +3%']);
+    });
+
+    test.each([
+        ['', 'Enter a rise above zero.'],
+        ['21', 'Enter an increase from 0 to 20.'],
+    ])('refuses a rise of "%s"', async (text, expectedMessage) => {
+        await openRent();
+        await pressButton('Amount changes, None');
+
+        await enterRise(text, '2027-04-01');
+
+        expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    });
+
+    test('refuses the first date of a new series', async () => {
+        await fillNewBill();
+        await pressButton('Amount changes, None');
+
+        await enterNewAmount('45', '2027-01-20');
+
+        expect(await screen.findByText('Choose a date after the first payment.')).toBeOnTheScreen();
+    });
+
+    test('refuses the date of another change', async () => {
+        await openRentWithSegment(APRIL_RISE);
+        await pressButton(/^Amount changes, /);
+        await pressButton('Add a change');
+
+        await enterNewAmount('950', '2027-04-01');
+
+        expect(await screen.findByText('Another amount change has this date.')).toBeOnTheScreen();
+    });
+
+    test('can continue the yearly rise before it', async () => {
+        const services = await openRentWithSegment(APRIL_RISE);
+        await pressButton(/^Amount changes, /);
+        await pressButton('Add a change');
+        await fillField('Then rises each year by', '2.5');
+        await enterNewAmount('1000', '2027-09-01');
+
+        await closeListAndSave();
+
+        expect(await listSegments(services)).toEqual([
+            '2027-01-01 90000',
+            '2027-04-01 92700 +3%',
+            '2027-09-01 100000 +2.5%',
+        ]);
+    });
+
+    test('asks before what was typed is discarded', async () => {
+        await openRent();
+        await pressButton('Amount changes, None');
+        await fillField('Changes to', '950');
+
+        await pressButton('Close');
+        await pressButton('Keep editing');
+
+        expect(screen.getByLabelText('Changes to')).toHaveDisplayValue('950');
+    });
+
+    test('leaves one that arrived while the editor was open', async () => {
+        const services = await openRent();
+        await pressButton('Amount changes, None');
+        await enterNewAmount('950', '2027-03-01');
+        const addedAmountChanges = [{ date: '2027-06-01', amount: 99000 }];
+        await commitInBackground(updateSeries, { id: 'rent', addedAmountChanges });
+
+        await pressButton('Save bill');
+
+        expect(await listSegments(services)).toEqual([
+            '2027-01-01 90000',
+            '2027-03-01 95000',
+            '2027-06-01 99000',
+        ]);
     });
 });
 
-describe('overridden dates', () => {
-    test('the next date passes over a skipped date until that is reset', async () => {
-        await openAdjustedRent([buildOverride({ originalDate: '2027-02-01', skipped: true })]);
-        expect(screen.getByRole('button', { name: 'Next date, Mar 1, 2027' })).toBeOnTheScreen();
+describe('a stored amount change', () => {
+    test('that is a rise takes a new percentage', async () => {
+        const services = await openRentWithSegment(APRIL_RISE);
+        await pressButton('Amount changes, Rises 3% each April');
+        await pressButton(/^Rises 3% each April/);
+        await fillField('Rise each year', '5');
+        await pressButton('Done');
 
-        await pressButton('Reset Mon, Feb 1');
+        await closeListAndSave();
 
-        expect(
-            await screen.findByRole('button', { name: 'Next date, Feb 1, 2027' }),
-        ).toBeOnTheScreen();
+        expect(await listSegments(services)).toEqual(['2027-01-01 90000', '2027-04-01 94500 +5%']);
     });
 
-    test('the preview omits a skipped date and shows a moved one', async () => {
-        await openAdjustedRent([
-            buildOverride({ originalDate: '2027-02-01', newDate: '2027-02-03' }),
-            buildOverride({ originalDate: '2027-03-01', skipped: true }),
-        ]);
+    describe('that applies to the next payment', () => {
+        async function removeChange() {
+            const services = await openRentWithSegment({
+                effectiveFrom: '2027-01-20',
+                amount: 95000,
+            });
+            await pressButton('Amount changes, $950.00 from Jan 20');
+            await pressButton(/From Jan 20, 2027/);
+            await pressButton('Remove');
+            return services;
+        }
 
-        expect(screen.getByText('Wed, Feb 3 · Thu, Apr 1 · Sat, May 1 …')).toBeOnTheScreen();
+        test('names the next amount once it is removed', async () => {
+            const services = await removeChange();
+            expect(screen.getByText('The next one, on Feb 1, is $900.00')).toBeOnTheScreen();
+
+            await pressButton('Save bill');
+
+            expect(await listSegments(services)).toEqual(['2027-01-01 90000']);
+        });
+
+        test('gives way to a main amount that is typed after its removal', async () => {
+            const services = await removeChange();
+            await fillField('Amount', '960');
+
+            await pressButton('Save bill');
+            await pressButton('From the next one on');
+
+            expect(await listSegments(services)).toEqual(['2027-01-01 90000', '2027-02-01 96000']);
+        });
     });
 });

@@ -1,23 +1,33 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 
 import ClosingNotice from '../../../components/ClosingNotice';
-import { useInitialSelection } from '../../../hooks/useInitialSelection';
-import { selectSeriesDraft } from './seriesDraft';
+import { readSeriesDraft } from './seriesDraft';
 import SeriesEditor from './SeriesEditor';
 
 /**
- * Takes `{type, accountId?, date?, goalId?, isEverydaySpending?}` to add a series, or `{seriesId}`
- * to edit one. With `{seriesId, isAddingPayment, date?}`, irregular income opens on a new payment.
+ * Takes `{type, accountId?, date?, goalId?, name?, icon?, isEverydaySpending?}` to add a series, or
+ * `{seriesId}` to edit one. With `{seriesId, isAddingPayment, date?}`, irregular income opens on a
+ * new payment.
  */
 function SeriesEditorScreen({ route: { params } }) {
     const { t } = useTranslation();
-    const draft = useInitialSelection((state) => selectSeriesDraft(state, params));
+    const store = useStore();
+    const [draft, setDraft] = useState(() => readSeriesDraft(store.getState(), params));
+    const [savedCount, setSavedCount] = useState(0);
+
+    function startNextSeries({ type, accountId }) {
+        setDraft(readSeriesDraft(store.getState(), { type, accountId, date: params.date }));
+        setSavedCount(savedCount + 1);
+    }
 
     return draft ? (
         <SeriesEditor
+            key={savedCount}
             draft={draft}
-            isEverydaySpending={params.isEverydaySpending}
             newPayment={params.isAddingPayment ? { date: params.date ?? null, amount: null } : null}
+            onAddAnother={startNextSeries}
         />
     ) : (
         <ClosingNotice

@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAccount, buildSavingsGoal } from '../../../../testing/recordFactories';
+import {
+    buildAccount,
+    buildIncomeTables,
+    buildSavingsGoal,
+} from '../../../../testing/recordFactories';
 import {
     fillField,
     listStoredRecords,
@@ -8,22 +12,19 @@ import {
     pressButton,
     pressControl,
 } from '../../../../testing/renderApp';
-import { listSegments, openBills } from './testing/editorSteps';
+import {
+    chooseRepeat,
+    fillNewBill,
+    listSegments,
+    openList,
+    queryButton,
+} from './testing/editorSteps';
 
 const STUDIO = buildAccount({ id: 'studio', name: 'Studio', sortOrder: 1 });
 
-async function fillNewBill({ date = '2027-01-20', parts = [], ...options } = {}) {
-    const services = await openBills(parts, options);
-    await pressButton('Add bill');
-    await fillField('Amount', '40');
-    await fillField('Name', 'Gym');
-    await pickDate('Next date', date);
-    return services;
-}
-
 describe('a new series', () => {
     test('each invalid field names its cause and keeps its text', async () => {
-        await openBills([]);
+        await openList('Bills', []);
         await pressButton('Add bill');
         await fillField('Amount', '0');
 
@@ -65,7 +66,7 @@ describe('a new series', () => {
         await pressButton('Back');
         await pressButton('Discard changes');
 
-        expect(await screen.findByText('No bills yet')).toBeOnTheScreen();
+        expect(await screen.findByRole('button', { name: 'Add bill' })).toBeOnTheScreen();
         expect(await listStoredRecords(services, 'expenses')).toEqual([]);
     });
 
@@ -80,7 +81,7 @@ describe('a new series', () => {
 
         await pressButton('Save bill');
         await pressButton(answer);
-        await screen.findByText('Monthly on the 13th');
+        await screen.findByRole('button', { name: /^Gym/ });
         await pressButton('Back');
 
         expect(await screen.findByTestId('today-balance')).toHaveTextContent(expectedBalance);
@@ -106,7 +107,7 @@ describe('a new series', () => {
         await pressButton('Save allocation');
 
         expect(await screen.findByRole('radio', { name: 'Allocations' })).toBeChecked();
-        expect(screen.getByRole('button', { name: /Gym/ })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: /^Gym/ })).toBeOnTheScreen();
     });
 
     test('a transfer to its own account is refused under the field', async () => {
@@ -125,8 +126,8 @@ describe('a new series', () => {
             parts: [{ accounts: [STUDIO], savingsGoals: [buildSavingsGoal()] }],
             settings: { activeScopeId: 'combined' },
         });
-        await pressButton('Paid from a goal, None');
-        await pressControl('radio', 'Emergency fund');
+        await pressButton('Paid from a goal, No');
+        await pressControl('radio', /Emergency fund/);
         await pressButton('Account, Personal');
         await pressControl('radio', /Studio/);
 
@@ -137,23 +138,79 @@ describe('a new series', () => {
         ]);
     });
 
-    test('an adjustment is saved with it', async () => {
+    test('Undo removes it', async () => {
         const services = await fillNewBill();
-        await pressButton('Add an amount change');
-        await fillField('New amount', '45');
-        await pickDate('Starting', '2027-02-15');
-        await pressButton('Done');
-
         await pressButton('Save bill');
 
-        expect(await listSegments(services)).toEqual(['2027-01-20 4000', '2027-02-15 4500']);
+        await pressButton('Undo');
+
+        expect(await listStoredRecords(services, 'expenses')).toEqual([]);
     });
 
-    test('irregular income needs a payment', async () => {
-        await openBills([]);
-        await pressControl('radio', 'Income');
+    test('"Save and add another" stores it and starts an empty one of the same type', async () => {
+        const services = await fillNewBill();
+        await pressControl('radio', 'Allocation');
+
+        await pressButton('Save and add another');
+
+        expect(await screen.findByText('Gym saved')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+        await fillField('Amount', '15');
+        await fillField('Name', 'Holiday');
+        await pickDate('Next date', '2027-01-25');
+        await pressButton('Save allocation');
+        const expenses = await listStoredRecords(services, 'expenses');
+        expect(expenses.map(({ name, type }) => `${name} ${type}`).sort()).toEqual([
+            'Gym allocation',
+            'Holiday allocation',
+        ]);
+    });
+
+    test('one account and a closed goal add no rows', async () => {
+        await fillNewBill({
+            parts: [{ savingsGoals: [buildSavingsGoal({ closedDate: '2027-01-05' })] }],
+        });
+
+        expect(queryButton(/^(Account|Paid from a goal), /)).toBeNull();
+    });
+});
+
+describe('a second income', () => {
+    async function fillSecondIncome() {
+        const services = await openList('Income', [buildIncomeTables({ amount: 100000 })]);
         await pressButton('Add income');
-        await pressControl('radio', 'Irregular');
+        await fillField('Amount', '200');
+        await fillField('Name', 'Tutoring');
+        await pickDate('Next date', '2027-01-20');
+        return services;
+    }
+
+    async function findTutoring(services) {
+        const sources = await listStoredRecords(services, 'incomeSources');
+        return sources.find(({ name }) => name === 'Tutoring');
+    }
+
+    test('starts no pay cycle by default', async () => {
+        const services = await fillSecondIncome();
+        expect(screen.getByRole('switch', { name: /^Starts a pay cycle/ })).not.toBeChecked();
+
+        await pressButton('Save income');
+
+        expect(await findTutoring(services)).toMatchObject({ startsPayCycle: false });
+    });
+
+    test('starts one when the switch is turned on', async () => {
+        const services = await fillSecondIncome();
+        await pressControl('switch', /^Starts a pay cycle/);
+
+        await pressButton('Save income');
+
+        expect(await findTutoring(services)).toMatchObject({ startsPayCycle: true });
+    });
+
+    test('needs a payment when it is irregular', async () => {
+        await fillSecondIncome();
+        await chooseRepeat(/^Irregular/);
 
         await pressButton('Save income');
 

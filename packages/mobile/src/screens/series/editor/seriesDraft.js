@@ -1,74 +1,75 @@
 import { i18n } from '../../../locales/i18n';
-import {
-    DEFAULT_SERIES_VALUES,
-    findSeries,
-    getSeriesStatus,
-    getSeriesValues,
-} from '../../../records';
-import { findRecord } from '../../../records/recordQueries';
-import { readSeriesState } from '../../../records/seriesState';
-import { selectAccountById, selectRecords, selectScope } from '../../../store/selectors';
-import { selectAccountsInCurrency } from '../../../store/seriesSelectors';
+import { findSeries, getSeriesValues, listOpenGoals, summarizeSeries } from '../../../records';
+import { selectAccounts, selectRecords, selectScope } from '../../../store/selectors';
 import { selectLocale, selectToday } from '../../../store/sessionSlice';
 import { addDays } from '../../../utils/calendar';
+import { sortByField } from '../../../utils/collections';
 
-function selectNewValues(state, { type, accountId, date, goalId, isEverydaySpending }) {
-    const goal = findRecord(selectRecords(state), 'savingsGoals', goalId);
+/**
+ * What the editor reads once, as it opens.
+ *
+ * @typedef {object} SeriesDraft
+ * @property {object} values The result of getSeriesValues. `id` is null for a new series.
+ * @property {object[]} accounts Those that the series can belong to. They share `currency`, so a
+ *     typed amount keeps its meaning when the account changes.
+ * @property {object[]} goals The open ones of all accounts, by name.
+ * @property {boolean} hasPast
+ * @property {string} today
+ * @property {string} locale
+ * @property {string} currency
+ */
+
+function createNewValues(state, params, goals) {
+    const { type, date = null, isEverydaySpending = false } = params;
+    const goal = goals.find(({ id }) => id === params.goalId);
     return {
-        ...DEFAULT_SERIES_VALUES,
+        id: null,
         type,
-        accountId: accountId ?? goal?.accountId ?? selectScope(state).accountIds[0],
-        name: goal && type === 'allocation' ? goal.name : '',
-        frequency: type === 'income' ? 'biweekly' : 'monthly',
-        nextDate: date ?? null,
+        accountId: params.accountId ?? goal?.accountId ?? selectScope(state).accountIds[0],
         goalId: goal?.id ?? null,
+        toAccountId: null,
+        name: params.name ?? (goal && type === 'allocation' ? goal.name : ''),
+        icon: params.icon ?? null,
+        startsPayCycle: null,
+        isEverydaySpending,
+        schedule: { frequency: type === 'income' ? 'biweekly' : 'monthly', anchorDate: date },
+        end: null,
+        amount: null,
+        amountChanges: [],
+        payments: [],
         ...(isEverydaySpending && {
             name: i18n.t('series.everyday.name'),
-            frequency: 'weekly',
-            nextDate: addDays(selectToday(state), 1),
+            schedule: { frequency: 'weekly', anchorDate: addDays(selectToday(state), 1) },
         }),
     };
 }
 
-/**
- * Reads what the editor starts from, or null when the series or its account does not exist.
- *
- * @returns {{
- *     values: object, accounts: object[], expenseTypes: string[], firstSegment: object|null,
- *     isStopped: boolean, locale: string, currency: string,
- * }|null} `accounts` are those that the series can belong to. They share `currency`, so the typed
- *     amounts keep their meaning when the account changes. `firstSegment` precedes the
- *     adjustments, and is null for a new or irregular series.
- */
-export function selectSeriesDraft(state, params) {
+/** @returns {SeriesDraft|null} Null when the series of `params`, or its account, does not exist. */
+export function readSeriesDraft(state, params) {
+    const { seriesId } = params;
     const records = selectRecords(state);
-    if (params.seriesId && !findSeries(records, params.seriesId)) {
+    if (seriesId && !findSeries(records, seriesId)) {
         return null;
     }
     const today = selectToday(state);
-    const values = params.seriesId
-        ? getSeriesValues(records, params.seriesId, { today })
-        : selectNewValues(state, params);
-    const linkedAccounts = [values.accountId, values.toAccountId]
-        .map((id) => selectAccountById(state, id))
-        .filter(Boolean);
-    if (linkedAccounts.length === 0) {
+    const goals = sortByField(listOpenGoals(records), 'name');
+    const values = seriesId
+        ? getSeriesValues(records, seriesId, { today })
+        : createNewValues(state, params, goals);
+    const isLinked = ({ id }) => id === values.accountId || id === values.toAccountId;
+    const currency = selectAccounts(state).find(isLinked)?.currency;
+    if (!currency) {
         return null;
     }
-    const { currency } = linkedAccounts[0];
-    const accounts = [
-        ...selectAccountsInCurrency(state, currency),
-        ...linkedAccounts.filter(({ archived }) => archived),
-    ];
-    const allowsTransfer = accounts.length > 1 || values.type === 'transfer';
+    const summaries = summarizeSeries(records, { today, seriesIds: [seriesId] });
     return {
         values,
-        accounts,
-        expenseTypes: ['bill', 'allocation', ...(allowsTransfer ? ['transfer'] : [])],
-        isStopped:
-            values.endDate !== null && !getSeriesStatus(records, values.id, { today }).hasUpcoming,
-        firstSegment:
-            values.amount === null ? null : readSeriesState(records, values.id).segments[0],
+        accounts: selectAccounts(state).filter(
+            (account) => account.currency === currency && (!account.archived || isLinked(account)),
+        ),
+        goals,
+        hasPast: summaries[seriesId]?.hasPast ?? false,
+        today,
         locale: selectLocale(state),
         currency,
     };

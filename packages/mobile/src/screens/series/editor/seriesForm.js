@@ -1,85 +1,95 @@
-/** Maps the SeriesValues of records/ to and from the values of the editor's form. */
+/** Maps a SeriesDraft to the values of the editor's form, and those to the input of an edit. */
 import { z } from 'zod';
 
 import { createAmountTextSchema } from '../../../components/fields/amountTextSchema';
 import {
-    scheduleSchema,
-    storedScheduleSchema,
-    toScheduleFormValues,
+    createScheduleSchema,
+    getScheduleChanges,
+    toScheduleFormValue,
 } from '../../../components/schedule/scheduleForm';
 import { amountSchema, nameSchema } from '../../../records/fieldSchemas';
+import { pickFields } from '../../../utils/collections';
 import { formatAmountInput } from '../../../utils/moneyFormat';
+import { pickChangedValues } from '../pickChangedValues';
+import { NO_AMOUNT_EDITS, NO_PAYMENT_EDITS } from './listEdits';
+
+const LABEL_FIELDS = ['name', 'icon', 'startsPayCycle', 'isEverydaySpending'];
+const LINK_FIELDS = ['type', 'accountId', 'goalId', 'toAccountId'];
 
 export function toAmountText(amount, { locale, currency }) {
     return amount === null ? '' : formatAmountInput(amount, { locale, currency });
 }
 
-export function toSeriesFormValues({ values, accounts, locale, currency }) {
+/** A one-time item has no amount changes, except those that an earlier schedule left. */
+export function usesAmountChanges(frequency, { values }) {
+    return frequency === 'once' ? values.amountChanges.length > 0 : frequency !== 'irregular';
+}
+
+/** Payments stay with a series that gets a schedule. */
+export function usesPayments(frequency, { values }) {
+    return frequency === 'irregular' || values.payments.length > 0;
+}
+
+export function toSeriesFormValues(draft) {
+    const { values, accounts } = draft;
     const otherAccounts = accounts.filter(({ id }) => id !== values.accountId);
     return {
-        type: values.type,
-        accountId: values.accountId,
+        ...pickFields(values, [...LABEL_FIELDS, ...LINK_FIELDS]),
         toAccountId:
             values.toAccountId ?? (otherAccounts.length === 1 ? otherAccounts[0].id : null),
-        name: values.name,
-        amount: toAmountText(values.amount, { locale, currency }),
-        schedule: toScheduleFormValues(values),
-        startsPayCycle: values.startsPayCycle,
-        goalId: values.goalId,
-        adjustments: values.adjustments,
-        irregularPays: values.irregularPays,
+        amount: toAmountText(values.amount, draft),
+        schedule: toScheduleFormValue(values),
+        amountEdits: NO_AMOUNT_EDITS,
+        paymentEdits: NO_PAYMENT_EDITS,
     };
 }
 
-/** Returns the schema for the current `formValues`. Its output is SeriesValues without an id. */
-export function createSeriesSchema(formValues, { values: { isExisting }, locale, currency }) {
-    const isIrregular = formValues.schedule.pattern === 'irregular';
-    return z
-        .looseObject({
-            amount: isIrregular
-                ? z.transform(() => null)
-                : createAmountTextSchema(amountSchema, { locale, currency }),
-            name: nameSchema,
-            schedule: isExisting ? storedScheduleSchema : scheduleSchema,
-            toAccountId:
-                formValues.type === 'transfer'
-                    ? z
-                          .string('destinationRequired')
-                          .refine((id) => id !== formValues.accountId, 'destinationSameAccount')
-                    : z.transform(() => null),
-            irregularPays: z
-                .array(z.any())
-                .min(isIrregular && !isExisting ? 1 : 0, 'paymentRequired'),
-        })
-        .transform(({ schedule, ...fields }) => ({ ...fields, ...schedule }));
+/** Returns the schema for the current `formValues`. A field that the form hides parses to null. */
+export function createSeriesSchema(formValues, defaultValues, draft) {
+    const { type, accountId, schedule } = formValues;
+    const isNew = draft.values.id === null;
+    const isIrregular = schedule.frequency === 'irregular';
+    const ifShown = (isShown, schema) => (isShown ? schema : z.transform(() => null));
+    const hasPayment = ({ addedPayments }) => !isNew || addedPayments.length > 0;
+    return z.looseObject({
+        amount: ifShown(!isIrregular, createAmountTextSchema(amountSchema, draft)),
+        name: nameSchema,
+        toAccountId: ifShown(
+            type === 'transfer',
+            z
+                .string('destinationRequired')
+                .refine((id) => id !== accountId, 'destinationSameAccount'),
+        ),
+        schedule: createScheduleSchema({
+            today: draft.today,
+            hasPast: draft.hasPast,
+            storedValue: isNew ? undefined : defaultValues.schedule,
+        }),
+        amountEdits: ifShown(usesAmountChanges(schedule.frequency, draft), z.any()),
+        paymentEdits: ifShown(
+            usesPayments(schedule.frequency, draft),
+            z.any().refine(hasPayment, 'paymentRequired'),
+        ),
+    });
 }
 
-/** Returns `values` with its main amount as an adjustment from the next date of `baseline`. */
-function moveAmountToAdjustments(values, { amount, nextDate }) {
-    const otherAdjustments = values.adjustments.filter(
-        ({ effectiveFrom }) => effectiveFrom !== nextDate,
-    );
-    const adjustments = [...otherAdjustments, { effectiveFrom: nextDate, amount: values.amount }];
-    return { ...values, amount, adjustments };
+/** Converts the schema's output to the input of createSeries. */
+export function toCreateInput({ schedule, amountEdits, paymentEdits, ...fields }) {
+    const startsPayCycle = fields.startsPayCycle ?? undefined;
+    return { ...fields, startsPayCycle, ...schedule, ...amountEdits, ...paymentEdits };
 }
 
-/**
- * Returns the input of `saveSeries`. For a stored series it holds only the fields that differ from
- * `baseline`, the result of useBaselineValues, so a save does not revert what changed while the
- * editor was open, such as the next date after midnight.
- */
-export function toSeriesInput(formValues, baseline) {
-    if (!baseline.isExisting) {
-        return formValues;
-    }
-    // `saveSeries` gives an edited adjustment priority, which would drop an amount typed over it.
-    const isAdjustmentReplaced =
-        baseline.isAmountAdjusted && ![null, baseline.amount].includes(formValues.amount);
-    const values = isAdjustmentReplaced
-        ? moveAmountToAdjustments(formValues, baseline)
-        : formValues;
-    const editedEntries = Object.entries(values).filter(
-        ([field, value]) => JSON.stringify(value) !== JSON.stringify(baseline[field]),
-    );
-    return { id: baseline.id, isExisting: true, ...Object.fromEntries(editedEntries) };
+/** Converts the schema's output to a SeriesUpdate, which holds only what the user changed. */
+export function toUpdateInput(output, defaultValues, draft) {
+    const { amount } = output;
+    const isAmountChanged = amount !== null && toAmountText(amount, draft) !== defaultValues.amount;
+    return {
+        id: draft.values.id,
+        ...pickChangedValues(draft.values, output, LABEL_FIELDS),
+        links: pickChangedValues(draft.values, output, LINK_FIELDS),
+        ...(isAmountChanged && { amount }),
+        ...getScheduleChanges(defaultValues.schedule, output.schedule),
+        ...output.amountEdits,
+        ...output.paymentEdits,
+    };
 }

@@ -3,9 +3,8 @@ import { useStore } from 'react-redux';
 
 import { useDialog } from '../../../components/overlays/DialogProvider';
 import { useCommit } from '../../../hooks/useCommit';
-import { deleteSeries, endSeries, getSeriesStatus } from '../../../records';
-import { selectRecords } from '../../../store/selectors';
-import { selectToday } from '../../../store/sessionSlice';
+import { deleteSeries, endSeries } from '../../../records';
+import { selectStoredSeries } from './storedSeries';
 
 const EDITS_BY_ACTION = { stop: endSeries, delete: deleteSeries };
 
@@ -44,11 +43,8 @@ export function useSeriesRemoval() {
     }
 
     return async function removeSeries({ id, name }) {
-        const state = store.getState();
-        const { hasPast, hasUpcoming } = getSeriesStatus(selectRecords(state), id, {
-            today: selectToday(state),
-        });
-        const action = hasPast ? await askAction(name, hasUpcoming) : 'delete';
+        const { hasPast, isEnded } = selectStoredSeries(store.getState(), id).summary;
+        const action = hasPast ? await askAction(name, !isEnded) : 'delete';
         if (!action) {
             return false;
         }

@@ -1,28 +1,59 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import IconTile from '../../../components/IconTile';
+import ErrorBanner from '../../../components/ErrorBanner';
+import ItemTile from '../../../components/ItemTile';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import Sheet from '../../../components/layout/Sheet';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
-import { ENTRY_KINDS } from '../../../constants/entryKinds';
+import DatePickerDialog from '../../../components/overlays/DatePickerDialog';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { saveOccurrence } from '../../../records';
+import { useConfirmedCommit } from '../useConfirmedCommit';
+import TimingNotice from './TimingNotice';
 
-/** Asks whether to edit the occurrence of a forecast `entry` or its whole series. */
+/** Offers to edit the occurrence of a forecast `entry` or its series, or to date late income. */
 function EntryActionsSheet({ navigation, route }) {
     const { t } = useTranslation();
+    const goBack = useGoBack();
+    const commitConfirmed = useConfirmedCommit();
+    const { runAction, errorMessage } = useAsyncAction();
     const { formatDate, formatMoney } = useFormatters();
-    const { kind, seriesId, key, name, date, amount, isIrregular } = route.params.entry;
-    const changeKey = isIrregular ? 'series.entry.changePayment' : 'series.entry.changeOne';
+    const [isPickerOpen, setIsPickerOpen] = useState(false);
+    const { entry } = route.params;
+    const { seriesId, key, name, timing } = entry;
+    const changeKey = entry.isIrregular ? 'series.entry.changePayment' : 'series.entry.changeOne';
+
+    async function saveDate(date) {
+        setIsPickerOpen(false);
+        const undoMessage = t('series.entry.datedNotice', { name, date: formatDate(date) });
+        if (await commitConfirmed(saveOccurrence, { seriesId, key, date }, { name, undoMessage })) {
+            goBack();
+        }
+    }
 
     return (
         <Sheet
             title={name}
-            subtitle={`${formatDate(date)} · ${formatMoney(amount)}`}
-            leading={<IconTile icon={ENTRY_KINDS[kind].icon} color={ENTRY_KINDS[kind].color} />}
+            subtitle={`${formatDate(entry.date)} · ${formatMoney(entry.amount)}`}
+            leading={<ItemTile icon={entry.icon} name={name} type={entry.kind} />}
         >
             <ScreenScrollView>
+                <ErrorBanner message={errorMessage} />
+                <TimingNotice timing={timing} dueDate={entry.dueDate} />
                 <ListGroup>
+                    {timing === 'awaited' && (
+                        <ListRow
+                            icon="calendar-outline"
+                            title={t('series.entry.setDate')}
+                            subtitle={t('series.entry.setDateDetail')}
+                            hasChevron
+                            onPress={() => setIsPickerOpen(true)}
+                        />
+                    )}
                     <ListRow
                         icon="today-outline"
                         title={t(changeKey)}
@@ -39,6 +70,14 @@ function EntryActionsSheet({ navigation, route }) {
                     />
                 </ListGroup>
             </ScreenScrollView>
+            {isPickerOpen && (
+                <DatePickerDialog
+                    title={t('series.entry.setDate')}
+                    date={null}
+                    onSelect={(date) => runAction(() => saveDate(date))}
+                    onDismiss={() => setIsPickerOpen(false)}
+                />
+            )}
         </Sheet>
     );
 }

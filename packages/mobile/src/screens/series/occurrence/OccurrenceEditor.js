@@ -1,36 +1,28 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import { z } from 'zod';
 
 import Button from '../../../components/Button';
-import AmountField from '../../../components/fields/AmountField';
 import { createAmountTextSchema } from '../../../components/fields/amountTextSchema';
 import DateField from '../../../components/fields/DateField';
+import HeroAmountField from '../../../components/fields/HeroAmountField';
 import SaveFooter from '../../../components/fields/SaveFooter';
 import SwitchField from '../../../components/fields/SwitchField';
-import IconTile from '../../../components/IconTile';
+import ItemTile from '../../../components/ItemTile';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import Sheet from '../../../components/layout/Sheet';
 import ListGroup from '../../../components/ListGroup';
-import { ENTRY_KINDS } from '../../../constants/entryKinds';
-import { useCommit } from '../../../hooks/useCommit';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import {
-    getSeriesType,
-    previewOccurrenceSave,
-    saveOccurrence,
-    skipOccurrence,
-} from '../../../records';
+import { getSeriesType, saveOccurrence } from '../../../records';
 import { amountSchema, dateSchema } from '../../../records/fieldSchemas';
-import { selectRecords } from '../../../store/selectors';
 import { formatAmountInput } from '../../../utils/moneyFormat';
-import { useBalanceQuestions } from '../useBalanceQuestions';
+import { pickChangedValues } from '../pickChangedValues';
+import { useConfirmedCommit } from '../useConfirmedCommit';
 import { useOccurrenceReset } from '../useOccurrenceReset';
+import TimingNotice from './TimingNotice';
 
-/** A skip ignores the amount and the date, so they are not validated then. */
+/** A skip hides the amount and the date, so they are neither validated nor saved then. */
 function createOccurrenceSchema({ isSkipped }, moneyOptions) {
     return z.object({
         isSkipped: z.boolean(),
@@ -42,13 +34,10 @@ function createOccurrenceSchema({ isSkipped }, moneyOptions) {
 }
 
 /** Changes, skips or resets one scheduled `occurrence`, or changes or removes one irregular pay. */
-function OccurrenceEditor({ series, occurrence, locale, currency }) {
+function OccurrenceEditor({ series, occurrence, timing, locale, currency }) {
     const { t } = useTranslation();
-    const styles = useStyles();
-    const store = useStore();
-    const commit = useCommit();
     const { formatDate, formatMoney } = useFormatters();
-    const askBalanceQuestions = useBalanceQuestions();
+    const commitConfirmed = useConfirmedCommit();
     const resetOverride = useOccurrenceReset();
     const editor = useEditor({
         schema: (formValues) => createOccurrenceSchema(formValues, { locale, currency }),
@@ -60,39 +49,34 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
     });
     const { control } = editor;
     const isSkipSelected = useWatch({ control, name: 'isSkipped' });
-    const { isIrregular, isOverridden, baseAmount, baseDate } = occurrence;
-    const { icon, color } = ENTRY_KINDS[getSeriesType(series)];
-    const target = { seriesId: series.id, key: occurrence.key };
+    const { key, isIrregular, isOverridden, baseAmount, baseDate } = occurrence;
+    const { id: seriesId, name } = series;
+    const skipNotice = isIrregular ? 'removedNotice' : 'skippedNotice';
 
-    async function commitAndClose(edit, input, undoMessage) {
-        await commit(edit, input, { undoMessage });
-        editor.closeEditor();
-    }
-
-    function commitSkip() {
-        const noticeKey = `series.occurrence.${isIrregular ? 'removedNotice' : 'skippedNotice'}`;
-        const notice = t(noticeKey, { name: series.name, date: formatDate(occurrence.date) });
-        return commitAndClose(skipOccurrence, target, notice);
-    }
-
-    async function commitReset() {
-        if (await resetOverride(series.id, occurrence)) {
+    async function saveValues(values) {
+        const changes = pickChangedValues(occurrence, values, ['amount', 'date', 'isSkipped']);
+        const undoMessage = t(
+            `series.occurrence.${values.isSkipped ? skipNotice : 'savedNotice'}`,
+            {
+                name,
+                date: formatDate(values.date ?? occurrence.date),
+            },
+        );
+        const input = { seriesId, key, ...changes };
+        if (await commitConfirmed(saveOccurrence, input, { name, undoMessage })) {
             editor.closeEditor();
         }
     }
 
-    async function commitChange({ amount, date }) {
-        const input = { ...target, amount, date };
-        const preview = previewOccurrenceSave(selectRecords(store.getState()), input);
-        const includedAccountIds = await askBalanceQuestions(preview, series.name);
-        if (includedAccountIds) {
-            await commitAndClose(saveOccurrence, { ...input, includedAccountIds });
+    async function resetAndClose() {
+        if (await resetOverride(series, occurrence)) {
+            editor.closeEditor();
         }
     }
 
     return (
         <Sheet
-            title={series.name}
+            title={name}
             subtitle={
                 isIrregular
                     ? t('series.occurrence.paymentSubtitle')
@@ -101,46 +85,47 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
                           date: formatDate(baseDate, 'monthDay'),
                       })
             }
-            leading={<IconTile icon={icon} color={color} />}
+            leading={
+                <ItemTile icon={series.icon} name={name} type={getSeriesType(occurrence.links)} />
+            }
             footer={
-                <SaveFooter
-                    editor={editor}
-                    label={t('common.save')}
-                    onSave={isSkipSelected ? commitSkip : commitChange}
-                >
+                <SaveFooter editor={editor} label={t('common.save')} onSave={saveValues}>
                     {isOverridden && (
                         <Button
                             variant="secondary"
                             label={t('series.reset')}
-                            onPress={() => editor.runAction(commitReset)}
+                            onPress={() => editor.runAction(resetAndClose)}
                         />
                     )}
                     {isIrregular && (
                         <Button
                             variant="secondary"
                             label={t('series.remove')}
-                            onPress={() => editor.runAction(commitSkip)}
+                            onPress={() => editor.runAction(() => saveValues({ isSkipped: true }))}
                         />
                     )}
                 </SaveFooter>
             }
         >
             <ScreenScrollView>
-                <AmountField
-                    control={control}
-                    name="amount"
-                    label={t('series.amount')}
-                    currency={currency}
-                    readOnly={isSkipSelected}
-                    style={isSkipSelected && styles.unusedAmount}
-                />
-                <ListGroup>
-                    <DateField
+                <TimingNotice timing={timing} dueDate={occurrence.date} />
+                {!isSkipSelected && (
+                    <HeroAmountField
                         control={control}
-                        name="date"
-                        label={t('series.date')}
-                        disabled={isSkipSelected}
+                        name="amount"
+                        label={t('series.amount')}
+                        currency={currency}
                     />
+                )}
+                <ListGroup>
+                    {!isSkipSelected && (
+                        <DateField
+                            control={control}
+                            name="date"
+                            label={t('series.date')}
+                            dateStyle="weekdayMonthDay"
+                        />
+                    )}
                     {!isIrregular && (
                         <SwitchField
                             control={control}
@@ -153,9 +138,5 @@ function OccurrenceEditor({ series, occurrence, locale, currency }) {
         </Sheet>
     );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-    unusedAmount: { color: colors.textSecondary, textDecorationLine: 'line-through' },
-}));
 
 export default OccurrenceEditor;

@@ -1,0 +1,88 @@
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import SwitchField from '../../../components/fields/SwitchField';
+import ListGroup from '../../../components/ListGroup';
+import AccountField from './AccountField';
+import AmountChangesField from './AmountChangesField';
+import GoalField from './GoalField';
+import OverridesRow from './OverridesRow';
+import PayCycleField from './PayCycleField';
+import PaymentsField from './PaymentsField';
+import { usesAmountChanges, usesPayments } from './seriesForm';
+
+/** The editor's last group: those of its optional rows that apply to the series. */
+function OptionRows({ form, draft, stored, newPayment }) {
+    const { t } = useTranslation();
+    const { control, setValue } = form;
+    const [type, frequency, accountId, goalId] = useWatch({
+        control,
+        name: ['type', 'schedule.frequency', 'accountId', 'goalId'],
+    });
+    const goals = draft.goals.filter((goal) => goal.accountId === accountId);
+    const isGoalValid = goalId === null || goals.some(({ id }) => id === goalId);
+
+    // A goal belongs to one account, so choosing another account clears it.
+    useEffect(() => {
+        if (!isGoalValid) {
+            setValue('goalId', null);
+        }
+    }, [isGoalValid, setValue]);
+
+    return (
+        <ListGroup>
+            {usesPayments(frequency, draft) && (
+                <PaymentsField
+                    control={control}
+                    draft={draft}
+                    storedPayments={stored.values.payments}
+                    newPayment={newPayment}
+                />
+            )}
+            {usesAmountChanges(frequency, draft) && (
+                <AmountChangesField
+                    control={control}
+                    draft={draft}
+                    storedChanges={stored.values.amountChanges}
+                />
+            )}
+            {(type === 'bill' || type === 'allocation') && goals.length > 0 && (
+                <GoalField control={control} type={type} goals={goals} />
+            )}
+            {type !== 'transfer' && draft.accounts.length > 1 && (
+                <AccountField
+                    control={control}
+                    name="accountId"
+                    label={t('series.editor.account')}
+                    accounts={draft.accounts}
+                />
+            )}
+            {type === 'income' && (
+                <PayCycleField
+                    control={control}
+                    accountId={accountId}
+                    frequency={frequency}
+                    today={draft.today}
+                />
+            )}
+            {draft.values.id !== null && draft.values.isEverydaySpending && (
+                <SwitchField
+                    control={control}
+                    name="isEverydaySpending"
+                    label={t('series.editor.isEverydaySpending')}
+                    hint={t('series.editor.isEverydaySpendingHint')}
+                />
+            )}
+            {stored.overriddenOccurrences.length > 0 && (
+                <OverridesRow
+                    form={form}
+                    draft={draft}
+                    occurrences={stored.overriddenOccurrences}
+                />
+            )}
+        </ListGroup>
+    );
+}
+
+export default OptionRows;
