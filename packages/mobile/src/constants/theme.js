@@ -174,6 +174,7 @@ export const TYPOGRAPHY = {
     row: createTextStyle('medium', 15, 20),
     body: createTextStyle('regular', 15, 22),
     detail: createTextStyle('regular', 13.5, 19),
+    detailStrong: createTextStyle('bold', 13.5, 19),
     link: createTextStyle('medium', 13.5, 19),
     caption: createTextStyle('regular', 12.5, 17),
     captionStrong: createTextStyle('medium', 12.5, 17),

@@ -45,9 +45,12 @@ export { projectSavings, readGoalHistory } from './savings';
 /**
  * projectScenarioBaseline(records, {accountId, today, horizon}): a baseline to memoize
  * compareScenario(baseline, changes): ScenarioComparison
- * findOrphanedChanges(records, changes, accountId): the changes whose series left the account
+ * createChangeReader(records, {accountId, today}): which payments a change affects
+ * listLatestChanges(changes): one change of each kind per series
  */
-export { compareScenario, findOrphanedChanges, projectScenarioBaseline } from './scenarios';
+export { createChangeReader } from './scenarioChanges';
+export { listLatestChanges } from './scenarioLegs';
+export { compareScenario, projectScenarioBaseline } from './scenarios';
 
 /**
  * listScheduledDates(schedule, {fromDate, toDate?, limit?}): string[]
@@ -62,6 +65,12 @@ export { MAX_SHIFT_DAY_COUNT } from './schedules';
 export { parseOccurrenceKey } from './occurrenceKeys';
 export { createStatusReader } from './postingRule';
 export { indexChildRecords, isRepeating, listSeries } from './series';
+export {
+    getShownEndDate,
+    getShownStartDate,
+    resolveEndDate,
+    toScheduledStartDate,
+} from './shownDates';
 
 /**
  * listSeriesOccurrences(records, seriesId, {fromDate, toDate}): SeriesOccurrence[]

@@ -3,12 +3,10 @@ import { addAmounts, subtractAmounts, sumAmounts } from './amounts';
 import { projectGoal } from './goals';
 import { addYears } from './horizon';
 import { projectLedger, summarizeBalances } from './ledger';
-import { listSeriesAccountIds } from './links';
 import { compilePlan } from './plan';
 import { listPostings } from './postings';
 import { isOpenGoal, listSavingsHolders } from './savings';
-import { applyChanges, compileAddedLeg } from './scenarioLegs';
-import { listSeries } from './series';
+import { applyChanges, compileAddedLegs } from './scenarioLegs';
 
 /**
  * @typedef {object} ScenarioSide
@@ -26,6 +24,7 @@ import { listSeries } from './series';
  * @property {ScenarioSide} real
  * @property {ScenarioSide} scenario
  * @property {number} difference The scenario's ending balance minus the real one.
+ * @property {number} savingsDifference The same for the ending savings.
  * @property {{
  *     goalId: string, realReachDate: string|null, scenarioReachDate: string|null,
  *     dayDifference: number|null,
@@ -110,9 +109,7 @@ export function compareScenario(baseline, changes) {
     const isChanged = ({ series }) => changedIds.has(series.id);
     const addedLegs = changes
         .filter(({ action }) => action === 'add')
-        .flatMap((change) =>
-            plan.accounts.map((account) => compileAddedLeg(change, account, plan.goals, today)),
-        );
+        .flatMap((change) => compileAddedLegs(change, plan, today));
     const changedLegs = plan.legs.filter(isChanged).concat(addedLegs);
     const changedGoals = new Set(changedLegs.map(({ goal }) => goal).filter(Boolean));
     const changeLegs = (legs) =>
@@ -149,15 +146,6 @@ export function compareScenario(baseline, changes) {
             : [],
     );
     const difference = subtractAmounts(scenario.endingBalance, real.endingBalance);
-    return { fromDate: today, toDate, real, scenario, difference, goals };
-}
-
-/** Returns those of `changes` whose series is deleted or no longer belongs to `accountId`. */
-export function findOrphanedChanges(records, changes, accountId) {
-    const seriesIds = new Set(
-        listSeries(records)
-            .filter((series) => listSeriesAccountIds(series).includes(accountId))
-            .map(({ id }) => id),
-    );
-    return changes.filter(({ seriesId }) => seriesId !== null && !seriesIds.has(seriesId));
+    const savingsDifference = subtractAmounts(scenario.endingSavings, real.endingSavings);
+    return { fromDate: today, toDate, real, scenario, difference, savingsDifference, goals };
 }

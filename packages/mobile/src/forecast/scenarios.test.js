@@ -1,14 +1,17 @@
 import {
     buildAccount,
     buildExpenseTables,
+    buildIncomeTables,
     buildOverride,
+    buildReconciliation,
     buildRecords,
     buildSavingsGoal,
     buildScenarioChange,
+    buildSchedule,
     buildSegment,
 } from '../../testing/recordFactories';
 import { addDays } from '../utils/calendar';
-import { compareScenario, findOrphanedChanges, projectScenarioBaseline } from '.';
+import { compareScenario, projectScenarioBaseline } from '.';
 
 const account = { accounts: [buildAccount()] };
 const rent = buildExpenseTables({ amount: 1000 });
@@ -155,17 +158,93 @@ test('a comparison leaves its baseline reusable', () => {
     expect(compareScenario(baseline, [buildAmountChange({ amount: 900 })]).difference).toBe(1200);
 });
 
-describe('a change whose series is deleted', () => {
-    const orphanedChange = buildScenarioChange({ seriesId: 'deleted' });
+test('a change whose series is deleted has no effect', () => {
+    expect(compareParts([rent], [buildScenarioChange({ seriesId: 'deleted' })]).difference).toBe(0);
+});
 
-    test('has no effect', () => {
-        expect(compareParts([rent], [orphanedChange]).difference).toBe(0);
+test('of two amount changes of a series, the later edit applies', () => {
+    const changes = [
+        buildAmountChange({ id: 'later', amount: 900, updatedAt: 3 }),
+        buildAmountChange({ id: 'earlier', amount: 500, updatedAt: 2 }),
+    ];
+    expect(compareParts([rent], changes).difference).toBe(1200);
+});
+
+test('switching a bill off does not refund an occurrence that was paid early', () => {
+    const reconciliations = [
+        buildReconciliation({ date: '2027-01-28', earlyOccurrenceKeys: ['rent:2027-02-01'] }),
+    ];
+    const query = { today: '2027-01-28' };
+    expect(compareParts([rent, { reconciliations }], [disableRent], query).difference).toBe(11000);
+});
+
+describe('a date is the one that the app shows', () => {
+    // July 31, 2027 is a Saturday.
+    const buildPay = (weekendShift) =>
+        buildIncomeTables({ anchorDate: '2027-01-31', amount: 100000, weekendShift });
+
+    test.each([
+        ['before', '2027-07-30', -600000],
+        ['before', '2027-07-31', -500000],
+        ['after', '2027-08-02', -600000],
+        ['after', '2027-08-03', -500000],
+    ])('pay shifted %s and off from %s differs by %i', (shift, effectiveFrom, expected) => {
+        const change = buildScenarioChange({ seriesId: 'pay', effectiveFrom });
+        expect(compareParts([buildPay(shift)], [change]).difference).toBe(expected);
     });
 
-    test('is found among the other changes', () => {
-        const changes = [disableRent, orphanedChange, buildScenarioChange({ action: 'add' })];
-        expect(findOrphanedChanges(buildRecords(rent), changes, 'personal')).toEqual([
-            orphanedChange,
+    test.each([
+        ['before', '2027-07-30'],
+        ['after', '2027-08-02'],
+    ])('pay shifted %s has its new amount on %s', (shift, effectiveFrom) => {
+        const change = buildAmountChange({ seriesId: 'pay', amount: 101000, effectiveFrom });
+        expect(compareParts([buildPay(shift)], [change]).difference).toBe(6000);
+    });
+
+    test('a rise on a shifted date holds for 12 payments', () => {
+        const change = buildAmountChange({
+            seriesId: 'pay',
+            amount: 110000,
+            yearlyIncreasePct: 10,
+            effectiveFrom: '2027-08-02',
+        });
+        // The year holds 11 payments of 1,100 and, on July 31, 2028, one of 1,210.
+        const query = { today: '2027-08-02' };
+        expect(compareParts([buildPay('after')], [change], query).difference).toBe(131000);
+    });
+});
+
+describe('an added item', () => {
+    const buildAddition = (fields) =>
+        buildScenarioChange({
+            action: 'add',
+            type: 'allocation',
+            amount: 10000,
+            ...buildSchedule({ anchorDate: '2027-02-01' }),
+            ...fields,
+        });
+
+    test('that is an allocation moves money to savings', () => {
+        expect(compareParts([], [buildAddition()])).toMatchObject({
+            difference: -120000,
+            savingsDifference: 120000,
+        });
+    });
+
+    test('that is an allocation can fill a goal', () => {
+        const goal = { savingsGoals: [buildSavingsGoal()] };
+        expect(compareParts([goal], [buildAddition({ goalId: 'goal' })]).goals).toMatchObject([
+            { realReachDate: null, scenarioReachDate: '2028-01-01' },
         ]);
+    });
+
+    test('first rises on its effectiveFrom', () => {
+        const change = buildAddition({ yearlyIncreasePct: 3, effectiveFrom: '2027-06-01' });
+        expect(compareParts([], [change]).difference).toBe(-122400);
+    });
+
+    test('rises again a year later', () => {
+        const change = buildAddition({ yearlyIncreasePct: 3, effectiveFrom: '2027-06-01' });
+        expect(compareParts([], [change], { today: '2028-05-15' }).difference).toBe(-127308);
     });
 });

@@ -13,19 +13,20 @@ export function showSaveError(error) {
 }
 
 /**
- * Returns `commit(edit, input, {undoMessage})`, which saves an edit from records/ and rejects when
- * the edit is refused or the write fails. With `undoMessage`, a notice offers Undo.
+ * Returns `commit(edit, input, {undoMessage, onUndo})`, which saves an edit from records/ and rejects when
+ * the edit is refused or the write fails. With `undoMessage`, a notice offers Undo, and `onUndo`
+ * runs once that has been written.
  */
 export function useCommit() {
     const dispatch = useDispatch();
     return useCallback(
-        async (edit, input, { undoMessage } = {}) => {
+        async (edit, input, { undoMessage, onUndo } = {}) => {
             const undoChangeSet = await dispatch(commitLocalChanges(edit, input));
             // A device without a haptic engine rejects, and the save has succeeded regardless.
             notificationAsync(NotificationFeedbackType.Success).catch(() => {});
             if (undoMessage) {
                 const undoEdit = () =>
-                    dispatch(commitLocalChanges(() => undoChangeSet)).catch(showSaveError);
+                    dispatch(commitLocalChanges(() => undoChangeSet)).then(onUndo, showSaveError);
                 showToast({
                     message: undoMessage,
                     action: { label: i18n.t('common.undo'), onPress: undoEdit },

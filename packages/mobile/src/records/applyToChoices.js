@@ -11,12 +11,17 @@
  * @property {string} [sinceDate] For 'since', the date from which the amount has applied.
  * @property {string} [deferredDate] Where a new schedule starts, if later than the user's date.
  */
-import { getAmountStep, listLinkedAccountIds, projectDailyBalances, shiftDate } from '../forecast';
+import {
+    getAmountStep,
+    getShownStartDate,
+    listLinkedAccountIds,
+    projectDailyBalances,
+    shiftDate,
+} from '../forecast';
 import { applyChangeSet } from './changeSet';
 import { reviseSeries } from './seriesEdits';
 import { createRevisionChangeSet } from './seriesMoves';
 import { comparePasts, hasSamePast, splitOccurrences } from './seriesPast';
-import { getShownStartDate } from './shownDates';
 
 export function projectBalance(records, accountId, date) {
     return projectDailyBalances(records, {

@@ -2,6 +2,7 @@
  * The edits, and the queries that their screens need. An edit is a pure function
  * `(records, input, context)` that returns a change set or throws an EditError.
  */
+export { getShownEndDate, resolveEndDate } from '../forecast';
 export { deleteAccount } from './accountDeletion';
 export {
     archiveAccount,
@@ -41,9 +42,14 @@ export {
     listStartingItems,
 } from './reconciliationItems';
 export { findSeries, getSeriesType, listAccountSeries, listOpenGoals } from './recordQueries';
-export { deleteScenario, renameScenario, saveScenario } from './scenarioEdits';
+export {
+    createChange,
+    deleteScenario,
+    listScenarioChanges,
+    renameScenario,
+    saveScenario,
+} from './scenarioEdits';
 export { createSeries, deleteSeries, endSeries, updateSeries } from './seriesEdits';
 export { previewEdit } from './seriesMoves';
 export { getSeriesValues, summarizeSeries } from './seriesValues';
-export { getShownEndDate, resolveEndDate } from './shownDates';
 export { findLatestStatedBalance } from './statedBalances';

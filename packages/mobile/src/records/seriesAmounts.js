@@ -1,12 +1,11 @@
 /** Applies a new amount, and amount changes from a date, to the segments of a series. */
-import { applyYearlyIncrease, getAmountStep } from '../forecast';
+import { applyYearlyIncrease, getAmountStep, toScheduledStartDate } from '../forecast';
 import { addDays, getEarliestDate, getLatestDate } from '../utils/calendar';
 import { sortByField } from '../utils/collections';
 import { EditError } from './EditError';
 import { amountSchema } from './fieldSchemas';
 import { splitOccurrences } from './seriesPast';
 import { listSchedules } from './seriesState';
-import { toScheduledStartDate } from './shownDates';
 
 function getIncreasedAmount(earlierSegments, { effectiveFrom, yearlyIncreasePct }) {
     const { amount } = getAmountStep(earlierSegments, addDays(effectiveFrom, -1));

@@ -21,11 +21,14 @@
  * @property {string[]} [includedAccountIds] See createRevisionChangeSet.
  */
 import { MAX_SERIES_COUNT } from '../constants/limits';
+import { getShownEndDate, resolveEndDate } from '../forecast';
 import { addDays, countDaysBetween } from '../utils/calendar';
+import { mergeChangeSets } from './changeSet';
 import { EditError } from './EditError';
 import { applyPayments } from './irregularPayments';
 import { getDefaultStartsPayCycle } from './paydayDefault';
 import { getSeriesType, isOpenIrregular, listSeries, pickChangedFields } from './recordQueries';
+import { nameScenarioChanges } from './scenarioEdits';
 import { findCounterpartDate, replaceAllSchedules } from './scheduleCorrection';
 import { pickSchedule } from './schemas';
 import { applyAmounts } from './seriesAmounts';
@@ -56,7 +59,6 @@ import {
     setRecordFields,
 } from './seriesState';
 import { findEditorDates } from './seriesValues';
-import { getShownEndDate, resolveEndDate } from './shownDates';
 
 function pickLabelFields(input, isIncome) {
     const flagField = isIncome ? 'startsPayCycle' : 'isEverydaySpending';
@@ -225,5 +227,9 @@ export function endSeries(records, { id }, { today }) {
 
 /** Deletes the series `id` with its history: segments, overrides and irregular pay. */
 export function deleteSeries(records, { id }) {
-    return createSeriesChangeSet(readSeriesState(records, id), null);
+    const state = readSeriesState(records, id);
+    return mergeChangeSets(
+        createSeriesChangeSet(state, null),
+        nameScenarioChanges(records, state.record),
+    );
 }

@@ -1,11 +1,15 @@
 /** Changes the schedule of a series from its next occurrence on, or stops it. */
-import { listScheduledDates, MAX_SHIFT_DAY_COUNT, shiftDate } from '../forecast';
+import {
+    listScheduledDates,
+    MAX_SHIFT_DAY_COUNT,
+    shiftDate,
+    toScheduledStartDate,
+} from '../forecast';
 import { addDays, getEarliestDate, getLatestDate } from '../utils/calendar';
 import { EditError } from './EditError';
 import { pickSchedule } from './schemas';
 import { hasSamePast, splitOccurrences } from './seriesPast';
 import { listSchedules, removeUnusedChildren, setRecordFields } from './seriesState';
-import { toScheduledStartDate } from './shownDates';
 
 /** The values of the schedule fields that a frequency does not use. */
 export const UNUSED_SCHEDULE_FIELDS = {

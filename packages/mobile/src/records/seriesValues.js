@@ -1,5 +1,11 @@
 /** What the lists and the editor show of a series. */
-import { getAmountStep, isRepeating } from '../forecast';
+import {
+    getAmountStep,
+    getShownEndDate,
+    getShownStartDate,
+    isRepeating,
+    toScheduledStartDate,
+} from '../forecast';
 import { addDays, getLatestDate, MAX_DATE } from '../utils/calendar';
 import { sortByField } from '../utils/collections';
 import { getSeriesType, isOpenIrregular, listOpenGoals, listSeries } from './recordQueries';
@@ -14,7 +20,6 @@ import {
 } from './seriesPast';
 import { findDateFrom, hasScheduledDate } from './seriesSchedule';
 import { readOccurrences, readSeriesState, readSeriesStates } from './seriesState';
-import { getShownEndDate, getShownStartDate, toScheduledStartDate } from './shownDates';
 
 /**
  * @typedef {object} SeriesSummary

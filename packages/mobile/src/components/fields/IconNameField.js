@@ -14,9 +14,10 @@ import Input from './Input';
 
 /**
  * The form values `name` and `icon` of an item of `type`. While `icon` is null the tile follows the
- * typed name, and a tap on the tile opens the picker. Other props go to the input.
+ * typed name, and a tap on the tile opens the picker. An item that stores no icon sets
+ * `hasIconPicker` to false. Other props go to the input.
  */
-function IconNameField({ control, type, label, hint, ...inputProps }) {
+function IconNameField({ control, type, label, hint, hasIconPicker = true, ...inputProps }) {
     const { t } = useTranslation();
     const {
         field: { ref, value: name, onChange, onBlur },
@@ -27,6 +28,7 @@ function IconNameField({ control, type, label, hint, ...inputProps }) {
     } = useController({ control, name: 'icon' });
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const item = { icon, name, type };
+    const tile = <ItemTile {...item} size={INPUT_HEIGHT} />;
     const tileLabel = t(isKnownIconKey(icon) ? 'icons.change' : 'icons.changeAutomatic', {
         name: t(`icons.names.${resolveIconKey(item)}`),
     });
@@ -38,9 +40,13 @@ function IconNameField({ control, type, label, hint, ...inputProps }) {
 
     return (
         <View style={styles.field}>
-            <Touchable aria-label={tileLabel} onPress={() => setIsPickerOpen(true)}>
-                <ItemTile {...item} size={INPUT_HEIGHT} />
-            </Touchable>
+            {hasIconPicker ? (
+                <Touchable aria-label={tileLabel} onPress={() => setIsPickerOpen(true)}>
+                    {tile}
+                </Touchable>
+            ) : (
+                tile
+            )}
             <View style={styles.input}>
                 <Input
                     ref={ref}

@@ -3,14 +3,17 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
     buildAccount,
     buildExpenseTables,
+    buildIncomeTables,
     buildRecords,
     buildSavingsGoal,
     buildScenario,
     buildScenarioChange,
+    buildSchedule,
 } from '../../../testing/recordFactories';
 import {
     fillField,
     listStoredRecords,
+    pickDate,
     pressButton,
     pressControl,
     renderApp,
@@ -32,10 +35,16 @@ function expectDifference(text) {
     return waitFor(() => expect(screen.getByTestId('scenario-difference')).toHaveTextContent(text));
 }
 
-async function addItem(name, amount) {
-    await pressButton('Add item');
+/** Fills in the open editor with a monthly item on the 20th. */
+async function fillItem(name, amount) {
     await fillField('Amount', amount);
     await fillField('Name', name);
+    await pickDate('Next date', '2027-01-20');
+}
+
+async function addItem(name, amount) {
+    await pressButton('Add item');
+    await fillItem(name, amount);
     await pressButton('Try it');
 }
 
@@ -102,19 +111,169 @@ it('asks before it discards edits, and keeps the saved scenario', async () => {
     await expectDifference('+$12,000.00');
 });
 
-it('drops a change whose series was deleted, with a notice', async () => {
-    const change = buildScenarioChange({ seriesId: 'deleted' });
-    await openSandbox(SAVED_SCENARIO, { scenarioChanges: [change] });
-    await pressButton(/^Smaller apartment/);
-    expect(
-        screen.getByText(
-            '1 change was dropped because its item was deleted or moved to another account.',
-        ),
-    ).toBeOnTheScreen();
-    await pressButton('OK');
+describe('a saved scenario', () => {
+    it('names every change that no longer applies, and removes them on request', async () => {
+        await openSandbox(
+            SAVED_SCENARIO,
+            buildExpenseTables({ id: 'gym', name: 'Gym', amount: 3000, endDate: '2027-01-05' }),
+            {
+                scenarioChanges: [
+                    buildScenarioChange({ seriesId: 'deleted', name: 'Streaming' }),
+                    buildScenarioChange({ seriesId: 'gym' }),
+                    buildScenarioChange({
+                        id: 'laptop',
+                        action: 'add',
+                        type: 'bill',
+                        name: 'Laptop',
+                        amount: 90000,
+                        ...buildSchedule({ frequency: 'once', anchorDate: '2027-01-10' }),
+                    }),
+                ],
+            },
+        );
+        await pressButton(/^Smaller apartment/);
+        expect(screen.getByText('3 changes no longer apply')).toBeOnTheScreen();
+        expect(screen.getByText(/Streaming was deleted\./)).toBeOnTheScreen();
+        expect(screen.getByText(/Gym has no payments left\./)).toBeOnTheScreen();
+        expect(screen.getByText(/The date of Laptop has passed\./)).toBeOnTheScreen();
+        await pressButton('Remove');
+        await pressButton('Save scenario');
+        await pressButton('Close');
+        expect(screen.getByText('1 change · 1 year')).toBeOnTheScreen();
+    });
+
+    it('stays saved while another horizon is viewed', async () => {
+        await openSandbox(SAVED_SCENARIO);
+        await pressButton(/^Smaller apartment/);
+        await pressControl('radio', '5 years');
+        await expectDifference('+$60,000.00');
+        expect(screen.queryByRole('button', { name: 'Save scenario' })).toBeNull();
+    });
+
+    it('returns its edits to the draft when a save is undone', async () => {
+        const services = await openSandbox(SAVED_SCENARIO);
+        await pressButton(/^Smaller apartment/);
+        await pressControl('switch', 'Include Rent');
+        await pressButton('Save scenario');
+        await pressButton('Undo');
+        await screen.findByRole('button', { name: 'Save scenario' });
+        await expectDifference('$0.00');
+        expect(await listStoredRecords(services, 'scenarioChanges')).toMatchObject([
+            { action: 'disable', seriesId: 'rent' },
+        ]);
+    });
+});
+
+it('keeps a new scenario open when its first save is undone', async () => {
+    const services = await openSandbox();
+    await pressButton('Start scenario');
+    await pressControl('switch', 'Include Rent');
     await pressButton('Save scenario');
-    await pressButton('Close');
-    expect(screen.getByText('1 change · 1 year')).toBeOnTheScreen();
+    await fillField('Name', 'Move home');
+    await pressButton('Save');
+    await pressButton('Undo');
+    await screen.findByRole('button', { name: 'Save scenario' });
+    await expectDifference('+$12,000.00');
+    expect(await listStoredRecords(services, 'scenarios')).toEqual([]);
+});
+
+it('restores a removed item on Undo', async () => {
+    await openSandbox();
+    await pressButton('Start scenario');
+    await addItem('Gym', '50');
+    await pressButton(/^Gym/);
+    await pressButton('Remove item');
+    await expectDifference('$0.00');
+    await pressButton('Undo');
+    await expectDifference('−$600.00');
+});
+
+it('shows savings only once a side has some', async () => {
+    await openSandbox({ savingsGoals: [buildSavingsGoal()] });
+    await pressButton('Start scenario');
+    expect(screen.queryByTestId('scenario-ending-savings')).toBeNull();
+
+    await pressButton('Add item');
+    await pressControl('radio', 'Allocation');
+    await fillItem('Saving', '200');
+    await pressButton(/^Savings goal, /);
+    await pressControl('radio', 'Emergency fund');
+    await pressButton('Try it');
+    expect(await screen.findByText('+$2,400.00 in savings')).toBeOnTheScreen();
+    expect(screen.getByTestId('scenario-ending-savings')).toHaveTextContent('$2,400.00');
+    expect(screen.getByText('Not within 10 years → Jun 20, 2027')).toBeOnTheScreen();
+});
+
+it('says when the scenario goes below zero', async () => {
+    await openSandbox();
+    await pressButton('Start scenario');
+    await addItem('Yacht', '18500');
+    expect(await screen.findByText('Below zero from Mon, Feb 1')).toBeOnTheScreen();
+});
+
+describe('the change sheet', () => {
+    async function openRentSheet(...parts) {
+        await openSandbox(...parts);
+        await pressButton('Start scenario');
+        await pressButton(/^Rent/);
+    }
+
+    it('applies a yearly rise from the date of its first rise', async () => {
+        await openRentSheet();
+        await pressControl('radio', 'Yearly rise');
+        await fillField('Rise each year', '3');
+        await pickDate('First rise', '2027-02-01');
+        await pressButton('Try it');
+        await expectDifference('−$360.00');
+        expect(screen.getByText(/\$1,000.00 → \$1,030.00 from Feb 1/)).toHaveTextContent(
+            /Rises 3% every year/,
+        );
+    });
+
+    it('needs a percentage and a date for a rise', async () => {
+        await openRentSheet();
+        await pressControl('radio', 'Yearly rise');
+        await pressButton('Try it');
+        expect(await screen.findByText('Enter a rise above zero.')).toBeOnTheScreen();
+        expect(screen.getByText('Choose a date.')).toBeOnTheScreen();
+    });
+
+    it('refuses a date after the last payment', async () => {
+        await openSandbox(
+            buildExpenseTables({ id: 'loan', name: 'Loan', amount: 9000, endDate: '2027-02-01' }),
+        );
+        await pressButton('Start scenario');
+        await pressButton(/^Loan/);
+        await fillField('New amount', '80');
+        await pickDate('From', '2027-02-02');
+        await pressButton('Try it');
+        expect(await screen.findByText('There is no payment from this date on.')).toBeOnTheScreen();
+    });
+});
+
+describe('a starting point', () => {
+    it('tries a purchase', async () => {
+        await openSandbox();
+        await pressButton(/^A big purchase/);
+        await fillField('Amount', '900');
+        await pickDate('Next date', '2027-01-16');
+        await pressButton('Try it');
+        await expectDifference('−$900.00');
+    });
+
+    it('drops a subscription', async () => {
+        await openSandbox(buildExpenseTables({ id: 'tv', name: 'Streaming', amount: 1500 }));
+        await pressButton(/^Drop a subscription/);
+        await expectDifference('+$180.00');
+    });
+
+    it('changes the pay', async () => {
+        await openSandbox(buildIncomeTables({ amount: 200000 }));
+        await pressButton(/^Pay changes/);
+        await fillField('New amount', '2100');
+        await pressButton('Try it');
+        await expectDifference('+$1,200.00');
+    });
 });
 
 describe('when a widget link switches the account behind an edited form', () => {
@@ -173,8 +332,7 @@ describe('when a widget link switches the account behind an edited form', () => 
     it("parses an added item in the currency of the scenario's account", async () => {
         const { switchAccount, reopenScenario } = await startScenarioWithWidget();
         await pressButton('Add item');
-        await fillField('Amount', '50');
-        await fillField('Name', 'Gym');
+        await fillItem('Gym', '50');
         await switchAccount();
         await pressButton('Try it');
         await reopenScenario();

@@ -2,8 +2,8 @@
  * The user types the dates that the app shows, after any shift, and records hold scheduled dates.
  * Each conversion returns the date nearest to its argument that divides the schedule alike.
  */
-import { listScheduledDates, MAX_SHIFT_DAY_COUNT, shiftDate } from '../forecast';
 import { addDays, getEarliestDate, getLatestDate, MAX_DATE } from '../utils/calendar';
+import { listScheduledDates, MAX_SHIFT_DAY_COUNT, shiftDate } from './schedules';
 
 /** Lists `{scheduledDate, shownDate}` for the dates that a shift can carry across `date`. */
 function listNearbyDates(schedule, date) {
