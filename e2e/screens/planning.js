@@ -5,11 +5,19 @@ const {
     getDialog,
     getText,
     openTab,
+    pickDate,
     pressButton,
+    selectOption,
     toggleSwitch,
 } = require('../support/app');
-const { addGoal, getGoalCard, saveScenario, startScenario } = require('../support/planning');
-const { closeSeriesList, openSeries } = require('../support/series');
+const {
+    addGoal,
+    getGoalCard,
+    openGoal,
+    saveScenario,
+    startScenario,
+} = require('../support/planning');
+const { addExpense, closeSeriesList, openSeries } = require('../support/series');
 
 const EMPTY = { example: 'empty' };
 const TYPICAL = { example: 'typical' };
@@ -17,12 +25,11 @@ const LONG_NAME = 'A smaller apartment closer to the office';
 
 async function openSavings(page) {
     await openTab(page, 'Savings');
-    await page.getByTestId('projected-savings').waitFor();
+    await page.getByTestId(/^projected-/).waitFor();
 }
 
 async function openGoalEditor(page) {
-    await openSavings(page);
-    await getGoalCard(page, 'Japan').click();
+    await openGoal(page, 'Japan');
     await getText(page, 'Edit goal').waitFor();
 }
 
@@ -43,6 +50,16 @@ async function openItemEditor(page) {
     await fillField(page, 'Name', LONG_NAME);
 }
 
+async function fillAllocation(page) {
+    await startScenario(page);
+    await pressButton(page, 'Add item');
+    await chooseOption(page, 'Allocation');
+    await fillField(page, 'Amount', '200');
+    await fillField(page, 'Name', 'Holiday');
+    await pickDate(page, 'Next date', '2027-01-25');
+    await selectOption(page, 'Savings goal', 'Japan trip');
+}
+
 async function openSavedScenarios(page) {
     await openChangedScenario(page);
     await saveScenario(page, LONG_NAME);
@@ -57,8 +74,44 @@ module.exports = [
         name: 'savings-by-year',
         async open(page) {
             await openSavings(page);
+            await getText(page, 'Jan 2032').last().scrollIntoViewIfNeeded();
+        },
+    },
+    {
+        name: 'savings-trial-rate',
+        parameters: TYPICAL,
+        async open(page) {
+            await openSavings(page);
+            await pressButton(page, 'Try a rate');
             await page.getByRole('slider').click();
-            await getText(page, 'Year 2').scrollIntoViewIfNeeded();
+        },
+    },
+    {
+        name: 'savings-shortfall',
+        parameters: TYPICAL,
+        async open(page) {
+            const bill = { name: LONG_NAME, amount: '2400', date: '2027-04-15', schedule: 'Once' };
+            await addExpense(page, { ...bill, goal: 'Japan trip' });
+            await openSavings(page);
+            await getGoalCard(page, 'Japan').scrollIntoViewIfNeeded();
+        },
+    },
+    {
+        name: 'goal-update',
+        async open(page) {
+            await openSavings(page);
+            await pressButton(page, /^Update Japan/);
+            await fillField(page, 'What it holds today', '1250');
+        },
+    },
+    {
+        name: 'goal-link-question',
+        parameters: TYPICAL,
+        async open(page) {
+            await openGoalEditor(page);
+            await toggleSwitch(page, /^Emergency fund/);
+            await pressButton(page, 'Save goal');
+            await getDialog(page).waitFor();
         },
     },
     {
@@ -97,7 +150,8 @@ module.exports = [
             await getDialog(page).waitFor();
         },
     },
-    { name: 'sandbox', parameters: TYPICAL, open: (page) => openTab(page, 'Sandbox') },
+    { name: 'sandbox', open: (page) => openTab(page, 'Sandbox') },
+    { name: 'sandbox', parameters: EMPTY, open: (page) => openTab(page, 'Sandbox') },
     {
         name: 'sandbox-account-picker',
         parameters: { example: 'longNames' },
@@ -114,7 +168,7 @@ module.exports = [
             await startScenario(page);
             await toggleSwitch(page, /^Include Car loan/);
             await chooseOption(page, '12 weeks');
-            await getText(page, 'Unsaved scenario').scrollIntoViewIfNeeded();
+            await getText(page, 'What-if only').scrollIntoViewIfNeeded();
         },
     },
     {
@@ -126,6 +180,27 @@ module.exports = [
         },
     },
     { name: 'scenario-change-sheet', open: openChangeSheet },
+    {
+        name: 'scenario-rise-sheet',
+        parameters: TYPICAL,
+        async open(page) {
+            await startScenario(page);
+            await pressButton(page, /^Rent/);
+            await chooseOption(page, 'Yearly rise');
+            await fillField(page, 'Rise each year', '3');
+            await pickDate(page, 'First rise', '2027-02-01');
+        },
+    },
+    { name: 'scenario-item-editor', parameters: TYPICAL, open: fillAllocation },
+    {
+        name: 'scenario-added-allocation',
+        parameters: TYPICAL,
+        async open(page) {
+            await fillAllocation(page);
+            await pressButton(page, 'Try it');
+            await getText(page, 'What-if only').scrollIntoViewIfNeeded();
+        },
+    },
     {
         name: 'scenario-item-errors',
         parameters: TYPICAL,
@@ -141,6 +216,7 @@ module.exports = [
         async open(page) {
             await openItemEditor(page);
             await fillField(page, 'Amount', '999999999.99');
+            await pickDate(page, 'Next date', '2027-01-25');
             await pressButton(page, 'Try it');
             await getText(page, 'Added').scrollIntoViewIfNeeded();
         },
@@ -166,7 +242,7 @@ module.exports = [
         },
     },
     {
-        name: 'scenario-dropped-change',
+        name: 'scenario-stale-change',
         parameters: TYPICAL,
         async open(page) {
             await startScenario(page);
@@ -174,7 +250,7 @@ module.exports = [
             await openSeries(page, 'bill', 'Car insurance');
             await pressButton(page, 'Remove bill');
             await closeSeriesList(page);
-            await getText(page, /^1 change was dropped/).waitFor();
+            await getText(page, '1 change no longer applies').scrollIntoViewIfNeeded();
         },
     },
     { name: 'saved-scenarios', parameters: TYPICAL, open: openSavedScenarios },

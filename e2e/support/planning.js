@@ -1,6 +1,6 @@
 const {
     fillField,
-    getControl,
+    getDialog,
     openTab,
     pickDate,
     pressButton,
@@ -23,6 +23,7 @@ function waitForClose(page, title) {
  * @param {string} [options.targetDate] As 'YYYY-MM-DD'.
  * @param {string} [options.account] The account's name, in the combined scope.
  * @param {string[]} [options.allocations] The names of the allocations to link.
+ * @param {string} [options.applyTo] The answer to the question about their past payments.
  */
 async function addGoal(page, options) {
     const { name, target, startAmount = '', growthRate = '', allocations = [] } = options;
@@ -42,12 +43,22 @@ async function addGoal(page, options) {
         await toggleSwitch(page, new RegExp(`^${allocation}`));
     }
     await pressButton(page, 'Save goal');
+    if (options.applyTo) {
+        await pressButton(getDialog(page), options.applyTo);
+    }
     await waitForClose(page, 'New goal');
 }
 
 /** Finds the card, on the Savings tab, of the goal whose name starts with `name`. */
 function getGoalCard(page, name) {
-    return getControl(page, 'button', new RegExp(`^${name}.*\\d%`));
+    const heading = page.getByRole('button', { name: new RegExp(`^${name}.*\\d%`) });
+    return page.getByTestId('goal-card').filter({ has: heading });
+}
+
+/** Opens the editor of the goal whose name starts with `name`, from any tab. */
+async function openGoal(page, name) {
+    await openTab(page, 'Savings');
+    await getGoalCard(page, name).getByRole('button').first().click();
 }
 
 async function startScenario(page) {
@@ -63,4 +74,4 @@ async function saveScenario(page, name) {
     await waitForClose(page, 'Name this scenario');
 }
 
-module.exports = { addGoal, getGoalCard, saveScenario, startScenario };
+module.exports = { addGoal, getGoalCard, openGoal, saveScenario, startScenario };

@@ -7,15 +7,16 @@ import { selectAccounts, selectFormatters } from '../store/selectors';
 import { selectToday } from '../store/sessionSlice';
 
 /**
- * Returns `askApplyTo(choices, linkFields)`, which resolves to the `applyTo` of the ApplyToChoice
+ * Returns `askApplyTo(choices, linkFields, labels)`, which resolves to the `applyTo` of the ApplyToChoice
  * that the user picks, or to null on cancel. `linkFields` are the link fields that the edit changes.
+ * `labels` replaces the labels of some choices, by `applyTo`.
  */
 export function useApplyToQuestion() {
     const { t } = useTranslation();
     const store = useStore();
     const showDialog = useDialog();
 
-    return async function askApplyTo(choices, linkFields) {
+    return async function askApplyTo(choices, linkFields, labels = {}) {
         if (choices.length === 0) {
             return 'future';
         }
@@ -27,6 +28,7 @@ export function useApplyToQuestion() {
                 value: choice.applyTo,
                 variant: index === 0 ? 'primary' : 'secondary',
                 ...describeApplyToChoice(choice, context, selectFormatters(state)),
+                ...(labels[choice.applyTo] && { label: labels[choice.applyTo] }),
             })),
         });
     };

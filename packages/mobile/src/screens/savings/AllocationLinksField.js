@@ -1,57 +1,66 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import AppText from '../../components/AppText';
+import ItemTile from '../../components/ItemTile';
 import ListGroup from '../../components/ListGroup';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
-import { SPACING } from '../../constants/theme';
+import { describeSchedule } from '../../locales/describeSchedule';
 import { selectAccountAllocations } from '../../store/savingsSelectors';
 import { selectRecords } from '../../store/selectors';
 
-/** The goal form's `allocationIds`: a switch for each allocation of the form's `accountId`. */
+/** The goal form's `isLinkedById`: a switch for each running allocation of its `accountId`. */
 function AllocationLinksField({ control, goalId }) {
     const { t } = useTranslation();
     const accountId = useWatch({ control, name: 'accountId' });
     const allocations = useSelector((state) => selectAccountAllocations(state, accountId));
     const { savingsGoals } = useSelector(selectRecords);
-    const { field } = useController({ control, name: 'allocationIds' });
-
-    function describeOtherLink(allocation) {
-        const otherGoal = savingsGoals.find(({ id }) => id === allocation.goalId && id !== goalId);
-        const key = field.value.includes(allocation.id) ? 'goal.movesFrom' : 'goal.linkedTo';
-        return otherGoal && t(key, { name: otherGoal.name });
+    const { field } = useController({ control, name: 'isLinkedById' });
+    const isLinked = (allocation) => field.value[allocation.id] ?? allocation.goalId === goalId;
+    if (allocations.length === 0) {
+        return null;
     }
 
-    function changeLink(allocationId, isLinked) {
-        const otherIds = field.value.filter((id) => id !== allocationId);
-        field.onChange(isLinked ? [...otherIds, allocationId] : otherIds);
+    function describeAllocation(allocation) {
+        const otherGoal = savingsGoals.find(
+            ({ id, closedDate }) =>
+                id === allocation.goalId && id !== goalId && closedDate === null,
+        );
+        const key = isLinked(allocation) ? 'goal.movesFrom' : 'goal.linkedTo';
+        return otherGoal ? t(key, { name: otherGoal.name }) : describeSchedule(allocation);
+    }
+
+    function toggleLink(allocation) {
+        const isLinkedById = { ...field.value, [allocation.id]: !isLinked(allocation) };
+        if (isLinkedById[allocation.id] === (allocation.goalId === goalId)) {
+            delete isLinkedById[allocation.id];
+        }
+        field.onChange(isLinkedById);
     }
 
     return (
         <Section title={t('goal.allocations')}>
-            <AppText variant="caption" style={styles.hint}>
-                {t(allocations.length > 0 ? 'goal.allocationsHint' : 'goal.noAllocations')}
-            </AppText>
-            <ListGroup>
+            <ListGroup note={t('goal.allocationsHint')}>
                 {allocations.map((allocation) => (
                     <SwitchRow
                         key={allocation.id}
+                        leading={
+                            <ItemTile
+                                icon={allocation.icon}
+                                name={allocation.name}
+                                type="allocation"
+                            />
+                        }
                         title={allocation.name}
-                        subtitle={describeOtherLink(allocation)}
-                        value={field.value.includes(allocation.id)}
-                        onChange={(isLinked) => changeLink(allocation.id, isLinked)}
+                        subtitle={describeAllocation(allocation)}
+                        value={isLinked(allocation)}
+                        onChange={() => toggleLink(allocation)}
                     />
                 ))}
             </ListGroup>
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    hint: { marginBottom: SPACING.sm },
-});
 
 export default AllocationLinksField;

@@ -6,92 +6,78 @@ import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import ItemTile from '../../components/ItemTile';
 import ListRow from '../../components/ListRow';
 import ProgressBar from '../../components/ProgressBar';
-import Touchable from '../../components/Touchable';
-import { SPACING } from '../../constants/theme';
+import { RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { i18n } from '../../locales/i18n';
+import { selectExpensesById, selectGoalSeries } from '../../store/savingsSelectors';
 import { selectAccountById, selectScope } from '../../store/selectors';
+import { selectLocale } from '../../store/sessionSlice';
+import { describeGoal } from './describeGoal';
 
-function describeReachDate({ isReached, reachDate }, { formatDate }) {
-    if (isReached) {
-        return i18n.t('goal.reached');
-    }
-    return reachDate
-        ? i18n.t('goal.reachDate', { date: formatDate(reachDate, 'monthDayYear') })
-        : i18n.t('goal.notWithinHorizon');
-}
-
-function describeTargetDate({ goal, isReached, monthlyAmount }, { formatDate, formatMoney }) {
-    if (isReached || goal.targetDate === null) {
-        return null;
-    }
-    const date = formatDate(goal.targetDate, 'monthDayYear');
-    if (monthlyAmount === null) {
-        return i18n.t('goal.targetDatePassed', { date });
-    }
-    return monthlyAmount === 0
-        ? i18n.t('goal.reachedByGrowth', { date })
-        : i18n.t('goal.monthlyAmount', { date, amount: formatMoney(monthlyAmount) });
-}
-
-/** A goal's `progress`, from selectSavingsProjection. A tap opens its editor. */
-function GoalCard({ progress, style }) {
+/** One of the `goals` of selectSavingsProjection. A tap on its heading opens its editor. */
+function GoalCard({ progress, trialRatePct, style }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const formatters = useFormatters();
-    const { goal, savedAmount, percentage, isReached, allocationIds, billNames } = progress;
+    const { goal, savedAmount, percentage, isReached } = progress;
+    const { id: goalId, accountId, name, icon } = goal;
+    const locale = useSelector(selectLocale);
+    const expensesById = useSelector(selectExpensesById);
+    const { allocations, bills } = useSelector((state) => selectGoalSeries(state, goalId));
     const accountName = useSelector((state) =>
-        selectScope(state).account ? null : selectAccountById(state, goal.accountId)?.name,
+        selectScope(state).account ? null : selectAccountById(state, accountId)?.name,
     );
-    const details = [
-        describeTargetDate(progress, formatters),
-        billNames.length > 0 && t('goal.paysBills', { names: billNames.join(', ') }),
-        accountName && t('goal.inAccount', { name: accountName }),
-    ].filter(Boolean);
-
-    function addAllocation() {
-        const { id: goalId, accountId } = goal;
-        navigation.navigate('SeriesEditor', { type: 'allocation', goalId, accountId });
-    }
+    const context = { allocations, bills, expensesById, formatters, locale, trialRatePct };
+    const subtitleParts = [
+        t('goal.savedOfTarget', {
+            saved: formatters.formatMoney(savedAmount),
+            target: formatters.formatMoney(goal.target),
+        }),
+        bills.length > 0 && t('goal.paysBills', { count: bills.length }),
+        accountName,
+    ];
 
     return (
-        <Card style={[styles.card, style]}>
-            <Touchable
-                style={styles.summary}
-                onPress={() => navigation.navigate('GoalEditor', { goalId: goal.id })}
-            >
-                <ListRow
-                    icon="flag-outline"
-                    iconColor="savings"
-                    title={goal.name}
-                    subtitle={t('goal.savedOfTarget', {
-                        saved: formatters.formatMoney(savedAmount),
-                        target: formatters.formatMoney(goal.target),
-                    })}
-                    trailing={<AppText variant="title">{percentage}%</AppText>}
-                    style={styles.row}
-                />
-                <ProgressBar percentage={percentage} />
-                <View style={styles.details}>
-                    <AppText variant="captionStrong">
-                        {describeReachDate(progress, formatters)}
-                    </AppText>
-                    {details.map((text) => (
-                        <AppText key={text} variant="caption" numberOfLines={3}>
+        <Card testID="goal-card" style={[styles.card, style]}>
+            <ListRow
+                leading={<ItemTile icon={icon} name={name} type="goal" />}
+                title={name}
+                subtitle={subtitleParts.filter(Boolean).join(' · ')}
+                trailing={<AppText variant="title">{percentage}%</AppText>}
+                onPress={() => navigation.navigate('GoalEditor', { goalId })}
+            />
+            <ProgressBar percentage={percentage} />
+            <View style={styles.footer}>
+                <View accessible style={styles.lines}>
+                    {describeGoal(progress, context).map(({ text, color }) => (
+                        <AppText key={text} variant="caption" color={color}>
                             {text}
                         </AppText>
                     ))}
                 </View>
-            </Touchable>
-            {allocationIds.length === 0 && !isReached && (
+                <Button
+                    variant="link"
+                    label={t('goal.update')}
+                    aria-label={t('goal.updateTitle', { name })}
+                    onPress={() => navigation.navigate('GoalUpdate', { goalId })}
+                />
+            </View>
+            {allocations.length === 0 && !isReached && (
                 <Button
                     variant="secondary"
                     icon="add"
                     label={t('goal.addAllocation')}
-                    aria-label={t('goal.addAllocationTo', { name: goal.name })}
-                    onPress={addAllocation}
+                    aria-label={t('goal.addAllocationTo', { name })}
+                    style={styles.addButton}
+                    onPress={() =>
+                        navigation.navigate('SeriesEditor', {
+                            type: 'allocation',
+                            goalId,
+                            accountId,
+                        })
+                    }
                 />
             )}
         </Card>
@@ -99,10 +85,17 @@ function GoalCard({ progress, style }) {
 }
 
 const styles = StyleSheet.create({
-    card: { padding: SPACING.md },
-    summary: { gap: SPACING.sm + 2 },
-    row: { minHeight: 0, paddingVertical: 0 },
-    details: { gap: 2 },
+    card: {
+        gap: 0,
+        paddingHorizontal: SPACING.md,
+        paddingTop: SPACING.xs,
+        paddingBottom: 0,
+        borderRadius: RADII.group,
+    },
+    footer: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+    // The padding centres the first line on the link beside it.
+    lines: { flex: 1, gap: 2, paddingVertical: SPACING.md - 3 },
+    addButton: { marginBottom: SPACING.md },
 });
 
 export default GoalCard;

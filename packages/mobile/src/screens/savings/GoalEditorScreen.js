@@ -1,79 +1,94 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
-import Button from '../../components/Button';
 import { createAccountOption } from '../../components/createAccountOption';
 import AmountField from '../../components/fields/AmountField';
 import DateField from '../../components/fields/DateField';
 import HeroAmountField from '../../components/fields/HeroAmountField';
+import IconNameField from '../../components/fields/IconNameField';
+import PercentField from '../../components/fields/PercentField';
 import SaveFooter from '../../components/fields/SaveFooter';
 import SelectField from '../../components/fields/SelectField';
-import TextField from '../../components/fields/TextField';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import ListGroup from '../../components/ListGroup';
 import { useDialog } from '../../components/overlays/DialogProvider';
+import { useApplyToQuestion } from '../../hooks/useApplyToQuestion';
 import { useCommit } from '../../hooks/useCommit';
 import { useEditor } from '../../hooks/useEditor';
 import { useInitialSelection } from '../../hooks/useInitialSelection';
-import { deleteGoal, saveGoal } from '../../records';
-import { selectAccountAllocations, selectGoalById } from '../../store/savingsSelectors';
-import { selectScope, selectScopeAccounts } from '../../store/selectors';
-import { selectLocale, selectToday } from '../../store/sessionSlice';
+import { deleteGoal, hasGoalPaidBill, listGoalApplyToChoices, saveGoal } from '../../records';
+import { selectRecords, selectScopeAccounts } from '../../store/selectors';
+import { selectToday } from '../../store/sessionSlice';
 import { addDays } from '../../utils/calendar';
 import AllocationLinksField from './AllocationLinksField';
-import { createGoalFormSchema, getGoalFormValues } from './goalForm';
+import { createGoalFormSchema, getGoalFormValues, listEditedFields, toGoalInput } from './goalForm';
+import { readGoalState } from './readGoalState';
 
 function readInitialState(state, goalId) {
-    const goal = selectGoalById(state, goalId);
-    const { accountIds, currency } = selectScope(state);
-    const accountId = goal?.accountId ?? accountIds[0];
-    const locale = selectLocale(state);
-    const allocations = selectAccountAllocations(state, accountId);
-    return {
-        goal,
-        currency,
-        schema: createGoalFormSchema({ locale, currency }),
-        defaultValues: getGoalFormValues(goal, { accountId, allocations, locale, currency }),
-    };
+    const goalState = readGoalState(state, goalId);
+    return { ...goalState, defaultValues: getGoalFormValues(goalState.goal, goalState) };
 }
 
 /** Creates a savings goal, or edits the one with `goalId`. */
 function GoalEditorScreen({ route }) {
     const { t } = useTranslation();
+    const store = useStore();
     const commit = useCommit();
     const showDialog = useDialog();
+    const askApplyTo = useApplyToQuestion();
     const today = useSelector(selectToday);
     const accounts = useSelector(selectScopeAccounts);
-    const { goal, currency, schema, defaultValues } = useInitialSelection((state) =>
+    const initialState = useInitialSelection((state) =>
         readInitialState(state, route.params?.goalId),
     );
-    const editor = useEditor({ schema, defaultValues });
+    const { goal, currency, defaultValues } = initialState;
+    const editor = useEditor({
+        schema: (values) =>
+            createGoalFormSchema(listEditedFields(values, initialState), initialState),
+        defaultValues,
+    });
     const { control } = editor;
+    const getRecords = () => selectRecords(store.getState());
 
-    async function submitGoal(values) {
-        await commit(saveGoal, { ...values, id: goal?.id, isExisting: Boolean(goal) });
-        editor.closeEditor();
+    async function submitGoal(output) {
+        const input = toGoalInput(output, goal);
+        const choices = listGoalApplyToChoices(getRecords(), input, { today });
+        const applyTo = await askApplyTo(choices, ['goalId'], { future: t('goal.fromToday') });
+        if (applyTo) {
+            const undoMessage = t('goal.saved', { name: input.name ?? goal.name });
+            await commit(saveGoal, { ...input, applyTo }, { undoMessage });
+            editor.closeEditor();
+        }
     }
 
     async function confirmDeletion() {
+        const { id, name } = goal;
+        const hasPaidBill = hasGoalPaidBill(getRecords(), id, today);
         const isConfirmed = await showDialog({
-            title: t('goal.deleteTitle', { name: goal.name }),
-            message: t('goal.deleteMessage'),
+            title: t('goal.deleteTitle', { name }),
+            message: t(hasPaidBill ? 'goal.closeMessage' : 'goal.deleteMessage'),
             choices: [{ value: true, label: t('common.delete'), variant: 'danger' }],
         });
         if (isConfirmed) {
-            await editor.runAction(async () => {
-                const undoMessage = t('goal.deleted', { name: goal.name });
-                await commit(deleteGoal, { id: goal.id }, { undoMessage });
-                editor.closeEditor();
-            });
+            await commit(deleteGoal, { id }, { undoMessage: t('goal.deleted', { name }) });
+            editor.closeEditor();
         }
     }
 
     return (
         <Screen
             title={t(goal ? 'goal.editTitle' : 'savings.newGoal')}
+            headerAction={
+                goal && (
+                    <IconButton
+                        icon="trash-outline"
+                        label={t('goal.delete')}
+                        onPress={() => editor.runAction(confirmDeletion)}
+                    />
+                )
+            }
             footer={<SaveFooter editor={editor} label={t('goal.save')} onSave={submitGoal} />}
         >
             <ScreenScrollView>
@@ -84,26 +99,16 @@ function GoalEditorScreen({ route }) {
                     currency={currency}
                     autoFocus={!goal}
                 />
-                <TextField control={control} name="name" label={t('common.name')} />
-                {!goal && accounts.length > 1 && (
-                    <ListGroup>
+                <IconNameField control={control} type="goal" label={t('common.name')} />
+                <ListGroup>
+                    {!goal && accounts.length > 1 && (
                         <SelectField
                             control={control}
                             name="accountId"
                             label={t('goal.account')}
                             options={accounts.map(createAccountOption)}
                         />
-                    </ListGroup>
-                )}
-
-                <AmountField
-                    control={control}
-                    name="startAmount"
-                    label={t('goal.startAmount')}
-                    placeholder="0"
-                    currency={currency}
-                />
-                <ListGroup>
+                    )}
                     <DateField
                         control={control}
                         name="targetDate"
@@ -112,21 +117,20 @@ function GoalEditorScreen({ route }) {
                         minDate={addDays(today, 1)}
                     />
                 </ListGroup>
-
-                <TextField
+                <AmountField
+                    control={control}
+                    name="savedAmount"
+                    label={t(goal ? 'goal.savedAmount' : 'goal.startAmount')}
+                    placeholder="0"
+                    currency={currency}
+                />
+                <PercentField
                     control={control}
                     name="growthRatePct"
                     label={t('savings.growth')}
                     hint={t('goal.growthHint')}
-                    inputMode="decimal"
-                    placeholder="0"
-                    suffix="%"
-                    selectTextOnFocus
                 />
                 <AllocationLinksField control={control} goalId={goal?.id} />
-                {goal && (
-                    <Button variant="danger" label={t('goal.delete')} onPress={confirmDeletion} />
-                )}
             </ScreenScrollView>
         </Screen>
     );

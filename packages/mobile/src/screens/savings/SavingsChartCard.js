@@ -13,47 +13,70 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 const YEAR_COUNTS = [1, 2, 3, 5, 10];
 
-/** The savings at the horizon, the chart and the horizon picker. `children` follow the picker. */
+/**
+ * The savings at the horizon, or the balance when there are none, with the chart and the horizon
+ * picker. `children` follow the picker.
+ */
 function SavingsChartCard({ projection, onYearCountChange, children }) {
     const { t } = useTranslation();
     const { formatDate, formatMoney } = useFormatters();
-    const { fromDate, toDate, balances, savings, years } = projection;
+    const { fromDate, toDate, balances, savings, years, hasSavings } = projection;
     const { closingBalance, closingSavings } = years[years.length - 1];
+    const title = t(hasSavings ? 'savings.savingsIn' : 'savings.balanceIn', {
+        count: years.length,
+    });
     const savingsLine = { label: t('savings.savings'), color: 'savings' };
-    const balanceLine = { label: t('savings.balance'), color: 'balanceLine', isDashed: true };
+    const balanceLine = { label: t('savings.balance'), color: 'balanceLine', isDashed: hasSavings };
+    const series = [
+        hasSavings && { ...savingsLine, values: savings, hasFill: true },
+        { ...balanceLine, values: balances, hasFill: !hasSavings },
+    ].filter(Boolean);
+    const summaries = series.map(({ label, values }) =>
+        t('savings.lineSummary', {
+            label,
+            start: formatMoney(values[0]),
+            end: formatMoney(values[values.length - 1]),
+        }),
+    );
 
     return (
-        <Card style={styles.card}>
+        <Card style={[styles.card, children && styles.cardWithFooter]}>
             <View>
                 <AppText role="heading" variant="label">
-                    {t('savings.savingsIn', { count: years.length })}
+                    {title}
                 </AppText>
-                <HeroAmount testID="projected-savings" value={closingSavings} />
-                <View style={styles.legend}>
-                    <LegendItem {...savingsLine} />
-                    <LegendItem {...balanceLine}>
-                        <Amount isBalance variant="captionStrong" value={closingBalance} />
-                    </LegendItem>
-                </View>
+                {hasSavings ? (
+                    <>
+                        <HeroAmount
+                            label={title}
+                            testID="projected-savings"
+                            value={closingSavings}
+                        />
+                        <View style={styles.legend}>
+                            <LegendItem {...savingsLine} />
+                            <LegendItem {...balanceLine}>
+                                <Amount isBalance variant="caption" value={closingBalance} />
+                            </LegendItem>
+                        </View>
+                    </>
+                ) : (
+                    <HeroAmount
+                        label={title}
+                        isBalance
+                        testID="projected-balance"
+                        value={closingBalance}
+                    />
+                )}
             </View>
-            <View style={styles.chart}>
-                <BalanceChart
-                    fromDate={fromDate}
-                    series={[
-                        { ...savingsLine, values: savings, hasFill: true },
-                        { ...balanceLine, values: balances },
-                    ]}
-                    height={150}
-                    summary={t('savings.chartSummary', {
-                        date: formatDate(toDate, 'monthDayYear'),
-                        startSavings: formatMoney(savings[0]),
-                        endSavings: formatMoney(closingSavings),
-                        startBalance: formatMoney(balances[0]),
-                        endBalance: formatMoney(closingBalance),
-                    })}
-                />
-                <AppText variant="small">{t('chart.bandCaption')}</AppText>
-            </View>
+            <BalanceChart
+                fromDate={fromDate}
+                series={series}
+                height={150}
+                summary={t('savings.chartSummary', {
+                    date: formatDate(toDate, 'monthDayYear'),
+                    lines: summaries.join(' '),
+                })}
+            />
             <View>
                 <SegmentedControl
                     label={t('chart.horizon')}
@@ -72,8 +95,8 @@ function SavingsChartCard({ projection, onYearCountChange, children }) {
 }
 
 const styles = StyleSheet.create({
-    card: { paddingBottom: SPACING.xs },
-    chart: { gap: SPACING.xs },
+    card: { gap: SPACING.sm },
+    cardWithFooter: { paddingBottom: SPACING.xs },
     legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 });
 

@@ -1,32 +1,86 @@
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import ListGroup from '../../components/ListGroup';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import FigureTable from '../../components/FigureTable';
+import { getBalanceColor } from '../../components/getBalanceColor';
 import Section from '../../components/Section';
-import YearRow from './YearRow';
+import { SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 
 const NO_YEARS = [];
 
-/** The totals of each year of the projection, counted from today. */
-function YearTable({ years }) {
+/** The totals and closing figures of each year from today. A figure that is always 0 is left out. */
+function YearTable({ years, hasSavings }) {
     const { t } = useTranslation();
+    const { formatDate } = useFormatters();
     // The table starts below the fold, so it renders after the chart.
     const deferredYears = useDeferredValue(years, NO_YEARS);
+    const hasSetAside = years.some(({ setAside }) => setAside !== 0);
+    const setAsideNote = { label: t('savings.setAside'), color: 'savings' };
+
+    const columns = [
+        {
+            label: t('savings.incoming'),
+            createCell: ({ incoming }) => ({ value: incoming, color: 'income' }),
+        },
+        {
+            label: t('savings.outgoing'),
+            heading: hasSetAside && (
+                <>
+                    <AppText variant="caption">{t('savings.outgoing')}</AppText>
+                    <AppText variant="small" color={setAsideNote.color}>
+                        {setAsideNote.label}
+                    </AppText>
+                </>
+            ),
+            createCell: ({ outgoing, setAside }) => ({
+                value: outgoing,
+                note: hasSetAside ? { ...setAsideNote, value: setAside } : undefined,
+            }),
+        },
+        {
+            label: t('savings.balance'),
+            createCell: ({ closingBalance }) => ({
+                value: closingBalance,
+                color: getBalanceColor(closingBalance),
+                isStrong: true,
+            }),
+        },
+        hasSavings && {
+            label: t('savings.savings'),
+            createCell: ({ closingSavings }) => ({
+                value: closingSavings,
+                color: 'savings',
+                isStrong: true,
+            }),
+        },
+    ].filter(Boolean);
+
     return (
         <Section title={t('savings.byYear')}>
-            <ListGroup>
-                {deferredYears.map(
-                    ({ toDate, incoming, outgoing, setAside, closingBalance }, index) => (
-                        <YearRow
-                            key={toDate}
-                            yearNumber={index + 1}
-                            {...{ toDate, incoming, outgoing, setAside, closingBalance }}
-                        />
-                    ),
-                )}
-            </ListGroup>
+            <Card style={styles.card}>
+                <FigureTable
+                    label={t('savings.byYear')}
+                    cornerLabel={t('savings.yearEnd')}
+                    columns={columns}
+                    rows={deferredYears.map((year) => ({
+                        label: formatDate(year.toDate, 'monthYear'),
+                        cells: columns.map(({ createCell }) => createCell(year)),
+                    }))}
+                    maxFigureLength={8}
+                    minLabelWidth={58}
+                    minColumnWidth={66}
+                />
+            </Card>
         </Section>
     );
 }
 
-export default YearTable;
+const styles = StyleSheet.create({
+    card: { padding: SPACING.md - 1, paddingBottom: SPACING.sm },
+});
+
+export default memo(YearTable);

@@ -9,37 +9,66 @@ import {
     nameSchema,
     nonNegativeAmountSchema,
 } from '../../records/fieldSchemas';
+import { pickFields } from '../../utils/collections';
 import { formatAmountInput } from '../../utils/moneyFormat';
 
+const GOAL_FIELDS = ['name', 'icon', 'target', 'savedAmount', 'targetDate', 'growthRatePct'];
 
-/** Returns the schema that converts the goal form's values to the input of saveGoal. */
-export function createGoalFormSchema({ locale, currency }) {
-    return z.object({
-        accountId: z.string(),
+/** Formats what a goal holds. An amount that has overflowed cannot be typed, so it starts empty. */
+function formatSavedAmount(savedAmount, { locale, currency }) {
+    return Number.isSafeInteger(savedAmount)
+        ? formatAmountInput(savedAmount, { locale, currency })
+        : '';
+}
+
+/** Returns the form's initial values for a stored `goal`, or for a new one when it is undefined. */
+export function getGoalFormValues(goal, { accountId, savedAmount, locale, currency }) {
+    return {
+        accountId,
+        name: goal?.name ?? '',
+        icon: goal?.icon ?? null,
+        target: goal ? formatAmountInput(goal.target, { locale, currency }) : '',
+        savedAmount: formatSavedAmount(savedAmount, { locale, currency }),
+        targetDate: goal?.targetDate ?? null,
+        growthRatePct: goal?.growthRatePct ? formatPercent(goal.growthRatePct, locale) : '',
+        // Only the allocations whose switch the user has changed.
+        isLinkedById: {},
+    };
+}
+
+/** Returns the schema of the fields in `editedFields`. A value that is not saved is not checked. */
+export function createGoalFormSchema(editedFields, { locale, currency }) {
+    const shape = {
         name: nameSchema,
+        icon: z.string().nullable(),
         target: createAmountTextSchema(amountSchema, { locale, currency }),
-        startAmount: createAmountTextSchema(nonNegativeAmountSchema, {
+        savedAmount: createAmountTextSchema(nonNegativeAmountSchema, {
             locale,
             currency,
             emptyAmount: 0,
         }),
         targetDate: dateSchema.nullable(),
         growthRatePct: createPercentTextSchema(growthRateSchema),
-        allocationIds: z.array(z.string()),
+    };
+    return z.object({
+        ...pickFields(shape, editedFields),
+        accountId: z.string(),
+        isLinkedById: z.record(z.string(), z.boolean()),
     });
 }
 
-/** Returns the form's initial values for a stored `goal`, or for a new one when it is undefined. */
-export function getGoalFormValues(goal, { accountId, allocations, locale, currency }) {
-    const formatAmount = (amount) =>
-        amount ? formatAmountInput(amount, { locale, currency }) : '';
+/** Lists the fields to save: every one of a new goal, and the changed ones of a stored `goal`. */
+export function listEditedFields(values, { goal, defaultValues }) {
+    return GOAL_FIELDS.filter((field) => !goal || values[field] !== defaultValues[field]);
+}
+
+/** Converts the schema's output to the input of saveGoal. */
+export function toGoalInput({ isLinkedById, savedAmount, ...fields }, goal) {
+    const allocationIds = Object.keys(isLinkedById);
     return {
-        accountId,
-        name: goal?.name ?? '',
-        target: formatAmount(goal?.target),
-        startAmount: formatAmount(goal?.startAmount),
-        targetDate: goal?.targetDate ?? null,
-        growthRatePct: goal?.growthRatePct ? formatPercent(goal.growthRatePct, locale) : '',
-        allocationIds: allocations.filter(({ goalId }) => goalId === goal?.id).map(({ id }) => id),
+        ...fields,
+        ...(goal ? { id: goal.id, isExisting: true, savedAmount } : { startAmount: savedAmount }),
+        linkedIds: allocationIds.filter((id) => isLinkedById[id]),
+        unlinkedIds: allocationIds.filter((id) => !isLinkedById[id]),
     };
 }

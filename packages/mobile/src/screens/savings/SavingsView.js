@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import EmptyState from '../../components/EmptyState';
+import ScreenList from '../../components/layout/ScreenList';
+import Section from '../../components/Section';
+import { SPACING } from '../../constants/theme';
+import { selectSavingsProjection } from '../../store/savingsSelectors';
+import GoalCard from './GoalCard';
+import GrowthControl from './GrowthControl';
+import SavingsChartCard from './SavingsChartCard';
+import YearTable from './YearTable';
+
+/** The projection of the active scope, its goals and the table by year. */
+function SavingsView({ yearCount, onYearCountChange }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const [trialRatePct, setTrialRatePct] = useState(null);
+    const projection = useSelector((state) =>
+        selectSavingsProjection(state, yearCount, trialRatePct),
+    );
+    const { goals, years, hasSavings } = projection;
+    const goalRates = goals.map(({ goal }) => goal.growthRatePct);
+    const newGoalAction = {
+        label: t('savings.newGoal'),
+        icon: 'add',
+        onPress: () => navigation.navigate('GoalEditor'),
+    };
+
+    return (
+        <ScreenList
+            data={goals}
+            extraData={trialRatePct}
+            keyExtractor={({ goalId }) => goalId}
+            initialNumToRender={3}
+            renderItem={({ item }) => (
+                <GoalCard progress={item} trialRatePct={trialRatePct} style={styles.goal} />
+            )}
+            ListHeaderComponentStyle={[styles.header, goals.length === 0 && styles.goal]}
+            ListHeaderComponent={
+                <>
+                    <SavingsChartCard projection={projection} onYearCountChange={onYearCountChange}>
+                        {/* A trial stays in view, so that it can be reset. */}
+                        {(hasSavings || trialRatePct !== null) && (
+                            <GrowthControl
+                                highestGoalRatePct={Math.max(0, ...goalRates)}
+                                onChange={setTrialRatePct}
+                            />
+                        )}
+                    </SavingsChartCard>
+                    <Section title={t('savings.goals')} action={goals.length > 0 && newGoalAction}>
+                        {goals.length === 0 && (
+                            <EmptyState
+                                icon="flag-outline"
+                                iconColor="savings"
+                                title={t('savings.noGoals')}
+                                action={newGoalAction}
+                            />
+                        )}
+                    </Section>
+                </>
+            }
+            ListFooterComponent={<YearTable years={years} hasSavings={hasSavings} />}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: SPACING.sm + SPACING.xs },
+    goal: { marginBottom: SPACING.sm + SPACING.xs },
+});
+
+export default SavingsView;
