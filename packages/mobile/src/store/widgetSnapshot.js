@@ -2,6 +2,7 @@ import { configureStore, createSelector } from '@reduxjs/toolkit';
 
 import { COMBINED_SCOPE_ID } from '../services/settings';
 import { buildEntry } from '../widget/snapshot';
+import { errorLogReducer } from './errorLog';
 import { recordsReducer } from './recordsSlice';
 import { selectRecords, selectScopes, selectWeekStart } from './selectors';
 import { selectLocale, selectStatus, selectToday, sessionReducer } from './sessionSlice';
@@ -67,7 +68,12 @@ export async function publishSnapshot(state, { clock, widgetBridge }, waitBefore
  */
 export async function refreshStoredSnapshot(services) {
     const store = configureStore({
-        reducer: { records: recordsReducer, session: sessionReducer, settings: settingsReducer },
+        reducer: {
+            errorLog: errorLogReducer,
+            records: recordsReducer,
+            session: sessionReducer,
+            settings: settingsReducer,
+        },
         middleware: (getDefaultMiddleware) =>
             getDefaultMiddleware({
                 thunk: { extraArgument: services },
