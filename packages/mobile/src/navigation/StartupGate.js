@@ -6,11 +6,13 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import FailureView from '../components/layout/FailureView';
+import Logo from '../components/Logo';
 import Spinner from '../components/Spinner';
+import { SPACING } from '../constants/theme';
 import { useEnvironmentRefresh } from '../hooks/useEnvironmentRefresh';
 import { selectStatus } from '../store/sessionSlice';
 import { loadStoredData } from '../store/startup';
@@ -43,7 +45,12 @@ function StartupGate({ children }) {
     }, [isLoading]);
 
     if (isLoading) {
-        return <Spinner label={t('common.loading')} size="large" style={styles.indicator} />;
+        return (
+            <View style={styles.loading}>
+                <Logo size={72} />
+                <Spinner label={t('common.loading')} />
+            </View>
+        );
     }
     if (status !== 'ready') {
         return (
@@ -58,7 +65,7 @@ function StartupGate({ children }) {
 }
 
 const styles = StyleSheet.create({
-    indicator: { flex: 1 },
+    loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
 });
 
 export default StartupGate;

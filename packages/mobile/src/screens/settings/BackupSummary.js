@@ -44,6 +44,7 @@ function BackupSummary({ backup: { fileName, exportedAt, records } }) {
         <>
             <ListGroup>
                 <ListRow
+                    accessible
                     icon="document-attach-outline"
                     title={fileName}
                     subtitle={exportedAt !== null && describeExportTime()}
@@ -78,7 +79,7 @@ function BackupSummary({ backup: { fileName, exportedAt, records } }) {
                                 accessible
                                 title={t(`restore.items.${key}`)}
                                 trailing={
-                                    <AppText variant="strong">
+                                    <AppText variant="row" color="textSecondary">
                                         {count.toLocaleString(locale)}
                                     </AppText>
                                 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import ListGroup from '../../components/ListGroup';
@@ -27,6 +28,7 @@ function DisplaySection() {
         <Section title={t('settings.display')}>
             <ListGroup>
                 <ListRow
+                    style={styles.segmentRow}
                     icon="contrast-outline"
                     title={t('settings.appearance')}
                     trailing={
@@ -43,6 +45,7 @@ function DisplaySection() {
                     }
                 />
                 <ListRow
+                    style={styles.segmentRow}
                     icon="calendar-outline"
                     title={t('settings.weekStart')}
                     trailing={
@@ -55,7 +58,6 @@ function DisplaySection() {
                                 accessibilityLabel: t(`settings.${key}`),
                             }))}
                             value={weekStart}
-
                             onChange={(value) => updateSettings({ weekStart: value })}
                         />
                     }
@@ -71,5 +73,10 @@ function DisplaySection() {
         </Section>
     );
 }
+
+const styles = StyleSheet.create({
+    // A compact control's touch target already pads it, so the row is as high as the others.
+    segmentRow: { paddingVertical: 6 },
+});
 
 export default DisplaySection;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import ErrorBanner from '../../components/ErrorBanner';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
@@ -15,6 +14,7 @@ import { selectAccounts } from '../../store/selectors';
 import { selectSyncStatus } from '../../store/sync/syncSlice';
 import { pickBackup, replaceAllRecords } from '../../store/userData';
 import BackupSummary from './BackupSummary';
+import RestoreIntroduction from './RestoreIntroduction';
 import { useReplacementConfirmation } from './useReplacementConfirmation';
 
 /** Picks a backup file, shows what it holds, and replaces this phone's data with it. */
@@ -60,17 +60,20 @@ function RestoreBackupScreen({ navigation }) {
         }
     }
 
-    const footer = backup && (
+    const footer = (
         <>
             <ErrorBanner message={errorMessage} />
+            {backup && (
+                <Button
+                    label={t('restore.restore')}
+                    isBusy={isBusy}
+                    onPress={() => runAction(restoreBackup)}
+                />
+            )}
             <Button
-                label={t('restore.restore')}
-                isBusy={isBusy}
-                onPress={() => runAction(restoreBackup)}
-            />
-            <Button
-                variant="link"
-                label={t('restore.chooseAnother')}
+                variant={backup ? 'secondary' : 'primary'}
+                label={t(backup ? 'restore.chooseAnother' : 'restore.choose')}
+                isBusy={isBusy && !backup}
                 onPress={() => runAction(chooseFile)}
             />
         </>
@@ -79,23 +82,7 @@ function RestoreBackupScreen({ navigation }) {
     return (
         <Screen title={t('restore.title')} footer={footer}>
             <ScreenScrollView>
-                {backup ? (
-                    <BackupSummary backup={backup} />
-                ) : (
-                    <>
-                        <ErrorBanner message={errorMessage} />
-                        <EmptyState
-                            icon="document-attach-outline"
-                            title={t('restore.emptyTitle')}
-                            description={t('restore.emptyDescription')}
-                            action={{
-                                label: t('restore.choose'),
-                                isBusy,
-                                onPress: () => runAction(chooseFile),
-                            }}
-                        />
-                    </>
-                )}
+                {backup ? <BackupSummary backup={backup} /> : <RestoreIntroduction />}
             </ScreenScrollView>
         </Screen>
     );

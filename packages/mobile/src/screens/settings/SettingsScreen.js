@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import Logo from '../../components/Logo';
 import SyncBanner from '../../components/SyncBanner';
 import { SPACING } from '../../constants/theme';
 import SyncSection from '../sync/SyncSection';
@@ -23,16 +24,19 @@ function SettingsScreen() {
                 <DisplaySection />
                 <RemindersSection />
                 <DataSection />
-                <AppText variant="caption" style={styles.version}>
-                    {t('settings.version', { version: Constants.expoConfig?.version })}
-                </AppText>
+                <View style={styles.version}>
+                    <Logo size={36} />
+                    <AppText variant="caption">
+                        {t('settings.version', { version: Constants.expoConfig?.version })}
+                    </AppText>
+                </View>
             </ScreenScrollView>
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    version: { paddingTop: SPACING.sm, textAlign: 'center' },
+    version: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.md },
 });
 
 export default SettingsScreen;
