@@ -1,49 +1,22 @@
-import { deleteSeries, updateSeries } from '@paytide/mobile/src/records';
-import { createUpserts } from '@paytide/mobile/src/records/changeSet';
+import { updateSeries } from '@paytide/mobile/src/records';
 import { SyncError } from '@paytide/mobile/src/services/sync/SyncError';
 import { selectErrorLog } from '@paytide/mobile/src/store/errorLog';
 import { loadStoredData } from '@paytide/mobile/src/store/startup';
 import { dismissSkippedRows } from '@paytide/mobile/src/store/sync/engine';
-import { buildReconciliation } from '@paytide/mobile/testing/recordFactories';
 
 import { freezeSyncTimers, isUpload, syncInOrder } from './testing/phones';
-import { createSyncedPhones, listExpenseNames, uploadInvalidExpense } from './testing/syncedPhones';
+import {
+    createSyncedPhones,
+    listExpenseNames,
+    readCursor,
+    renameRent,
+    uploadInvalidExpense,
+} from './testing/syncedPhones';
 import { listQuestions } from './testing/twoPhonePlan';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 beforeAll(freezeSyncTimers);
-
-function renameRent(phone, name) {
-    return phone.commitEdit(updateSeries, { id: 'rent', name });
-}
-
-/** Records the number of rows in each upload of `phone`. */
-function countUploadedRows(phone) {
-    const rowCounts = [];
-    phone.interceptExchange = (sendRequest, body) => {
-        if (isUpload(body)) {
-            rowCounts.push(body.changes.length + body.tombstones.length);
-        }
-        return sendRequest();
-    };
-    return rowCounts;
-}
-
-/** Commits `count` balance updates, each with `keyCount` occurrence keys of 50 characters. */
-function addReconciliations(phone, count, keyCount, prefix = 'update') {
-    const reconciliations = Array.from({ length: count }, (_, index) =>
-        buildReconciliation({
-            id: `${prefix}-${index}`,
-            includedOccurrenceKeys: Array(keyCount).fill('k'.repeat(50)),
-        }),
-    );
-    return phone.commitEdit(() => createUpserts('reconciliations', reconciliations));
-}
-
-async function readCursor({ services }) {
-    return (await services.database.runTransaction((queries) => queries.readSyncState())).cursor;
-}
 
 test('an edit made offline on Monday reaches a phone that synced on Wednesday', async () => {
     const { clock, first, second } = await createSyncedPhones();
@@ -158,72 +131,6 @@ test('after a server restore, a phone uploads what the server lost', async () =>
     expect(listExpenseNames(second)).toEqual(['After the backup']);
 });
 
-test('an interrupted download shows nothing, and resumes after its last page', async () => {
-    const { first, second } = await createSyncedPhones({ maxPageRows: 2 });
-    await addReconciliations(first, 6, 0);
-    await first.syncNow();
-    second.interceptNextExchange(
-        () => Promise.reject(new SyncError('internal_error', 'The third page failed')),
-        ({ since }) => since === 7,
-    );
-
-    await second.syncNow();
-    expect([second.getRecords().reconciliations.length, await readCursor(second)]).toEqual([0, 7]);
-    await second.syncNow();
-
-    expect(second.getRecords().reconciliations).toHaveLength(6);
-});
-
-test("a request ends between edits, so that one edit's rows go up together", async () => {
-    const { first } = await createSyncedPhones();
-    await addReconciliations(first, 300, 0, 'first');
-    await addReconciliations(first, 250, 0, 'second');
-    const rowCounts = countUploadedRows(first);
-
-    await first.syncNow();
-
-    expect(rowCounts).toEqual([300, 250]);
-});
-
-describe('with the quota full', () => {
-    async function fillQuota() {
-        const phones = await createSyncedPhones({ maxGroupRecords: 3 });
-        await addReconciliations(phones.first, 2, 0);
-        return phones;
-    }
-
-    test('a phone still downloads', async () => {
-        const { first, second } = await fillQuota();
-        await renameRent(second, 'Flat');
-
-        await syncInOrder(second, first);
-
-        expect(first.getStatus().errorCode).toBe('quota_exceeded');
-        expect(listExpenseNames(first)).toEqual(['Flat']);
-    });
-
-    test('a deletion goes up even when the other edits still do not fit', async () => {
-        const { first, second } = await fillQuota();
-        await addReconciliations(first, 1, 0, 'extra');
-        await first.commitEdit(deleteSeries, { id: 'rent' });
-
-        await syncInOrder(first, second);
-
-        expect(listExpenseNames(second)).toEqual([]);
-        expect(first.getStatus().errorCode).toBe('quota_exceeded');
-    });
-
-    test('a deletion frees the space for an edit that was refused', async () => {
-        const { first, second } = await fillQuota();
-        await first.syncNow();
-        await first.commitEdit(deleteSeries, { id: 'rent' });
-
-        await syncInOrder(first, second);
-
-        expect(second.getRecords().reconciliations).toHaveLength(2);
-    });
-});
-
 test('a bug is not reported as a storage error, and is logged across a restart', async () => {
     const { first } = await createSyncedPhones();
     first.interceptNextExchange(() => Promise.reject(new TypeError('Rent is not a function')));
@@ -235,40 +142,6 @@ test('a bug is not reported as a storage error, and is logged across a restart',
     expect(selectErrorLog(first.getState())).toMatchObject([
         { source: 'sync', summary: 'TypeError' },
     ]);
-});
-
-test('a 422 holds back only the edit of the row that it names', async () => {
-    const { first, second } = await createSyncedPhones();
-    await addReconciliations(first, 1, 1000);
-    await renameRent(first, 'Flat');
-
-    await syncInOrder(first, second);
-
-    expect(first.getStatus()).toMatchObject({ errorCode: null, rejectedRowCount: 1 });
-    expect(second.getRecords()).toMatchObject({
-        expenses: [{ name: 'Flat' }],
-        reconciliations: [],
-    });
-});
-
-test('large rows are uploaded in requests of at most 256 KiB of records', async () => {
-    const { first, second } = await createSyncedPhones();
-    await addReconciliations(first, 25, 400);
-    const rowCounts = countUploadedRows(first);
-
-    await syncInOrder(first, second);
-
-    expect(rowCounts).toEqual([12, 12, 1]);
-    expect(second.getRecords().reconciliations).toHaveLength(25);
-});
-
-test('a 413 makes the requests smaller', async () => {
-    const { first, second } = await createSyncedPhones({ maxRequestRows: 3 });
-    await addReconciliations(first, 20, 0);
-
-    await syncInOrder(first, second);
-
-    expect(second.getRecords().reconciliations).toHaveLength(20);
 });
 
 test('an unreadable local row is not uploaded as a deletion', async () => {

@@ -1,3 +1,4 @@
+import { updateSeries } from '@paytide/mobile/src/records';
 import { encryptChange } from '@paytide/mobile/src/services/sync/encryption';
 import { deriveEncryptionKey, deriveJoinToken } from '@paytide/mobile/src/services/sync/syncCode';
 import {
@@ -43,6 +44,14 @@ export async function createSyncedPhones(options = {}) {
 
 export function listExpenseNames(phone) {
     return phone.getRecords().expenses.map(({ name }) => name);
+}
+
+export function renameRent(phone, name) {
+    return phone.commitEdit(updateSeries, { id: 'rent', name });
+}
+
+export async function readCursor({ services }) {
+    return (await services.database.runTransaction((queries) => queries.readSyncState())).cursor;
 }
 
 /** Returns `uploadBody(body)`, which sends a sync request from one more device of the group. */
