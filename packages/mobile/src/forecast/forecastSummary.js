@@ -23,10 +23,12 @@ import { listPostingDays } from './postings';
  *     repeats only when fewer than three different bills are upcoming. Everyday spending is left out.
  * @property {import('./entries').Entry[]} awaitedIncome Late income that has no new date yet.
  * @property {{balance: number, date: string}|null} lowestBeforePayday From today on.
- * @property {{
+ * @property {Projection} projection Today and the 90 days after it.
+ *
+ * @typedef {{
  *     fromDate: string, toDate: string, balances: number[],
  *     lowest: {balance: number, date: string}, firstNegativeDate: string|null,
- * }} projection Today and the 90 days after it.
+ * }} Projection
  */
 
 const PROJECTION_DAY_COUNT = 90;
@@ -53,6 +55,16 @@ function pickNextBills(entries) {
     const firstEntries = Array.from(groupByField(entries, 'seriesId').values(), ([first]) => first);
     const pickedEntries = [...new Set([...firstEntries, ...entries])].slice(0, NEXT_BILL_COUNT);
     return entries.filter((entry) => pickedEntries.includes(entry));
+}
+
+function listIncomeLegs(plan) {
+    return plan.legs.filter(({ kind }) => ['income', 'transferIn'].includes(kind));
+}
+
+/** Lists the legs that start a pay cycle after today or, without any, those of all income. */
+function listNextPaydayLegs(plan, todayDay) {
+    const cycleLegs = listPaydayLegs(plan);
+    return listNextDays(cycleLegs, todayDay, 1).length > 0 ? cycleLegs : listIncomeLegs(plan);
 }
 
 function buildPayday(ledger, incomeLegs, day) {
@@ -82,15 +94,13 @@ export function buildForecastSummary(records, { accountIds, today, weekStart }) 
     const plan = compilePlan(records, accountIds);
     const todayDay = toDayNumber(today);
     const weekStartDay = toDayNumber(getWeekStartDate(today, weekStart));
-    const incomeLegs = plan.legs.filter(({ kind }) => ['income', 'transferIn'].includes(kind));
+    const incomeLegs = listIncomeLegs(plan);
     const billLegs = plan.legs.filter(
         ({ kind, series }) => kind === 'bill' && !series.record.isEverydaySpending,
     );
 
-    const cycleLegs = listPaydayLegs(plan);
-    const [cycleStartDay] = listNextDays(cycleLegs, todayDay, 1);
-    const paydayLegs = cycleStartDay === undefined ? incomeLegs : cycleLegs;
-    const payday = cycleStartDay ?? listNextDays(incomeLegs, todayDay, 1)[0] ?? null;
+    const paydayLegs = listNextPaydayLegs(plan, todayDay);
+    const [payday = null] = listNextDays(paydayLegs, todayDay, 1);
     const lastBillDay = findLastBillDay(billLegs, todayDay);
 
     const projectionEndDay = todayDay + PROJECTION_DAY_COUNT;
@@ -112,5 +122,23 @@ export function buildForecastSummary(records, { accountIds, today, weekStart }) 
         lowestBeforePayday:
             payday === null ? null : buildProjection(ledger, todayDay, payday - 1).lowest,
         projection,
+    };
+}
+
+/**
+ * Projects today and the `dayCount` days after it, for the Dashboard's chart.
+ *
+ * @param {object} records
+ * @param {{accountIds: string[], today: string, dayCount: number}} query
+ * @returns {Projection & {paydays: string[]}} The paydays are those after today.
+ */
+export function projectChartRange(records, { accountIds, today, dayCount }) {
+    const plan = compilePlan(records, accountIds);
+    const fromDay = toDayNumber(today);
+    const toDay = fromDay + dayCount;
+    const paydays = listPostingDays(listNextPaydayLegs(plan, fromDay), fromDay + 1, toDay);
+    return {
+        ...buildProjection(projectLedger(plan, fromDay, toDay), fromDay, toDay),
+        paydays: Array.from(new Set(paydays), (day) => toDateString(day)),
     };
 }

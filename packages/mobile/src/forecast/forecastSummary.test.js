@@ -4,7 +4,7 @@ import {
     buildIncomeTables,
     buildRecords,
 } from '../../testing/recordFactories';
-import { buildForecastSummary } from '.';
+import { buildForecastSummary, projectChartRange } from '.';
 
 const QUERY = { accountIds: ['personal'], today: '2027-01-13', weekStart: 1 };
 const account = { accounts: [buildAccount({ startDate: '2027-01-11', startBalance: 50000 })] };
@@ -92,4 +92,36 @@ test('a weekly bill does not displace other bills from the next three', () => {
         'food:2027-01-21',
         'rent:2027-02-01',
     ]);
+});
+
+describe('a chart range', () => {
+    const projectRange = (dayCount, ...parts) =>
+        projectChartRange(buildRecords(account, ...parts), { ...QUERY, dayCount });
+
+    test('marks each day that starts a pay cycle once', () => {
+        const bonus = buildIncomeTables({ id: 'bonus', anchorDate: '2027-01-15', amount: 1000 });
+        const tips = buildIncomeTables({
+            id: 'tips',
+            anchorDate: '2027-01-20',
+            startsPayCycle: false,
+            amount: 1000,
+        });
+        expect(projectRange(30, pay, bonus, tips).paydays).toEqual([
+            '2027-01-15',
+            '2027-01-29',
+            '2027-02-12',
+        ]);
+    });
+
+    test.each([
+        [30, { balance: 50000, date: '2027-01-13' }],
+        [365, { balance: -14000, date: '2027-06-01' }],
+    ])('of %i days has its own lowest point', (dayCount, lowest) => {
+        const insurance = buildExpenseTables({
+            frequency: 'yearly',
+            anchorDate: '2027-06-01',
+            amount: 64000,
+        });
+        expect(projectRange(dayCount, insurance).lowest).toEqual(lowest);
+    });
 });

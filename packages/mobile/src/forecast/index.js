@@ -23,8 +23,11 @@ export { projectAccountBalances, projectDailyBalances } from './ledger';
 /** summarizeDebt(records, {accountId, today}): DebtSummary */
 export { MAX_PAYOFF_YEARS, summarizeDebt } from './debtSummary';
 
-/** buildForecastSummary(records, {accountIds, today, weekStart}): ForecastSummary */
-export { buildForecastSummary } from './forecastSummary';
+/**
+ * buildForecastSummary(records, {accountIds, today, weekStart}): ForecastSummary
+ * projectChartRange(records, {accountIds, today, dayCount}): Projection with `paydays`
+ */
+export { buildForecastSummary, projectChartRange } from './forecastSummary';
 
 /** buildPayCycles(records, {accountIds, today, cycleCount, firstCycleIndex?}): PayCycle[] */
 export { buildPayCycles } from './payCycles';

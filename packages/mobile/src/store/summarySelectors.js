@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { buildForecastSummary, projectAccountBalances } from '../forecast';
+import { buildForecastSummary, projectAccountBalances, projectChartRange } from '../forecast';
 import { selectRecords, selectScope, selectWeekStart } from './selectors';
 import { selectToday } from './sessionSlice';
 
@@ -9,6 +9,13 @@ export const selectForecastSummary = createSelector(
     [selectRecords, selectScope, selectToday, selectWeekStart],
     (records, { accountIds }, today, weekStart) =>
         buildForecastSummary(records, { accountIds, today, weekStart }),
+);
+
+/** The Dashboard's chart for the active scope, from today through `dayCount` days after it. */
+export const selectChartRange = createSelector(
+    [selectRecords, selectScope, selectToday, (_state, dayCount) => dayCount],
+    (records, { accountIds }, today, dayCount) =>
+        projectChartRange(records, { accountIds, today, dayCount }),
 );
 
 /** Today's closing balance of every account, by account id. */
