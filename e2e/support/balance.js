@@ -1,4 +1,4 @@
-const { fillField, getControl, pressButton } = require('./app');
+const { chooseOption, fillField, getControl, pressButton } = require('./app');
 
 /** Finds the checkbox of the first item called `name` in the open sheet. */
 function getItemCheckbox(page, name) {
@@ -9,6 +9,17 @@ function getItemCheckbox(page, name) {
 async function enterBalance(page, balance) {
     await pressButton(page, 'Update balance');
     await fillField(page, 'What your bank shows now', balance);
+}
+
+/** Marks the nearest item called `name` through the search. `timing` is 'Late' or 'Early'. */
+async function markOtherItem(page, timing, name) {
+    const title = 'Something else is late or early';
+    const sheet = getControl(page, 'dialog', title);
+    await pressButton(page, title);
+    await chooseOption(sheet, timing);
+    await fillField(sheet, 'Search', name);
+    await sheet.getByRole('button', { name }).first().click();
+    await sheet.waitFor({ state: 'detached' });
 }
 
 async function saveBalance(page) {
@@ -25,4 +36,4 @@ async function updateBalance(page, balance, toggledNames = []) {
     await saveBalance(page);
 }
 
-module.exports = { enterBalance, getItemCheckbox, saveBalance, updateBalance };
+module.exports = { enterBalance, getItemCheckbox, markOtherItem, saveBalance, updateBalance };

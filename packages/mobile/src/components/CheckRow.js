@@ -1,4 +1,4 @@
-import Icon from './Icon';
+import CheckIcon from './CheckIcon';
 import ListRow from './ListRow';
 
 /** A list row that is a checkbox as a whole. `leading` follows its round tick. */
@@ -9,11 +9,7 @@ function CheckRow({ isChecked, onChange, leading, ...rowProps }) {
             aria-checked={isChecked}
             leading={
                 <>
-                    <Icon
-                        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-                        size={26}
-                        color={isChecked ? 'accent' : 'textSecondary'}
-                    />
+                    <CheckIcon isChecked={isChecked} />
                     {leading}
                 </>
             }

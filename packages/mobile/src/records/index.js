@@ -37,6 +37,7 @@ export {
     saveReconciliation,
 } from './reconciliationEdits';
 export {
+    findReconciliation,
     listOtherReconciliationItems,
     listReconciliationItems,
     listStartingItems,

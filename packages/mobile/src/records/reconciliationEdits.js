@@ -9,6 +9,7 @@
  * @property {Object<string, boolean>} [isClearedByKey] Any other item takes its preset.
  * @property {Object<string, number>} [amountByKey] Corrected amounts.
  * @property {Object<string, string>} [dateByKey] New dates for late income.
+ * @property {string[]} [skippedKeys] Items that will never go through.
  */
 import { buildTimeline } from '../forecast';
 import { groupByField } from '../utils/collections';
@@ -29,14 +30,24 @@ import {
 } from './statedBalances';
 
 /** Applies `input` to `item`. `newDate` is set for late income that was ticked or given a date. */
-function answerItem(item, { isClearedByKey = {}, amountByKey = {}, dateByKey = {} }, date) {
+function answerItem(item, input, date) {
+    const { isClearedByKey = {}, amountByKey = {}, dateByKey = {}, skippedKeys = [] } = input;
     const { key } = item;
     const isDated = key in dateByKey;
-    const isCleared = isClearedByKey[key] ?? (item.isCleared && !isDated);
+    const isSkipped = skippedKeys.includes(key);
+    const isCleared = !isSkipped && (isClearedByKey[key] ?? (item.isCleared && !isDated));
     const hasArrived = isCleared && item.wasLate && item.type === 'income';
     const newDate = hasArrived ? date : dateByKey[key];
     const newAmount = amountByKey[key];
-    return { ...item, isCleared, isDated, newDate, newAmount, date: newDate ?? item.date };
+    return {
+        ...item,
+        isCleared,
+        isDated,
+        isSkipped,
+        newDate,
+        newAmount,
+        date: newDate ?? item.date,
+    };
 }
 
 /**
@@ -49,11 +60,16 @@ function isLate(item, date, lateKeys) {
 }
 
 function createOccurrenceChanges(records, items) {
-    const changedItems = items.filter(({ newDate, newAmount }) => newDate || newAmount);
+    const changedItems = items.filter((item) => item.newDate || item.newAmount || item.isSkipped);
     return Array.from(groupByField(changedItems, 'seriesId'), ([seriesId, seriesItems]) => {
         const storedState = readSeriesState(records, seriesId);
         const state = seriesItems
-            .map(({ key, newDate, newAmount }) => ({ key, date: newDate, amount: newAmount }))
+            .map(({ key, newDate, newAmount, isSkipped }) => ({
+                key,
+                date: newDate,
+                amount: newAmount,
+                isSkipped,
+            }))
             .reduce(changeOccurrence, storedState);
         return createSeriesChangeSet(storedState, state);
     });
@@ -66,7 +82,14 @@ function createOccurrenceChanges(records, items) {
  * @throws {EditError} accountNotFound, accountNotStarted, reconciliationNotFound
  */
 export function saveReconciliation(records, input, { today }) {
-    const { accountId, date = today, isClearedByKey, amountByKey, dateByKey } = input;
+    const {
+        accountId,
+        date = today,
+        isClearedByKey,
+        amountByKey,
+        dateByKey,
+        skippedKeys = [],
+    } = input;
     const { startDate } = requireRecord(records, 'accounts', accountId);
     if (startDate > date) {
         throw new EditError('accountNotStarted', { date: startDate });
@@ -76,8 +99,12 @@ export function saveReconciliation(records, input, { today }) {
     if (reportedBalance === undefined) {
         throw new EditError('reconciliationNotFound');
     }
-    const extraKeys = Object.keys({ ...isClearedByKey, ...amountByKey, ...dateByKey });
-    const items = listReconciliationItems(records, { accountId, date, extraKeys }).map((item) =>
+    const extraKeys = Object.keys({ ...isClearedByKey, ...amountByKey, ...dateByKey }).concat(
+        skippedKeys,
+    );
+    // An earlier item that went through as planned needs no key, and there can be thousands.
+    const query = { accountId, date, fromDate: date, extraKeys };
+    const items = listReconciliationItems(records, query).map((item) =>
         answerItem(item, input, date),
     );
 
@@ -122,28 +149,36 @@ export function saveReconciliation(records, input, { today }) {
 }
 
 /**
- * Returns `expectedBalance`, which the bank would show if the forecast were exact given the answers
- * in `input`, and `todayBalance` after the save. Without a reported balance they assume no
- * difference.
+ * Applies the answers of `input` without saving them. It ignores `input.reportedBalance`, so that a
+ * form can reuse the result while the balance is typed.
+ *
+ * @returns {{
+ *     expectedBalance: number, lateKeys: string[],
+ *     projectTodayBalance: (reportedBalance: number) => number,
+ * }} `expectedBalance` is what the bank would show if the forecast were exact.
  */
 export function previewReconciliation(records, input, context) {
     const { accountId, date = context.today } = input;
-    const applyUpdate = (reportedBalance) =>
-        applyChangeSet(
-            records,
-            saveReconciliation(records, { ...input, reportedBalance }, context),
-        );
-    const reportedBalance =
-        input.reportedBalance ?? findReconciliation(records, accountId, date)?.reportedBalance;
-    const nextRecords = applyUpdate(reportedBalance ?? projectBalance(records, accountId, date));
+    const provisionalInput = {
+        ...input,
+        reportedBalance: projectBalance(records, accountId, date),
+    };
+    const nextRecords = applyChangeSet(
+        records,
+        saveReconciliation(records, provisionalInput, context),
+    );
+    const record = findReconciliation(nextRecords, accountId, date);
     const query = { accountIds: [accountId], fromDate: date, toDate: date };
     const { expectedBalance } = buildTimeline(nextRecords, query).entries.find(
         ({ kind }) => kind === 'balanceUpdate',
     );
-    const finalRecords = reportedBalance === undefined ? applyUpdate(expectedBalance) : nextRecords;
     return {
         expectedBalance,
-        todayBalance: projectBalance(finalRecords, accountId, context.today),
+        lateKeys: record.lateOccurrenceKeys,
+        projectTodayBalance(reportedBalance) {
+            const changeSet = createUpserts('reconciliations', [{ ...record, reportedBalance }]);
+            return projectBalance(applyChangeSet(nextRecords, changeSet), accountId, context.today);
+        },
     };
 }
 

@@ -91,11 +91,12 @@ function listItems(records, { accountId, date }, range, isListed) {
  * Lists the items of the update on `date`, by date: everything since the previous stated balance
  * and in the next few days, whatever is still late or early, and the occurrences with `extraKeys`.
  * When that update is stored, the presets are its answers. It is empty before the account starts.
+ * With `fromDate`, earlier items that are neither late, early nor named may be left out.
  *
  * @returns {BalanceItem[]}
  * @throws {EditError} accountNotFound
  */
-export function listReconciliationItems(records, { accountId, date, extraKeys = [] }) {
+export function listReconciliationItems(records, { accountId, date, fromDate, extraKeys = [] }) {
     if (requireRecord(records, 'accounts', accountId).startDate > date) {
         return [];
     }
@@ -103,7 +104,7 @@ export function listReconciliationItems(records, { accountId, date, extraKeys = 
     const keys = new Set([...extraKeys, ...KEY_FIELDS.flatMap((field) => stored?.[field] ?? [])]);
     const lastDate = addDays(date, LOOKAHEAD_DAY_COUNT);
     const dates = [
-        findLatestStatedBalance(records, accountId, addDays(date, -1))?.date ?? date,
+        fromDate ?? findLatestStatedBalance(records, accountId, addDays(date, -1))?.date ?? date,
         lastDate,
         ...Array.from(keys, (key) => findDueDate(records, key)).filter(Boolean),
     ];

@@ -1,48 +1,49 @@
-import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import HeroAmountField from '../../components/fields/HeroAmountField';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
-import { previewReconciliation } from '../../records';
-import { selectLocale } from '../../store/sessionSlice';
-import { parseAmount } from '../../utils/money';
+import { selectToday } from '../../store/sessionSlice';
+import { useReportedBalance } from './useReportedBalance';
 
-/** The bank's figure, above the forecast for the ticked items and the difference between them. */
-function ReportedBalanceField({ control, records, update, label }) {
+/** The bank's figure, above its difference from the forecast for the ticked items. */
+function ReportedBalanceField({ update, autoFocus }) {
     const { t } = useTranslation();
-    const { formatMoney } = useFormatters();
-    const locale = useSelector(selectLocale);
-    const text = useWatch({ control, name: 'reportedBalance' });
-    const isClearedByKey = useWatch({ control, name: 'isClearedByKey' });
-    const { account, date, target } = update;
-    const { currency } = account;
-    const { expectedBalance } = useMemo(
-        () => previewReconciliation(records, { ...target, isClearedByKey }, { today: date }),
-        [records, target, isClearedByKey, date],
-    );
-    const reportedBalance = parseAmount(text, { locale, currency });
-    const forecast = formatMoney(expectedBalance, { currency });
-    const hint =
-        reportedBalance === null
-            ? t('balance.forecast', { forecast })
-            : t('balance.forecastAndDifference', {
-                  forecast,
-                  difference: formatMoney(reportedBalance - expectedBalance, {
-                      currency,
-                      showPlus: true,
-                  }),
-              });
+    const { formatDate, formatMoney } = useFormatters();
+    const today = useSelector(selectToday);
+    const reportedBalance = useReportedBalance(update);
+    const { editor, date, currency, preview } = update;
+
+    function describeDifference() {
+        if (reportedBalance === null) {
+            const amount = formatMoney(preview.expectedBalance, { currency });
+            return t('balance.expected', { amount });
+        }
+        const difference = reportedBalance - preview.expectedBalance;
+        if (difference === 0) {
+            return t('balance.asExpected');
+        }
+        return t(difference < 0 ? 'balance.lessThanExpected' : 'balance.moreThanExpected', {
+            amount: formatMoney(Math.abs(difference), { currency }),
+        });
+    }
+
+    const hint = describeDifference();
+    useChangeAnnouncement(hint);
     return (
         <HeroAmountField
-            control={control}
+            control={editor.control}
             name="reportedBalance"
-            label={label}
+            label={
+                date === today
+                    ? t('balance.bankShowsNow')
+                    : t('balance.bankShowedOn', { date: formatDate(date) })
+            }
             hint={hint}
             currency={currency}
             hasSignControl
-            autoFocus={!update.stored}
+            autoFocus={autoFocus}
         />
     );
 }

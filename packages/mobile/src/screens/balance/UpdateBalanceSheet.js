@@ -1,33 +1,39 @@
 import ClosingNotice from '../../components/ClosingNotice';
 import { useInitialSelection } from '../../hooks/useInitialSelection';
 import { describeSaveError } from '../../locales/describeSaveError';
-import { EditError } from '../../records';
+import { EditError, findReconciliation } from '../../records';
+import { findRecord } from '../../records/recordQueries';
 import { selectRecords } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
 import BalanceEditor from './BalanceEditor';
-import { readBalanceUpdate } from './balanceUpdate';
 
-function selectDraft(state, params) {
+/** Returns the props of BalanceEditor, or the `error` that prevents an update. */
+function selectTarget(state, params) {
     const records = selectRecords(state);
-    try {
-        return { records, update: readBalanceUpdate(records, params, selectToday(state)) };
-    } catch (error) {
-        if (!(error instanceof EditError)) {
-            throw error;
-        }
-        return { error };
+    const today = selectToday(state);
+    const stored = params.reconciliationId
+        ? findRecord(records, 'reconciliations', params.reconciliationId)
+        : findReconciliation(records, params.accountId, today);
+    if (params.reconciliationId && !stored) {
+        return { error: new EditError('reconciliationNotFound') };
     }
+    const account = findRecord(records, 'accounts', stored?.accountId ?? params.accountId);
+    if (!account) {
+        return { error: new EditError('accountNotFound') };
+    }
+    if (account.startDate > today) {
+        return { error: new EditError('accountNotStarted', { date: account.startDate }) };
+    }
+    return { account, stored, hasFixedDate: Boolean(params.reconciliationId) };
 }
 
 /** Takes `{accountId}` for today's update of an account, or `{reconciliationId}` for a stored one. */
 function UpdateBalanceSheet({ route: { params } }) {
-    // The answers refer to the items as they were listed, so later changes do not reach the sheet.
-    const { records, update, error } = useInitialSelection((state) => selectDraft(state, params));
-
+    const { error, ...target } = useInitialSelection((state) => selectTarget(state, params));
     return error ? (
         <ClosingNotice message={describeSaveError(error)} />
     ) : (
-        <BalanceEditor records={records} update={update} />
+        <BalanceEditor {...target} />
     );
 }
 

@@ -1,36 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ColumnRow from '../../components/ColumnRow';
 import { createAccountOption } from '../../components/createAccountOption';
 import OptionDialog from '../../components/overlays/OptionDialog';
-import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { findLatestStatedBalance } from '../../records';
 import { selectRecords, selectScope, selectScopeAccounts } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
+import { describeLastUpdate } from './describeLastUpdate';
 
-/** "Add" and "Update balance", and when the balance was last updated. */
+/** "Add" and "Update balance". In the combined scope, the update asks for its account. */
 function BalanceActions() {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { formatDate, formatRelativeDate } = useFormatters();
+    const formatters = useFormatters();
     const records = useSelector(selectRecords);
     const today = useSelector(selectToday);
     const scope = useSelector(selectScope);
     const accounts = useSelector(selectScopeAccounts);
     const [isChoosingAccount, setIsChoosingAccount] = useState(false);
-
-    function describeLastUpdate({ id, startDate }) {
-        const statedBalance = findLatestStatedBalance(records, id, today);
-        return statedBalance
-            ? t('dashboard.lastUpdated', { when: formatRelativeDate(statedBalance.date) })
-            : t('dashboard.startsOn', { date: formatDate(startDate) });
-    }
 
     function updateBalance(accountId) {
         setIsChoosingAccount(false);
@@ -39,33 +30,26 @@ function BalanceActions() {
 
     return (
         <>
-            <View style={styles.buttons}>
+            <ColumnRow minColumnWidth={135}>
                 <Button
                     icon="add"
-                    style={styles.addButton}
                     label={t('common.add')}
                     onPress={() => navigation.navigate('AddSeries')}
                 />
                 <Button
                     variant="secondary"
-                    style={styles.updateButton}
                     label={t('balance.title')}
                     onPress={() =>
                         scope.account ? updateBalance(scope.id) : setIsChoosingAccount(true)
                     }
                 />
-            </View>
-            {scope.account && (
-                <AppText variant="caption" style={styles.lastUpdate}>
-                    {describeLastUpdate(scope.account)}
-                </AppText>
-            )}
+            </ColumnRow>
             {isChoosingAccount && (
                 <OptionDialog
                     title={t('dashboard.whichAccount')}
                     options={accounts.map((account) => ({
                         ...createAccountOption(account),
-                        description: describeLastUpdate(account),
+                        description: describeLastUpdate([account], { records, today }, formatters),
                     }))}
                     onSelect={updateBalance}
                     onDismiss={() => setIsChoosingAccount(false)}
@@ -74,12 +58,5 @@ function BalanceActions() {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm + 2 },
-    addButton: { flexGrow: 3 },
-    updateButton: { flexGrow: 1 },
-    lastUpdate: { marginTop: -2, marginBottom: -6, textAlign: 'center' },
-});
 
 export default BalanceActions;

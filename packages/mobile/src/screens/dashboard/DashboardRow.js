@@ -1,44 +1,40 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import Amount from '../../components/Amount';
+import AppText from '../../components/AppText';
+import ItemTile from '../../components/ItemTile';
 import ListRow from '../../components/ListRow';
-import { ENTRY_KINDS } from '../../constants/entryKinds';
-import { getAccountColorName } from '../../constants/theme';
-import { selectAccountById, selectScope } from '../../store/selectors';
+import { describeEntry } from '../../components/timeline/describeEntry';
+import { useFormatters } from '../../hooks/useFormatters';
+import { selectEntryContext } from '../../store/timelineSelectors';
 
-const SIGNS_BY_KIND = { income: 1, transferIn: 1, bill: -1, allocation: -1, transferOut: -1 };
-
-/** A forecast `entry` at its face value. `detail` starts the subtitle. */
-function DashboardRow({ entry, detail, onPress }) {
+/** A forecast `entry`, with the amount and notes that the timeline gives it after `detail`. */
+function DashboardRow({ entry, detail, ...rowProps }) {
     const { t } = useTranslation();
-    const isCombined = useSelector(selectScope).account === null;
-    const account = useSelector((state) => selectAccountById(state, entry.accountId));
-    const { icon, color, amountColor } = ENTRY_KINDS[entry.kind];
-    // A transfer within the scope has no sign.
-    const sign = SIGNS_BY_KIND[entry.kind];
-    const details = [
-        detail,
-        entry.isOverridden && !entry.isUnconfirmed && t('timeline.changed'),
-        entry.paidFromGoal > 0 && t('dashboard.paidFromGoal'),
-        isCombined && account?.name,
-    ];
+    const { title, note, amountText, amountColor } = describeEntry(
+        entry,
+        useSelector(selectEntryContext),
+        useFormatters(),
+    );
+    const details = [detail, note, entry.isOverridden && t('timeline.changed')];
     return (
         <ListRow
-            icon={icon}
-            iconColor={isCombined && account ? getAccountColorName(account.colour) : color}
-            title={entry.name}
+            leading={<ItemTile icon={entry.icon} name={entry.name} type={entry.kind} />}
+            title={title}
             subtitle={details.filter(Boolean).join(' · ')}
             trailing={
-                <Amount
-                    value={entry.amount * (sign ?? 1)}
-                    showPlus={sign !== undefined}
-                    color={amountColor}
-                />
+                <AppText variant="row" color={amountColor} style={styles.amount}>
+                    {amountText}
+                </AppText>
             }
-            onPress={onPress}
+            {...rowProps}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    amount: { fontVariant: ['tabular-nums'] },
+});
 
 export default DashboardRow;

@@ -5,22 +5,27 @@ import EmptyState from '../../components/EmptyState';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import TabScreen from '../../components/layout/TabScreen';
 import { selectForecastSummary } from '../../store/summarySelectors';
-import NextBillsSection from './NextBillsSection';
-import NextPaydaySection from './NextPaydaySection';
+import DashboardBanners from './DashboardBanners';
 import ProjectionCard from './ProjectionCard';
 import TodaySection from './TodaySection';
+import UpcomingSection from './UpcomingSection';
 import WeekSummaryCard from './WeekSummaryCard';
 
-/** This week's figures, today's items, the next 90 days, the next payday and the next bills. */
+/** This week's figures, the notices, the chart, today's items, and the next payday and bills. */
 function DashboardScreen({ navigation }) {
     const { t } = useTranslation();
     const summary = useSelector(selectForecastSummary);
-    const { week, hasIncome, nextPayday, nextBills, projection } = summary;
+    const { week, todayBalance, hasIncome, nextBills, projection } = summary;
+    const hasChart =
+        hasIncome ||
+        nextBills.length > 0 ||
+        projection.balances.some((balance) => balance !== todayBalance);
 
     return (
         <TabScreen title={t('tabs.dashboard')}>
             <ScreenScrollView>
                 <WeekSummaryCard summary={summary} />
+                <DashboardBanners summary={summary} />
                 {!hasIncome && (
                     <EmptyState
                         icon="wallet-outline"
@@ -31,10 +36,9 @@ function DashboardScreen({ navigation }) {
                         }}
                     />
                 )}
+                {hasChart && <ProjectionCard />}
                 <TodaySection week={week} />
-                {(hasIncome || nextBills.length > 0) && <ProjectionCard projection={projection} />}
-                {hasIncome && <NextPaydaySection payday={nextPayday} />}
-                <NextBillsSection bills={nextBills} />
+                <UpcomingSection summary={summary} />
             </ScreenScrollView>
         </TabScreen>
     );

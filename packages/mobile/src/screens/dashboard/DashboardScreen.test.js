@@ -1,13 +1,20 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
     buildAccount,
     buildExpenseTables,
     buildIncomeTables,
     buildIncomeSource,
+    buildReconciliation,
     buildRecords,
 } from '../../../testing/recordFactories';
-import { fillField, pickDate, pressButton, renderApp } from '../../../testing/renderApp';
+import {
+    fillField,
+    pickDate,
+    pressButton,
+    pressControl,
+    renderApp,
+} from '../../../testing/renderApp';
 import { THEMES } from '../../constants/theme';
 
 const ACCOUNT = { accounts: [buildAccount({ startBalance: 50000 })] };
@@ -53,7 +60,7 @@ test('a weekly bill fills the three next bills', async () => {
         records: buildRecords(ACCOUNT, buildExpenseTables({ amount: 100, frequency: 'weekly' })),
     });
 
-    expect(within(screen.getByTestId('next-bills')).getAllByRole('button')).toHaveLength(3);
+    expect(screen.getAllByTestId('next-bill')).toHaveLength(3);
 });
 
 test('hiding amounts removes every figure', async () => {
@@ -87,4 +94,135 @@ test('irregular income with no pay ahead takes a payment from the Dashboard', as
 
     expect(await screen.findByText('Invoices saved')).toBeOnTheScreen();
     expect(await screen.findByTestId('next-payday')).toHaveTextContent(/Jan 28.*\$4,200\.00/);
+});
+
+test("the week's totals follow its closing balance", async () => {
+    await renderApp({ records: buildRecords(ACCOUNT, REPAIR, PAY) });
+
+    expect(screen.getByText('This week +$900.00 in, $650.00 out')).toBeOnTheScreen();
+});
+
+test('the next payday is listed among the bills by date', async () => {
+    const rent = buildExpenseTables({
+        id: 'flat',
+        amount: 100,
+        frequency: 'once',
+        anchorDate: '2027-02-01',
+    });
+    await renderApp({ records: buildRecords(ACCOUNT, rent, PAY, REPAIR) });
+
+    expect(screen.getByTestId('next-bills')).toHaveTextContent(/Jan 14.*Jan 15.*Feb 1/);
+});
+
+test("the chart's lowest point follows its range", async () => {
+    const insurance = buildExpenseTables({
+        amount: 64000,
+        frequency: 'yearly',
+        anchorDate: '2027-06-01',
+    });
+    await renderApp({ records: buildRecords(ACCOUNT, insurance) });
+    expect(screen.getByText('Lowest $500.00 today')).toBeOnTheScreen();
+
+    await pressControl('radio', '1 year');
+
+    expect(screen.getByText('Lowest −$140.00 on Jun 1')).toBeOnTheScreen();
+});
+
+test('a plan with only Everyday spending has a chart', async () => {
+    const spending = buildExpenseTables({
+        amount: 100,
+        frequency: 'weekly',
+        isEverydaySpending: true,
+    });
+    await renderApp({ records: buildRecords(ACCOUNT, spending) });
+
+    expect(screen.getByLabelText(/^Balance over 90 days/)).toBeOnTheScreen();
+});
+
+describe('after a balance update', () => {
+    const STUDIO = { accounts: [buildAccount({ id: 'studio', name: 'Studio', sortOrder: 1 })] };
+    const COMBINED = { activeScopeId: 'combined' };
+    const buildUpdate = (fields) => ({
+        reconciliations: [
+            buildReconciliation({ date: '2027-01-13', reportedBalance: 90000, ...fields }),
+        ],
+    });
+    const buildInvoice = (id, fields) =>
+        buildIncomeTables({
+            id,
+            name: `Invoice ${id}`,
+            amount: 42000,
+            frequency: 'once',
+            anchorDate: '2027-01-08',
+            ...fields,
+        });
+
+    test('the Today tile says when it was', async () => {
+        await renderApp({ records: buildRecords(ACCOUNT, buildUpdate({ date: '2027-01-12' })) });
+
+        expect(screen.getByText('Updated yesterday')).toBeOnTheScreen();
+    });
+
+    test('All accounts gives the age of the oldest one', async () => {
+        await renderApp({
+            records: buildRecords(ACCOUNT, STUDIO, buildUpdate()),
+            settings: COMBINED,
+        });
+
+        expect(screen.getByText('Oldest update 12 days ago')).toBeOnTheScreen();
+    });
+
+    test("today's items say which bill is late and which was early", async () => {
+        const phone = buildExpenseTables({
+            id: 'phone',
+            name: 'Phone',
+            amount: 5500,
+            anchorDate: '2027-01-12',
+        });
+        const update = buildUpdate({
+            lateOccurrenceKeys: ['phone:2027-01-12'],
+            earlyOccurrenceKeys: ['rent:2027-01-14'],
+        });
+
+        await renderApp({ records: buildRecords(ACCOUNT, phone, REPAIR, update) });
+
+        expect(screen.getByTestId('today-items')).toHaveTextContent(
+            /PhoneLate since Jan 12 · still counted−\$55\.00.*Car repairPaid early · due Jan 14−\$650\.00/,
+        );
+        expect(screen.getByTestId('next-bills')).not.toHaveTextContent(/Car repair/);
+    });
+
+    test("late income dated today is not among the items that today's balance counts", async () => {
+        const invoice = buildInvoice('114', { anchorDate: '2027-01-13' });
+        const update = buildUpdate({ lateOccurrenceKeys: ['114:2027-01-13'] });
+
+        await renderApp({ records: buildRecords(ACCOUNT, invoice, update) });
+
+        expect(screen.getByText('Waiting for Invoice 114, $420.00')).toBeOnTheScreen();
+        expect(screen.queryByTestId('today-items')).toBeNull();
+    });
+
+    test('several late payments share one banner', async () => {
+        const update = buildUpdate({ lateOccurrenceKeys: ['114:2027-01-08', '115:2027-01-08'] });
+
+        await renderApp({
+            records: buildRecords(ACCOUNT, buildInvoice('114'), buildInvoice('115'), update),
+        });
+
+        expect(screen.getByText('Waiting for 2 payments, $840.00')).toBeOnTheScreen();
+    });
+
+    test('in All accounts, the banner names the account and opens its update', async () => {
+        const invoice = buildInvoice('114', { accountId: 'studio' });
+        const update = buildUpdate({ accountId: 'studio', lateOccurrenceKeys: ['114:2027-01-08'] });
+        await renderApp({
+            records: buildRecords(ACCOUNT, STUDIO, invoice, update),
+            settings: COMBINED,
+        });
+        expect(screen.getByText('Waiting for Invoice 114, $420.00 · Studio')).toBeOnTheScreen();
+
+        await pressButton('Update');
+
+        expect(screen.getByRole('checkbox', { name: /^Invoice 114/ })).not.toBeChecked();
+    });
 });

@@ -11,15 +11,18 @@ import DashboardRow from './DashboardRow';
 const MAX_ROW_COUNT = 3;
 
 /**
- * Today's entries of `week`, which today's balance counts and the "Next" sections omit. Pending
- * ones come first, because they explain why that balance differs from the bank's.
+ * Today's entries of `week`, which today's balance counts and "Next payday and bills" omits. Late
+ * and pending ones come first, because they explain why that balance differs from the bank's.
  */
 function TodaySection({ week }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const today = useSelector(selectToday);
     const entries = week.entries
-        .filter(({ date, kind }) => date === today && kind !== 'balanceUpdate')
+        .filter(
+            ({ date, kind, timing }) =>
+                date === today && kind !== 'balanceUpdate' && timing !== 'awaited',
+        )
         .sort((left, right) => right.isUnconfirmed - left.isUnconfirmed);
 
     if (entries.length === 0) {
@@ -41,9 +44,9 @@ function TodaySection({ week }) {
                         key={entry.id}
                         entry={entry}
                         detail={
-                            entry.isUnconfirmed
-                                ? t('timeline.pending')
-                                : t('dashboard.todayItem', { context: entry.kind })
+                            !entry.isUnconfirmed &&
+                            !entry.timing &&
+                            t('dashboard.todayItem', { context: entry.kind })
                         }
                         onPress={() => navigation.navigate('EntryActions', { entry })}
                     />

@@ -119,7 +119,7 @@ describe('weeks', () => {
         await pressButton('Update balance');
         await fillField('What your bank shows now', '785');
         await pressButton('Save balance');
-        await screen.findByText('Balance last updated today');
+        await screen.findByText('Balance updated');
         expect(selectWeekPage.recomputations()).toBe(0);
 
         await pressControl('tab', 'Weekly');

@@ -1,0 +1,12 @@
+import { useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+
+import { selectLocale } from '../../store/sessionSlice';
+import { parseAmount } from '../../utils/money';
+
+/** Returns the typed balance of a useBalanceUpdate result in minor units, or null if it is invalid. */
+export function useReportedBalance({ editor, currency }) {
+    const locale = useSelector(selectLocale);
+    const text = useWatch({ control: editor.control, name: 'reportedBalance' });
+    return parseAmount(text, { locale, currency });
+}
