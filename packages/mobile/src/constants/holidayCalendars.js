@@ -15,7 +15,7 @@ export const HOLIDAY_CALENDAR_CODES = [
     'IT',
 ];
 
-/** Returns the first calendar of the country `regionCode`, or null when it has none. */
-export function findHolidayCalendar(regionCode) {
-    return HOLIDAY_CALENDAR_CODES.find((code) => code.split('-')[0] === regionCode) ?? null;
+/** Lists the calendars of the country `regionCode`, with its default first. */
+export function listRegionCalendars(regionCode) {
+    return HOLIDAY_CALENDAR_CODES.filter((code) => code.split('-')[0] === regionCode);
 }

@@ -124,7 +124,7 @@ function describeIntervalAndDay(schedule) {
 }
 
 /**
- * Returns a schedule in words, such as "Every 2 weeks on Friday" or "Last working day of every
+ * Returns a schedule in words, such as "Every 2 weeks on Friday" or "Last working day of the
  * month".
  *
  * @param {object} schedule An income source, an expense, or any object with their schedule fields.

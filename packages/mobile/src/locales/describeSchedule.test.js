@@ -11,9 +11,9 @@ test.each([
     ['Monthly on the 1st', { dayA: 1 }],
     ['Monthly on the 12th', { dayA: 12 }],
     ['Monthly on the 22nd', { dayA: 22 }],
-    ['Last day of every month', { dayA: 31 }],
-    ['Last weekday of every month', { dayA: 31, weekendShift: 'before' }],
-    ['First weekday of every month', { dayA: 1, weekendShift: 'after' }],
+    ['Last day of the month', { dayA: 31 }],
+    ['Last weekday of the month', { dayA: 31, weekendShift: 'before' }],
+    ['First weekday of the month', { dayA: 1, weekendShift: 'after' }],
     ['Monthly on the 3rd, or the Friday before a weekend', { dayA: 3, weekendShift: 'before' }],
     ['Every 2 months on the 14th', { dayA: 14, intervalCount: 2 }],
     ['Quarterly on the last day', { dayA: 31, intervalCount: 3 }],
@@ -24,10 +24,7 @@ test.each([
     ['Every 30 days', { frequency: 'daily', intervalCount: 30 }],
     ['Monthly on the 2nd Wednesday', { weekdayOrdinal: 2, weekday: 3 }],
     ['Quarterly on the last Sunday', { weekdayOrdinal: -1, weekday: 0, intervalCount: 3 }],
-    [
-        'Last working day of every month',
-        { dayA: 31, weekendShift: 'before', holidayCalendar: 'US' },
-    ],
+    ['Last working day of the month', { dayA: 31, weekendShift: 'before', holidayCalendar: 'US' }],
     [
         'Monthly on the 3rd, or the working day after',
         { dayA: 3, weekendShift: 'after', holidayCalendar: 'US' },
@@ -48,7 +45,7 @@ test.each([
     ['Quarterly', { intervalCount: 3 }],
     ['Monthly, except Feb and Mar', { months: TEN_MONTHS, weekendShift: 'after' }],
     ['Monthly on the 2nd Wednesday', { weekdayOrdinal: 2, weekday: 3 }],
-    ['Last day of every month', { dayA: 31 }],
+    ['Last day of the month', { dayA: 31 }],
     ['Twice a month on the 1st and 15th', { frequency: 'semimonthly', dayA: 1, dayB: 15 }],
 ])('the Repeats row reads "%s"', (expectedText, fields) => {
     expect(describeRepeat(buildSchedule(fields))).toBe(expectedText);

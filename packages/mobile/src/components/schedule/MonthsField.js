@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { describeMonth } from '../../locales/describeSchedule';
 import Chip from '../Chip';
 import FieldMessage from '../fields/FieldMessage';
@@ -13,6 +14,7 @@ const MONTH_ROWS = [ALL_MONTHS.slice(0, 6), ALL_MONTHS.slice(6)];
 /** Twelve switches for the months in which a schedule runs. */
 function MonthsField({ value, error, onChange }) {
     const { t } = useTranslation();
+    const styles = useStyles();
     const months = value.months ?? ALL_MONTHS;
 
     function renderMonth(month) {
@@ -46,12 +48,12 @@ function MonthsField({ value, error, onChange }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     grid: { gap: SPACING.xs },
     row: { flexDirection: 'row', gap: SPACING.xs },
-    chip: { flex: 1, paddingHorizontal: 0 },
-    excludedLabel: { textDecorationLine: 'line-through' },
+    chip: { flex: 1, paddingHorizontal: 0, borderWidth: 0 },
+    excludedLabel: { color: colors.textSecondary, textDecorationLine: 'line-through' },
     message: { paddingHorizontal: SPACING.xs },
-});
+}));
 
 export default MonthsField;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { findHolidayCalendar, HOLIDAY_CALENDAR_CODES } from '../../constants/holidayCalendars';
+import { HOLIDAY_CALENDAR_CODES, listRegionCalendars } from '../../constants/holidayCalendars';
 import { scheduleShape } from '../../records/scheduleSchema';
 import { selectRegionCode } from '../../store/sessionSlice';
 import { sortByField } from '../../utils/collections';
@@ -14,7 +14,9 @@ import { setShift } from './scheduleEdits';
 /** What happens to a date on a weekend or holiday, and whose holidays count. */
 function ShiftField({ value, onChange }) {
     const { t } = useTranslation();
-    const defaultCalendar = findHolidayCalendar(useSelector(selectRegionCode));
+    const regionCodes = listRegionCalendars(useSelector(selectRegionCode));
+    const [defaultCalendar = null] = regionCodes;
+    const otherCodes = HOLIDAY_CALENDAR_CODES.filter((code) => !regionCodes.includes(code));
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const createOption = (code) => ({
         value: code,
@@ -51,8 +53,8 @@ function ShiftField({ value, onChange }) {
                 <OptionDialog
                     title={t('schedule.holidays')}
                     options={[
-                        createOption(null),
-                        ...sortByField(HOLIDAY_CALENDAR_CODES.map(createOption), 'label'),
+                        ...[null, ...regionCodes].map(createOption),
+                        ...sortByField(otherCodes.map(createOption), 'label'),
                     ]}
                     value={value.holidayCalendar}
                     onSelect={selectCalendar}
