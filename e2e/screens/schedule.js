@@ -5,6 +5,7 @@ const {
     fillField,
     getControl,
     getDialog,
+    getText,
     openPicker,
     pressButton,
 } = require('../support/app');
@@ -50,8 +51,13 @@ module.exports = [
         custom: { shift: 'Before', exceptMonths: ['July', 'August'] },
         paymentCount: 17,
     }),
-    createState('schedule-end-error', { date: '2027-04-01', endDate: '2027-03-01' }, (page) =>
-        pressButton(page, 'Save bill'),
+    createState(
+        'schedule-end-error',
+        { date: '2027-04-01', endDate: '2027-03-01' },
+        async (page) => {
+            await pressButton(page, 'Save bill');
+            await expect(getText(page, 'This is before the next date.')).toBeVisible();
+        },
     ),
     createState('date-picker-days', { date: '2027-01-20' }, (page) =>
         openPicker(page, 'Next date'),

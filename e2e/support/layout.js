@@ -7,12 +7,21 @@ function waitForStableLayout(page) {
                 document.querySelectorAll('[style]'),
                 (element) => element.style.cssText,
             ).join();
+        // A sheet slides in by a CSS animation, which changes no inline style. A spinner never ends.
+        const isAnimating = () =>
+            document
+                .getAnimations()
+                .some(
+                    ({ effect, playState }) =>
+                        playState === 'running' && effect.getTiming().iterations !== Infinity,
+                );
         let previousStyles = null;
         let stableFrameCount = 0;
         while (stableFrameCount < REQUIRED_FRAME_COUNT) {
             await new Promise(requestAnimationFrame);
             const styles = readStyles();
-            stableFrameCount = styles === previousStyles ? stableFrameCount + 1 : 0;
+            stableFrameCount =
+                styles === previousStyles && !isAnimating() ? stableFrameCount + 1 : 0;
             previousStyles = styles;
         }
     });

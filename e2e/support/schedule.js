@@ -9,20 +9,27 @@ const {
     pressButton,
 } = require('./app');
 
+const REPEAT_SHEET_TITLE = /^(Custom repeat|Twice a month)$/;
+
 /** Finds the sheet with this `title`. */
 function getSheet(page, title) {
     return getControl(page, 'dialog', title);
+}
+
+function waitForSheetClose(page, title) {
+    return getSheet(page, title).waitFor({ state: 'detached' });
 }
 
 /** Chooses `preset` in the Repeats list. 'Custom' and 'Twice a month' leave their sheet open. */
 async function chooseRepeat(page, preset) {
     await openPicker(page, 'Repeats');
     await chooseOption(getSheet(page, 'Repeats'), new RegExp(`^${preset}`));
+    await waitForSheetClose(page, 'Repeats');
 }
 
 /** Sets the open sheet of a custom or semi-monthly repeat, and leaves it open. */
 async function fillRepeatSheet(page, { every, unit, on, exceptMonths = [], shift, calendar }) {
-    const sheet = getSheet(page, /^(Custom repeat|Twice a month)$/);
+    const sheet = getSheet(page, REPEAT_SHEET_TITLE);
     if (unit) {
         await chooseOption(sheet, new RegExp(`^${unit}s?$`));
     }
@@ -78,15 +85,18 @@ async function fillSchedule(page, { date, schedule, days, custom, endDate, payme
         }
         await fillRepeatSheet(page, custom ?? {});
         await pressButton(page, 'Done');
+        await waitForSheetClose(page, REPEAT_SHEET_TITLE);
     }
     if (endDate) {
         await chooseEnd(page, 'On a date');
         await pickOpenDate(getSheet(page, 'Ends'), endDate);
+        await waitForSheetClose(page, 'Ends');
     }
     if (paymentCount) {
         await chooseEnd(page, 'After a number of payments');
         await fillField(page, 'Payments left', String(paymentCount));
         await pressButton(page, 'Done');
+        await waitForSheetClose(page, 'Ends');
     }
 }
 
