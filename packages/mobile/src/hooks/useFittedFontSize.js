@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from '../constants/theme';
 
 /** Advance width of a bold tabular digit, as a fraction of the font size. */
-const DIGIT_WIDTH_RATIO = 0.6;
+export const DIGIT_WIDTH_RATIO = 0.6;
 
 /** Returns the largest font size at which `characterCount` digits fit the window less `inset`. */
 export function useFittedFontSize({ characterCount, maxFontSize, inset }) {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
-import ColumnRow from '../../components/ColumnRow';
 import { createAccountOption } from '../../components/createAccountOption';
 import OptionDialog from '../../components/overlays/OptionDialog';
+import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectRecords, selectScope, selectScopeAccounts } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
@@ -30,20 +31,20 @@ function BalanceActions() {
 
     return (
         <>
-            <ColumnRow minColumnWidth={135}>
+            <View style={styles.buttons}>
                 <Button
-                    icon="add"
+                    icon="add" style={styles.addButton}
                     label={t('common.add')}
                     onPress={() => navigation.navigate('AddSeries')}
                 />
                 <Button
-                    variant="secondary"
+                    variant="secondary" style={styles.updateButton}
                     label={t('balance.title')}
                     onPress={() =>
                         scope.account ? updateBalance(scope.id) : setIsChoosingAccount(true)
                     }
                 />
-            </ColumnRow>
+            </View>
             {isChoosingAccount && (
                 <OptionDialog
                     title={t('dashboard.whichAccount')}
@@ -58,5 +59,12 @@ function BalanceActions() {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    buttons: { flexDirection: 'row', gap: SPACING.sm },
+    // The buttons are equal until the longer label needs more than its half.
+    addButton: { flexGrow: 1 },
+    updateButton: { flexShrink: 1, minWidth: '48.75%' },
+});
 
 export default BalanceActions;

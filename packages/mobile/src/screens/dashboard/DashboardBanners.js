@@ -23,6 +23,8 @@ function DashboardBanners({ summary: { awaitedIncome, projection } }) {
             return null;
         }
         const message = t('dashboard.waiting', {
+            context: accounts.length > 1 ? 'account' : undefined,
+            accountName,
             count: entries.length,
             name: entries[0].name,
             amount: formatMoney(sumAmounts(entries.map(({ amount }) => amount))),
@@ -31,7 +33,7 @@ function DashboardBanners({ summary: { awaitedIncome, projection } }) {
             <Banner
                 key={accountId}
                 icon="hourglass-outline"
-                message={accounts.length > 1 ? `${message} · ${accountName}` : message}
+                message={message}
                 action={{
                     label: t('dashboard.update'),
                     onPress: () => navigation.navigate('UpdateBalance', { accountId }),

@@ -219,7 +219,7 @@ describe('after a balance update', () => {
             records: buildRecords(ACCOUNT, STUDIO, invoice, update),
             settings: COMBINED,
         });
-        expect(screen.getByText('Waiting for Invoice 114, $420.00 · Studio')).toBeOnTheScreen();
+        expect(screen.getByText('Studio is waiting for Invoice 114, $420.00')).toBeOnTheScreen();
 
         await pressButton('Update');
 

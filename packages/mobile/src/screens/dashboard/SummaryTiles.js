@@ -1,12 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import ColumnRow from '../../components/ColumnRow';
 import StatTile from '../../components/StatTile';
-import WrapRow from '../../components/WrapRow';
+import { TYPOGRAPHY } from '../../constants/theme';
+import { DIGIT_WIDTH_RATIO } from '../../hooks/useFittedFontSize';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectRecords, selectScopeAccounts } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
 import { describeLastUpdate } from './describeLastUpdate';
+
+const MIN_TILE_WIDTH = 120;
+const TILE_PADDING = 24;
+
+/** Returns the width at which a tile shows the longest of the `figures` whole. */
+function getTileWidth(figures) {
+    const digitWidth = TYPOGRAPHY.title.fontSize * DIGIT_WIDTH_RATIO;
+    return Math.max(MIN_TILE_WIDTH, ...figures.map(({ length }) => length * digitWidth + TILE_PADDING));
+}
 
 /** Today's balance with the age of its last update, and the lowest balance before the next payday. */
 function SummaryTiles({ summary: { todayBalance, lowestBeforePayday } }) {
@@ -15,8 +26,9 @@ function SummaryTiles({ summary: { todayBalance, lowestBeforePayday } }) {
     const records = useSelector(selectRecords);
     const accounts = useSelector(selectScopeAccounts);
     const today = useSelector(selectToday);
+    const figures = [todayBalance, lowestBeforePayday?.balance ?? 0].map((balance) => formatters.formatMoney(balance));
     return (
-        <WrapRow>
+        <ColumnRow minColumnWidth={getTileWidth(figures)}>
             <StatTile
                 testID="today-balance"
                 label={t('dashboard.today')}
@@ -40,7 +52,7 @@ function SummaryTiles({ summary: { todayBalance, lowestBeforePayday } }) {
                     }
                 />
             )}
-        </WrapRow>
+        </ColumnRow>
     );
 }
 

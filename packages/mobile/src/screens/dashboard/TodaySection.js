@@ -20,8 +20,8 @@ function TodaySection({ week }) {
     const today = useSelector(selectToday);
     const entries = week.entries
         .filter(
-            ({ date, kind, timing }) =>
-                date === today && kind !== 'balanceUpdate' && timing !== 'awaited',
+            ({ date, seriesId, timing }) =>
+                date === today && seriesId !== null && timing !== 'awaited',
         )
         .sort((left, right) => right.isUnconfirmed - left.isUnconfirmed);
 
