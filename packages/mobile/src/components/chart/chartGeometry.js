@@ -59,10 +59,6 @@ export function createScale({ min, max }, valueCount, { left, right, top, bottom
     };
 }
 
-export function isDrawnAsSteps(valueCount) {
-    return valueCount <= 91;
-}
-
 function formatPath(points) {
     return `M${points.map(([x, y]) => `${Number(x.toFixed(1))} ${Number(y.toFixed(1))}`).join('L')}`;
 }
