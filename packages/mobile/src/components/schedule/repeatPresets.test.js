@@ -1,5 +1,9 @@
-import { applyPreset, createDraft, findPreset } from './repeatPresets';
-import { toScheduleFormValue } from './scheduleForm';
+import fc from 'fast-check';
+
+import { date, schedule as scheduleArbitrary } from '../../../testing/scheduleArbitraries';
+import { applyPreset, createDraft, findPreset, PRESETS, PRESETS_WITH_SHEET } from './repeatPresets';
+import { alignAnchorDate, setNextDate } from './scheduleEdits';
+import { createScheduleSchema, toScheduleFormValue } from './scheduleForm';
 
 const today = '2027-01-13';
 const buildValue = (schedule, end) => toScheduleFormValue({ schedule, end });
@@ -78,4 +82,27 @@ test('a custom repeat without a date starts today', () => {
         anchorDate: today,
         dayA: 13,
     });
+});
+
+test('any sequence of dates and presets gives a schedule that a record can hold', () => {
+    const schema = createScheduleSchema({ today: '2027-12-01' });
+    const step = fc.oneof(fc.record({ date }), fc.record({ preset: fc.constantFrom(...PRESETS) }));
+    function applyStep(value, { date: pickedDate, preset }) {
+        if (pickedDate) {
+            return value.frequency === 'irregular' ? value : setNextDate(value, pickedDate);
+        }
+        return PRESETS_WITH_SHEET.includes(preset)
+            ? alignAnchorDate(createDraft(value, preset, today))
+            : applyPreset(value, preset, today);
+    }
+
+    fc.assert(
+        fc.property(scheduleArbitrary, fc.array(step), date, (schedule, steps, lastDate) => {
+            const initialValue = buildValue({ ...schedule, months: null });
+            const value = [...steps, { date: lastDate }].reduce(applyStep, initialValue);
+
+            expect(schema.safeParse(value).error).toBeUndefined();
+        }),
+        { seed: 20270111, numRuns: 300 },
+    );
 });

@@ -1,6 +1,7 @@
 /** The dates of a schedule's form value (see scheduleForm), which needs a valid recurrence. */
 import { listScheduledDates, shiftDate } from '../../forecast';
-import { getShownEndDate, resolveEndDate } from '../../records';
+import { resolveEndDate } from '../../records';
+import { MAX_DATE } from '../../utils/calendar';
 
 const hasDates = ({ frequency, anchorDate }) => frequency !== 'irregular' && anchorDate !== null;
 
@@ -35,9 +36,17 @@ export function listShownDates({ end, ...schedule }, overriddenOccurrences, limi
         .slice(0, limit);
 }
 
-/** Returns the shown date of the last payment of an end with a `paymentCount`, or null. */
+/**
+ * Returns the shown date of the last payment of an end with a `paymentCount`. It is null for any
+ * other end, without an anchor date, and when that payment would be after MAX_DATE.
+ */
 export function findLastPaymentDate({ end, ...schedule }) {
-    return end?.paymentCount && findFirstScheduledDate(schedule)
-        ? getShownEndDate({ ...schedule, endDate: resolveEndDate(schedule, end) })
-        : null;
+    if (!end?.paymentCount || !hasDates(schedule)) {
+        return null;
+    }
+    const range = { fromDate: schedule.anchorDate, limit: end.paymentCount };
+    const lastDate = listScheduledDates({ ...schedule, endDate: MAX_DATE }, range)[
+        end.paymentCount - 1
+    ];
+    return lastDate ? shiftDate(schedule, lastDate) : null;
 }

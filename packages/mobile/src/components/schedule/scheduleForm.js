@@ -6,14 +6,14 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
-import { listScheduledDates, shiftDate } from '../../forecast';
+import { shiftDate } from '../../forecast';
 import { MAX_HORIZON_YEARS } from '../../forecast/horizon';
 import { checkSchedule, scheduleShape } from '../../records/scheduleSchema';
 import { addFieldIssue, SCHEDULE_FIELDS } from '../../records/schemas';
 import { SCHEDULE_DEFAULTS } from '../../records/upgrade';
-import { addMonths, getDayOfMonth, MAX_DATE, MONTHS_PER_YEAR } from '../../utils/calendar';
+import { addMonths, getDayOfMonth, MONTHS_PER_YEAR } from '../../utils/calendar';
 import { pickFields } from '../../utils/collections';
-import { findFirstScheduledDate, listShownDates } from './scheduleDates';
+import { findFirstScheduledDate, findLastPaymentDate, listShownDates } from './scheduleDates';
 
 const FORM_FIELDS = SCHEDULE_FIELDS.filter((field) => field !== 'endDate');
 
@@ -70,9 +70,7 @@ function findScheduleError(value, { today, hasPast, minDate }) {
     if (!hasPast && listShownDates(value, [], 1).length === 0) {
         return { field: 'end', message: 'endBeforeNextDate' };
     }
-    const paymentCount = value.end?.paymentCount ?? 0;
-    const range = { fromDate: value.anchorDate, toDate: MAX_DATE, limit: paymentCount };
-    return paymentCount > 0 && listScheduledDates(value, range).length < paymentCount
+    return value.end?.paymentCount && !findLastPaymentDate(value)
         ? { field: 'end', message: 'lastPaymentOutOfRange' }
         : null;
 }
