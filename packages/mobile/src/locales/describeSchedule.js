@@ -1,4 +1,4 @@
-import { getWeekday, LAST_DAY_OF_MONTH, MONTHS_PER_YEAR } from '../utils/calendar';
+import { ALL_MONTHS, getWeekday, LAST_DAY_OF_MONTH, MONTHS_PER_YEAR } from '../utils/calendar';
 import { formatCalendarDate } from '../utils/dateFormat';
 import { i18n } from './i18n';
 
@@ -85,9 +85,8 @@ function listMonthNames(months) {
 
 /** Adds "except Feb and Mar", "Apr to Sep" or "in Jan and Jul" to `text`. */
 function appendMonths(text, { months }) {
-    const allMonths = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => index + 1);
-    const included = allMonths.filter((month) => months?.includes(month) ?? true);
-    const excluded = allMonths.filter((month) => !included.includes(month));
+    const included = ALL_MONTHS.filter((month) => months?.includes(month) ?? true);
+    const excluded = ALL_MONTHS.filter((month) => !included.includes(month));
     if (excluded.length === 0) {
         return text;
     }

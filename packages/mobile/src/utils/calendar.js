@@ -10,6 +10,9 @@ export const MAX_DATE = '2100-12-31';
 export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
+/** The values of a schedule's `months`, where January is 1. */
+export const ALL_MONTHS = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => index + 1);
+
 /** As a schedule's day, this clamps to the last day of every month. */
 export const LAST_DAY_OF_MONTH = 31;
 

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { describeMonth } from '../../locales/describeSchedule';
+import { ALL_MONTHS } from '../../utils/calendar';
 import Chip from '../Chip';
 import FieldMessage from '../fields/FieldMessage';
 import Section from '../Section';
-import { ALL_MONTHS, toggleMonth } from './scheduleEdits';
+import { toggleMonth } from './scheduleEdits';
 
 const MONTH_ROWS = [ALL_MONTHS.slice(0, 6), ALL_MONTHS.slice(6)];
 

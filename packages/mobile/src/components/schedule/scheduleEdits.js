@@ -3,6 +3,7 @@ import { MAX_DAY_INTERVAL_COUNT, MAX_INTERVAL_COUNT } from '../../constants/limi
 import { listScheduledDates, MAX_SHIFT_DAY_COUNT, shiftDate } from '../../forecast';
 import {
     addDays,
+    ALL_MONTHS,
     countDaysBetween,
     DAYS_PER_WEEK,
     getDayOfMonth,
@@ -17,8 +18,6 @@ import { findFirstScheduledDate } from './scheduleDates';
 const NO_MONTHLY_RULE = { dayA: null, weekdayOrdinal: null, weekday: null };
 const LAST_ORDINAL = -1;
 const MAX_ORDINAL = 4;
-
-export const ALL_MONTHS = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => index + 1);
 
 /** An interval of several years is stored in months. */
 export const MAX_COUNT_BY_UNIT = {
