@@ -26,8 +26,8 @@ function ColorField({ control, name, label }) {
                     ]}
                     onPress={() => field.onChange(color)}
                 >
-                    <View style={[styles.swatch, { backgroundColor: colors[colorName] }]}>
-                        {color === field.value && <Icon name="checkmark" color="surface" />}
+                    <View style={[styles.swatch, { backgroundColor: color }]}>
+                        {color === field.value && <Icon name="checkmark" color="onAccent" />}
                     </View>
                 </Touchable>
             ))}

@@ -40,11 +40,12 @@ function StartingItemsField({ control, accountId }) {
     }
 
     function describeDate(item) {
+        const date = formatDate(item.date, 'monthDay');
         if (item.date === startDate || !isChecked(item)) {
-            return formatDate(item.date);
+            return date;
         }
         const context = item.signedAmount > 0 ? 'incoming' : undefined;
-        return t('accounts.startingItems.early', { date: formatDate(item.date), context });
+        return t('accounts.startingItems.early', { date, context });
     }
 
     function renderItem({ item, index }) {
@@ -82,7 +83,9 @@ function StartingItemsField({ control, accountId }) {
             {isOpen && (
                 <OverlaySheet
                     title={t('accounts.startingItems.title')}
-                    subtitle={t('accounts.startingItems.subtitle', { date: formatDate(startDate) })}
+                    subtitle={t('accounts.startingItems.subtitle', {
+                        date: formatDate(startDate, 'monthDay'),
+                    })}
                     footer={<Button label={t('common.done')} onPress={closeSheet} />}
                     onDismiss={closeSheet}
                 >

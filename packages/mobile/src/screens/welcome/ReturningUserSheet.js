@@ -14,6 +14,7 @@ function ReturningUserSheet({ navigation }) {
                 <ListGroup>
                     <ListRow
                         icon="key-outline"
+                        iconColor="blue"
                         title={t('welcome.joinTitle')}
                         subtitle={t('welcome.joinDetail')}
                         hasChevron
@@ -21,6 +22,7 @@ function ReturningUserSheet({ navigation }) {
                     />
                     <ListRow
                         icon="download-outline"
+                        iconColor="teal"
                         title={t('welcome.restoreTitle')}
                         subtitle={t('welcome.restoreDetail')}
                         hasChevron

@@ -2,60 +2,52 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Footer from '../../components/layout/Footer';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import Logo from '../../components/Logo';
 import { SPACING } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import WelcomeIllustration from './WelcomeIllustration';
 
 const FEATURES = [
-    { key: 'timeline', icon: 'calendar-outline' },
-    { key: 'sandbox', icon: 'flask-outline' },
-    { key: 'privacy', icon: 'lock-closed-outline' },
+    { key: 'timeline', icon: 'calendar-outline', color: 'blue' },
+    { key: 'sandbox', icon: 'flask-outline', color: 'violet' },
+    { key: 'privacy', icon: 'lock-closed-outline', color: 'teal' },
 ];
 
 /** The first-run screen, shown while there is no account. */
 function WelcomeScreen() {
     const { t } = useTranslation();
-    const { colors } = useTheme();
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
     return (
         <View style={[styles.screen, { paddingTop: top }]}>
-            <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-                <Defs>
-                    <RadialGradient id="welcomeGlow" cx="50%" cy="20%" r="55%">
-                        <Stop offset="0" stopColor={colors.accent} stopOpacity={0.16} />
-                        <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
-                    </RadialGradient>
-                </Defs>
-                <Rect width="100%" height="100%" fill="url(#welcomeGlow)" />
-            </Svg>
-            <ScreenScrollView>
+            <ScreenScrollView gap={SPACING.md}>
                 <View style={styles.brand}>
-                    <Logo size={92} />
-                    <AppText role="heading" variant="hero" style={styles.name}>
-                        {t('welcome.name')}
-                    </AppText>
-                    <AppText color="accentText" style={styles.tagline}>
-                        {t('welcome.tagline')}
-                    </AppText>
+                    <Logo size={40} />
+                    <AppText variant="title">{t('welcome.name')}</AppText>
                 </View>
-                <View style={styles.features}>
-                    {FEATURES.map(({ key, icon }) => (
+                <AppText role="heading" variant="hero" style={styles.tagline}>
+                    {t('welcome.tagline')}
+                </AppText>
+                <View style={styles.illustration}>
+                    <WelcomeIllustration />
+                </View>
+                <ListGroup>
+                    {FEATURES.map(({ key, icon, color }) => (
                         <ListRow
                             key={key}
                             icon={icon}
+                            iconColor={color}
                             title={t(`welcome.${key}Title`)}
                             subtitle={t(`welcome.${key}Detail`)}
                         />
                     ))}
-                </View>
+                </ListGroup>
             </ScreenScrollView>
             <Footer>
                 <Button
@@ -74,10 +66,16 @@ function WelcomeScreen() {
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
-    brand: { alignItems: 'center', paddingTop: '18%', paddingBottom: SPACING.lg },
-    name: { marginTop: SPACING.md },
-    tagline: { fontSize: 16, textAlign: 'center' },
-    features: { paddingHorizontal: SPACING.md },
+    brand: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.sm + 2,
+        paddingHorizontal: SPACING.xs,
+        paddingTop: SPACING.xl,
+    },
+    tagline: { fontSize: 34, lineHeight: 40, paddingHorizontal: SPACING.xs },
+    // The line runs from edge to edge.
+    illustration: { marginHorizontal: -SPACING.md },
 });
 
 export default WelcomeScreen;
