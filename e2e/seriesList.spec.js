@@ -2,6 +2,7 @@ const { expect, test } = require('@playwright/test');
 
 const { switchAccount } = require('./support/accounts');
 const { chooseOption, fillField, getControl, openApp, pressButton } = require('./support/app');
+const { waitForStableLayout } = require('./support/layout');
 
 const getRows = (page) => page.getByRole('button', { name: /\$\d/ });
 
@@ -45,6 +46,19 @@ test('list: bills sort by what they come to in a month', async ({ page }) => {
         /Car insurance.*\$53\.33 a month/,
         /Streaming/,
     ]);
+});
+
+test('list: sorting 2,000 items renders only the rows near the window', async ({ page }) => {
+    await openApp(page, { example: 'series2000' });
+    await getControl(page, 'button', 'Income and bills').click({ timeout: 120_000 });
+    await chooseOption(page, 'Bills');
+
+    await pressButton(page, /^Sort, /);
+    await chooseOption(page, /^A to Z/);
+
+    await expect(getRows(page).first()).toContainText('Bill 1');
+    await waitForStableLayout(page);
+    expect(await getRows(page).count()).toBeLessThan(60);
 });
 
 test('list: one search finds every type among 2,000 items', async ({ page }) => {

@@ -10,7 +10,11 @@ import { SPACING } from '../../../constants/theme';
 import SeriesRow from './SeriesRow';
 import { buildSeriesSections, SORT_ORDERS } from './seriesSections';
 
-const getRowKey = ({ item }) => item.series.id;
+/**
+ * FlatList stores each row's offset under its key. With series ids as keys, a new order leaves those
+ * offsets unsorted, and it renders hundreds of rows to fill the window. A row keeps no state.
+ */
+const getRowKey = (_row, index) => String(index);
 
 /**
  * A virtualized list of SeriesItems in sections. `countKey` is the text that heads the active ones.

@@ -7,7 +7,6 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/layout/Screen';
-import SegmentedControl from '../../../components/SegmentedControl';
 import { ENTRY_KINDS } from '../../../constants/entryKinds';
 import { SPACING } from '../../../constants/theme';
 import { SERIES_TYPES } from '../../../records/schemas';
@@ -21,6 +20,7 @@ import AverageMonthCard from './AverageMonthCard';
 import EverydaySpendingOffer from './EverydaySpendingOffer';
 import SeriesItemList from './SeriesItemList';
 import SeriesSearch from './SeriesSearch';
+import TypeFilter from './TypeFilter';
 
 const ALL = 'all';
 
@@ -108,12 +108,8 @@ function SeriesListScreen({ navigation, route }) {
                     ListHeaderComponent={
                         <View style={styles.header}>
                             <AverageMonthCard />
-                            <SegmentedControl
-                                label={t('series.type')}
-                                options={[ALL, ...types].map((value) => ({
-                                    value,
-                                    label: t(`seriesList.segments.${value}`),
-                                }))}
+                            <TypeFilter
+                                values={[ALL, ...types]}
                                 value={segment}
                                 onChange={selectSegment}
                             />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import SeriesItemList from './SeriesItemList';
 function SeriesSearch({ items, ...listProps }) {
     const { t } = useTranslation();
     const [query, setQuery] = useState('');
-    const searchText = query.trim().toLowerCase();
+    const searchText = useDeferredValue(query).trim().toLowerCase();
     const matchingItems = useMemo(
         () => items.filter(({ name }) => name.toLowerCase().includes(searchText)),
         [items, searchText],
