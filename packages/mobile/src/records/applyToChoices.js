@@ -19,6 +19,7 @@ import {
     shiftDate,
 } from '../forecast';
 import { applyChangeSet } from './changeSet';
+import { createPreviewContext } from './previewContext';
 import { reviseSeries } from './seriesEdits';
 import { createRevisionChangeSet } from './seriesMoves';
 import { comparePasts, hasSamePast, splitOccurrences } from './seriesPast';
@@ -45,10 +46,9 @@ export function listTodayDifferences(records, changeSet, accountIds, today) {
 /** Returns the Revision, or null when no occurrence is left for `applyTo` to apply to. */
 function draftRevision(records, input, applyTo, today) {
     // New payments get the same ids in every draft, so that drafts can be compared.
-    let idCount = 0;
-    const createId = () => `draft-${(idCount += 1)}`;
+    const context = createPreviewContext(today);
     try {
-        return { applyTo, ...reviseSeries(records, { ...input, applyTo }, { today, createId }) };
+        return { applyTo, ...reviseSeries(records, { ...input, applyTo }, context) };
     } catch (error) {
         if (error.code !== 'noUpcomingOccurrence' || applyTo === 'all') {
             throw error;
@@ -64,15 +64,25 @@ function findSinceDate(state, today) {
     return fromDate > segments[0]?.effectiveFrom ? getShownStartDate(record, fromDate) : null;
 }
 
+/** A payment whose date is replaced has no counterpart to compare, so the input names the rest. */
+function listCorrectedParts(changedParts, { amount, links = {} }) {
+    const inputParts = [amount !== undefined && 'amount', Object.keys(links).length > 0 && 'links'];
+    return changedParts.includes('dates')
+        ? Array.from(new Set([...changedParts, ...inputParts.filter(Boolean)]))
+        : changedParts;
+}
+
 function describeChoice(records, revision, input, today) {
     const { applyTo, storedState, state } = revision;
     const { record } = state;
     const changeSet = createRevisionChangeSet(records, revision, undefined, today);
     const accountIds = [storedState.record, record].flatMap(listLinkedAccountIds);
     const isDeferred = input.schedule?.anchorDate && record.anchorDate > input.schedule.anchorDate;
+    const changes = comparePasts(storedState, state, today);
     return {
         applyTo,
-        ...comparePasts(storedState, state, today),
+        ...changes,
+        ...(applyTo === 'all' && { changedParts: listCorrectedParts(changes.changedParts, input) }),
         todayDifferences: listTodayDifferences(records, changeSet, accountIds, today),
         ...(applyTo === 'since' && { sinceDate: findSinceDate(storedState, today) }),
         ...(isDeferred && { deferredDate: shiftDate(record, record.anchorDate) }),

@@ -54,6 +54,11 @@ test('an earlier end counts the past payments that it removes', () => {
     expect(choice).toMatchObject({ applyTo: 'all', changedCount: 2, countDifference: -2 });
 });
 
+test('a correction of the day and the amount names both', () => {
+    const input = { amount: 950, schedule: buildInputSchedule('2027-04-05') };
+    expect(listChoices(buildRent(), input).pop().changedParts).toEqual(['dates', 'amount']);
+});
+
 test('a correction after a change in May offers since May, and names each effect on today', () => {
     const addedAmountChanges = [{ date: '2027-05-01', amount: 1300 }];
     const rent = editSeries(buildRent({ amount: 1200 }), { addedAmountChanges });

@@ -30,6 +30,7 @@ export {
     skipOccurrence,
 } from './occurrenceEdits';
 export { removeOrphans } from './orphans';
+export { createPreviewContext } from './previewContext';
 export { getDefaultStartsPayCycle } from './paydayDefault';
 export {
     deleteReconciliation,

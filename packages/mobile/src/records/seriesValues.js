@@ -132,8 +132,8 @@ function listAmountChanges({ record, segments }) {
  * Returns the editor's initial values for a stored series.
  *
  * - `schedule` has no `endDate`, and its `anchorDate` is the `nextDate` of findEditorDates.
- * - `amountChanges` are the segments after the first, identified by `effectiveFrom` and shown on
- *   `date`. `isIncrease` marks one that only starts a yearly increase, first on `date`.
+ * - `amountChanges` are the segments after that of `firstAmount`, identified by `effectiveFrom` and
+ *   shown on `date`. `isIncrease` marks one that only starts a yearly increase, first on it.
  * - `payments` are the irregular ones, which remain when the series gets a schedule.
  *
  * @throws {EditError} seriesNotFound
@@ -158,6 +158,7 @@ export function getSeriesValues(records, seriesId, { today }) {
         schedule: { ...schedule, anchorDate: isIrregular ? null : nextDate },
         end: endDate && { date: getShownEndDate(record) },
         amount: isIrregular ? null : getAmountStep(state.segments, amountDate).amount,
+        firstAmount: isIrregular ? null : state.segments[0].amount,
         amountChanges: isIrregular ? [] : listAmountChanges(state),
         payments: sortByField(state.irregularPays, 'date')
             .filter(({ id }) => findByKey(id))

@@ -4,11 +4,10 @@ import { useStore } from 'react-redux';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { useCommit } from '../../hooks/useCommit';
 import { useFormatters } from '../../hooks/useFormatters';
-import { previewEdit } from '../../records';
+import { createPreviewContext, previewEdit } from '../../records';
 import { selectAccountById, selectRecords } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
 import { describeOverride } from './describeOverride';
-import { createPreviewContext } from './previewContext';
 
 /**
  * Returns `commitConfirmed(edit, input, {name, currency?, undoMessage})` for an edit of a series or

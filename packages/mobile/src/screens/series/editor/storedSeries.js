@@ -2,6 +2,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import {
+    createPreviewContext,
     EditError,
     findSeries,
     getSeriesValues,
@@ -12,10 +13,9 @@ import {
 import { applyChangeSet } from '../../../records/changeSet';
 import { selectRecords } from '../../../store/selectors';
 import { selectToday } from '../../../store/sessionSlice';
-import { createPreviewContext } from '../previewContext';
 
 const UNSTORED_SERIES = {
-    values: { amountChanges: [], payments: [] },
+    values: { firstAmount: null, amountChanges: [], payments: [] },
     summary: { next: null, postponed: [], isEnded: false, hasPast: false },
     overriddenOccurrences: [],
 };

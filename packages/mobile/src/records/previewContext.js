@@ -1,4 +1,4 @@
-/** Returns the EditContext of an edit that is not stored, so its new ids only need to differ. */
+/** Returns the EditContext of an edit that is not stored. Every such context yields the same ids. */
 export function createPreviewContext(today) {
     let idCount = 0;
     return { today, createId: () => `preview-${(idCount += 1)}` };
