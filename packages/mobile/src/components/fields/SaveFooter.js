@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Button from '../Button';
 import ColumnRow from '../ColumnRow';
@@ -24,11 +25,17 @@ function SaveFooter({ editor, label, onSave, children }) {
                 <Button
                     label={label}
                     isBusy={editor.isBusy && !isAwaitingAnswer}
+                    style={styles.button}
                     onPress={() => editor.submitForm(onSave)}
                 />
             </ColumnRow>
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    // As high as a button beside it whose label wraps.
+    button: { flexGrow: 1 },
+});
 
 export default SaveFooter;

@@ -10,17 +10,23 @@ import { listAmountChanges, replaceAmountChange } from './listEdits';
 const NEW_CHANGE = { date: null, amount: null, yearlyIncreasePct: 0 };
 
 /** The row of the form value `amountEdits`: new amounts and yearly increases, each from a date. */
-function AmountChangesField({ control, draft, storedChanges }) {
+function AmountChangesField({ control, draft, storedValues: { firstAmount, amountChanges } }) {
     const { t } = useTranslation();
     const formatters = useFormatters();
     const { field } = useController({ control, name: 'amountEdits' });
     const anchorDate = useWatch({ control, name: 'schedule.anchorDate' });
-    const changes = listAmountChanges(storedChanges, field.value);
+    const changes = listAmountChanges(amountChanges, field.value);
 
     return (
         <ItemListRow
             label={t('series.amountChanges.title')}
             value={summarizeAmountChanges(changes, draft, formatters)}
+            listSubtitle={
+                firstAmount &&
+                t('series.amountChanges.firstAmount', {
+                    amount: formatters.formatMoney(firstAmount, { currency: draft.currency }),
+                })
+            }
             addLabel={t('series.amountChanges.add')}
             items={changes}
             newItem={NEW_CHANGE}

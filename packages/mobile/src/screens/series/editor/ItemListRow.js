@@ -17,6 +17,7 @@ import ListSheet from './ListSheet';
  */
 function ItemListRow({
     label,
+    listSubtitle,
     addLabel,
     items,
     newItem,
@@ -27,43 +28,44 @@ function ItemListRow({
     ...rowProps
 }) {
     const [isListOpen, setIsListOpen] = useState(false);
-    const [openItem, setOpenItem] = useState(initialItem);
-    const isOpenItemNew = openItem === newItem || openItem === initialItem;
+    const [selection, setSelection] = useState(initialItem && { item: initialItem, isNew: true });
+    const selectNewItem = () => setSelection({ item: newItem, isNew: true });
 
-    function replaceOpenItem(values) {
-        setOpenItem(null);
+    function replaceSelectedItem(values) {
+        setSelection(null);
         setIsListOpen(isListOpen && (values !== null || items.length > 1));
-        onReplace(openItem, values);
+        onReplace(selection.item, values);
     }
 
     return (
         <>
             <FormRow
                 label={label}
-                onPress={() => (items.length > 0 ? setIsListOpen(true) : setOpenItem(newItem))}
+                onPress={() => (items.length > 0 ? setIsListOpen(true) : selectNewItem())}
                 {...rowProps}
             />
-            {isListOpen && !openItem && (
+            {isListOpen && !selection && (
                 <ListSheet
                     title={label}
+                    subtitle={listSubtitle}
                     items={items}
                     renderRow={(item) => (
                         <ListRow
                             hasChevron
-                            onPress={() => setOpenItem(item)}
+                            onPress={() => setSelection({ item, isNew: false })}
                             {...describeItem(item)}
                         />
                     )}
-                    addButton={{ label: addLabel, onPress: () => setOpenItem(newItem) }}
+                    addButton={{ label: addLabel, onPress: selectNewItem }}
                     onDismiss={() => setIsListOpen(false)}
                 />
             )}
-            {openItem &&
+            {selection &&
                 renderItemSheet({
-                    item: openItem,
-                    onSubmit: replaceOpenItem,
-                    onRemove: isOpenItemNew ? null : () => replaceOpenItem(null),
-                    onDismiss: () => setOpenItem(null),
+                    item: selection.item,
+                    onSubmit: replaceSelectedItem,
+                    onRemove: selection.isNew ? null : () => replaceSelectedItem(null),
+                    onDismiss: () => setSelection(null),
                 })}
         </>
     );

@@ -7,11 +7,12 @@ import ListGroupItem from '../../../components/ListGroupItem';
 import OverlaySheet from '../../../components/overlays/OverlaySheet';
 
 /** A sheet of dated `items`, which it lists latest first. `addButton` holds a Button's props. */
-function ListSheet({ title, items, renderRow, addButton, onDismiss }) {
+function ListSheet({ title, subtitle, items, renderRow, addButton, onDismiss }) {
     const { t } = useTranslation();
     return (
         <OverlaySheet
             title={title}
+            subtitle={subtitle}
             footer={
                 <ColumnRow minColumnWidth={110}>
                     {addButton && <Button variant="secondary" icon="add" {...addButton} />}

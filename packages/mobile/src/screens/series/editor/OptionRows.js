@@ -41,11 +41,7 @@ function OptionRows({ form, draft, stored, newPayment }) {
                 />
             )}
             {usesAmountChanges(frequency, draft) && (
-                <AmountChangesField
-                    control={control}
-                    draft={draft}
-                    storedChanges={stored.values.amountChanges}
-                />
+                <AmountChangesField control={control} draft={draft} storedValues={stored.values} />
             )}
             {(type === 'bill' || type === 'allocation') && goals.length > 0 && (
                 <GoalField control={control} type={type} goals={goals} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button';
@@ -12,6 +13,7 @@ import Screen from '../../../components/layout/Screen';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import ListGroup from '../../../components/ListGroup';
 import ScheduleFields from '../../../components/schedule/ScheduleFields';
+import { SPACING } from '../../../constants/theme';
 import { useEditor } from '../../../hooks/useEditor';
 import AccountField from './AccountField';
 import OptionRows from './OptionRows';
@@ -92,6 +94,7 @@ function SeriesEditor({ draft, newPayment, onAddAnother }) {
                         <Button
                             variant="secondary"
                             label={t('series.editor.saveAndAdd')}
+                            style={styles.addAnother}
                             onPress={() => editor.submitForm(saveAndAddAnother)}
                         />
                     )}
@@ -147,5 +150,9 @@ function SeriesEditor({ draft, newPayment, onAddAnother }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    addAnother: { paddingHorizontal: SPACING.xs },
+});
 
 export default SeriesEditor;

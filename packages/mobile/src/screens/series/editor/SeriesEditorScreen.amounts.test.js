@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSegment } from '../../../../testing/recordFactories';
-import { fillField, pickDate, pressButton, pressControl } from '../../../../testing/renderApp';
-import { updateSeries } from '../../../records';
 import {
-    commitInBackground,
-    fillNewBill,
-    listSegments,
-    openRent,
-    queryButton,
-} from './testing/editorSteps';
+    commitEdit,
+    fillField,
+    pickDate,
+    pressButton,
+    pressControl,
+} from '../../../../testing/renderApp';
+import { updateSeries } from '../../../records';
+import { fillNewBill, listSegments, openRent, queryButton } from './testing/editorSteps';
 
 const APRIL_RISE = { effectiveFrom: '2027-04-01', amount: 92700, yearlyIncreasePct: 3 };
 
@@ -122,7 +122,7 @@ describe('a new amount change', () => {
         await pressButton('Amount changes, None');
         await enterNewAmount('950', '2027-03-01');
         const addedAmountChanges = [{ date: '2027-06-01', amount: 99000 }];
-        await commitInBackground(updateSeries, { id: 'rent', addedAmountChanges });
+        await commitEdit(updateSeries, { id: 'rent', addedAmountChanges });
 
         await pressButton('Save bill');
 
@@ -135,6 +135,14 @@ describe('a new amount change', () => {
 });
 
 describe('a stored amount change', () => {
+    test('is listed under the original amount', async () => {
+        await openRentWithSegment(APRIL_RISE);
+
+        await pressButton(/^Amount changes, /);
+
+        expect(await screen.findByText('Originally $900.00')).toBeOnTheScreen();
+    });
+
     test('that is a rise takes a new percentage', async () => {
         const services = await openRentWithSegment(APRIL_RISE);
         await pressButton('Amount changes, Rises 3% each April');

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildIncomeSource, buildIrregularPay } from '../../../../testing/recordFactories';
-import { fillField, listStoredRecords, pickDate, pressButton } from '../../../../testing/renderApp';
+import {
+    commitEdit,
+    fillField,
+    listStoredRecords,
+    pickDate,
+    pressButton,
+} from '../../../../testing/renderApp';
 import { updateSeries } from '../../../records';
-import { chooseRepeat, commitInBackground, openList, queryButton } from './testing/editorSteps';
+import { chooseRepeat, openList, queryButton } from './testing/editorSteps';
 
 const PAYMENT = buildIrregularPay({ date: '2027-01-20', amount: 140000 });
 
@@ -29,7 +35,7 @@ async function openPayment() {
 test('a payment that arrives while the editor is open is listed, and stays beside a new one', async () => {
     const services = await openInvoices();
     const addedPayments = [{ date: '2027-02-10', amount: 50000 }];
-    await commitInBackground(updateSeries, { id: 'pay', addedPayments });
+    await commitEdit(updateSeries, { id: 'pay', addedPayments });
     await pressButton('Payments, $1,400.00 on Jan 20, and 1 more');
     await pressButton('Add a payment');
     await fillField('Amount', '700');
@@ -51,7 +57,7 @@ test('a new amount for a payment keeps the date that it got meanwhile', async ()
     await openPayment();
     await fillField('Amount', '1450');
     const changedPayments = [{ id: PAYMENT.id, date: '2027-01-25' }];
-    await commitInBackground(updateSeries, { id: 'pay', changedPayments });
+    await commitEdit(updateSeries, { id: 'pay', changedPayments });
     await pressButton('Done');
     await pressButton('Done');
 
@@ -78,7 +84,7 @@ test('a payment is still listed after the income gets a schedule', async () => {
     await pickDate('Next date', '2027-02-01');
     await pressButton('Save income');
 
-    await pressButton(/^Invoices.*Monthly/);
+    await pressButton(/^Invoices/);
 
     expect(queryButton('Payments, $1,400.00 on Jan 20')).toBeOnTheScreen();
     expect(

@@ -6,6 +6,7 @@ import {
     buildReconciliation,
 } from '../../../../testing/recordFactories';
 import {
+    commitEdit,
     fillField,
     listStoredRecords,
     pickDate,
@@ -13,7 +14,7 @@ import {
     pressControl,
 } from '../../../../testing/renderApp';
 import { updateSeries } from '../../../records';
-import { commitInBackground, listSegments, openRent, queryButton } from './testing/editorSteps';
+import { listSegments, openRent, queryButton } from './testing/editorSteps';
 
 const SKIPPED_FEBRUARY = {
     overrides: [buildOverride({ originalDate: '2027-02-01', skipped: true })],
@@ -23,7 +24,7 @@ describe('a save', () => {
     test('of a new name asks nothing, and keeps what changed while the editor was open', async () => {
         const services = await openRent();
         await fillField('Name', 'Flat');
-        await commitInBackground(updateSeries, {
+        await commitEdit(updateSeries, {
             id: 'rent',
             icon: 'pets',
             amount: 95000,

@@ -8,6 +8,7 @@ import {
     buildRecords,
 } from '../../../../testing/recordFactories';
 import {
+    commitEdit,
     fillField,
     listStoredRecords,
     pickDate,
@@ -17,7 +18,6 @@ import {
     renderApp,
 } from '../../../../testing/renderApp';
 import { saveOccurrence } from '../../../records';
-import { commitInBackground } from '../editor/testing/editorSteps';
 
 async function openEntryActions() {
     const { services } = await renderApp({
@@ -93,7 +93,7 @@ test('a new amount keeps the date that the occurrence got while the sheet was op
     const services = await openOverride();
     await fillField('Amount', '96.40');
     const move = { seriesId: 'rent', key: 'rent:2027-01-14', date: '2027-01-19' };
-    await commitInBackground(saveOccurrence, move);
+    await commitEdit(saveOccurrence, move);
 
     await pressButton('Save');
 

@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
+import { screen } from '@testing-library/react-native';
 
 import {
     buildAccount,
@@ -14,7 +13,6 @@ import {
     pressControl,
     renderApp,
 } from '../../../../../testing/renderApp';
-import { commitLocalChanges } from '../../../../store/commits';
 
 /** Renders the app with one account and the tables of `parts`, and opens the list `segment`. */
 export async function openList(segment, parts, { account, ...options } = {}) {
@@ -46,12 +44,6 @@ export async function fillNewBill({ date = '2027-01-20', parts = [], ...options 
 export async function chooseRepeat(name) {
     await pressButton(/^Repeats, /);
     await pressControl('radio', name);
-}
-
-/** Commits an edit behind the open screen. Rows from sync reach the store by the same action. */
-export function commitInBackground(edit, input) {
-    const { store } = screen.UNSAFE_getByType(Provider).props;
-    return act(() => store.dispatch(commitLocalChanges(edit, input)));
 }
 
 export function queryButton(name) {
