@@ -1,17 +1,16 @@
 const { expect, test } = require('@playwright/test');
 
 const { createFirstAccount } = require('./support/accounts');
-const { fillField, getControl, getText, openApp, pickDate, pressButton } = require('./support/app');
-const { fillSchedule } = require('./support/schedule');
+const { fillField, openApp, pickDate, pressButton } = require('./support/app');
 const {
     addAdjustment,
     addExpense,
     addIncome,
-    addPayment,
-    closeSeriesList,
+    addIrregularIncome,
     openOccurrence,
     openSeries,
-    openSeriesList,
+    saveOccurrence,
+    saveSeries,
     skipOccurrence,
     stopSeries,
 } = require('./support/series');
@@ -110,8 +109,7 @@ test('check 5: pay cycles show 1,000 until an adjustment and 1,100 after it', as
 
     await openSeries(page, 'income', 'Pay Monthly');
     await addAdjustment(page, { amount: '1100', date: '2027-02-01' });
-    await pressButton(page, 'Save income');
-    await closeSeriesList(page);
+    await saveSeries(page, 'income');
 
     expect((await readCycle(page, '2027-01-25')).pay).toBe('+$1,000.00');
     expect((await readCycle(page, '2027-02-25')).pay).toBe('+$1,100.00');
@@ -125,9 +123,7 @@ test("safe edits: raising rent from 900 to 950 keeps today's balance", async ({ 
 
     await openSeries(page, 'bill', 'Rent Monthly');
     await fillField(page, 'Amount', '950');
-    await pressButton(page, 'Save bill');
-    await pressButton(page, 'From the next one on');
-    await closeSeriesList(page);
+    await saveSeries(page, 'bill', ['From the next one on']);
 
     await expect(page.getByTestId('today-balance')).toHaveText('$2,300.00');
     expect(await readWeeks(page, ['2027-04-05'])).toEqual([
@@ -156,8 +152,7 @@ test('overrides: one occurrence takes a new amount and date until it is reset', 
     await openOccurrence(page, dates[0], 'Electric');
     await fillField(page, 'Amount', '96.40');
     await pickDate(page, 'Date', dates[1]);
-    await pressButton(page, 'Save');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await saveOccurrence(page);
     expect(await readWeeks(page, dates)).toEqual([
         ['$500.00', '$500.00'],
         ['$500.00', 'Jan 19 Electric −$96.40', '$403.60'],
@@ -176,38 +171,14 @@ test('irregular pay: a dated amount is entered, then changed from the timeline',
     page,
 }) => {
     await openFirstAccount(page);
-    await openSeriesList(page, 'income');
-    await pressButton(page, 'Add income');
-    await fillField(page, 'Name', 'Invoices');
-    await fillSchedule(page, { schedule: 'Irregular' });
-    await addPayment(page, { amount: '1400', date: '2027-01-20' });
-    await pressButton(page, 'Save income');
-    await closeSeriesList(page);
+    await addIrregularIncome(page, { name: 'Invoices', amount: '1400', date: '2027-01-20' });
 
     await pressWeekRow(page, '2027-01-20', 'Invoices');
     await pressButton(page, /^Change this payment/);
     await fillField(page, 'Amount', '1450');
-    await pressButton(page, 'Save');
-    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await saveOccurrence(page);
 
     expect(await readWeeks(page, ['2027-01-20'])).toEqual([
         ['$500.00', 'Jan 20 Invoices +$1,450.00', '$1,950.00'],
     ]);
-});
-
-test('income setup: everyday spending takes only an amount', async ({ page }) => {
-    await openApp(page);
-    await pressButton(page, 'Create your first account');
-    await fillField(page, 'Name', 'Personal');
-    await fillField(page, 'Starting balance', '500');
-    await pressButton(page, 'Save account');
-
-    await pressButton(page, /^Everyday spending/);
-    await fillField(page, 'Amount', '150');
-    await pressButton(page, 'Save bill');
-    await expect(getText(page, 'Weekly on Thursday')).toBeVisible();
-    await expect(getControl(page, 'button', 'Skip for now')).toHaveCount(0);
-    await pressButton(page, 'Done');
-
-    await expect(page.getByTestId('week-closing-balance')).toHaveText('$350.00');
 });

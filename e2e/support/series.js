@@ -10,6 +10,7 @@ const {
     toggleSwitch,
 } = require('./app');
 const { fillSchedule, getSheet } = require('./schedule');
+const { typeInFocusedField } = require('./tapCounter');
 const { pressWeekRow } = require('./timeline');
 
 const SEGMENT_LABELS = {
@@ -106,14 +107,26 @@ async function addAdjustment(page, { amount, date }) {
     await sheet.waitFor({ state: 'detached' });
 }
 
-/** Adds the first payment of the irregular income in the open editor, without saving it. */
-async function addPayment(page, { amount, date }) {
+/** Starts the first amount change of the open editor as a yearly rise, and leaves its sheet open. */
+async function fillYearlyRise(page, { percent, date }) {
+    await openPicker(page, 'Amount changes');
+    await chooseOption(page, 'Yearly rise');
+    await typeInFocusedField(page, 'Rise each year', percent);
+    await pickDate(page, 'First rise', date);
+}
+
+/** Adds irregular income with one payment, from a tab and back to it. */
+async function addIrregularIncome(page, { name, amount, date }) {
     const sheet = getSheet(page, 'Payment');
+    await openSeriesList(page, 'income');
+    await pressButton(page, 'Add income');
+    await fillField(page, 'Name', name);
+    await fillSchedule(page, { schedule: 'Irregular' });
     await openPicker(page, 'Payments');
     await fillField(sheet, 'Amount', amount);
     await pickDate(page, 'Date', date);
     await pressButton(sheet, 'Done');
-    await sheet.waitFor({ state: 'detached' });
+    await saveSeries(page, 'income');
 }
 
 /** Stops a series that has a past, from a tab and back to it. */
@@ -131,22 +144,28 @@ async function openOccurrence(page, date, name) {
     await getControl(page, 'switch', 'Skip this one').waitFor();
 }
 
+async function saveOccurrence(page) {
+    await pressButton(page, 'Save');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
 async function skipOccurrence(page, date, name) {
     await openOccurrence(page, date, name);
     await toggleSwitch(page, 'Skip this one');
-    await pressButton(page, 'Save');
-    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await saveOccurrence(page);
 }
 
 module.exports = {
     addAdjustment,
     addExpense,
     addIncome,
-    addPayment,
+    addIrregularIncome,
     closeSeriesList,
+    fillYearlyRise,
     openOccurrence,
     openSeries,
     openSeriesList,
+    saveOccurrence,
     saveSeries,
     skipOccurrence,
     stopSeries,
