@@ -18,10 +18,9 @@ afterEach(() => {
 });
 
 async function openReview({ services }) {
-    const { store } = await renderApp({ services });
+    await renderApp({ services });
     await screen.findByText('1 item changed on two phones');
     await pressButton('Review');
-    return store;
 }
 
 function expectTexts(...texts) {
@@ -54,14 +53,14 @@ test.each([
     ['Keep', 170_000],
     ['Use the other', 172_500],
 ])('"%s" leaves %i, and nothing to review', async (label, expectedAmount) => {
-    const store = await openReview((await raiseOnBoth()).second);
+    const { second } = await raiseOnBoth();
+    await openReview(second);
 
     await pressButton(label);
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
-    expect(store.getState().records.amountSegments['segment-rent-2027-02-01'].amount).toBe(
-        expectedAmount,
-    );
+    const row = (await second.listRows()).find(({ id }) => id === 'segment-rent-2027-02-01');
+    expect(JSON.parse(row.data).amount).toBe(expectedAmount);
 });
 
 test('Restore brings back a bill with the edit that was lost', async () => {
