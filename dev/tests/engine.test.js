@@ -178,3 +178,19 @@ test('a record from a newer schemaVersion holds the cursor', async () => {
 
     expect([second.getStatus().errorCode, await readCursor(second)]).toEqual(['newer_schema', 3]);
 });
+
+test("a pending edit is kept here, and never replaces a newer schema's records", async () => {
+    const phones = await createSyncedPhones();
+    const { second } = phones;
+    await renameRent(second, 'Flat');
+    await uploadInvalidExpense(phones, 3);
+    second.interceptExchange = jest.fn((sendRequest) => sendRequest());
+
+    await second.syncNow();
+
+    expect(second.interceptExchange.mock.calls.map(([, body]) => isUpload(body))).toEqual([false]);
+    expect([second.getStatus().errorCode, listExpenseNames(second)]).toEqual([
+        'newer_schema',
+        ['Flat'],
+    ]);
+});

@@ -1,4 +1,9 @@
-import { deleteSeries, saveAccount, updateSeries } from '@paytide/mobile/src/records';
+import {
+    deleteAccount,
+    deleteSeries,
+    saveAccount,
+    updateSeries,
+} from '@paytide/mobile/src/records';
 import { createUpserts } from '@paytide/mobile/src/records/changeSet';
 import { updateSettings } from '@paytide/mobile/src/store/settingsSlice';
 import * as factories from '@paytide/mobile/testing/recordFactories';
@@ -6,6 +11,7 @@ import { pressButton, renderApp } from '@paytide/mobile/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
 import { stopPeriodicSyncs } from './testing/phones';
+import { RENT_RECORDS } from './testing/syncedPhones';
 import { buildEditSchedule, editOnTwoPhones, PLAN_RECORDS } from './testing/twoPhonePlan';
 
 const changeRent = (fields) => [updateSeries, { id: 'rent', ...fields }];
@@ -74,6 +80,22 @@ test('Restore brings back a bill with the edit that was lost', async () => {
     await pressButton('Restore');
 
     expect(await screen.findByText('Flat restored')).toBeOnTheScreen();
+});
+
+test('the only account can be restored from the first-run screen', async () => {
+    const { second } = await editOnTwoPhones(
+        [deleteAccount, { id: 'personal' }],
+        changeRent({ name: 'Flat' }),
+        { records: RENT_RECORDS },
+    );
+    await openReview(second);
+
+    await pressButton('Restore');
+    await pressButton('Done');
+
+    expect(
+        await screen.findByRole('button', { name: 'Personal, switch account' }),
+    ).toBeOnTheScreen();
 });
 
 test('"Check it" opens the series whose amount and dates both changed', async () => {

@@ -10,6 +10,7 @@ import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import Logo from '../../components/Logo';
+import SyncBanner from '../../components/SyncBanner';
 import { SPACING } from '../../constants/theme';
 import WelcomeIllustration from './WelcomeIllustration';
 
@@ -31,6 +32,8 @@ function WelcomeScreen() {
                     <Logo size={40} />
                     <AppText variant="title">{t('welcome.name')}</AppText>
                 </View>
+                {/* Another phone can delete the last account, which the review can restore. */}
+                <SyncBanner />
                 <AppText role="heading" variant="hero" style={styles.tagline}>
                     {t('welcome.tagline')}
                 </AppText>
