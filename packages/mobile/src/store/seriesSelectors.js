@@ -1,13 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { projectAverageMonth } from '../forecast';
-import {
-    findSeries,
-    getSeriesType,
-    getSeriesValues,
-    listOverriddenOccurrences,
-    summarizeSeries,
-} from '../records';
+import { getSeriesType, summarizeSeries } from '../records';
 import { SERIES_TYPES } from '../records/schemas';
 import { isOpenIrregular, listSeries, listSeriesAccountIds } from '../records/recordQueries';
 import { sortByField } from '../utils/collections';
@@ -84,27 +78,12 @@ export function hasEverydaySpending(items) {
     return items.some(({ series, isEnded }) => series.isEverydaySpending && !isEnded);
 }
 
-/** `(state, currency)`: the active accounts that use `currency`. */
-export const selectAccountsInCurrency = createSelector(
-    [selectActiveAccounts, (_state, currency) => currency],
-    (accounts, currency) => accounts.filter((account) => account.currency === currency),
-);
-
 /** The types that can be added in the active scope. A transfer needs two accounts. */
 export function selectAddableTypes(state) {
-    const accounts = selectAccountsInCurrency(state, selectScope(state).currency);
+    const { currency } = selectScope(state);
+    const accounts = selectActiveAccounts(state).filter((account) => account.currency === currency);
     return accounts.length > 1 ? SERIES_TYPES : TYPES_WITHOUT_TRANSFER;
 }
-
-/** `(state, accountId)`: the goals that a series of that account can link to, by name. */
-export const selectLinkableGoals = createSelector(
-    [(state) => selectRecords(state).savingsGoals, (_state, accountId) => accountId],
-    (goals, accountId) =>
-        sortByField(
-            goals.filter((goal) => goal.accountId === accountId),
-            'name',
-        ),
-);
 
 /** The active scope's irregular income sources that can take a new payment, by name. */
 export const selectIrregularSources = createSelector(
@@ -116,20 +95,4 @@ export const selectIrregularSources = createSelector(
             ),
             'name',
         ),
-);
-
-/** `(state, seriesId)`: the `nextDate` of its SeriesValues, or null for a deleted series. */
-export const selectSeriesNextDate = createSelector(
-    [selectRecords, selectToday, (_state, seriesId) => seriesId],
-    (records, today, seriesId) =>
-        findSeries(records, seriesId)
-            ? getSeriesValues(records, seriesId, { today }).nextDate
-            : null,
-);
-
-/** `(state, seriesId)`: the changed and skipped occurrences. A deleted series has none. */
-export const selectOverriddenOccurrences = createSelector(
-    [selectRecords, (_state, seriesId) => seriesId],
-    (records, seriesId) =>
-        findSeries(records, seriesId) ? listOverriddenOccurrences(records, seriesId) : [],
 );

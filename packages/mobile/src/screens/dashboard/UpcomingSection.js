@@ -7,8 +7,8 @@ import Section from '../../components/Section';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectIrregularSources } from '../../store/seriesSelectors';
 import { sortByField } from '../../utils/collections';
-import AddPaymentRow from '../series/AddPaymentRow';
-import AddRow from '../series/AddRow';
+import AddPaymentRow from '../series/add/AddPaymentRow';
+import AddRow from '../series/add/AddRow';
 import DashboardRow from './DashboardRow';
 
 /** "See all" has the other sources. */

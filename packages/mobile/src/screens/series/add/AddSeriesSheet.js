@@ -8,7 +8,7 @@ import ListRow from '../../../components/ListRow';
 import { ENTRY_KINDS } from '../../../constants/entryKinds';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectAddableTypes, selectIrregularSources } from '../../../store/seriesSelectors';
-import AddPaymentRow from '../AddPaymentRow';
+import AddPaymentRow from './AddPaymentRow';
 
 /** The Income list leads to the other irregular sources. */
 const MAX_PAYMENT_ROW_COUNT = 3;

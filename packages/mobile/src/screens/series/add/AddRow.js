@@ -1,4 +1,4 @@
-import ListRow from '../../components/ListRow';
+import ListRow from '../../../components/ListRow';
 
 /** The last row of a group, which adds an item to it. */
 function AddRow({ title, ...rowProps }) {

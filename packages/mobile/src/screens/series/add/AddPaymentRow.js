@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import ListRow from '../../components/ListRow';
+import ListRow from '../../../components/ListRow';
 
 /** Offers a new payment of the irregular income `source`. `onOpen` takes the editor's params. */
 function AddPaymentRow({ source, date, onOpen }) {
