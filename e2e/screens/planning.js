@@ -74,7 +74,7 @@ module.exports = [
         name: 'savings-by-year',
         async open(page) {
             await openSavings(page);
-            await getText(page, 'Jan 2032').last().scrollIntoViewIfNeeded();
+            await page.getByRole('rowheader', { name: 'Jan 2032' }).scrollIntoViewIfNeeded();
         },
     },
     {

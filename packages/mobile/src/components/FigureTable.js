@@ -111,7 +111,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
         borderTopColor: colors.divider,
     },
     label: { flexGrow: 1, minWidth: 0, paddingTop: 1 },
-    cells: { flexGrow: 2, flexDirection: 'row', maxWidth: '100%' },
+    cells: { flexGrow: 1, flexDirection: 'row', maxWidth: '100%' },
     cell: { flex: 1, alignItems: 'flex-end' },
     figure: { maxWidth: '100%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));
