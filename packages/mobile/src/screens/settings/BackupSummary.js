@@ -9,7 +9,7 @@ import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { listSortedAccounts } from '../../records';
+import { listOpenGoals, listSortedAccounts } from '../../records';
 import { selectLocale } from '../../store/sessionSlice';
 import { splitTimestamp } from '../../utils/dateFormat';
 
@@ -23,7 +23,7 @@ function listItemCounts(records) {
         transfers: countExpenses('transfer'),
         overrides: records.overrides.length,
         reconciliations: records.reconciliations.length,
-        savingsGoals: records.savingsGoals.length,
+        savingsGoals: listOpenGoals(records).length,
         scenarios: records.scenarios.length,
     }).filter(([, count]) => count > 0);
 }
