@@ -75,12 +75,5 @@ export {
     toScheduledStartDate,
 } from './shownDates';
 
-/**
- * listSeriesOccurrences(records, seriesId, {fromDate, toDate}): SeriesOccurrence[]
- * findNextOccurrences(records, {today}): {[seriesId]: SeriesOccurrence|null}
- */
-export {
-    createOccurrenceReader,
-    findNextOccurrences,
-    listSeriesOccurrences,
-} from './seriesOccurrences';
+/** listSeriesOccurrences(records, seriesId, {fromDate, toDate}): SeriesOccurrence[] */
+export { createOccurrenceReader, listSeriesOccurrences } from './seriesOccurrences';

@@ -1,6 +1,7 @@
 import {
     buildAccount,
     buildExpenseTables,
+    buildOverride,
     buildReconciliation,
     buildRecords,
     buildScenarioChange,
@@ -27,6 +28,12 @@ const EARLY_RENT = {
 
 test('the next payment follows one that was paid early', () => {
     const reader = createReader(buildRent(), EARLY_RENT);
+    expect(reader.findFirstPayment({ seriesId: 'rent' }).date).toBe('2027-03-01');
+});
+
+test('the next payment follows one that is skipped', () => {
+    const overrides = [buildOverride({ originalDate: '2027-02-01', skipped: true })];
+    const reader = createReader(buildRent(), { overrides });
     expect(reader.findFirstPayment({ seriesId: 'rent' }).date).toBe('2027-03-01');
 });
 

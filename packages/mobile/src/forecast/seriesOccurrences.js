@@ -88,21 +88,3 @@ export function listSeriesOccurrences(records, seriesId, { fromDate, toDate }) {
         ? createOccurrenceReader(record, indexChildRecords(records)).listBetween(fromDate, toDate)
         : [];
 }
-
-/**
- * Finds each series' first occurrence after `today` that is not skipped.
- *
- * @returns {Object<string, SeriesOccurrence|null>} By series id; null when the series has ended.
- */
-export function findNextOccurrences(records, { today }) {
-    const childRecords = indexChildRecords(records);
-    return Object.fromEntries(
-        listSeries(records).map((record) => [
-            record.id,
-            createOccurrenceReader(record, childRecords).findAfter(
-                today,
-                ({ isSkipped }) => !isSkipped,
-            ) ?? null,
-        ]),
-    );
-}
