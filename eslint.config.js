@@ -13,8 +13,9 @@ const FORBIDDEN_LAYERS = {
     store: UI_LAYERS,
     services: [...UI_LAYERS, 'store'],
     records: [...UI_LAYERS, 'store', 'services', 'widget'],
-    forecast: [...UI_LAYERS, 'store', 'services', 'widget', 'records'],
-    utils: [...UI_LAYERS, 'store', 'services', 'widget', 'records', 'forecast'],
+    statements: [...UI_LAYERS, 'store', 'services', 'widget', 'records'],
+    forecast: [...UI_LAYERS, 'store', 'services', 'widget', 'records', 'statements'],
+    utils: [...UI_LAYERS, 'store', 'services', 'widget', 'records', 'statements', 'forecast'],
 };
 
 /** Node and Chromium have these, so only lint can tell that Hermes lacks or ignores them. */
@@ -96,7 +97,7 @@ module.exports = defineConfig([
         },
     },
     {
-        files: [`${SOURCE}/{forecast,records,utils}/**`],
+        files: [`${SOURCE}/{forecast,records,statements,utils}/**`],
         ignores: TEST_FILES,
         rules: {
             'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS, ...CLOCK_RESTRICTIONS],
