@@ -33,12 +33,14 @@ function BalanceActions() {
         <>
             <View style={styles.buttons}>
                 <Button
-                    icon="add" style={styles.addButton}
+                    icon="add"
+                    style={styles.addButton}
                     label={t('common.add')}
                     onPress={() => navigation.navigate('AddSeries')}
                 />
                 <Button
-                    variant="secondary" style={styles.updateButton}
+                    variant="secondary"
+                    style={styles.updateButton}
                     label={t('balance.title')}
                     onPress={() =>
                         scope.account ? updateBalance(scope.id) : setIsChoosingAccount(true)

@@ -39,7 +39,7 @@ function ProjectionCard() {
     return (
         <Card style={styles.card}>
             <View style={styles.header}>
-                <AppText testID="chart-lowest" variant="caption" style={styles.lowest}>
+                <AppText variant="caption" style={styles.lowest}>
                     <Trans
                         i18nKey={
                             lowest.date === fromDate ? 'dashboard.lowestToday' : 'dashboard.lowest'
@@ -85,8 +85,9 @@ function ProjectionCard() {
 
 const styles = StyleSheet.create({
     card: { gap: 0, paddingTop: SPACING.sm - 2, paddingBottom: SPACING.sm + SPACING.xs },
-    header: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.sm },
-    lowest: { flex: 1 },
+    // Text that lacks room moves under the control, which stays in place when the range changes.
+    header: { flexDirection: 'row', flexWrap: 'wrap-reverse', justifyContent: 'flex-end', alignItems: 'center', columnGap: SPACING.sm },
+    lowest: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xs },
 });
 
 export default ProjectionCard;

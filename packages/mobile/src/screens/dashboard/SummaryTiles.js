@@ -16,7 +16,10 @@ const TILE_PADDING = 24;
 /** Returns the width at which a tile shows the longest of the `figures` whole. */
 function getTileWidth(figures) {
     const digitWidth = TYPOGRAPHY.title.fontSize * DIGIT_WIDTH_RATIO;
-    return Math.max(MIN_TILE_WIDTH, ...figures.map(({ length }) => length * digitWidth + TILE_PADDING));
+    return Math.max(
+        MIN_TILE_WIDTH,
+        ...figures.map(({ length }) => length * digitWidth + TILE_PADDING),
+    );
 }
 
 /** Today's balance with the age of its last update, and the lowest balance before the next payday. */
@@ -26,7 +29,9 @@ function SummaryTiles({ summary: { todayBalance, lowestBeforePayday } }) {
     const records = useSelector(selectRecords);
     const accounts = useSelector(selectScopeAccounts);
     const today = useSelector(selectToday);
-    const figures = [todayBalance, lowestBeforePayday?.balance ?? 0].map((balance) => formatters.formatMoney(balance));
+    const figures = [todayBalance, lowestBeforePayday?.balance ?? 0].map((balance) =>
+        formatters.formatMoney(balance),
+    );
     return (
         <ColumnRow minColumnWidth={getTileWidth(figures)}>
             <StatTile
