@@ -10,7 +10,16 @@ const {
     pickDate,
     pressButton,
 } = require('../support/app');
-const { openSeriesList, stopSeries } = require('../support/series');
+const { fillSchedule } = require('../support/schedule');
+const {
+    fillYearlyRise,
+    openOccurrence,
+    openSeries,
+    openSeriesList,
+    saveOccurrence,
+    saveSeries,
+    stopSeries,
+} = require('../support/series');
 
 const TYPICAL = { example: 'typical' };
 const EMPTY = { example: 'empty' };
@@ -113,6 +122,26 @@ module.exports = [
         },
     },
     {
+        name: 'series-list-details',
+        parameters: TYPICAL,
+        async open(page) {
+            await openSeries(page, 'bill', 'Car loan');
+            await fillSchedule(page, { paymentCount: 14 });
+            await saveSeries(page, 'bill');
+            await openSeries(page, 'bill', 'Rent');
+            await fillYearlyRise(page, { percent: '3', date: '2027-04-01' });
+            await pressButton(page, 'Done');
+            await saveSeries(page, 'bill');
+            await openOccurrence(page, '2027-01-12', 'Phone');
+            await pickDate(page, 'Date', '2027-01-18');
+            await saveOccurrence(page);
+            await openSeriesList(page, 'bill');
+            for (const text of ['14 left · $4,788.00', 'rises 3% a year', 'postponed to Jan 18']) {
+                await expect(page.getByRole('button', { name: text })).toBeVisible();
+            }
+        },
+    },
+    {
         name: 'series-list-sort',
         parameters: TYPICAL,
         async open(page) {
@@ -136,7 +165,6 @@ module.exports = [
             await openOneOff(page, '42.50');
             await pressButton(page, 'Save one-off');
             await openSeriesList(page, 'bill');
-            await page.mouse.wheel(0, 2000);
             await getControl(page, 'heading', 'Past one-offs').scrollIntoViewIfNeeded();
         },
     },

@@ -23,6 +23,12 @@ import AccountOrderEditor from './AccountOrderEditor';
 import CombinedScopeRow from './CombinedScopeRow';
 import ScopeRow from './ScopeRow';
 
+const CHOICE_ICONS = {
+    edit: 'create-outline',
+    archive: 'archive-outline',
+    restore: 'arrow-undo-outline',
+};
+
 /** Selects the active scope, and adds, edits, reorders, archives and restores accounts. */
 function AccountSwitcherSheet({ navigation }) {
     const { t } = useTranslation();
@@ -49,6 +55,7 @@ function AccountSwitcherSheet({ navigation }) {
             choices: ['edit', archiveChoice].map((value) => ({
                 value,
                 label: t(`accounts.${value}`),
+                icon: CHOICE_ICONS[value],
                 variant: 'secondary',
             })),
         });

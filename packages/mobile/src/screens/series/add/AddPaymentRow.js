@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import ItemTile from '../../../components/ItemTile';
 import ListRow from '../../../components/ListRow';
 
 /** Offers a new payment of the irregular income `source`. `onOpen` takes the editor's params. */
@@ -7,8 +8,7 @@ function AddPaymentRow({ source, date, onOpen }) {
     const { t } = useTranslation();
     return (
         <ListRow
-            icon="add"
-            iconColor="income"
+            leading={<ItemTile icon={source.icon} name={source.name} type="income" />}
             title={t('series.irregularPays.add')}
             subtitle={`${t('series.types.income.name')} · ${source.name}`}
             hasChevron

@@ -23,19 +23,20 @@ function SeriesRow({ item, showsMonthlyAmount = false }) {
     const account = useSelector((state) => selectAccountById(state, series.accountId));
     const destination = useSelector((state) => selectAccountById(state, series.toAccountId));
     const currency = (account ?? destination)?.currency;
-    const { lines, postponedLine } = describeSeriesItem(item, {
-        formatAmount: (value) => formatMoney(value, { currency }),
-        formatDate,
-        locale,
-        showsMonthlyAmount,
-    });
-    const accountLine =
+    const accountText =
         type === 'transfer'
             ? t('seriesList.row.transferAccounts', {
                   from: account?.name ?? t('series.deletedAccount'),
                   to: destination?.name ?? t('series.deletedAccount'),
               })
             : series.accountId !== scopeId && account?.name;
+    const { lines, postponedLine } = describeSeriesItem(item, {
+        accountText,
+        showsMonthlyAmount,
+        locale,
+        formatAmount: (value) => formatMoney(value, { currency }),
+        formatDate,
+    });
     const dateText = date && formatDate(date, 'monthDay');
 
     return (
@@ -46,7 +47,7 @@ function SeriesRow({ item, showsMonthlyAmount = false }) {
             title={name}
             subtitle={
                 <>
-                    {[...lines, accountLine].filter(Boolean).join('\n')}
+                    {lines.join('\n')}
                     {postponedLine && (
                         <AppText variant="caption" color="warning">{`\n${postponedLine}`}</AppText>
                     )}

@@ -9,10 +9,16 @@ const joinParts = (parts) => parts.filter(Boolean).join(' · ');
  * Describes a SeriesItem for its row.
  *
  * @param {object} item
- * @param {{formatAmount: Function, formatDate: Function, locale: string, showsMonthlyAmount: boolean}} options
+ * @param {object} options
+ * @param {string|false} options.accountText Its accounts, where the scope does not imply them.
+ * @param {boolean} options.showsMonthlyAmount
+ * @param {string} options.locale
+ * @param {Function} options.formatAmount In the currency of its account.
+ * @param {Function} options.formatDate
  * @returns {{lines: string[], postponedLine: string|null}}
  */
-export function describeSeriesItem(item, { formatAmount, formatDate, locale, showsMonthlyAmount }) {
+export function describeSeriesItem(item, options) {
+    const { accountText, showsMonthlyAmount, locale, formatAmount, formatDate } = options;
     const { series, type, date, isEnded, monthlyAmount, postponed, remaining } = item;
     const amountParts = [
         showsMonthlyAmount &&
@@ -25,6 +31,7 @@ export function describeSeriesItem(item, { formatAmount, formatDate, locale, sho
         amountParts.length > 0 ? describeRepeat(series) : describeSchedule(series),
         ...amountParts,
         !isEnded && date === null && translate('noPayment'),
+        accountText,
     ]);
     const remainingLine =
         remaining?.count > 0 &&
