@@ -1,6 +1,6 @@
 /** The words of a description that identify its payee, and the names that are made of them. */
 import { MAX_NAME_LENGTH } from '../constants/limits';
-import { getMode } from './statistics';
+import { countValues, getMode } from './statistics';
 import { CELL_SEPARATOR, foldText, LETTERS, splitTerms, toAlternation } from './text';
 
 const EMPTY_NAME = '—';
@@ -64,10 +64,10 @@ function extractName(cell, payeeWords) {
         .replace(/[,;:/-]+$/, '');
 }
 
-/** Capitalizes each word of a name that is all in one case. A word without vowels is initials. */
+/** Capitalizes each word of a name in capitals. A word without vowels is initials. */
 function toTitleCase(name) {
-    if (name !== name.toUpperCase() && name !== name.toLowerCase()) {
-        return name;
+    if (name !== name.toUpperCase()) {
+        return name.replace(/^[a-z](?![A-Z])/, (letter) => letter.toUpperCase());
     }
     return name.replace(/[^ /-]+/g, (word) =>
         /^[B-DF-HJ-NP-TV-XZ&\d]+$/.test(word)
@@ -86,8 +86,14 @@ export function truncateName(name) {
     return name.slice(0, endIndex).replace(/[\ud800-\udbff]$/, '');
 }
 
-/** Returns the name that most of `descriptions` give, using only the Set `payeeWords`. */
-export function buildName(descriptions, payeeWords) {
+/** Returns the name that most of `descriptions` give, from the words that most of them share. */
+export function buildName(descriptions) {
+    const wordCounts = countValues(
+        descriptions.flatMap((description) => [...new Set(listPayeeWords(description))]),
+    );
+    const payeeWords = new Set(
+        [...wordCounts.keys()].filter((word) => wordCounts.get(word) > descriptions.length / 2),
+    );
     const names = descriptions.map((description) => {
         const cells = description.split(CELL_SEPARATOR);
         return cells.map((cell) => extractName(cell, payeeWords)).find(Boolean) ?? description;

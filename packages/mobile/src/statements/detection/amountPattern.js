@@ -11,9 +11,11 @@ export function getRelativeChange(left, right) {
     return Math.abs(left - right) / Math.max(Math.abs(left), Math.abs(right));
 }
 
-/** Returns the median change between adjacent `amounts`, which one change of price leaves at 0. */
-export function getVolatility(amounts) {
-    return getMedian(mapAdjacent(amounts, getRelativeChange));
+/** Checks whether most of the latest `amounts` differ from the one before. */
+export function hasVariableAmounts(amounts) {
+    const recentAmounts = amounts.slice(-RECENT_AMOUNT_COUNT);
+    const repeats = mapAdjacent(recentAmounts, (previous, next) => previous === next);
+    return getShare(repeats, Boolean) < 0.5;
 }
 
 /** Splits `amounts` into `{amount, count}` for each run of equal ones, latest first. */
@@ -31,10 +33,9 @@ function listRuns(amounts) {
 
 /** Returns `{amount, isVariable, previousAmount}` for a series' `amounts`, oldest first. */
 export function describeAmounts(amounts) {
-    const recentAmounts = amounts.slice(-RECENT_AMOUNT_COUNT);
-    const repeats = mapAdjacent(recentAmounts, (previous, next) => previous === next);
-    if (getShare(repeats, Boolean) < 0.5) {
-        return { amount: getMedian(recentAmounts), isVariable: true, previousAmount: null };
+    if (hasVariableAmounts(amounts)) {
+        const amount = getMedian(amounts.slice(-RECENT_AMOUNT_COUNT));
+        return { amount, isVariable: true, previousAmount: null };
     }
     const [latest, previous, earlier] = listRuns(amounts);
     const maxChange = MAX_UNCONFIRMED_CHANGE[latest.amount > 0 ? 'moneyIn' : 'moneyOut'];

@@ -4,23 +4,18 @@
  */
 import { groupByField } from '../../utils/collections';
 import { countValues, findBest } from '../statistics';
-import { getRelativeChange, getVolatility } from './amountPattern';
-import { fitSchedule, listSlots } from './scheduleFit';
+import { getRelativeChange } from './amountPattern';
+import { fitSchedule, listSlots, measureFit } from './scheduleFit';
+import { gradeSeries, isPlausibleFit } from './seriesGrade';
 
 /** Sorted amounts belong to one cluster until the next differs by more than this. */
 const MAX_CLUSTER_STEP = 0.15;
 
-const STRONG_FIT = { minFilledShare: 0.75, maxStrayShare: 0.25, maxMeanDayError: 1.5 };
-const WEAK_FIT = { minFilledShare: 0.6, maxStrayShare: 0.34, maxMeanDayError: 3 };
-
-/** The largest volatility of a series that is ticked. Pay varies more than a bill does. */
-const MAX_VOLATILITY = { moneyIn: 0.3, moneyOut: 0.2 };
-
 /** Past this chance that some other payment falls on a slot, a payee is a shop. */
 const MAX_CHANCE_OF_MATCH = 0.35;
 
-/** Payments that are this many days apart or fewer can be a shopping habit. */
-const MAX_HABIT_PERIOD = 15;
+/** A schedule starts this many days before the statement, so that it has a slot for any payment. */
+const LEAD_DAY_COUNT = 366;
 
 function listAmountClusters(payments) {
     const clusters = [];
@@ -43,14 +38,6 @@ const SEED_LISTERS = [
     listAmountClusters,
     (payments) => [payments],
 ];
-
-function meetsLimits(fit, { minFilledShare, maxStrayShare, maxMeanDayError }) {
-    return (
-        fit.filledShare >= minFilledShare &&
-        fit.strayShare <= maxStrayShare &&
-        fit.meanDayError <= maxMeanDayError
-    );
-}
 
 /** Returns a function from a slot to those of `payments` that are within `tolerance` days. */
 function createSlotLookup(payments, tolerance) {
@@ -95,70 +82,63 @@ function fillSlots(slots, { tolerance }, seed, others) {
     });
 }
 
-/** Returns 'strong', 'weak', or null when `amounts` on the schedule of `fit` are not a series. */
-function gradeSeries(fit, amounts, { isShop, isAlone }) {
-    const volatility = getVolatility(amounts);
-    const isSteady = volatility <= MAX_VOLATILITY[amounts[0] > 0 ? 'moneyIn' : 'moneyOut'];
-    const isFrequent = fit.period <= MAX_HABIT_PERIOD;
-    if (amounts.length === 2) {
-        if (isFrequent || isShop || !isSteady) {
-            return null;
-        }
-        return isAlone && volatility === 0 && meetsLimits(fit, STRONG_FIT) ? 'strong' : 'weak';
+/** Drops the `matches` that a long gap separates from those of `seed`. */
+function trimMatches(matches, seed, period) {
+    const isInSeed = matches.map(({ payment }) => seed.includes(payment));
+    const isAdjacent = (index) =>
+        matches[index + 1].slot.day - matches[index].slot.day < 2.5 * period;
+    let firstIndex = isInSeed.indexOf(true);
+    let lastIndex = isInSeed.lastIndexOf(true);
+    while (firstIndex > 0 && isAdjacent(firstIndex - 1)) {
+        firstIndex -= 1;
     }
-    const minCount =
-        3 + Number(isShop || (isFrequent && volatility > 0)) + Number(isShop && volatility > 0);
-    if (isSteady && amounts.length >= minCount && meetsLimits(fit, STRONG_FIT)) {
-        return 'strong';
+    while (lastIndex < matches.length - 1 && isAdjacent(lastIndex)) {
+        lastIndex += 1;
     }
-    const isShopping = amounts[0] < 0 && volatility > 0 && (isShop || isFrequent);
-    return isShopping ? null : 'weak';
+    return matches.slice(firstIndex, lastIndex + 1);
 }
 
+function listDays(payments) {
+    return payments.map(({ day }) => day);
+}
+
+/** Returns the series that `seed` is part of, or null. */
 function matchSeed(seed, payments, { fromDay, toDay }) {
-    const startDay = fromDay - 366;
-    const fit = fitSchedule(
-        seed.map(({ day }) => day),
-        startDay,
-    );
-    if (!fit || !meetsLimits(fit, WEAK_FIT)) {
+    const seedFit = fitSchedule(listDays(seed), fromDay - LEAD_DAY_COUNT);
+    if (!seedFit || !isPlausibleFit(seedFit)) {
         return null;
     }
-    const slots = listSlots(fit.schedule, fromDay - fit.tolerance - 2, toDay + fit.tolerance + 2);
+    const { schedule, period, tolerance } = seedFit;
+    const slots = listSlots(schedule, fromDay - period, toDay + period);
     const others = listOtherPrices(seed, payments);
-    const extendedMatches = fillSlots(slots, fit, seed, others);
+    const extendedMatches = trimMatches(fillSlots(slots, seedFit, seed, others), seed, period);
     const strayCount = seed.length + others.length - extendedMatches.length;
-    const chanceOfMatch = (strayCount * (2 * fit.tolerance + 1)) / (toDay - fromDay + 1);
-    const isShop = chanceOfMatch > MAX_CHANCE_OF_MATCH;
-    const matches = isShop ? fillSlots(slots, fit, seed, []) : extendedMatches;
-    const amounts = matches.map(({ payment }) => payment.amount);
-    const grade =
-        matches.length > 1 && gradeSeries(fit, amounts, { isShop, isAlone: strayCount === 0 });
-    return grade
-        ? {
-              grade,
-              schedule: fit.schedule,
-              period: fit.period,
-              payments: matches.map(({ payment }) => payment),
-              lastScheduledDay: matches[matches.length - 1].slot.scheduledDay,
-          }
-        : null;
+    const isShop = (strayCount * (2 * tolerance + 1)) / (toDay - fromDay + 1) > MAX_CHANCE_OF_MATCH;
+    const matches = isShop ? fillSlots(slots, seedFit, seed, []) : extendedMatches;
+    const seriesPayments = matches.map(({ payment }) => payment);
+    const grade = gradeSeries(
+        { ...measureFit(seedFit, listDays(seriesPayments)), strayShare: seedFit.strayShare },
+        seriesPayments.map(({ amount }) => amount),
+        { isShop, strayCount },
+    );
+    const lastScheduledDay = matches[matches.length - 1].slot.scheduledDay;
+    return grade && { grade, schedule, period, payments: seriesPayments, lastScheduledDay };
 }
 
 /**
- * Lists `{grade, schedule, period, payments, lastScheduledDay}` for the series of `grade` or better
+ * Lists `{grade, schedule, period, payments, lastScheduledDay}` for the series of `minGrade` or better
  * among one payee's `payments`. No payment is in two series.
  *
  * @param {{fromDay: number, toDay: number}} range The period of the statement.
  */
-export function findPayeeSeries(payments, range, grade) {
+export function findPayeeSeries(payments, range, minGrade) {
     const seriesList = [];
     let freePayments = payments;
     const usedPayments = new Set();
     const extractSeries = (seed) => {
         const freeSeed = seed.filter((payment) => !usedPayments.has(payment));
         const series = freeSeed.length > 1 && matchSeed(freeSeed, freePayments, range);
-        if (series && (series.grade === 'strong' || grade === 'weak')) {
+        if (series && (series.grade === 'strong' || minGrade === 'weak')) {
             seriesList.push(series);
             series.payments.forEach((payment) => usedPayments.add(payment));
             freePayments = freePayments.filter((payment) => !usedPayments.has(payment));

@@ -18,7 +18,12 @@ export function listSlots(schedule, fromDay, toDay) {
     }));
 }
 
-function measureFit({ schedule, period, tolerance }, days) {
+/**
+ * Returns `{schedule, period, tolerance, filledShare, strayShare, meanDayError, cost}` for the
+ * latest of the ascending `allDays`. A stray payment is one that no slot is near.
+ */
+export function measureFit({ schedule, period, tolerance }, allDays) {
+    const days = allDays.slice(-FITTED_PAYMENT_COUNT);
     const slots = listSlots(schedule, days[0] - period, days[days.length - 1] + period);
     let slotIndex = 0;
     let firstSlotIndex = null;
@@ -61,13 +66,11 @@ function measureFit({ schedule, period, tolerance }, days) {
 }
 
 /**
- * Returns `{schedule, period, tolerance, filledShare, strayShare, meanDayError}` for the ascending
- * `days`, or undefined when their gaps suggest no schedule. The schedule starts by `startDay`.
+ * Returns the fit with the lowest cost for the ascending `days`, or undefined when their gaps
+ * suggest no schedule. The schedule starts by `startDay`.
  */
 export function fitSchedule(days, startDay) {
-    const fittedDays = days.slice(-FITTED_PAYMENT_COUNT);
-    const fits = listScheduleCandidates(fittedDays, startDay).map((candidate) =>
-        measureFit(candidate, fittedDays),
-    );
+    const candidates = listScheduleCandidates(days.slice(-FITTED_PAYMENT_COUNT), startDay);
+    const fits = candidates.map((candidate) => measureFit(candidate, days));
     return findBest(fits, ({ cost }) => -cost);
 }

@@ -5,8 +5,8 @@ import { extractFrequency } from './frequencyWords';
 
 const BULLET_PATTERN = /^ *(?:(?:[-*•·–—☐☑✓✔]|\[.?\]|\d{1,3}[.)]) +)+/;
 
-/** What separates the parts of a sentence: "Rent: 1200, due 1st" or "Rent - 1200". */
-const PUNCTUATION_PATTERN = /[,:] | [-–—=@]+ |:(?!\d\d\b(?![.,]))/;
+/** What separates the parts of a sentence: "Rent: 1200, due 1st", but not "Feb 1, 2027". */
+const PUNCTUATION_PATTERN = /, (?!20\d\d\W*$)|: | [-–—@]+ |(?!^)[:=](?=[$£€]?\d[\d.,]*(?: |$))/;
 
 const HEADER_PATTERNS = {
     day: /\b(?:day|date|due|when)\b/i,
