@@ -8,24 +8,32 @@ import {
     buildSavingsGoal,
 } from '@paytide/mobile/testing/recordFactories';
 
+import { buildDebtHousehold } from './debtHousehold';
 import { buildHousehold } from './household';
 
 const LARGEST_AMOUNT = 99999999999;
 const AMOUNT_FIELDS = ['amount', 'startBalance', 'target'];
 const FREQUENCIES = ['monthly', 'monthly', 'monthly', 'biweekly', 'weekly', 'yearly'];
 
-/** Returns the household with `getValue(field, value)` in place of each field of each record. */
-function mapHousehold(today, getValue) {
+/** Returns `tables` with `getValue(field, value)` in place of each field of each record. */
+function mapFields(tables, getValue) {
     const mapRecord = (record) =>
         Object.fromEntries(
             Object.entries(record).map(([field, value]) => [field, getValue(field, value)]),
         );
     return Object.fromEntries(
-        Object.entries(buildHousehold(today)).map(([table, records]) => [
-            table,
-            records.map(mapRecord),
-        ]),
+        Object.entries(tables).map(([table, records]) => [table, records.map(mapRecord)]),
     );
+}
+
+function setLongName(field, value) {
+    return field === 'name'
+        ? `${value} shared with the whole of the household`.padEnd(40, 's').slice(0, 40)
+        : value;
+}
+
+function setLargestAmount(field, value) {
+    return AMOUNT_FIELDS.includes(field) ? Math.sign(value) * LARGEST_AMOUNT : value;
 }
 
 /** `seriesCount` series with five years of history, a tenth of them in a second account. */
@@ -87,10 +95,13 @@ function buildLargePlan(today, seriesCount) {
 function buildRandomPlan(today, seriesCount) {
     const records = generateRecords({ seed: 7, seriesCount, today, historyYearCount: 5 });
     const {
-        accounts: [personal, business],
+        accounts: [personal, business, ...debts],
         ...tables
     } = spreadOverAccounts(records, 2);
-    return { ...tables, accounts: [personal, { ...business, name: 'Business', sortOrder: 1 }] };
+    return {
+        ...tables,
+        accounts: [personal, { ...business, name: 'Business', sortOrder: 1 }, ...debts],
+    };
 }
 
 /** The data sets that `?example=` names. Each builds its records from today's date. */
@@ -99,16 +110,15 @@ export const EXAMPLES = {
         buildRecords({ accounts: [buildAccount({ startBalance: 50000, startDate: today })] }),
     typical: buildHousehold,
     negative: (today) =>
-        mapHousehold(today, (field, value) => (field === 'startBalance' ? -150000 : value)),
-    longNames: (today) =>
-        mapHousehold(today, (field, value) =>
-            field === 'name'
-                ? `${value} shared with the whole of the household`.padEnd(40, 's').slice(0, 40)
-                : value,
+        mapFields(buildHousehold(today), (field, value) =>
+            field === 'startBalance' ? -150000 : value,
         ),
-    largest: (today) =>
-        mapHousehold(today, (field, value) =>
-            AMOUNT_FIELDS.includes(field) ? LARGEST_AMOUNT : value,
+    longNames: (today) => mapFields(buildHousehold(today), setLongName),
+    largest: (today) => mapFields(buildHousehold(today), setLargestAmount),
+    debts: buildDebtHousehold,
+    largestDebts: (today) =>
+        mapFields(buildDebtHousehold(today), (field, value) =>
+            setLongName(field, setLargestAmount(field, value)),
         ),
     series20: (today) => buildLargePlan(today, 20),
     series200: (today) => buildLargePlan(today, 200),

@@ -19,7 +19,10 @@ import { FIRST_DATE, createOption, date, schedule } from './scheduleArbitraries'
 /** fast-check generators of records that use every forecast rule. */
 
 const FULL_RANGE = { fromDate: FIRST_DATE, toDate: '2028-12-31' };
-const ACCOUNT_IDS = ['personal', 'business'];
+const CASH_IDS = ['personal', 'business'];
+/** The id of each debt is also its type. */
+const DEBT_IDS = ['card', 'loan'];
+const ACCOUNT_IDS = [...CASH_IDS, ...DEBT_IDS];
 
 const amount = fc.noBias(fc.integer({ min: 1, max: 100000 }));
 const balance = fc.integer({ min: -100000, max: 100000 });
@@ -41,7 +44,9 @@ const segmentStartDate = fc
 
 const linkFields = {
     type: fc.constantFrom('bill', 'allocation', 'transfer'),
-    accountId: fc.constantFrom(...ACCOUNT_IDS, ...ACCOUNT_IDS, 'deleted'),
+    accountId: fc.constantFrom(...CASH_IDS, ...CASH_IDS, 'deleted'),
+    debtId: fc.constantFrom(null, null, 'card', ...DEBT_IDS),
+    paymentRule: fc.constantFrom('fixed', 'statement'),
     goalId: fc.constantFrom(null, 'goal', 'goal', 'goal', 'second-goal', 'deleted'),
 };
 
@@ -66,17 +71,18 @@ const seriesFields = fc.record({
     ),
 });
 
-function buildLinks(isIncome, { type, accountId, goalId }) {
+/** With a `debtId`, a bill is charged to that debt, and a transfer pays it. */
+function buildLinks(isIncome, { type, accountId, goalId, debtId, paymentRule }) {
     if (isIncome) {
         return { accountId };
     }
     const isTransfer = type === 'transfer';
     return {
-        accountId,
+        accountId: (type === 'bill' && debtId) || accountId,
         type,
         goalId: isTransfer ? null : goalId,
-        toAccountId: isTransfer ? ACCOUNT_IDS.find((other) => other !== accountId) : null,
-        paymentRule: 'fixed',
+        toAccountId: isTransfer ? (debtId ?? CASH_IDS.find((other) => other !== accountId)) : null,
+        paymentRule: isTransfer && debtId === 'card' ? paymentRule : 'fixed',
     };
 }
 
@@ -145,12 +151,18 @@ function resolveStatedBalance(fields, occurrences) {
     };
 }
 
-function buildAccountTables(id, statedBalanceFields, occurrences) {
+const termsList = createDatedList(
+    { interestRatePct: fc.constantFrom(0, 6, 22.9), statementDay: fc.constantFrom(1, 12, 29, 31) },
+    { minLength: 1, maxLength: 3 },
+).map((list) => list.map(({ date: effectiveFrom, ...terms }) => ({ effectiveFrom, ...terms })));
+
+function buildAccountTables(id, [statedBalanceFields, debtTerms], occurrences) {
     const [start, ...updates] = statedBalanceFields.map((fields) =>
         resolveStatedBalance(fields, occurrences),
     );
     const account = buildAccount({
         id,
+        ...(DEBT_IDS.includes(id) && { type: id, debtTerms }),
         startDate: start.date,
         startBalance: start.reportedBalance,
         includedOccurrenceKeys: start.includedOccurrenceKeys,
@@ -183,11 +195,11 @@ const statedBalances = fc.array(statedBalance, { minLength: 1, maxLength: 4 });
 
 const records = fc
     .tuple(
-        fc.array(seriesFields, { minLength: 1, maxLength: 10 }),
-        fc.tuple(statedBalances, statedBalances),
+        fc.array(seriesFields, { minLength: 1, maxLength: 12 }),
+        fc.tuple(...ACCOUNT_IDS.map(() => fc.tuple(statedBalances, termsList))),
         fc.tuple(goalFields, goalFields),
     )
-    .map(([seriesList, statedBalanceLists, goals]) => {
+    .map(([seriesList, accountFields, goals]) => {
         const seriesRecords = buildRecords(...seriesList.map(buildSeriesTables));
         const occurrences = seriesRecords.incomeSources
             .concat(seriesRecords.expenses)
@@ -196,7 +208,7 @@ const records = fc
             seriesRecords,
             ...['goal', 'second-goal'].map((id, index) => buildGoalTables(id, goals[index])),
             ...ACCOUNT_IDS.map((id, index) =>
-                buildAccountTables(id, statedBalanceLists[index], occurrences),
+                buildAccountTables(id, accountFields[index], occurrences),
             ),
         );
     });

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useBalanceColor } from '../hooks/useBalanceColor';
 import { useFormatters } from '../hooks/useFormatters';
 import AppText from './AppText';
-import { getBalanceColor } from './getBalanceColor';
 
 /**
  * A money figure in minor units of the active scope's currency, unless `currency` is given. A
@@ -20,6 +20,7 @@ function Amount({
     ...textProps
 }) {
     const { formatMoney } = useFormatters();
+    const getBalanceColor = useBalanceColor();
     return (
         <AppText
             variant={variant}

@@ -3,11 +3,11 @@ import Animated from 'react-native-reanimated';
 
 import { FRACTION_SCALE, TYPOGRAPHY } from '../constants/theme';
 import { useChangeAnnouncement } from '../hooks/useAnnouncement';
+import { useBalanceColor } from '../hooks/useBalanceColor';
 import { useChangeMotion } from '../hooks/useChangeMotion';
 import { useFittedFontSize } from '../hooks/useFittedFontSize';
 import { useFormatters } from '../hooks/useFormatters';
 import AppText from './AppText';
-import { getBalanceColor } from './getBalanceColor';
 
 /** Horizontal space that the screen's margins and a card's padding take. */
 const CARD_INSET = 76;
@@ -34,6 +34,7 @@ function HeroAmount({
         inset: CARD_INSET,
     });
     const lineHeight = maxFontSize * 1.2;
+    const getBalanceColor = useBalanceColor();
     const balanceColor = isBalance && getBalanceColor(value);
     const motionStyle = useChangeMotion(whole + fraction);
     useChangeAnnouncement([label, whole + fraction].filter(Boolean).join(', '));

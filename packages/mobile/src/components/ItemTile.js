@@ -10,7 +10,8 @@ import IconTile from './IconTile';
  */
 function ItemTile({ icon, name, type, color, size }) {
     const itemIcon = ITEM_ICONS[resolveIconKey({ icon, name, type })];
-    return <IconTile icon={itemIcon.glyph} color={color || itemIcon.color} size={size} />;
+    const defaultColor = type === 'interest' ? 'grey' : itemIcon.color;
+    return <IconTile icon={itemIcon.glyph} color={color || defaultColor} size={size} />;
 }
 
 export default memo(ItemTile);

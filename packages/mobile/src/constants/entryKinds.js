@@ -13,5 +13,7 @@ export const ENTRY_KINDS = {
     transfer: describeKind('transfer', 'text'),
     transferOut: describeKind('transferOut', 'text'),
     transferIn: describeKind('transferIn', 'income'),
+    payment: describeKind('payment', 'income'),
+    interest: describeKind('interest', 'text'),
     balanceUpdate: describeKind('balanceUpdate', 'textSecondary'),
 };

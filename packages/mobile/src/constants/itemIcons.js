@@ -62,5 +62,7 @@ export const DEFAULT_ICON_KEYS = {
     transfer: 'transfer',
     transferIn: 'transfer',
     transferOut: 'transfer',
+    payment: 'transfer',
+    interest: 'growth',
     balanceUpdate: 'note',
 };

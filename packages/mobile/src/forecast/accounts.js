@@ -38,6 +38,11 @@ import { parseOccurrenceKey } from './occurrenceKeys';
  *     that lists any of its keys.
  */
 
+/** Checks whether an account record is a card or a loan. */
+export function isDebtAccount({ type }) {
+    return type !== 'cash';
+}
+
 function listStatedBalances(record, reconciliations = []) {
     const start = {
         day: toDayNumber(record.startDate),
@@ -85,7 +90,7 @@ function compileAccount(record, reconciliations, findSeriesId) {
     });
     return {
         id: record.id,
-        isDebt: record.type !== 'cash',
+        isDebt: isDebtAccount(record),
         start: statedBalances[0],
         latestDay: statedBalances[statedBalances.length - 1].day,
         statedBalances: new Map(statedBalances.map((entry) => [entry.day, entry])),

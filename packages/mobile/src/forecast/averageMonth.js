@@ -1,9 +1,9 @@
 import { addDays, addMonths, MONTHS_PER_YEAR, toDayNumber } from '../utils/calendar';
 import { addAmounts, subtractAmounts, sumAmounts } from './amounts';
-import { indexGoalBills } from './goalPayments';
 import { compilePlan } from './plan';
 import { MAX_SHIFT_DAY_COUNT } from './schedules';
 import { isRepeating } from './series';
+import { settlePlan } from './settlement';
 import { visitOccurrences } from './traversal';
 
 /**
@@ -19,8 +19,15 @@ import { visitOccurrences } from './traversal';
  * Sums the occurrences of `leg` by scheduled day, so that a shift or an early payment at either end
  * of the range does not change their number.
  */
-function sumLeg(leg, goalBills, fromDay, toDay) {
+function sumLeg(leg, computedPostings, fromDay, toDay) {
     const isInRange = (scheduledDay) => scheduledDay >= fromDay && scheduledDay <= toDay;
+    const postings = (computedPostings.get(leg) ?? []).filter(({ occurrence }) =>
+        isInRange(occurrence.scheduledDay),
+    );
+    if (leg.debt) {
+        const amount = sumAmounts(postings.map((posting) => posting.amount));
+        return { leg, faceValue: amount, amount };
+    }
     let faceValue = 0;
     visitOccurrences(
         leg.series,
@@ -32,9 +39,7 @@ function sumLeg(leg, goalBills, fromDay, toDay) {
             }
         },
     );
-    const goalPayments = (goalBills.get(leg) ?? [])
-        .filter(({ occurrence }) => isInRange(occurrence.scheduledDay))
-        .map(({ paidFromGoal }) => paidFromGoal);
+    const goalPayments = postings.map(({ paidFromGoal }) => paidFromGoal);
     return { leg, faceValue, amount: subtractAmounts(faceValue, sumAmounts(goalPayments)) };
 }
 
@@ -50,7 +55,11 @@ function buildTotals(legSums, divisor) {
         return divideAmount(sumAmounts(amounts), divisor);
     };
     const [income, bills, allocations] = ['income', 'bill', 'allocation'].map(sumKind);
-    const transfers = subtractAmounts(sumKind('transferIn'), sumKind('transferOut'));
+    const transfers = sumAmounts([
+        sumKind('transferIn'),
+        sumKind('payment'),
+        -sumKind('transferOut'),
+    ]);
     const leftOver = sumAmounts([income, transfers, -bills, -allocations]);
     return { income, bills, allocations, transfers, leftOver };
 }
@@ -80,10 +89,10 @@ export function projectAverageMonth(records, { accountIds, today }) {
     const fromDay = toDayNumber(fromDate);
     const toDay = toDayNumber(addMonths(fromDate, MONTHS_PER_YEAR)) - 1;
     const plan = compilePlan(records, accountIds);
-    const goalBills = indexGoalBills(plan, toDay + MAX_SHIFT_DAY_COUNT);
+    const { computedPostings } = settlePlan(plan, toDay + MAX_SHIFT_DAY_COUNT);
     const legSums = plan.legs
         .filter(({ series }) => isRepeating(series.record))
-        .map((leg) => sumLeg(leg, goalBills, fromDay, toDay));
+        .map((leg) => sumLeg(leg, computedPostings, fromDay, toDay));
     return {
         month: buildTotals(legSums, MONTHS_PER_YEAR),
         year: buildTotals(legSums, 1),

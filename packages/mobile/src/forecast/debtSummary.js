@@ -1,5 +1,6 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
 import { sumAmounts } from './amounts';
+import { getOwedAmount } from './debts';
 import { listLegEntries } from './entries';
 import { addYears } from './horizon';
 import { projectLedger } from './ledger';
@@ -37,7 +38,7 @@ export function summarizeDebtPlan(plan, today) {
     const nextDay = payments.reduce((first, { day }) => Math.min(first, day), toDay);
     const charges = debtHistories.get(debt).interestCharges.filter(isBeforePayoff);
     return {
-        owedAmount: Math.max(0, -balances[0]),
+        owedAmount: getOwedAmount(balances[0]),
         payoffDate: isPaidOff ? toDateString(todayDay + payoffIndex) : null,
         paymentCount: isPaidOff ? payments.filter(isBeforePayoff).length : null,
         interestAmount: isPaidOff ? sumAmounts(charges.map(({ amount }) => amount)) : null,

@@ -9,7 +9,7 @@ import { findOverride } from './traversal';
 /**
  * @typedef {object} DebtHistory
  * @property {{day: number, amount: number}[]} interestCharges Those that are not zero, ascending.
- * @property {Map<string, Payment>} payments By occurrence key, in the order of payment.
+ * @property {Map<string, Payment[]>} payments By getPaymentId. Overlapping schedules can repeat one.
  *
  * @typedef {object} Payment
  * @property {number} amount
@@ -19,7 +19,13 @@ import { findOverride } from './traversal';
 /** The yearly rate is a percentage, and a twelfth of it is charged on each statement. */
 const RATE_DIVISOR = 1200;
 
-const getOwedAmount = (balance) => Math.max(0, -balance);
+export const getOwedAmount = (balance) => Math.max(0, -balance);
+
+export function getPaymentId(key, dueDay) {
+    return `${key} ${dueDay}`;
+}
+
+const getPostingId = (posting) => getPaymentId(getPostingKey(posting), posting.occurrence.day);
 
 /** Lists `{day, interestRatePct}` for each statement date through `toDay`, ascending. */
 function listStatements({ start }, toDay) {
@@ -110,7 +116,8 @@ function replayDebt(account, legs, goalBills, toDay) {
             balance = addAmounts(balance, changes[day - fromDay]);
             postingsByDay.get(day)?.forEach((posting) => {
                 const payment = computePayment(posting, getOwedAmount(balance), statement);
-                history.payments.set(getPostingKey(posting), payment);
+                const id = getPostingId(posting);
+                history.payments.set(id, [...(history.payments.get(id) ?? []), payment]);
                 balance = posting.isIncluded ? balance : addAmounts(balance, payment.amount);
                 statement.unpaidAmount = Math.max(statement.unpaidAmount - payment.amount, 0);
             });
@@ -148,9 +155,13 @@ export function replayDebts(plan, goalBills, toDay) {
  * Before the debt starts, a payment is an ordinary transfer.
  */
 export function listPaymentPostings(leg, history, toDay) {
+    const idCounts = new Map();
     return listPostings(leg, leg.account.start.day, toDay)
         .map((posting) => {
-            const payment = history.payments.get(getPostingKey(posting));
+            const id = getPostingId(posting);
+            const idCount = idCounts.get(id) ?? 0;
+            idCounts.set(id, idCount + 1);
+            const payment = history.payments.get(id)?.[idCount];
             const occurrence = { ...posting.occurrence, amount: payment?.amount };
             return payment ? { ...posting, ...payment, occurrence } : posting;
         })

@@ -32,6 +32,7 @@ import { findOverride } from './traversal';
  * @property {boolean} isIrregular Then `key` is the id of the irregular pay record.
  * @property {boolean} isEverydaySpending
  * @property {boolean} isDebtPayment
+ * @property {boolean} isStatementPayment It pays a card's statement in full.
  * @property {string|null} statementDate For a payment that is forecast from a statement, its date.
  * @property {boolean} isIncluded The day's stated balance already holds it.
  * @property {boolean} isUnconfirmed The day has a stated balance that does not hold it.
@@ -98,6 +99,7 @@ function buildOccurrenceRow(postings) {
         isIrregular: occurrence.irregularPayId !== null,
         isEverydaySpending: series.record.isEverydaySpending ?? false,
         isDebtPayment: leg.debt !== null,
+        isStatementPayment: leg.debt !== null && links.paymentRule === 'statement',
         statementDate: statementDay === null ? null : toDateString(statementDay),
         isIncluded: postings.some(({ isIncluded }) => isIncluded),
         isUnconfirmed: postings.some(
@@ -147,6 +149,7 @@ function buildAccountRow(account, day, fields) {
         isIrregular: false,
         isEverydaySpending: false,
         isDebtPayment: false,
+        isStatementPayment: false,
         statementDate: null,
         isIncluded: false,
         isUnconfirmed: false,

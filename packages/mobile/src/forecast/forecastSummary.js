@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, getWeekStartDate, toDateString, toDayNumber } from '../utils/calendar';
-import { groupByField } from '../utils/collections';
+import { groupByField, sortByField } from '../utils/collections';
 import { sumAmounts } from './amounts';
 import { listLegEntries, toEntries } from './entries';
 import { searchForward } from './horizon';
@@ -58,7 +58,9 @@ function pickNextBills(entries) {
 }
 
 function listIncomeLegs(plan) {
-    return plan.legs.filter(({ kind }) => ['income', 'transferIn'].includes(kind));
+    return plan.legs.filter(
+        ({ kind, account }) => ['income', 'transferIn'].includes(kind) && !account.isDebt,
+    );
 }
 
 /** Lists the legs that start a pay cycle after today or, without any, those of all income. */
@@ -96,8 +98,10 @@ export function buildForecastSummary(records, { accountIds, today, weekStart }) 
     const weekStartDay = toDayNumber(getWeekStartDate(today, weekStart));
     const incomeLegs = listIncomeLegs(plan);
     const billLegs = plan.legs.filter(
-        ({ kind, series }) => kind === 'bill' && !series.record.isEverydaySpending,
+        ({ kind, series, debt }) => kind === 'bill' && !debt && !series.record.isEverydaySpending,
     );
+    // A payment of zero is not listed, so only the projection tells when the next one is due.
+    const paymentLegs = plan.legs.filter(({ kind, debt }) => kind === 'bill' && debt);
 
     const paydayLegs = listNextPaydayLegs(plan, todayDay);
     const [payday = null] = listNextDays(paydayLegs, todayDay, 1);
@@ -107,7 +111,13 @@ export function buildForecastSummary(records, { accountIds, today, weekStart }) 
     const toDay = Math.max(projectionEndDay, lastBillDay, payday ?? todayDay);
     const ledger = projectLedger(plan, weekStartDay - 1, toDay);
     const projection = buildProjection(ledger, todayDay, projectionEndDay);
-    const bills = listLegEntries(ledger, billLegs, todayDay + 1, lastBillDay);
+    const bills = sortByField(
+        [
+            ...listLegEntries(ledger, billLegs, todayDay + 1, lastBillDay),
+            ...listLegEntries(ledger, paymentLegs, todayDay + 1, toDay),
+        ],
+        'date',
+    );
     return {
         week: splitLedger(ledger, [weekStartDay, weekStartDay + DAYS_PER_WEEK])[0],
         todayBalance: projection.balances[0],

@@ -22,6 +22,8 @@ export { projectAccountBalances, projectDailyBalances } from './ledger';
 
 /** summarizeDebt(records, {accountId, today}): DebtSummary */
 export { MAX_PAYOFF_YEARS, summarizeDebt } from './debtSummary';
+export { getOwedAmount } from './debts';
+export { addYears } from './horizon';
 
 /**
  * buildForecastSummary(records, {accountIds, today, weekStart}): ForecastSummary
@@ -62,10 +64,12 @@ export { compareScenario, projectScenarioBaseline } from './scenarios';
 export { listScheduledDates, shiftDate } from './schedules';
 
 /** The rules that the edits share with the engine. */
+export { isDebtAccount } from './accounts';
 export { applyYearlyIncrease, getAmountStep } from './amountSteps';
 export { getSeriesType, listLinkedAccountIds, listSeriesAccountIds } from './links';
 export { MAX_SHIFT_DAY_COUNT } from './schedules';
 export { parseOccurrenceKey } from './occurrenceKeys';
+export { createPaymentReader } from './paymentReader';
 export { createStatusReader } from './postingRule';
 export { indexChildRecords, isRepeating, listSeries } from './series';
 export {

@@ -34,7 +34,8 @@ function getEndDay({ series, lastDay }) {
  */
 export function listPaydayLegs(plan) {
     const incomeLegs = plan.legs.filter(
-        ({ kind, series }) => kind === 'income' && series.record.startsPayCycle,
+        ({ kind, series, account }) =>
+            kind === 'income' && series.record.startsPayCycle && !account.isDebt,
     );
     const incomeLegsByAccount = groupByField(incomeLegs, 'account');
     const transferLegs = plan.legs
@@ -80,10 +81,10 @@ function sumCycleTotals(entries, paydayLegs) {
             ? isPaydayTransfer(entry)
             : entry.kind === 'income' && entry.timing !== 'awaited';
     const pay = sumEntries(isPay);
-    const bills = sumEntries(({ kind }) => kind === 'bill');
+    const bills = sumEntries(({ kind }) => kind === 'bill' || kind === 'interest');
     const allocations = sumEntries(({ kind }) => kind === 'allocation');
     const transfers = subtractAmounts(
-        sumEntries((entry) => entry.kind === 'transferIn' && !isPay(entry)),
+        sumEntries((entry) => ['transferIn', 'payment'].includes(entry.kind) && !isPay(entry)),
         sumEntries(({ kind }) => kind === 'transferOut'),
     );
     const leftOver = subtractAmounts(subtractAmounts(pay, bills), allocations);

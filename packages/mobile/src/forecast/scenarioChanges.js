@@ -2,12 +2,14 @@
 import { toDateString, toDayNumber } from '../utils/calendar';
 import { groupByField } from '../utils/collections';
 import { applyYearlyIncrease, findAmountStep } from './amountSteps';
+import { listFinalPostings } from './computedPostings';
 import { searchForward } from './horizon';
 import { listSeriesAccountIds } from './links';
 import { compilePlan } from './plan';
-import { comparePostings, listPostings } from './postings';
+import { comparePostings } from './postings';
 import { compileAddedLegs, getEffectiveDay, toSegmentDay } from './scenarioLegs';
 import { listSeries } from './series';
+import { settlePlan } from './settlement';
 
 /**
  * @typedef {object} StaleChange
@@ -17,11 +19,14 @@ import { listSeries } from './series';
  */
 
 /** An early posting is on the day of the balance that holds it, so it is never after today. */
-function findFirstOccurrence(legs, fromDay) {
-    const [posting] = searchForward(fromDay, 1, (rangeFromDay, toDay) =>
-        legs.flatMap((leg) => listPostings(leg, rangeFromDay, toDay)).sort(comparePostings),
-    );
-    return posting?.occurrence;
+function findFirstPosting(plan, legs, fromDay) {
+    const hasPayments = legs.some(({ debt }) => debt);
+    return searchForward(fromDay, 1, (rangeFromDay, toDay) => {
+        const computedPostings = hasPayments ? settlePlan(plan, toDay).computedPostings : new Map();
+        return legs
+            .flatMap((leg) => listFinalPostings(leg, computedPostings, rangeFromDay, toDay))
+            .sort(comparePostings);
+    })[0];
 }
 
 /** Compiles the plan of `accountId` for repeated queries about its scenarios' changes. */
@@ -34,24 +39,28 @@ export function createChangeReader(records, { accountId, today }) {
 
     /**
      * Finds the first payment that `change` affects. Without `effectiveFrom` that is the next one.
+     * For a card or loan payment, `baseAmount` is the computed amount.
      *
      * @returns {{date: string, scheduledDate: string, baseAmount: number}|null}
      */
     function findFirstPayment(change) {
-        const occurrence =
+        const posting =
             change.action === 'add'
-                ? findFirstOccurrence(compileAddedLegs(change, plan, today), toDayNumber(today))
-                : findFirstOccurrence(
+                ? findFirstPosting(plan, compileAddedLegs(change, plan, today), toDayNumber(today))
+                : findFirstPosting(
+                      plan,
                       legsById.get(change.seriesId) ?? [],
                       getEffectiveDay(change, today),
                   );
-        return occurrence
-            ? {
-                  date: toDateString(occurrence.day),
-                  scheduledDate: toDateString(occurrence.scheduledDay),
-                  baseAmount: occurrence.baseAmount,
-              }
-            : null;
+        if (!posting) {
+            return null;
+        }
+        const { leg, occurrence } = posting;
+        return {
+            date: toDateString(occurrence.day),
+            scheduledDate: toDateString(occurrence.scheduledDay),
+            baseAmount: leg.debt ? occurrence.amount : occurrence.baseAmount,
+        };
     }
 
     function getStaleReason(change, record) {

@@ -57,7 +57,10 @@ export function listLatestChanges(changes) {
     );
 }
 
-/** Returns the legs that replace `leg`. Its early postings are past, so they stay as they are. */
+/**
+ * Returns the legs that replace `leg`. Its early postings are past, so they stay as they are. A new
+ * amount makes a statement payment a fixed one.
+ */
 export function applyChanges(leg, changes, today) {
     const disableChange = findLatestChange(changes, leg.series.id, 'disable');
     const amountChange = findLatestChange(changes, leg.series.id, 'modifyAmount');
@@ -76,6 +79,7 @@ export function applyChanges(leg, changes, today) {
     const laterLeg = {
         ...leg,
         series: replaceAmounts(leg.series, amountChange, today),
+        links: leg.debt ? { ...leg.links, paymentRule: 'fixed' } : leg.links,
         firstDay: Math.max(leg.firstDay, changeDay),
         lastDay,
         markedPostings: leg.markedPostings.filter(({ occurrence }) => occurrence.day >= changeDay),

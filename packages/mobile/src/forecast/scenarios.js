@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, toDayNumber } from '../utils/calendar';
 import { addAmounts, subtractAmounts, sumAmounts } from './amounts';
+import { compileRelatedPlans, projectDebtScenario } from './debtScenarios';
 import { projectGoal } from './goals';
 import { addYears } from './horizon';
 import { projectLedger, summarizeBalances } from './ledger';
@@ -30,6 +31,9 @@ import { applyChanges, compileAddedLegs } from './scenarioLegs';
  *     dayDifference: number|null,
  * }[]} goals Every open goal in scope. A reach date is null when not within 10 years. `dayDifference` is
  *     positive when the scenario is later, and null when either date is.
+ * @property {import('./debtScenarios').DebtComparison[]} debts The account itself if it is a card
+ *     or loan, and otherwise those whose payments change.
+ * @property {import('./debtScenarios').PayerComparison[]} payers
  */
 
 const HORIZON_END_DATES = {
@@ -92,12 +96,41 @@ export function projectScenarioBaseline(records, { accountId, today, horizon }) 
     const { balances } = projectLedger(plan, toDayNumber(today), toDayNumber(toDate));
     const holders = listSavingsHolders(plan);
     const projections = holders.map((holder) => projectHolder(holder, today));
-    return { plan, today, horizonEndDate: toDate, balances, holders, projections };
+    const relatedPlans = compileRelatedPlans(records, plan, today);
+    return { plan, ...relatedPlans, today, horizonEndDate: toDate, balances, holders, projections };
+}
+
+/** Adds the difference between two projections of the affected legs to the real balances. */
+function projectAdditiveScenario({ plan, today, balances }, realLegs, scenarioLegs, toDate) {
+    const [realPart, scenarioPart] = [realLegs, scenarioLegs].map(
+        (legs) =>
+            projectLedger({ ...plan, legs, debts: [] }, toDayNumber(today), toDayNumber(toDate))
+                .balances,
+    );
+    return {
+        balances: realPart.map((realAmount, index) =>
+            addAmounts(balances[index], addAmounts(scenarioPart[index], -realAmount)),
+        ),
+        debts: [],
+        payers: [],
+    };
+}
+
+/** Returns the ids of the debts of `plan` that are in scope, or that `affectedLegs` can change. */
+function collectAffectedDebtIds(plan, affectedLegs, changedGoals) {
+    const accounts = [
+        ...plan.accounts,
+        ...affectedLegs.map(({ debt }) => debt),
+        ...plan.outsideLegs
+            .filter(({ goal }) => changedGoals.has(goal))
+            .map(({ account }) => account),
+    ];
+    return new Set(accounts.filter((account) => plan.debts.includes(account)).map(({ id }) => id));
 }
 
 /**
  * Compares the real plan with the plan under `changes`. Only the changed series, and those that
- * share a goal with them, are projected again; their difference is added to the real balances.
+ * share a goal with them, are projected again, unless the changes reach a card or loan.
  *
  * @param {object} baseline The result of projectScenarioBaseline.
  * @param {object[]} changes Scenario change records. One whose series is missing has no effect.
@@ -119,14 +152,12 @@ export function compareScenario(baseline, changes) {
 
     const toDate = findEndDate(today, horizonEndDate, changedLegs);
     const affectedLegs = plan.legs.filter((leg) => isChanged(leg) || changedGoals.has(leg.goal));
-    const [realPart, scenarioPart] = [affectedLegs, changeLegs(affectedLegs)].map(
-        (legs) =>
-            projectLedger({ ...plan, legs }, toDayNumber(today), toDayNumber(toDate)).balances,
-    );
-    const realBalances = baseline.balances.slice(0, realPart.length);
-    const balances = realBalances.map((balance, index) =>
-        addAmounts(balance, addAmounts(scenarioPart[index], -realPart[index])),
-    );
+    const debtIds = collectAffectedDebtIds(plan, affectedLegs, changedGoals);
+    const { balances, debts, payers } =
+        debtIds.size > 0
+            ? projectDebtScenario(baseline, changes, debtIds, toDate)
+            : projectAdditiveScenario(baseline, affectedLegs, changeLegs(affectedLegs), toDate);
+    const realBalances = baseline.balances.slice(0, balances.length);
     const projections = listSavingsHolders({ ...plan, legs: changeLegs(plan.legs) }).map(
         (holder, index) =>
             hasSameLegs(holder.legs, holders[index].legs)
@@ -147,5 +178,15 @@ export function compareScenario(baseline, changes) {
     );
     const difference = subtractAmounts(scenario.endingBalance, real.endingBalance);
     const savingsDifference = subtractAmounts(scenario.endingSavings, real.endingSavings);
-    return { fromDate: today, toDate, real, scenario, difference, savingsDifference, goals };
+    return {
+        fromDate: today,
+        toDate,
+        real,
+        scenario,
+        difference,
+        savingsDifference,
+        goals,
+        debts,
+        payers,
+    };
 }

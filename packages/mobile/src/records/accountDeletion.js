@@ -1,10 +1,20 @@
-import { listLinkedAccountIds, listSeriesAccountIds } from '../forecast';
+import { isDebtAccount, listLinkedAccountIds, listSeriesAccountIds } from '../forecast';
 import { createDeletions, mergeChangeSets } from './changeSet';
+import { fixComputedAmounts } from './debtPayments';
 import { findRecord, listSeries, requireRecord } from './recordQueries';
 import { deleteScenario } from './scenarioEdits';
 import { isEarly, splitOccurrences } from './seriesPast';
 import { stopSeries } from './seriesSchedule';
 import { createSeriesChangeSet, readSeriesStates, setOverride } from './seriesState';
+
+/** The amounts of payments are computed from their debt, so they are stored before it is deleted. */
+function fixPastPayments(state, debtId, today) {
+    const { past } = splitOccurrences(state, today);
+    return fixComputedAmounts(
+        state,
+        past.filter(({ links }) => links.toAccountId === debtId),
+    );
+}
 
 /** Returns what remains of a series that loses an account: null without a past elsewhere. */
 function keepOtherAccountsPast(state, isRemaining, today) {
@@ -32,11 +42,16 @@ export function deleteAccount(records, { id }, { today }) {
     const account = requireRecord(records, 'accounts', id);
     const isRemaining = (accountId) =>
         accountId !== id && findRecord(records, 'accounts', accountId) !== undefined;
-    const affectedSeries = listSeries(records).filter(
-        (series) =>
-            listLinkedAccountIds(series).includes(id) &&
-            !listSeriesAccountIds(series).every(isRemaining),
+    const affectedSeries = listSeries(records).filter((series) =>
+        listLinkedAccountIds(series).includes(id),
     );
+    const reviseState = (storedState) => {
+        const state = isDebtAccount(account)
+            ? fixPastPayments(storedState, id, today)
+            : storedState;
+        const hasMoved = listSeriesAccountIds(state.record).every(isRemaining);
+        return hasMoved ? state : keepOtherAccountsPast(state, isRemaining, today);
+    };
     const listOwned = (table) => records[table].filter(({ accountId }) => accountId === id);
     const goals = listOwned('savingsGoals');
     const goalUpdates = records.goalUpdates.filter(({ goalId }) =>
@@ -45,7 +60,7 @@ export function deleteAccount(records, { id }, { today }) {
     return mergeChangeSets(
         createDeletions('accounts', [account]),
         ...readSeriesStates(records, affectedSeries).map((state) =>
-            createSeriesChangeSet(state, keepOtherAccountsPast(state, isRemaining, today)),
+            createSeriesChangeSet(state, reviseState(state)),
         ),
         createDeletions('savingsGoals', goals),
         createDeletions('goalUpdates', goalUpdates),

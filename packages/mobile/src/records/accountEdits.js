@@ -1,9 +1,11 @@
 import { MAX_ACCOUNT_COUNT } from '../constants/limits';
+import { isDebtAccount } from '../forecast';
 import { sortByField } from '../utils/collections';
 import { getCurrencyDecimals } from '../utils/currencies';
 import { projectBalance } from './applyToChoices';
-import { applyChangeSet, createUpserts } from './changeSet';
+import { applyChangeSet, createUpserts, mergeChangeSets } from './changeSet';
 import { EditError } from './EditError';
+import { createOccurrenceChangeSets } from './occurrenceEdits';
 import { listStartingItems } from './reconciliationItems';
 import {
     findEditedRecord,
@@ -18,6 +20,8 @@ import { holdOccurrence, removeKeys } from './statedBalances';
 const EDITABLE_FIELDS = [
     'name',
     'kind',
+    'type',
+    'debtTerms',
     'currency',
     'startBalance',
     'startDate',
@@ -40,14 +44,17 @@ export function listSortedAccounts(records) {
  *
  * @returns {{
  *     isOffered: boolean, accountIds: string[], hasCurrencyMismatch: boolean, currency: string|null,
- * }} It is offered with two or more active accounts. `currency` is null unless there is just one.
+ * }} It is offered with two or more active accounts, not counting the debts that it leaves out.
+ *     `currency` is null unless there is just one.
  */
 export function getCombinedScope(records) {
     const activeAccounts = listSortedAccounts(records).filter(({ archived }) => !archived);
     const accounts = activeAccounts.filter(({ includeInCombined }) => includeInCombined);
     const currencies = new Set(accounts.map(({ currency }) => currency));
     return {
-        isOffered: activeAccounts.length >= 2,
+        isOffered:
+            activeAccounts.filter((each) => each.includeInCombined || !isDebtAccount(each))
+                .length >= 2,
         accountIds: accounts.map(({ id }) => id),
         hasCurrencyMismatch: currencies.size > 1,
         currency: currencies.size === 1 ? accounts[0].currency : null,
@@ -97,19 +104,26 @@ function createAccountDefaults(records, id, { now, createId }) {
     };
 }
 
-/** Returns `account` with the user's answers for the results of listStartingItems. */
-function applyStartingAnswers(records, account, isClearedByKey) {
+/** Writes `account` with the answers for listStartingItems. A ticked payment keeps its amount. */
+function saveStartingAnswers(records, account, isClearedByKey) {
     const { id: accountId, startDate } = account;
     const items = listStartingItems(records, { accountId, startDate }).filter(
         ({ key }) => key in isClearedByKey,
     );
-    return items.reduce(
+    const { record } = items.reduce(
         (balance, item) =>
             isClearedByKey[item.key]
                 ? holdOccurrence(balance, item)
                 : removeKeys(balance, [item.key]),
         { record: account, date: startDate },
-    ).record;
+    );
+    const paymentChanges = items
+        .filter(({ key, isDebtPayment }) => isDebtPayment && isClearedByKey[key])
+        .map(({ seriesId, key, amount }) => ({ seriesId, key, amount }));
+    return mergeChangeSets(
+        createUpserts('accounts', [record]),
+        ...createOccurrenceChangeSets(records, paymentChanges),
+    );
 }
 
 /**
@@ -134,11 +148,9 @@ export function saveAccount(records, input, context) {
     if (account.currency !== stored.currency) {
         checkCurrencyChange(records, stored, account);
     }
-    return createUpserts('accounts', [
-        input.isClearedByKey
-            ? applyStartingAnswers(records, account, input.isClearedByKey)
-            : account,
-    ]);
+    return input.isClearedByKey
+        ? saveStartingAnswers(records, account, input.isClearedByKey)
+        : createUpserts('accounts', [account]);
 }
 
 /** Returns today's `storedBalance` of an account, and its `editedBalance` after saveAccount. */

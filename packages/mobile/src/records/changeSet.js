@@ -69,6 +69,14 @@ export function applyChangeSet(records, changeSet) {
     return nextRecords;
 }
 
+/** Runs each of `steps`, `(records) => ChangeSet`, on the result of those before it. */
+export function chainChangeSets(records, steps) {
+    return steps.reduce(
+        (changeSet, step) => mergeChangeSets(changeSet, step(applyChangeSet(records, changeSet))),
+        mergeChangeSets(),
+    );
+}
+
 /** Returns the change set that undoes `changeSet`, given the `records` from before it. */
 export function invertChangeSet(records, changeSet) {
     const changesByTable = indexChanges([changeSet]);

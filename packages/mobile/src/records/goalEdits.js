@@ -9,9 +9,10 @@
  * @property {string[]} [unlinkedIds]
  * @property {'future'|'all'} [applyTo] With the default, 'future', links start and end today.
  */
-import { readGoalHistory } from '../forecast';
+import { isDebtAccount, readGoalHistory } from '../forecast';
 import { listTodayDifferences } from './applyToChoices';
 import { createDeletions, createUpserts, mergeChangeSets } from './changeSet';
+import { EditError } from './EditError';
 import { deriveRecordId } from './recordIds';
 import { findRecord, pickChangedFields, requireOpenGoal, requireRecord } from './recordQueries';
 import { pickLinks } from './schemas';
@@ -61,13 +62,21 @@ function createGoalUpdate(records, goalId, savedAmount, date) {
     return createUpserts('goalUpdates', [{ id, ...stored, goalId, date, savedAmount }]);
 }
 
+function requireCashAccount(records, accountId) {
+    const account = requireRecord(records, 'accounts', accountId);
+    if (isDebtAccount(account)) {
+        throw new EditError('debtHasNoGoals');
+    }
+    return account;
+}
+
 function createGoalRecord(records, input, createId) {
     const isStored = input.isExisting || findRecord(records, 'savingsGoals', input.id);
     const baseGoal = isStored
         ? requireOpenGoal(records, input.id)
         : {
               id: input.id ?? createId(),
-              accountId: requireRecord(records, 'accounts', input.accountId).id,
+              accountId: requireCashAccount(records, input.accountId).id,
               icon: null,
               startAmount: input.startAmount ?? 0,
               targetDate: null,

@@ -14,6 +14,8 @@ export {
     saveAccount,
 } from './accountEdits';
 export { listApplyToChoices } from './applyToChoices';
+export { createDebt, findDebtPayment, updateDebt } from './debtEdits';
+export { findNextTerms, findTerms } from './debtTerms';
 export { EditError } from './EditError';
 export {
     deleteGoal,
@@ -24,9 +26,11 @@ export {
 } from './goalEdits';
 export {
     findOccurrence,
+    findShownOccurrence,
     listOverriddenOccurrences,
     resetOccurrence,
     saveOccurrence,
+    saveStatementAmount,
     skipOccurrence,
 } from './occurrenceEdits';
 export { removeOrphans } from './orphans';

@@ -10,13 +10,22 @@
  * @property {boolean} [isSkipped] Skipped irregular pay is deleted.
  * @property {string[]} [includedAccountIds] See createRevisionChangeSet.
  */
-import { sortByField } from '../utils/collections';
+import { createPaymentReader } from '../forecast';
+import { groupByField, sortByField } from '../utils/collections';
+import { applyChangeSet } from './changeSet';
+import { fixPaymentAmount } from './debtPayments';
 import { EditError } from './EditError';
 import { changePayments } from './irregularPayments';
 import { findSeries } from './recordQueries';
 import { createRevisionChangeSet } from './seriesMoves';
 import { listNamedOccurrences } from './seriesPast';
-import { EMPTY_OVERRIDE, readOccurrences, readSeriesState, setOverride } from './seriesState';
+import {
+    createSeriesChangeSet,
+    EMPTY_OVERRIDE,
+    readOccurrences,
+    readSeriesState,
+    setOverride,
+} from './seriesState';
 
 function requireOccurrence(state, key) {
     const occurrence = readOccurrences(state).findByKey(key);
@@ -26,9 +35,15 @@ function requireOccurrence(state, key) {
     return occurrence;
 }
 
-/** Returns `state` with one occurrence changed. An override holds only what differs from the base. */
-export function changeOccurrence(state, { key, date, amount, isSkipped }) {
-    const { isIrregular, scheduledDate, baseDate, baseAmount } = requireOccurrence(state, key);
+/**
+ * Returns `state` with one occurrence changed. An override holds only what differs from the base,
+ * except that any amount of a card or loan payment replaces the computed one.
+ */
+function changeOccurrence(state, { key, date, amount, isSkipped }) {
+    const { isIrregular, scheduledDate, baseDate, baseAmount, links } = requireOccurrence(
+        state,
+        key,
+    );
     if (isIrregular) {
         const changedPayments = [{ id: key, date, amount }];
         return changePayments(
@@ -36,9 +51,10 @@ export function changeOccurrence(state, { key, date, amount, isSkipped }) {
             isSkipped ? { removedPaymentIds: [key] } : { changedPayments },
         );
     }
+    const isBaseAmount = amount === baseAmount && !state.paymentReader.findDebt(links);
     return setOverride(state, scheduledDate, {
         ...(date !== undefined && { newDate: date === baseDate ? null : date }),
-        ...(amount !== undefined && { newAmount: amount === baseAmount ? null : amount }),
+        ...(amount !== undefined && { newAmount: isBaseAmount ? null : amount }),
         ...(isSkipped !== undefined && { skipped: isSkipped }),
     });
 }
@@ -49,10 +65,48 @@ export function findOccurrence(records, { seriesId, key }) {
     return (state && readOccurrences(state).findByKey(key)) ?? null;
 }
 
+/**
+ * Returns `occurrence` with its computed amount. A statement payment's `baseAmount` is what it would
+ * be without its override, and that is also its `amount` while it is skipped.
+ */
+function toShownOccurrence(records, state, occurrence) {
+    const { links, scheduledDate, isSkipped } = occurrence;
+    const amount = state.paymentReader.getAmount(occurrence);
+    if (links.paymentRule !== 'statement') {
+        return { ...occurrence, amount };
+    }
+    const resetState = setOverride(state, scheduledDate, { newAmount: null, skipped: false });
+    const resetRecords = applyChangeSet(records, createSeriesChangeSet(state, resetState));
+    const baseAmount = createPaymentReader(resetRecords).getAmount({ ...occurrence, amount });
+    return { ...occurrence, amount: isSkipped ? baseAmount : amount, baseAmount };
+}
+
+/** findOccurrence, with the amounts that the app shows for a card or loan payment. */
+export function findShownOccurrence(records, input) {
+    const occurrence = findOccurrence(records, input);
+    return (
+        occurrence &&
+        toShownOccurrence(records, readSeriesState(records, input.seriesId), occurrence)
+    );
+}
+
 /** Lists the changed and skipped SeriesOccurrences of a series, by scheduled date. */
 export function listOverriddenOccurrences(records, seriesId) {
-    const occurrences = listNamedOccurrences(readSeriesState(records, seriesId));
-    return sortByField(occurrences, 'scheduledDate').filter(({ isOverridden }) => isOverridden);
+    const state = readSeriesState(records, seriesId);
+    return sortByField(listNamedOccurrences(state), 'scheduledDate')
+        .filter(({ isOverridden }) => isOverridden)
+        .map((occurrence) => toShownOccurrence(records, state, occurrence));
+}
+
+/** Returns a change set for each series of `changes`, which are OccurrenceInputs. */
+export function createOccurrenceChangeSets(records, changes) {
+    return Array.from(groupByField(changes, 'seriesId'), ([seriesId, seriesChanges]) => {
+        const storedState = readSeriesState(records, seriesId);
+        return createSeriesChangeSet(
+            storedState,
+            seriesChanges.reduce(changeOccurrence, storedState),
+        );
+    });
 }
 
 function reviseOccurrence(records, input, today, changeState) {
@@ -72,6 +126,13 @@ function reviseOccurrence(records, input, today, changeState) {
  */
 export function saveOccurrence(records, input, { today }) {
     return reviseOccurrence(records, input, today, (state) => changeOccurrence(state, input));
+}
+
+/** Stores the `amount` of a card's real statement as that of the payment `key`. Zero skips it. */
+export function saveStatementAmount(records, input, { today }) {
+    return reviseOccurrence(records, input, today, (state) =>
+        fixPaymentAmount(state, requireOccurrence(state, input.key), input.amount),
+    );
 }
 
 /** Skips one scheduled occurrence, or deletes one irregular pay. */

@@ -12,15 +12,13 @@
  * @property {string[]} [skippedKeys] Items that will never go through.
  */
 import { buildTimeline } from '../forecast';
-import { groupByField } from '../utils/collections';
 import { projectBalance } from './applyToChoices';
 import { applyChangeSet, createDeletions, createUpserts, mergeChangeSets } from './changeSet';
 import { EditError } from './EditError';
-import { changeOccurrence } from './occurrenceEdits';
+import { createOccurrenceChangeSets } from './occurrenceEdits';
 import { findReconciliation, listReconciliationItems } from './reconciliationItems';
 import { deriveRecordId } from './recordIds';
 import { requireRecord } from './recordQueries';
-import { createSeriesChangeSet, readSeriesState } from './seriesState';
 import {
     addKey,
     changeStatedBalances,
@@ -59,20 +57,26 @@ function isLate(item, date, lateKeys) {
     return item.date < date || item.wasEarly || (item.date === date && isStillAwaited);
 }
 
-function createOccurrenceChanges(records, items) {
-    const changedItems = items.filter((item) => item.newDate || item.newAmount || item.isSkipped);
-    return Array.from(groupByField(changedItems, 'seriesId'), ([seriesId, seriesItems]) => {
-        const storedState = readSeriesState(records, seriesId);
-        const state = seriesItems
-            .map(({ key, newDate, newAmount, isSkipped }) => ({
-                key,
-                date: newDate,
-                amount: newAmount,
-                isSkipped,
-            }))
-            .reduce(changeOccurrence, storedState);
-        return createSeriesChangeSet(storedState, state);
-    });
+/** A stated balance changes what is owed, so a payment that it lists keeps the amount that it has. */
+function isAmountFixed(
+    { isDebtPayment, isCleared, isSkipped, wasLate, wasEarly, date },
+    updateDate,
+) {
+    const isListed = isCleared ? wasLate || date >= updateDate : wasEarly || date < updateDate;
+    return isDebtPayment && !isSkipped && isListed;
+}
+
+/** Lists the OccurrenceInputs that the answered `items` imply. */
+function listOccurrenceChanges(items, date) {
+    return items
+        .map((item) => ({
+            seriesId: item.seriesId,
+            key: item.key,
+            date: item.newDate,
+            amount: item.newAmount ?? (isAmountFixed(item, date) ? item.amount : undefined),
+            isSkipped: item.isSkipped,
+        }))
+        .filter((change) => change.date || change.amount || change.isSkipped);
 }
 
 /**
@@ -140,7 +144,7 @@ export function saveReconciliation(records, input, { today }) {
             .filter(({ newDate, isDated }) => isDated || (newDate && balance.date > date))
             .map(({ key }) => key);
     return mergeChangeSets(
-        ...createOccurrenceChanges(records, items),
+        ...createOccurrenceChangeSets(records, listOccurrenceChanges(items, date)),
         changeStatedBalances(otherBalances, (balance) =>
             removeKeys(balance, listDatedKeys(balance)),
         ),

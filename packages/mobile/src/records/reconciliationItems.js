@@ -12,6 +12,7 @@
  * @property {number} signedAmount Negative when outgoing.
  * @property {number} paidFromGoal
  * @property {boolean} isEverydaySpending
+ * @property {boolean} isDebtPayment
  * @property {boolean} isCleared The preset answer.
  * @property {boolean} wasLate It is still late according to an earlier update.
  * @property {boolean} wasEarly An earlier balance holds it as early.
@@ -49,18 +50,19 @@ function findDueDate(records, key) {
 
 function toItem(entry, previousDate) {
     const { key, seriesId, name, icon, kind, dueDate, amount, timing } = entry;
-    const isIncoming = kind === 'income' || kind === 'transferIn';
+    const isIncoming = ['income', 'transferIn', 'payment'].includes(kind);
     return {
         key,
         seriesId,
         name,
         icon,
-        type: kind.startsWith('transfer') ? 'transfer' : kind,
+        type: entry.otherAccountId === null ? kind : 'transfer',
         date: dueDate,
         amount,
         signedAmount: isIncoming ? amount : -amount,
         paidFromGoal: entry.paidFromGoal,
         isEverydaySpending: entry.isEverydaySpending,
+        isDebtPayment: entry.isDebtPayment,
         wasLate: timing === 'awaited' || (timing === 'late' && entry.date === previousDate),
         wasEarly: timing === 'early',
     };

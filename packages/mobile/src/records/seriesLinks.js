@@ -1,6 +1,7 @@
 /** Changes the account, type, goal or destination of a series, which stays one record. */
 import isEqual from 'fast-deep-equal';
 
+import { isDebtAccount } from '../forecast';
 import { getLatestDate } from '../utils/calendar';
 import { EditError } from './EditError';
 import {
@@ -32,8 +33,11 @@ function checkCurrency(account, otherAccount, code) {
 }
 
 /** @throws {EditError} When `links` name accounts or a goal that cannot be linked. */
-export function checkLinks(records, { accountId, type, goalId, toAccountId }) {
+export function checkLinks(records, { accountId, type, goalId, toAccountId, paymentRule }) {
     const account = requireRecord(records, 'accounts', accountId);
+    if (isDebtAccount(account) && (type === 'allocation' || type === 'transfer')) {
+        throw new EditError('debtHasNoOutgoing');
+    }
     if (goalId && requireOpenGoal(records, goalId).accountId !== accountId) {
         throw new EditError('goalInOtherAccount');
     }
@@ -45,6 +49,9 @@ export function checkLinks(records, { accountId, type, goalId, toAccountId }) {
     }
     const destination = requireRecord(records, 'accounts', toAccountId);
     checkCurrency(account, destination, 'transferCurrencyMismatch');
+    if (paymentRule === 'statement' && destination.type !== 'card') {
+        throw new EditError('statementNeedsCard');
+    }
 }
 
 /**

@@ -8,11 +8,13 @@
  * @property {object[]} overrides
  * @property {{id: string, date: string, amount: number}[]} irregularPays
  * @property {object} statusReader The result of createStatusReader for the stored records.
+ * @property {object} paymentReader The result of createPaymentReader for the stored records.
  */
 import isEqual from 'fast-deep-equal';
 
 import {
     createOccurrenceReader,
+    createPaymentReader,
     createStatusReader,
     getSeriesType,
     indexChildRecords,
@@ -35,12 +37,14 @@ export function listSchedules(record) {
 export function readSeriesStates(records, seriesRecords) {
     const { segments, overrides, irregularPays } = indexChildRecords(records);
     const statusReader = createStatusReader(records);
+    const paymentReader = createPaymentReader(records);
     return seriesRecords.map((record) => ({
         record,
         segments: sortByField(segments.get(record.id) ?? [], 'effectiveFrom'),
         overrides: overrides.get(record.id) ?? [],
         irregularPays: irregularPays.get(record.id) ?? [],
         statusReader,
+        paymentReader,
     }));
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../forecast';
 import { addDays, getLatestDate, MAX_DATE } from '../utils/calendar';
 import { sortByField } from '../utils/collections';
+import { readSettledOccurrences } from './debtPayments';
 import { getSeriesType, isOpenIrregular, listOpenGoals, listSeries } from './recordQueries';
 import { pickSchedule } from './schemas';
 import { isIncreaseSegment } from './seriesAmounts';
@@ -29,6 +30,7 @@ import { readOccurrences, readSeriesState, readSeriesStates } from './seriesStat
  * @property {number|null} amount The amount of `next`, or else of `last`.
  * @property {number} yearlyIncreasePct The first increase that applies from `next` on, or 0.
  * @property {boolean} isEnded Irregular income has not ended just because no pay is entered.
+ * @property {boolean} isPaidOff It has ended because the loan that it pays is paid off.
  * @property {boolean} hasPast
  * @property {{count: number, total: number}|null} remaining For a repeating series with an end.
  */
@@ -45,7 +47,7 @@ function findYearlyIncreasePct({ record, segments }, { scheduledDate }) {
 
 function summarizeState(state, today) {
     const { record } = state;
-    const reader = readOccurrences(state);
+    const reader = readSettledOccurrences(state);
     const isUpcoming = (occurrence) => !occurrence.isSkipped && !isPast(state, occurrence, today);
     const next = reader.findAfter(today, isUpcoming) ?? null;
     const namedPast = listNamedOccurrences(state, reader).filter(
@@ -65,13 +67,19 @@ function summarizeState(state, today) {
         );
     const last = next || isIrregular ? null : (findLastPayment() ?? null);
     const hasEnd = record.endDate !== null && isRepeating(record);
+    const isEnded = !next && postponed.length === 0 && !isOpenIrregular(record, today);
+    const isLoanPayment = state.paymentReader.findDebt(record)?.type === 'loan';
     return {
         next,
         last,
         postponed,
         amount: (next ?? last)?.amount ?? null,
         yearlyIncreasePct: next && isRepeating(record) ? findYearlyIncreasePct(state, next) : 0,
-        isEnded: !next && postponed.length === 0 && !isOpenIrregular(record, today),
+        isEnded,
+        isPaidOff:
+            isEnded &&
+            isLoanPayment &&
+            readOccurrences(state).findAfter(today, isUpcoming) !== undefined,
         hasPast: namedPast.length > 0 || reader.sumBetween(BEFORE_FIRST_DATE, today).count > 0,
         remaining: hasEnd ? sumRemaining() : null,
     };
@@ -134,6 +142,7 @@ function listAmountChanges({ record, segments }) {
  * - `schedule` has no `endDate`, and its `anchorDate` is the `nextDate` of findEditorDates.
  * - `amountChanges` are the segments after that of `firstAmount`, identified by `effectiveFrom` and
  *   shown on `date`. `isIncrease` marks one that only starts a yearly increase, first on it.
+ * - With the `paymentRule` 'statement', no payment uses the amounts.
  * - `payments` are the irregular ones, which remain when the series gets a schedule.
  *
  * @throws {EditError} seriesNotFound
@@ -151,6 +160,7 @@ export function getSeriesValues(records, seriesId, { today }) {
         accountId: record.accountId,
         goalId: listOpenGoals(records).find(({ id }) => id === record.goalId)?.id ?? null,
         toAccountId: record.toAccountId ?? null,
+        paymentRule: record.paymentRule ?? 'fixed',
         name: record.name,
         icon: record.icon,
         startsPayCycle: record.startsPayCycle ?? false,

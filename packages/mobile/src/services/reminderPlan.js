@@ -19,8 +19,9 @@ export function getReminderTime(date) {
 }
 
 /** A stated balance includes a bill that has gone through, on its date or early. */
-function needsReminder({ kind, isIncluded, isEverydaySpending }) {
-    return kind === 'bill' && !isIncluded && !isEverydaySpending;
+function needsReminder({ kind, isIncluded, isEverydaySpending, isDebtPayment }) {
+    const isBill = kind === 'bill' || (kind === 'transfer' && isDebtPayment);
+    return isBill && !isIncluded && !isEverydaySpending;
 }
 
 /** Lists `[dueDate, entries]` for the unpaid bills from `firstDate` on, in date order. */

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isDebtAccount } from '../forecast';
 import { createFormatters } from '../locales/formatters';
 import { getCombinedScope, listSortedAccounts, removeOrphans } from '../records';
 import { TABLE_NAMES } from '../records/schemas';
@@ -41,20 +42,29 @@ export const selectCombinedScope = createSelector(selectAccounts, (accounts) =>
 );
 
 function createAccountScope(account) {
-    return { id: account.id, account, accountIds: [account.id], currency: account.currency };
+    const { id, currency } = account;
+    const isDebt = isDebtAccount(account);
+    return { id, account, accountIds: [id], currency, isDebt, hasDebt: isDebt };
 }
 
 /**
- * The scopes that the user can open, each `{id, account, accountIds, currency}`: the active
- * accounts, then the combined scope, whose `account` is null.
+ * The scopes that the user can open, each `{id, account, accountIds, currency, isDebt, hasDebt}`:
+ * the active accounts, then the combined scope, whose `account` is null.
  */
 export const selectScopes = createSelector(
     [selectActiveAccounts, selectCombinedScope],
     (accounts, { isOffered, accountIds, currency }) => {
         const scopes = accounts.map(createAccountScope);
-        return isOffered && currency !== null
-            ? [...scopes, { id: COMBINED_SCOPE_ID, account: null, accountIds, currency }]
-            : scopes;
+        const hasDebt = scopes.some(({ id, isDebt }) => isDebt && accountIds.includes(id));
+        const combinedScope = {
+            id: COMBINED_SCOPE_ID,
+            account: null,
+            accountIds,
+            currency,
+            isDebt: false,
+            hasDebt,
+        };
+        return isOffered && currency !== null ? [...scopes, combinedScope] : scopes;
     },
 );
 
@@ -64,7 +74,7 @@ const selectFallbackScope = createSelector(
     ([account], currency) =>
         account
             ? createAccountScope(account)
-            : { id: null, account: null, accountIds: [], currency },
+            : { id: null, account: null, accountIds: [], currency, isDebt: false, hasDebt: false },
 );
 
 /** The scope that the tabs show: the chosen one while it is available, or else the first. */

@@ -65,7 +65,7 @@ function listDayFigures(records, { accountIds, today, weekStart }) {
 }
 
 /** With `hideAmounts` the flags are false, as a colour would reveal the sign. */
-function formatDay({ date, balance, weekNet, payday }, { locale, currency, hideAmounts }) {
+function formatDay({ date, balance, weekNet, payday }, { locale, currency, hideAmounts, hasDebt }) {
     const { formatDate, formatMoney, splitMoney } = createFormatters({
         locale,
         currency,
@@ -78,7 +78,7 @@ function formatDay({ date, balance, weekNet, payday }, { locale, currency, hideA
         date,
         balanceWhole: whole,
         balanceFraction: fraction,
-        isBalanceNegative: !hideAmounts && balance < 0,
+        isBalanceNegative: !hideAmounts && !hasDebt && balance < 0,
         weekNetText: formatMoney(weekNet, { showPlus: true }),
         isWeekNetPositive: !hideAmounts && weekNet > 0,
         paydayText,
@@ -88,7 +88,7 @@ function formatDay({ date, balance, weekNet, payday }, { locale, currency, hideA
 
 /** Builds the snapshot entry of `scope`, an element of the store's selectScopes. */
 export function buildEntry(scope, { records, today, weekStart, locale, hideAmounts }) {
-    const { id, account, accountIds, currency } = scope;
+    const { id, account, accountIds, currency, hasDebt } = scope;
     const dayFigures = listDayFigures(records, { accountIds, today, weekStart });
     const [{ balance, weekNet, payday }] = dayFigures;
     const getVisibleAmount = (amount) =>
@@ -100,6 +100,8 @@ export function buildEntry(scope, { records, today, weekStart, locale, hideAmoun
         balanceToday: getVisibleAmount(balance),
         weekNet: getVisibleAmount(weekNet),
         nextPayday: payday,
-        days: dayFigures.map((figures) => formatDay(figures, { locale, currency, hideAmounts })),
+        days: dayFigures.map((figures) =>
+            formatDay(figures, { locale, currency, hideAmounts, hasDebt }),
+        ),
     };
 }

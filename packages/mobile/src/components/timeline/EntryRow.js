@@ -4,6 +4,7 @@ import { PixelRatio, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
+import { useBalanceColor } from '../../hooks/useBalanceColor';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { i18n } from '../../locales/i18n';
@@ -11,7 +12,6 @@ import { selectEntryContext } from '../../store/timelineSelectors';
 import { getDayOfMonth } from '../../utils/calendar';
 import AppText from '../AppText';
 import Badge from '../Badge';
-import { getBalanceColor } from '../getBalanceColor';
 import Icon from '../Icon';
 import ItemTile from '../ItemTile';
 import Touchable from '../Touchable';
@@ -27,11 +27,14 @@ function EntryRow({ entry, hasDate = true, style }) {
     const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
     const navigation = useNavigation();
     const formatters = useFormatters();
+    const getBalanceColor = useBalanceColor();
     const row = describeEntry(entry, useSelector(selectEntryContext), formatters);
 
     function openEntry() {
         if (entry.kind === 'balanceUpdate') {
             navigation.navigate('UpdateBalance', { reconciliationId: entry.reconciliationId });
+        } else if (entry.kind === 'interest') {
+            navigation.navigate('AccountEditor', { accountId: entry.accountId });
         } else {
             navigation.navigate('EntryActions', { entry });
         }

@@ -3,6 +3,13 @@ import { getAccountColorName } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
 
 const INCOMING_KINDS = ['income', 'transferIn'];
+/** A card or loan payment names its other account as a transfer does. */
+const ACCOUNT_NOTE_KEYS = { bill: 'transferOut', payment: 'transferIn' };
+
+/** Checks whether `entry` pays a statement whose day has not passed, so that it can still change. */
+export function isEstimate({ statementDate }, today) {
+    return statementDate !== null && statementDate >= today;
+}
 
 /** Returns whether the bank had not shown `entry` when the user last stated its balance. */
 function isOutstanding({ date, isUnconfirmed, timing }, today) {
@@ -26,7 +33,12 @@ function listNotes(entry, { accounts, goals, isCombined, today }, { formatDate, 
     if (entry.otherAccountId !== null) {
         const otherAccount =
             accounts[entry.otherAccountId]?.name ?? i18n.t('timeline.deletedAccount');
-        notes.push(i18n.t(`timeline.${kind}`, { account, otherAccount }));
+        notes.push(
+            i18n.t(`timeline.${ACCOUNT_NOTE_KEYS[kind] ?? kind}`, { account, otherAccount }),
+        );
+    }
+    if (kind === 'interest' || isEstimate(entry, today)) {
+        notes.push(i18n.t('timeline.estimate'));
     }
     if (kind === 'balanceUpdate') {
         notes.push(i18n.t('timeline.balanceSetTo', { amount: formatMoney(entry.reportedBalance) }));
@@ -50,7 +62,7 @@ export function describeEntry(entry, context, { formatDate, formatMoney }) {
     const { kind, date, delta } = entry;
     const isTicked =
         date <= context.today && kind !== 'balanceUpdate' && !isOutstanding(entry, context.today);
-    const title = entry.name ?? i18n.t('timeline.balanceUpdate');
+    const title = entry.name ?? i18n.t(`timeline.${kind}`);
     const note = listNotes(entry, context, { formatDate, formatMoney }).join(' · ');
     const amountText =
         delta === 0 ? formatMoney(entry.amount) : formatMoney(delta, { showPlus: true });

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 
 import { buildAccount, buildRecords, buildSavingsGoal } from '../../../testing/recordFactories';
 import { listSeriesOccurrences } from '../../forecast';
-import { addDays } from '../../utils/calendar';
+import { addDays, getDayOfMonth } from '../../utils/calendar';
 import * as edits from '../index';
 import { listSeries } from '../recordQueries';
 import { applyEdit, createContext, getErrorCode } from './editHelpers';
@@ -18,16 +18,28 @@ const INITIAL_RECORDS = buildRecords({
     savingsGoals: ['goal', 'trip'].map((id) => buildSavingsGoal({ id, startAmount: 700 })),
 });
 
+const DEBT_INPUTS = [
+    { id: 'card', paymentRule: 'statement', statementDay: 12 },
+    { id: 'loan', paymentRule: 'fixed', paymentAmount: 900, interestRatePct: 12 },
+].map((input) => ({
+    ...input,
+    account: { name: input.id, type: input.id, colour: '#7c5cff', startBalance: -3000 },
+    newPayment: { name: 'Payment', accountId: 'personal', dueDay: 25 },
+}));
+
 const VALID_REFUSAL_CODES = [
     'accountNotFound',
     'adjustmentBeforeStart',
     'adjustmentDateDuplicate',
+    'debtHasNoOutgoing',
     'destinationRequired',
     'endBeforeNextDate',
     'goalInOtherAccount',
     'goalNotFound',
     'noUpcomingOccurrence',
     'payAfterEndDate',
+    'seriesNotFound',
+    'statementNeedsCard',
 ];
 
 const recurrence = fc.oneof(
@@ -69,9 +81,9 @@ const stepFields = {
     holidayCalendar: fc.constantFrom(null, 'GB-ENG'),
     links: fc.record({
         type: fc.constantFrom('bill', 'allocation', 'transfer'),
-        accountId: fc.constantFrom('personal', 'personal', 'personal', 'business'),
+        accountId: fc.constantFrom('personal', 'personal', 'personal', 'business', 'card'),
         goalId: fc.constantFrom(null, 'goal', 'trip'),
-        toAccountId: fc.constantFrom('business', 'joint'),
+        toAccountId: fc.constantFrom('business', 'joint', 'card', 'loan'),
     }),
 };
 
@@ -117,7 +129,10 @@ function pickOccurrence(records, step, today) {
 }
 
 function createBalanceUpdate(records, step, today) {
-    const { id: accountId } = pickItem(records.accounts.slice(0, 2), step);
+    const { id: accountId, type } = pickItem(
+        records.accounts.filter(({ id }) => id !== 'joint'),
+        step,
+    );
     const query = { accountId, date: today };
     const items = [
         ...edits.listReconciliationItems(records, query),
@@ -126,7 +141,26 @@ function createBalanceUpdate(records, step, today) {
     const isClearedByKey = Object.fromEntries(
         items.map(({ key }, index) => [key, (step.amount + index) % 3 !== 0]),
     );
-    return { accountId, reportedBalance: step.amount, isClearedByKey };
+    const reportedBalance = type === 'cash' ? step.amount : -step.amount;
+    return { accountId, reportedBalance, isClearedByKey };
+}
+
+/** Terms apply from today, so on a statement date they change that day's interest. */
+function createDebtUpdate(records, step, today) {
+    const { amount, index, offset } = step;
+    const statementDays = records.accounts.flatMap(({ debtTerms }) =>
+        debtTerms.map(({ statementDay }) => statementDay),
+    );
+    const inputs = [
+        { id: 'card', paymentRule: 'statement' },
+        { id: 'card', paymentRule: 'fixed', paymentAmount: amount, interestRatePct: 20 },
+        { id: 'loan', paymentAmount: amount },
+        {
+            id: 'loan',
+            rateChange: { date: addDays(today, Math.abs(offset)), interestRatePct: index },
+        },
+    ];
+    return !statementDays.includes(getDayOfMonth(today)) && pickItem(inputs, step);
 }
 
 const pickSeriesId = (records, step) => ({ id: pickItem(listSeries(records), step).id });
@@ -151,6 +185,7 @@ const ACTIONS = {
         (_records, step) => ({ goalId: pickGoalId(step), savedAmount: step.amount }),
     ],
     deleteGoal: [edits.deleteGoal, true, (_records, step) => ({ id: pickGoalId(step) })],
+    updateDebt: [edits.updateDebt, true, createDebtUpdate],
     renameAccount: [edits.saveAccount, true, () => ({ id: 'personal', name: 'Main' })],
     deleteAccount: [
         edits.deleteAccount,
@@ -188,6 +223,10 @@ const history = fc.record({
     ),
 });
 
+function addDebt(records, input) {
+    return applyEdit(records, edits.createDebt, input, START_DATE);
+}
+
 function addSeries(records, step) {
     const input = {
         ...(step.isIncome ? { type: 'income' } : step.links),
@@ -217,7 +256,7 @@ function runStep(records, step, today, checkStep) {
 /** Calls `checkStep` after each accepted edit of many seeded histories. */
 export function checkHistories(checkStep) {
     const property = fc.property(history, ({ seriesSteps, steps }) => {
-        let records = seriesSteps.reduce(addSeries, INITIAL_RECORDS);
+        let records = seriesSteps.reduce(addSeries, DEBT_INPUTS.reduce(addDebt, INITIAL_RECORDS));
         let today = addDays(START_DATE, 20);
         for (const step of steps) {
             today = addDays(today, step.elapsedDayCount);

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import Banner from '../../components/Banner';
 import { SPACING } from '../../constants/theme';
-import { sumAmounts } from '../../forecast';
+import { isDebtAccount, sumAmounts } from '../../forecast';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectScopeAccounts } from '../../store/selectors';
 
@@ -15,7 +15,7 @@ function DashboardBanners({ summary: { awaitedIncome, projection } }) {
     const navigation = useNavigation();
     const { formatDate, formatMoney } = useFormatters();
     const accounts = useSelector(selectScopeAccounts);
-    const { firstNegativeDate } = projection;
+    const firstNegativeDate = !accounts.some(isDebtAccount) && projection.firstNegativeDate;
 
     function renderAwaitedIncome({ id: accountId, name: accountName }) {
         const entries = awaitedIncome.filter((entry) => entry.accountId === accountId);

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import FigureTable from '../../components/FigureTable';
-import { getBalanceColor } from '../../components/getBalanceColor';
 import Section from '../../components/Section';
 import { SPACING } from '../../constants/theme';
+import { useBalanceColor } from '../../hooks/useBalanceColor';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const NO_YEARS = [];
@@ -16,6 +16,7 @@ const NO_YEARS = [];
 function YearTable({ years, hasSavings }) {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
+    const getBalanceColor = useBalanceColor();
     // The table starts below the fold, so it renders after the chart.
     const deferredYears = useDeferredValue(years, NO_YEARS);
     const hasSetAside = years.some(({ setAside }) => setAside !== 0);

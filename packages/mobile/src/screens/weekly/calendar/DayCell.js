@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
-import { getBalanceColor } from '../../../components/getBalanceColor';
 import Touchable from '../../../components/Touchable';
 import { FONT_FAMILIES, RADII, SPACING } from '../../../constants/theme';
+import { useBalanceColor } from '../../../hooks/useBalanceColor';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
 import { i18n } from '../../../locales/i18n';
 import { getDayOfMonth } from '../../../utils/calendar';
@@ -21,6 +21,7 @@ const REGULAR_WINDOW_WIDTH = 375;
 function DayCell({ day: { date, balance, entries }, isToday, isSelected, formatters, onSelect }) {
     const styles = useStyles();
     const { tints } = useTheme();
+    const getBalanceColor = useBalanceColor();
     const isNarrow = useWindowDimensions().width < REGULAR_WINDOW_WIDTH;
     const hasBalance = balance !== null;
     const balanceColor = hasBalance && getBalanceColor(balance);
