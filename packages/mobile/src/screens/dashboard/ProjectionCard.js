@@ -86,7 +86,13 @@ function ProjectionCard() {
 const styles = StyleSheet.create({
     card: { gap: 0, paddingTop: SPACING.sm - 2, paddingBottom: SPACING.sm + SPACING.xs },
     // Text that lacks room moves under the control, which stays in place when the range changes.
-    header: { flexDirection: 'row', flexWrap: 'wrap-reverse', justifyContent: 'flex-end', alignItems: 'center', columnGap: SPACING.sm },
+    header: {
+        flexDirection: 'row',
+        flexWrap: 'wrap-reverse',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        columnGap: SPACING.sm,
+    },
     lowest: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xs },
 });
 
