@@ -16,4 +16,5 @@ export const ENTRY_KINDS = {
     payment: describeKind('payment', 'income'),
     interest: describeKind('interest', 'text'),
     balanceUpdate: describeKind('balanceUpdate', 'textSecondary'),
+    startingBalance: describeKind('startingBalance', 'textSecondary'),
 };

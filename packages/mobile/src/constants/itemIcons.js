@@ -65,4 +65,5 @@ export const DEFAULT_ICON_KEYS = {
     payment: 'transfer',
     interest: 'growth',
     balanceUpdate: 'note',
+    startingBalance: 'note',
 };

@@ -2,6 +2,7 @@ import { toDateString } from '../utils/calendar';
 import { compareStrings, groupByField } from '../utils/collections';
 import { subtractAmounts, sumAmounts } from './amounts';
 import { listFinalPostings } from './computedPostings';
+import { listLaterAccounts } from './plan';
 import { getPostingKey } from './postings';
 import { findOverride } from './traversal';
 
@@ -10,10 +11,11 @@ import { findOverride } from './traversal';
  *
  * @typedef {object} Entry
  * @property {string} id Unique within one result.
- * @property {string|null} key The occurrence key; null for interest and a balance update.
+ * @property {string|null} key The occurrence key; null for the last three kinds.
  * @property {string} kind 'income', 'bill', 'allocation', 'transferIn', 'transferOut',
- *     'transfer' (both accounts are in scope), 'payment' (into a debt in scope), 'interest' or
- *     'balanceUpdate'. A payment from the scope into a debt outside it is a 'bill'.
+ *     'transfer' (both accounts are in scope), 'payment' (into a debt in scope), 'interest',
+ *     'balanceUpdate' or 'startingBalance' (of an account that starts after another in scope). A
+ *     payment from the scope into a debt outside it is a 'bill'.
  * @property {string|null} seriesId
  * @property {string|null} name
  * @property {string|null} icon
@@ -47,7 +49,7 @@ import { findOverride } from './traversal';
  * @typedef {{day: number, phase: number, postings: object[], entry: Entry}} Row
  */
 
-const PHASES = { interest: 0, included: 1, balanceUpdate: 2, added: 3 };
+const PHASES = { startingBalance: 0, interest: 1, included: 2, balanceUpdate: 3, added: 4 };
 const KIND_ORDER = [
     'income',
     'transferIn',
@@ -170,6 +172,12 @@ function buildInterestRow(account, { day, amount }) {
     return buildAccountRow(account, day, { id, kind: 'interest', delta: -amount });
 }
 
+function buildStartRow(account) {
+    const { day, balance } = account.start;
+    const id = `start:${account.id}`;
+    return buildAccountRow(account, day, { id, kind: 'startingBalance', delta: balance });
+}
+
 function buildBalanceUpdateRow(ledger, account, statedBalance, dayRows = []) {
     const { day, balance: reportedBalance, reconciliationId } = statedBalance;
     const previousBalance = ledger.accountBalances.get(account)[day - 1 - ledger.fromDay];
@@ -221,7 +229,7 @@ export function toEntries(postings) {
     return toSortedEntries(buildOccurrenceRows(postings));
 }
 
-/** toEntries for the postings of `legs` in a range. `ledger` must extend to `toDay`. */
+/** toEntries for the postings of `legs` in a range. `ledger` or its settlement must reach `toDay`. */
 export function listLegEntries(ledger, legs, fromDay, toDay) {
     return toEntries(listLedgerPostings(ledger, legs, fromDay, toDay));
 }
@@ -247,5 +255,8 @@ export function listEntries(ledger, fromDay, toDay) {
                 buildBalanceUpdateRow(ledger, account, update, rowsByDay.get(update.day)),
             ),
     ]);
-    return toSortedEntries(occurrenceRows.concat(accountRows));
+    const startRows = listLaterAccounts(ledger.plan)
+        .filter(({ start }) => isInRange(start))
+        .map(buildStartRow);
+    return toSortedEntries(occurrenceRows.concat(accountRows, startRows));
 }

@@ -1,13 +1,15 @@
 import { DAYS_PER_WEEK, getWeekStartDate, toDateString, toDayNumber } from '../utils/calendar';
-import { groupByField, sortByField } from '../utils/collections';
 import { sumAmounts } from './amounts';
 import { listLegEntries, toEntries } from './entries';
 import { searchForward } from './horizon';
 import { projectLedger, sliceBalances, summarizeBalances } from './ledger';
-import { listPaydayLegs } from './payCycles';
+import { listLowBalances } from './lowBalances';
+import { isPayLeg, listPaydayLegs } from './payCycles';
 import { splitLedger } from './periods';
 import { compilePlan } from './plan';
 import { listPostingDays } from './postings';
+import { settlePlan } from './settlement';
+import { findFreeToSpend, SPENDING_DAY_COUNT } from './spending';
 
 /**
  * "Next" means after today, because today's balance already holds today's occurrences. The entries
@@ -18,12 +20,15 @@ import { listPostingDays } from './postings';
  * @property {number} todayBalance Today's closing balance.
  * @property {boolean} hasIncome The scope has an income source or receives a transfer.
  * @property {{date: string, amount: number, entries: import('./entries').Entry[]}|null} nextPayday
- *     The start of the next pay cycle or, without one, the next income of any kind.
- * @property {import('./entries').Entry[]} nextBills Up to three, by date, however far ahead. A bill
- *     repeats only when fewer than three different bills are upcoming. Everyday spending is left out.
+ *     The start of the next pay cycle or, without one, the next pay. `entries` has all that
+ *     day's income.
+ * @property {import('./entries').Entry[]} nextBills Up to three, by date, however far ahead.
+ *     Everyday spending is left out.
  * @property {import('./entries').Entry[]} awaitedIncome Late income that has no new date yet.
  * @property {{balance: number, date: string}|null} lowestBeforePayday From today on.
  * @property {Projection} projection Today and the 90 days after it.
+ * @property {import('./spending').FreeToSpend} freeToSpend
+ * @property {import('./lowBalances').LowBalance[]} lowBalances In the days of `projection`.
  *
  * @typedef {{
  *     fromDate: string, toDate: string, balances: number[],
@@ -31,7 +36,6 @@ import { listPostingDays } from './postings';
  * }} Projection
  */
 
-const PROJECTION_DAY_COUNT = 90;
 const NEXT_BILL_COUNT = 3;
 
 function listNextDays(legs, todayDay, count) {
@@ -40,21 +44,17 @@ function listNextDays(legs, todayDay, count) {
     );
 }
 
-/** Returns the day by which the next three different bills, and three occurrences, are due. */
-function findLastBillDay(billLegs, todayDay) {
-    const firstDays = searchForward(todayDay + 1, NEXT_BILL_COUNT, (fromDay, toDay) =>
-        Array.from(groupByField(billLegs, 'series').values())
-            .flatMap((legs) => listPostingDays(legs, fromDay, toDay).slice(0, 1))
-            .sort((left, right) => left - right),
+/** A payment into a debt that is paid off is not listed, so this searches entries, not dates. */
+function listNextBills(plan, todayDay) {
+    const billLegs = plan.legs.filter(
+        ({ kind, series }) => kind === 'bill' && !series.record.isEverydaySpending,
     );
-    return Math.max(todayDay, ...firstDays, ...listNextDays(billLegs, todayDay, NEXT_BILL_COUNT));
-}
-
-/** Picks the first of `entries` from each series, then repeats, and keeps their order. */
-function pickNextBills(entries) {
-    const firstEntries = Array.from(groupByField(entries, 'seriesId').values(), ([first]) => first);
-    const pickedEntries = [...new Set([...firstEntries, ...entries])].slice(0, NEXT_BILL_COUNT);
-    return entries.filter((entry) => pickedEntries.includes(entry));
+    if (billLegs.length === 0) {
+        return [];
+    }
+    return searchForward(todayDay + 1, NEXT_BILL_COUNT, (fromDay, toDay) =>
+        listLegEntries(settlePlan(plan, toDay), billLegs, fromDay, toDay),
+    );
 }
 
 function listIncomeLegs(plan) {
@@ -63,14 +63,18 @@ function listIncomeLegs(plan) {
     );
 }
 
-/** Lists the legs that start a pay cycle after today or, without any, those of all income. */
+/** Lists the legs that start a pay cycle after today or, without any, those of all pay. */
 function listNextPaydayLegs(plan, todayDay) {
     const cycleLegs = listPaydayLegs(plan);
-    return listNextDays(cycleLegs, todayDay, 1).length > 0 ? cycleLegs : listIncomeLegs(plan);
+    return listNextDays(cycleLegs, todayDay, 1).length > 0 ? cycleLegs : plan.legs.filter(isPayLeg);
 }
 
-function buildPayday(ledger, incomeLegs, day) {
-    const entries = listLegEntries(ledger, incomeLegs, day, day);
+function buildPayday(ledger, paydayLegs, day) {
+    const legs = [
+        ...listIncomeLegs(ledger.plan).filter(({ kind }) => kind === 'income'),
+        ...paydayLegs.filter(({ kind }) => kind === 'transferIn'),
+    ];
+    const entries = listLegEntries(ledger, legs, day, day);
     const amount = sumAmounts(entries.map((entry) => entry.amount));
     return { date: toDateString(day), amount, entries };
 }
@@ -97,33 +101,19 @@ export function buildForecastSummary(records, { accountIds, today, weekStart }) 
     const todayDay = toDayNumber(today);
     const weekStartDay = toDayNumber(getWeekStartDate(today, weekStart));
     const incomeLegs = listIncomeLegs(plan);
-    const billLegs = plan.legs.filter(
-        ({ kind, series, debt }) => kind === 'bill' && !debt && !series.record.isEverydaySpending,
-    );
-    // A payment of zero is not listed, so only the projection tells when the next one is due.
-    const paymentLegs = plan.legs.filter(({ kind, debt }) => kind === 'bill' && debt);
-
     const paydayLegs = listNextPaydayLegs(plan, todayDay);
     const [payday = null] = listNextDays(paydayLegs, todayDay, 1);
-    const lastBillDay = findLastBillDay(billLegs, todayDay);
 
-    const projectionEndDay = todayDay + PROJECTION_DAY_COUNT;
-    const toDay = Math.max(projectionEndDay, lastBillDay, payday ?? todayDay);
+    const projectionEndDay = todayDay + SPENDING_DAY_COUNT;
+    const toDay = Math.max(projectionEndDay, payday ?? todayDay);
     const ledger = projectLedger(plan, weekStartDay - 1, toDay);
     const projection = buildProjection(ledger, todayDay, projectionEndDay);
-    const bills = sortByField(
-        [
-            ...listLegEntries(ledger, billLegs, todayDay + 1, lastBillDay),
-            ...listLegEntries(ledger, paymentLegs, todayDay + 1, toDay),
-        ],
-        'date',
-    );
     return {
         week: splitLedger(ledger, [weekStartDay, weekStartDay + DAYS_PER_WEEK])[0],
         todayBalance: projection.balances[0],
         hasIncome: incomeLegs.some(({ lastDay }) => lastDay > todayDay),
         nextPayday: payday === null ? null : buildPayday(ledger, paydayLegs, payday),
-        nextBills: pickNextBills(bills),
+        nextBills: listNextBills(plan, todayDay),
         awaitedIncome: toEntries(
             incomeLegs
                 .flatMap((leg) => leg.markedPostings)
@@ -132,6 +122,8 @@ export function buildForecastSummary(records, { accountIds, today, weekStart }) 
         lowestBeforePayday:
             payday === null ? null : buildProjection(ledger, todayDay, payday - 1).lowest,
         projection,
+        freeToSpend: findFreeToSpend(ledger, todayDay),
+        lowBalances: listLowBalances(ledger, todayDay, projectionEndDay),
     };
 }
 

@@ -77,7 +77,7 @@ test('the projection covers today and the next 90 days', () => {
     });
 });
 
-test('a weekly bill does not displace other bills from the next three', () => {
+test('the next three bills go by date alone', () => {
     const { nextBills } = buildForecastSummaryOf(
         buildExpenseTables({
             id: 'food',
@@ -85,14 +85,46 @@ test('a weekly bill does not displace other bills from the next three', () => {
             anchorDate: '2027-01-14',
             amount: 1,
         }),
-        buildExpenseTables({ id: 'rent', anchorDate: '2027-02-01', amount: 1 }),
+        buildExpenseTables({ id: 'tax', frequency: 'yearly', anchorDate: '2027-12-01', amount: 1 }),
+        buildExpenseTables({
+            id: 'club',
+            frequency: 'yearly',
+            anchorDate: '2027-03-01',
+            amount: 1,
+        }),
     );
     expect(nextBills.map(({ key }) => key)).toEqual([
         'food:2027-01-14',
         'food:2027-01-21',
-        'rent:2027-02-01',
+        'food:2027-01-28',
     ]);
 });
+
+test('a one-time refund is not the payday, and does not hide the low point before it', () => {
+    const oneTime = { frequency: 'once', anchorDate: '2027-01-14' };
+    const summary = buildForecastSummaryOf(
+        pay,
+        buildExpenseTables({ ...oneTime, amount: 65000 }),
+        buildIncomeTables({ ...oneTime, id: 'refund', amount: 2000 }),
+    );
+    expect(summary.nextPayday.date).toBe('2027-01-15');
+    expect(summary.projection.lowest).toEqual({ balance: -13000, date: '2027-01-14' });
+});
+
+test.each(['monthly', 'once'])(
+    'the next payday holds %s income that starts no cycle',
+    (frequency) => {
+        const tips = buildIncomeTables({
+            id: 'tips',
+            frequency,
+            anchorDate: '2027-01-15',
+            startsPayCycle: false,
+            amount: 1000,
+        });
+        const { entries } = buildForecastSummaryOf(pay, tips).nextPayday;
+        expect(entries.map(({ seriesId }) => seriesId)).toEqual(['pay', 'tips']);
+    },
+);
 
 describe('a chart range', () => {
     const projectRange = (dayCount, ...parts) =>

@@ -81,3 +81,9 @@ export {
 
 /** listSeriesOccurrences(records, seriesId, {fromDate, toDate}): SeriesOccurrence[] */
 export { createOccurrenceReader, listSeriesOccurrences } from './seriesOccurrences';
+
+/** listSpendingLimits(records, {accountId, today}): {date, amount}[] */
+export { listSpendingLimits, SPENDING_DAY_COUNT } from './spending';
+
+/** findUsualDifference(records, {accountId, today, fromDate?}): {weeklyAmount, total, ...}|null */
+export { findUsualDifference } from './usualDifference';

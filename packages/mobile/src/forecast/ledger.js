@@ -3,7 +3,8 @@ import { groupByField } from '../utils/collections';
 import { findLatestBalance } from './accounts';
 import { addAmounts } from './amounts';
 import { visitAddedAmounts } from './computedPostings';
-import { compilePlan } from './plan';
+import { findLowestBalance } from './lowBalances';
+import { compilePlan, listLaterAccounts } from './plan';
 import { settlePlan } from './settlement';
 
 /**
@@ -12,7 +13,8 @@ import { settlePlan } from './settlement';
  * @typedef {object} Ledger
  * @property {import('./plan').Plan} plan
  * @property {number} fromDay
- * @property {number[]} balances The sum of the accounts in scope.
+ * @property {number[]} balances The sum of the accounts in scope. One that starts after another
+ *     counts from its start day.
  * @property {Map<object, number[]>} accountBalances By plan account.
  * @property {object[]} projections The daily flows of each account, which sumFlow reads.
  * @property {import('./computedPostings').ComputedPostings} computedPostings
@@ -83,6 +85,13 @@ function projectAccount(account, legs, settlement, fromDay, toDay) {
     return { balances: balances.slice(fromDay - replayDay), flows, replayDay };
 }
 
+function sumBalances([firstBalances, ...otherBalances], dayCount) {
+    return otherBalances.reduce(
+        (sums, addends) => sums.map((sum, index) => addAmounts(sum, addends[index])),
+        firstBalances ?? new Array(Math.max(dayCount, 0)).fill(0),
+    );
+}
+
 /** @returns {Ledger} */
 export function projectLedger(plan, fromDay, toDay) {
     const settlement = settlePlan(plan, toDay);
@@ -93,11 +102,13 @@ export function projectLedger(plan, fromDay, toDay) {
     const accountBalances = new Map(
         plan.accounts.map((account, index) => [account, projections[index].balances]),
     );
-    const [firstBalances, ...otherBalances] = accountBalances.values();
-    const balances = otherBalances.reduce(
-        (sums, addends) => sums.map((sum, index) => addAmounts(sum, addends[index])),
-        firstBalances ?? new Array(Math.max(toDay - fromDay + 1, 0)).fill(0),
+    const laterAccounts = listLaterAccounts(plan);
+    const countedBalances = Array.from(accountBalances, ([account, balances]) =>
+        laterAccounts.includes(account)
+            ? balances.map((balance, index) => (fromDay + index < account.start.day ? 0 : balance))
+            : balances,
     );
+    const balances = sumBalances(countedBalances, toDay - fromDay + 1);
     return { plan, fromDay, balances, accountBalances, projections, ...settlement };
 }
 
@@ -120,13 +131,7 @@ export function sliceBalances(ledger, fromDay, toDay) {
 
 /** Finds the earliest lowest balance and the first negative one. `balances` starts at `fromDay`. */
 export function summarizeBalances(balances, fromDay) {
-    let lowestIndex = 0;
-    for (let index = 1; index < balances.length; index += 1) {
-        if (balances[index] < balances[lowestIndex]) {
-            lowestIndex = index;
-        }
-    }
-    const lowest = { balance: balances[lowestIndex], date: toDateString(fromDay + lowestIndex) };
+    const lowest = findLowestBalance(balances, fromDay);
     const firstNegativeDate =
         lowest.balance < 0
             ? toDateString(fromDay + balances.findIndex((balance) => balance < 0))
@@ -135,7 +140,8 @@ export function summarizeBalances(balances, fromDay) {
 }
 
 /**
- * Returns the summed closing balance of `accountIds` for each day, both ends included.
+ * Returns the summed closing balance of `accountIds` for each day, both ends included. Before its
+ * start date, an account counts with its starting balance.
  *
  * @param {object} records One array per table.
  * @param {{accountIds: string[], fromDate: string, toDate: string}} query
@@ -143,7 +149,12 @@ export function summarizeBalances(balances, fromDay) {
  */
 export function projectDailyBalances(records, { accountIds, fromDate, toDate }) {
     const plan = compilePlan(records, accountIds);
-    return projectLedger(plan, toDayNumber(fromDate), toDayNumber(toDate)).balances;
+    const { accountBalances, balances } = projectLedger(
+        plan,
+        toDayNumber(fromDate),
+        toDayNumber(toDate),
+    );
+    return sumBalances(accountBalances.values(), balances.length);
 }
 
 /**

@@ -28,15 +28,21 @@ function getEndDay({ series, lastDay }) {
     return Math.min(Math.max(...endDays), lastDay);
 }
 
+/** Checks for repeating or irregular income into a cash account. */
+export function isPayLeg({ kind, series, account }) {
+    return (
+        kind === 'income' &&
+        !account.isDebt &&
+        series.schedules.some(({ frequency }) => frequency !== 'once')
+    );
+}
+
 /**
- * Lists the legs whose postings are paydays: income with `startsPayCycle`, and transfers from
+ * Lists the legs whose postings are paydays: pay with `startsPayCycle`, and transfers from
  * outside the scope once the receiving account has no such income left.
  */
 export function listPaydayLegs(plan) {
-    const incomeLegs = plan.legs.filter(
-        ({ kind, series, account }) =>
-            kind === 'income' && series.record.startsPayCycle && !account.isDebt,
-    );
+    const incomeLegs = plan.legs.filter((leg) => isPayLeg(leg) && leg.series.record.startsPayCycle);
     const incomeLegsByAccount = groupByField(incomeLegs, 'account');
     const transferLegs = plan.legs
         .filter(({ kind }) => kind === 'transferIn')

@@ -184,3 +184,22 @@ describe('a transfer into an account whose income has ended', () => {
         });
     });
 });
+
+test('a one-time income leaves the cycles of a monthly transfer as they are', () => {
+    const records = buildRecords(
+        account,
+        { accounts: [buildAccount({ id: 'studio' })] },
+        buildExpenseTables({
+            type: 'transfer',
+            accountId: 'studio',
+            toAccountId: 'personal',
+            anchorDate: '2027-01-15',
+            amount: 200000,
+        }),
+        buildIncomeTables({ frequency: 'once', anchorDate: '2027-11-01', amount: 5000 }),
+    );
+    expect(buildCycles(records).map(({ fromDate }) => fromDate)).toEqual([
+        '2027-01-15',
+        '2027-02-15',
+    ]);
+});

@@ -2,11 +2,12 @@ import { DAYS_PER_WEEK, toDateString, toDayNumber } from '../utils/calendar';
 import { addAmounts, subtractAmounts, sumAmounts } from './amounts';
 import { listEntries } from './entries';
 import { getFlow, projectLedger, sliceBalances, summarizeBalances } from './ledger';
+import { listLowBalances } from './lowBalances';
 import { compilePlan, getStartDay } from './plan';
 
 /**
  * A range of days. `openingBalance + net = closingBalance`, and `net` is the sum of the entries'
- * `delta`. Balance updates and transfers within the scope are neither incoming nor outgoing.
+ * `delta`. Stated balances and transfers within the scope are neither incoming nor outgoing.
  *
  * @typedef {object} Period
  * @property {string} fromDate
@@ -20,6 +21,7 @@ import { compilePlan, getStartDay } from './plan';
  * @property {number[]} balances The closing balance of each day.
  * @property {{balance: number, date: string}} lowest The earliest lowest closing balance.
  * @property {string|null} firstNegativeDate
+ * @property {import('./lowBalances').LowBalance[]} lowBalances
  * @property {boolean} isBeforeStart The period ends before the start date of every account.
  * @property {import('./entries').Entry[]} entries
  */
@@ -51,6 +53,7 @@ function buildPeriod(ledger, fromDay, toDay, entries) {
         net: subtractAmounts(closingBalance, openingBalance),
         balances,
         ...summarizeBalances(balances, fromDay),
+        lowBalances: listLowBalances(ledger, fromDay, toDay),
         isBeforeStart: toDay < getStartDay(ledger.plan),
         entries,
     };

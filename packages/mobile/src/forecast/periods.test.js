@@ -6,7 +6,7 @@ import {
     buildRecords,
     buildSavingsGoal,
 } from '../../testing/recordFactories';
-import { buildTimeline, buildWeeks } from '.';
+import { buildTimeline, buildWeeks, projectDailyBalances } from '.';
 
 const WEEK = { accountIds: ['personal'], fromDate: '2027-03-01', toDate: '2027-03-07' };
 const account = { accounts: [buildAccount({ startDate: '2027-03-01', startBalance: 50000 })] };
@@ -155,4 +155,30 @@ test('a week before the start date is flagged and holds the starting balance', (
         { toDate: '2027-02-28', isBeforeStart: true, closingBalance: 50000, entries: [] },
         { toDate: '2027-03-07', isBeforeStart: false, closingBalance: 75000 },
     ]);
+});
+
+describe('an account that starts after another', () => {
+    const records = buildRecords({
+        accounts: [
+            buildAccount({ startBalance: 10000 }),
+            buildAccount({ id: 'studio', startDate: '2027-05-01', startBalance: 500000 }),
+        ],
+    });
+    const query = {
+        accountIds: ['personal', 'studio'],
+        fromDate: '2027-04-30',
+        toDate: '2027-05-01',
+    };
+
+    test('counts in a view from its start date, with an entry of its own', () => {
+        expect(buildTimeline(records, query)).toMatchObject({
+            balances: [10000, 510000],
+            incoming: 0,
+            entries: [{ kind: 'startingBalance', accountId: 'studio', delta: 500000 }],
+        });
+    });
+
+    test('counts on every day in projectDailyBalances', () => {
+        expect(projectDailyBalances(records, query)).toEqual([510000, 510000]);
+    });
 });

@@ -159,3 +159,9 @@ export function groupLegsByGoal(plan) {
 export function getStartDay(plan) {
     return Math.min(...plan.accounts.map(({ start }) => start.day));
 }
+
+/** Lists the accounts in scope that start after the earliest one. */
+export function listLaterAccounts(plan) {
+    const startDay = getStartDay(plan);
+    return plan.accounts.filter(({ start }) => start.day > startDay);
+}

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { projectWithDateFns } from '../../bench/dateFnsLoop';
 import { forecastInput } from '../../testing/forecastArbitraries';
 import { buildOverride, buildScenarioChange } from '../../testing/recordFactories';
-import { addDays, countDaysBetween } from '../utils/calendar';
+import { addDays, countDaysBetween, getEarliestDate } from '../utils/calendar';
 import {
     buildTimeline,
     buildWeeks,
@@ -27,13 +27,27 @@ test('daily balances equal those of the date-fns reference implementation', () =
     });
 });
 
+/** Takes out of `balances` each account that starts after another, on the days before its start. */
+function removeLaterAccounts(balances, records, { accountIds, fromDate }) {
+    const accounts = records.accounts.filter(({ id }) => accountIds.includes(id));
+    const firstDate = getEarliestDate(accounts.map(({ startDate }) => startDate));
+    return balances.map((balance, index) =>
+        accounts
+            .filter(
+                ({ startDate }) => startDate > firstDate && startDate > addDays(fromDate, index),
+            )
+            .reduce((sum, { startBalance }) => sum - startBalance, balance),
+    );
+}
+
 test('every week opens and closes on the balances of the reference implementation', () => {
     assertProperty(({ records, query }) => {
-        const balances = projectWithDateFns(records, {
+        const range = {
             ...query,
             fromDate: addDays(query.fromDate, -1),
             toDate: addDays(query.fromDate, 83),
-        });
+        };
+        const balances = removeLaterAccounts(projectWithDateFns(records, range), records, range);
         buildWeeks(records, { ...query, weekCount: 12 }).forEach((week, index) => {
             expect(week.openingBalance).toBe(balances[index * 7]);
             expect(week.closingBalance).toBe(balances[index * 7 + 7]);
@@ -45,7 +59,7 @@ test('in every week, net is the sum of the entries, and of the totals', () => {
     assertProperty(({ records, query }) => {
         buildWeeks(records, { ...query, weekCount: 12 }).forEach((week) => {
             const neutralEntries = week.entries.filter(({ kind }) =>
-                ['balanceUpdate', 'transfer'].includes(kind),
+                ['startingBalance', 'balanceUpdate', 'transfer'].includes(kind),
             );
             expect(week.incoming - week.outgoing + sumDeltas(neutralEntries)).toBe(week.net);
             expect(sumDeltas(week.entries)).toBe(week.net);
@@ -56,7 +70,7 @@ test('in every week, net is the sum of the entries, and of the totals', () => {
 test('the listed entries sum to the daily balances', () => {
     assertProperty(({ records, query }) => {
         const { openingBalance, entries } = buildTimeline(records, query);
-        const balances = projectDailyBalances(records, query);
+        const balances = removeLaterAccounts(projectDailyBalances(records, query), records, query);
         const summedBalances = balances.map((_, index) => {
             const lastDate = addDays(query.fromDate, index);
             return openingBalance + sumDeltas(entries.filter(({ date }) => date <= lastDate));

@@ -3,8 +3,9 @@ import { replayGoal } from './goalPayments';
 import { projectGoal, UNLINKED_SAVINGS } from './goals';
 import { assessTargetDate } from './goalTarget';
 import { addYears } from './horizon';
-import { projectLedger, sumFlow } from './ledger';
-import { compilePlan, groupLegsByGoal } from './plan';
+import { getFlow, projectLedger, sumFlow } from './ledger';
+import { compilePlan, getStartDay, groupLegsByGoal } from './plan';
+import { listPostingDays } from './postings';
 
 /**
  * @typedef {object} GoalProgress
@@ -100,6 +101,20 @@ function buildYear(ledger, savings, today, yearIndex) {
     };
 }
 
+/** Returns the date of the last income, or null when there is none or it repeats through `toDay`. */
+function findLastIncomeDate(plan, toDay) {
+    const legs = plan.legs.filter(({ kind }) => getFlow(kind) === 'incoming');
+    const repeatsToEnd = ({ frequency, endDay }) =>
+        !['once', 'irregular'].includes(frequency) && endDay >= toDay;
+    if (
+        legs.some(({ series, lastDay }) => lastDay >= toDay && series.schedules.some(repeatsToEnd))
+    ) {
+        return null;
+    }
+    const lastDay = listPostingDays(legs, getStartDay(plan), toDay).pop();
+    return lastDay === undefined ? null : toDateString(lastDay);
+}
+
 /**
  * Projects the balance and the savings (every goal, closed ones too, plus unlinked allocations)
  * from `today`.
@@ -113,7 +128,7 @@ function buildYear(ledger, savings, today, yearIndex) {
  *     to unlinked allocations and closed goals, which otherwise do not grow.
  * @returns {{
  *     fromDate: string, toDate: string, balances: number[], savings: number[],
- *     goals: GoalProgress[], years: SavingsYear[],
+ *     goals: GoalProgress[], years: SavingsYear[], lastIncomeDate: string|null,
  * }} Index 0 of `balances` and `savings` is `today`. `goals` has the open ones, in the order of
  *     the records.
  */
@@ -135,7 +150,16 @@ export function projectSavings(records, { accountIds, today, yearCount, trialGro
         buildYear(ledger, savings, today, yearIndex),
     );
     const { balances } = ledger;
-    return { fromDate: today, toDate, balances, savings: Array.from(savings), goals, years };
+    const lastIncomeDate = findLastIncomeDate(plan, toDayNumber(toDate));
+    return {
+        fromDate: today,
+        toDate,
+        balances,
+        savings: Array.from(savings),
+        goals,
+        years,
+        lastIncomeDate,
+    };
 }
 
 /**

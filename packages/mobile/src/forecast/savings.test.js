@@ -1,7 +1,9 @@
 import {
     buildAccount,
     buildExpenseTables,
+    buildIncomeSource,
     buildIncomeTables,
+    buildIrregularPay,
     buildRecords,
     buildSavingsGoal,
 } from '../../testing/recordFactories';
@@ -128,5 +130,27 @@ test('the table by year separates what is set aside from what goes out', () => {
         setAside: 120000,
         closingBalance: 720000,
         closingSavings: 240000,
+    });
+});
+
+describe('the date of the last income', () => {
+    const buildPay = (fields) => buildIncomeTables({ amount: 100000, ...fields });
+
+    test('is that of the last irregular payment', () => {
+        const invoices = {
+            incomeSources: [buildIncomeSource({ frequency: 'irregular' })],
+            irregularPays: [buildIrregularPay({ date: '2027-03-20' })],
+        };
+        expect(projectParts([invoices]).lastIncomeDate).toBe('2027-03-20');
+    });
+
+    test('is that of the last pay of a series that ends', () => {
+        expect(projectParts([buildPay({ endDate: '2027-06-15' })]).lastIncomeDate).toBe(
+            '2027-06-01',
+        );
+    });
+
+    test('is null while pay repeats', () => {
+        expect(projectParts([buildPay()]).lastIncomeDate).toBeNull();
     });
 });

@@ -33,7 +33,7 @@ function EntryRow({ entry, hasDate = true, style }) {
     function openEntry() {
         if (entry.kind === 'balanceUpdate') {
             navigation.navigate('UpdateBalance', { reconciliationId: entry.reconciliationId });
-        } else if (entry.kind === 'interest') {
+        } else if (entry.seriesId === null) {
             navigation.navigate('AccountEditor', { accountId: entry.accountId });
         } else {
             navigation.navigate('EntryActions', { entry });

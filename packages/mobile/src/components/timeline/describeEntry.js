@@ -61,7 +61,7 @@ function listNotes(entry, { accounts, goals, isCombined, today }, { formatDate, 
 export function describeEntry(entry, context, { formatDate, formatMoney }) {
     const { kind, date, delta } = entry;
     const isTicked =
-        date <= context.today && kind !== 'balanceUpdate' && !isOutstanding(entry, context.today);
+        date <= context.today && entry.seriesId !== null && !isOutstanding(entry, context.today);
     const title = entry.name ?? i18n.t(`timeline.${kind}`);
     const note = listNotes(entry, context, { formatDate, formatMoney }).join(' · ');
     const amountText =
