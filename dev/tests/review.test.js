@@ -136,8 +136,8 @@ test('a move that is lost to a reset of the same payment can be restored', async
 describe('a deletion and its Undo', () => {
     async function deleteAndUndo(secondEdit) {
         const { first, second } = await createSyncedPhones();
-        const undoChangeSet = await first.commitEdit(deleteSeries, { id: 'rent' });
-        await first.commitEdit(() => undoChangeSet);
+        const undoEdit = await first.commitEdit(deleteSeries, { id: 'rent' });
+        await first.commitEdit(undoEdit);
         await second.commitEdit(...secondEdit);
         await syncInOrder(first, second);
         return second;

@@ -75,10 +75,10 @@ test.each([
 test('replayed tombstones do not undo an Undo', async () => {
     const phones = await createSyncedPhones();
     const { first, second } = phones;
-    const undoChangeSet = await first.commitEdit(deleteSeries, { id: 'rent' });
+    const undoEdit = await first.commitEdit(deleteSeries, { id: 'rent' });
     await first.syncNow();
     const oldCopy = await readCloudCopy(phones);
-    await first.commitEdit(() => undoChangeSet);
+    await first.commitEdit(undoEdit);
     await syncInOrder(first, second);
 
     await syncWithPage(second, oldCopy);

@@ -42,9 +42,9 @@ export async function runSimulation(seed, { restoresServer = false } = {}) {
     async function commitEdit(phone, edit, input) {
         ledger.recordReviewItems(phone.getState().review);
         const recordsBefore = phone.getRecords();
-        const undoChangeSet = await phone.commitEdit(edit, input);
+        const undoEdit = await phone.commitEdit(edit, input);
         ledger.recordEdit(recordsBefore, phone.getRecords());
-        return undoChangeSet;
+        return undoEdit;
     }
 
     async function answerRandomItem(phone) {
@@ -65,9 +65,9 @@ export async function runSimulation(seed, { restoresServer = false } = {}) {
         const { today } = phone.getState().session;
         try {
             const edit = pickEdit(phone.getRecords(), today, random, createId());
-            const undoChangeSet = await commitEdit(phone, ...edit);
+            const undoEdit = await commitEdit(phone, ...edit);
             if (random.nextInteger(10) === 0) {
-                await commitEdit(phone, () => undoChangeSet);
+                await commitEdit(phone, undoEdit);
             }
         } catch (error) {
             if (!(error instanceof EditError)) {

@@ -21,15 +21,15 @@ export function useCommit() {
     const dispatch = useDispatch();
     return useCallback(
         async (edit, input, { undoMessage, onUndo } = {}) => {
-            const undoChangeSet = await dispatch(commitLocalChanges(edit, input));
+            const undoEdit = await dispatch(commitLocalChanges(edit, input));
             // A device without a haptic engine rejects, and the save has succeeded regardless.
             notificationAsync(NotificationFeedbackType.Success).catch(() => {});
             if (undoMessage) {
-                const undoEdit = () =>
-                    dispatch(commitLocalChanges(() => undoChangeSet)).then(onUndo, showSaveError);
+                const commitUndo = () =>
+                    dispatch(commitLocalChanges(undoEdit)).then(onUndo, showSaveError);
                 showToast({
                     message: undoMessage,
-                    action: { label: i18n.t('common.undo'), onPress: undoEdit },
+                    action: { label: i18n.t('common.undo'), onPress: commitUndo },
                 });
             }
         },

@@ -1,29 +1,29 @@
-import { invertChangeSet } from '../records/changeSet';
 import { writeLocalChanges } from '../services/localChanges';
+import { createUndoEdit } from '../services/undoEdit';
 import { rowsCommitted } from './recordsSlice';
 import { selectRecords } from './selectors';
 import { refreshEnvironment, selectToday } from './sessionSlice';
 
 /**
- * Commits the change set of `edit(records, input, context)` and resolves to the change set that
+ * Commits the change set of `edit(records, input, context)` and resolves to the edit that
  * undoes it. The edit runs inside the transaction, so it sees every earlier commit.
  */
 export function commitLocalChanges(edit, input) {
     return async (dispatch, getState, { clock, createId, database }) => {
         dispatch(refreshEnvironment());
-        const { undoChangeSet } = await database.runTransaction(
+        const { undoEdit } = await database.runTransaction(
             async (queries) => {
                 const records = selectRecords(getState());
                 const context = { today: selectToday(getState()), now: clock.now(), createId };
                 const changeSet = edit(records, input, context);
                 return {
                     rows: await writeLocalChanges(queries, changeSet, context.now),
-                    undoChangeSet: invertChangeSet(records, changeSet),
+                    undoEdit: createUndoEdit(records, changeSet),
                 };
             },
             ({ rows }) => dispatch(publishCommit('local', { rows })),
         );
-        return undoChangeSet;
+        return undoEdit;
     };
 }
 

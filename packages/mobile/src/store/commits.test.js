@@ -83,12 +83,32 @@ test('deleting a record that never left the phone leaves nothing to upload', asy
 
 test('undoing a deletion restores the record in the next generation', async () => {
     const { store, services } = await createSharedAccountStore();
-    const undoChangeSet = await store.dispatch(commitLocalChanges(removeAccount));
+    const undoEdit = await store.dispatch(commitLocalChanges(removeAccount));
 
-    await store.dispatch(commitLocalChanges(() => undoChangeSet));
+    await store.dispatch(commitLocalChanges(undoEdit));
 
     expect(listAccounts(store)).toEqual([buildAccount({ updatedAt: 1799830800000 })]);
     expect(await listStoredRows(services)).toMatchObject([{ generation: 1, is_pending: 1 }]);
+});
+
+test('an undo keeps a later change of another field', async () => {
+    const { store } = await createAccountStore();
+    const undoEdit = await store.dispatch(commitLocalChanges(changeAccount, { name: 'Joint' }));
+    await store.dispatch(commitLocalChanges(changeAccount, { kind: 'business' }));
+
+    await store.dispatch(commitLocalChanges(undoEdit));
+
+    expect(listAccounts(store)).toMatchObject([{ name: 'Personal', kind: 'business' }]);
+});
+
+test('an undo does not bring back a record that was deleted later', async () => {
+    const { store } = await createAccountStore();
+    const undoEdit = await store.dispatch(commitLocalChanges(changeAccount, { name: 'Joint' }));
+    await store.dispatch(commitLocalChanges(removeAccount));
+
+    await store.dispatch(commitLocalChanges(undoEdit));
+
+    expect(listAccounts(store)).toEqual([]);
 });
 
 test('an edit sees the edit that was dispatched just before it', async () => {

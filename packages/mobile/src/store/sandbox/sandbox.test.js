@@ -100,16 +100,16 @@ describe('a draft', () => {
 
     it('closes when its account is deleted', async () => {
         const { commit, select } = await startWithoutRent();
-        const undoChangeSet = await commit(deleteAccount, { id: 'personal' });
-        await commit(() => undoChangeSet);
+        const undoEdit = await commit(deleteAccount, { id: 'personal' });
+        await commit(undoEdit);
         expect(select(selectDraft)).toBeUndefined();
     });
 
     it('applies a change again when the deletion of its series is undone', async () => {
         const { commit, select } = await startWithoutRent();
-        const undoChangeSet = await commit(deleteSeries, { id: 'rent' });
+        const undoEdit = await commit(deleteSeries, { id: 'rent' });
         expect(select(selectStaleChanges)).toMatchObject([{ name: 'Rent', reason: 'deleted' }]);
-        await commit(() => undoChangeSet);
+        await commit(undoEdit);
         expect(select(selectComparison).difference).toBe(1200000);
     });
 
