@@ -9,6 +9,7 @@ import { selectAccountById, selectAccounts, selectScope } from '../../store/sele
 import { selectLocale, selectToday } from '../../store/sessionSlice';
 import { pickFields } from '../../utils/collections';
 import { formatAmountInput } from '../../utils/moneyFormat';
+import { pickChangedValues } from '../series/pickChangedValues';
 
 /** The fields whose form value is the stored value. */
 const PLAIN_FIELDS = ['name', 'kind', 'currency', 'startDate', 'colour', 'includeInCombined'];
@@ -24,13 +25,10 @@ export function createAccountFormSchema({ locale, currency }) {
 
 /** Returns the input of saveAccount with those parsed `values` that differ from `openedAccount`. */
 export function toAccountUpdate(openedAccount, { isClearedByKey, ...values }) {
-    const changedFields = Object.keys(values).filter(
-        (field) => values[field] !== openedAccount[field],
-    );
     return {
         id: openedAccount.id,
         isExisting: true,
-        ...pickFields(values, changedFields),
+        ...pickChangedValues(openedAccount, values, Object.keys(values)),
         ...(Object.keys(isClearedByKey).length > 0 && { isClearedByKey }),
     };
 }
