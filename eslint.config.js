@@ -38,6 +38,11 @@ const COLOR_RESTRICTIONS = [
     'ImportSpecifier[imported.name="THEMES"]',
 ].map((selector) => ({ selector, message: 'Read colours through hooks/useTheme.' }));
 
+const LIVE_REGION_RESTRICTION = {
+    selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+    message: 'iOS has no live regions. Announce the text through hooks/useAnnouncement.',
+};
+
 module.exports = defineConfig([
     globalIgnores([
         '**/dist/',
@@ -93,7 +98,12 @@ module.exports = defineConfig([
         files: [`${SOURCE}/{${UI_LAYERS}}/**`],
         ignores: [...TEST_FILES, '**/useTheme.js'],
         rules: {
-            'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS, ...COLOR_RESTRICTIONS],
+            'no-restricted-syntax': [
+                'error',
+                ...HERMES_RESTRICTIONS,
+                ...COLOR_RESTRICTIONS,
+                LIVE_REGION_RESTRICTION,
+            ],
         },
     },
     {

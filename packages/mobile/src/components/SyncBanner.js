@@ -56,17 +56,10 @@ function SyncBanner({ style }) {
     return (
         <>
             {problem && (
-                <Banner
-                    aria-live="polite"
-                    icon="cloud-offline-outline"
-                    color="warning"
-                    style={style}
-                    {...problem}
-                />
+                <Banner icon="cloud-offline-outline" color="warning" style={style} {...problem} />
             )}
             {reviewCount > 0 && (
                 <Banner
-                    aria-live="polite"
                     icon="git-compare-outline"
                     message={t('sync.banner.review', { count: reviewCount })}
                     action={{
