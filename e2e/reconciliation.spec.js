@@ -42,11 +42,11 @@ test('reconciliation: a week that closes above zero states its negative day', as
     await enterWeekWithNegativeDay(page);
 
     await expect(page.getByTestId('week-closing-balance')).toHaveText('$750.00');
-    await expect(page.getByTestId('lowest-before-payday')).toHaveText('−$150.00');
+    await expect(getText(page, 'Lowest −$150.00 on Mar 2')).toBeVisible();
     await expect(getText(page, 'Below zero from Tue, Mar 2')).toBeVisible();
     const week = await readWeek(page, '2027-03-02');
     expect(week.closingBalance).toBe('$750.00');
-    expect(week.belowZero).toMatch(/Below zero from Tue, Mar 2.*−\$150\.00/s);
+    expect(week.lowBalance).toMatch(/Below zero from Tue, Mar 2.*−\$150\.00/s);
 });
 
 test('reconciliation: an update sets today and leaves earlier days', async ({ page }) => {

@@ -89,7 +89,7 @@ function getCardPart(list, { fromDate, toDate }, part) {
 
 /**
  * Opens the Weekly tab, scrolls to the week that contains `date` ('YYYY-MM-DD') and reads it as
- * displayed: `{fromDate, toDate, openingBalance, net, closingBalance, belowZero?, rows}`. A row is
+ * displayed: `{fromDate, toDate, openingBalance, net, closingBalance, lowBalance?, rows}`. A row is
  * `{name, date, amount, balance, note?}`, with a date such as "Feb 1". Minus signs are U+2212.
  */
 async function readWeek(page, date) {

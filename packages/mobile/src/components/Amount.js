@@ -7,20 +7,21 @@ import AppText from './AppText';
 
 /**
  * A money figure in minor units of the active scope's currency, unless `currency` is given. A
- * balance (`isBalance`) is red below zero; any other amount keeps its `color`.
+ * balance (`isBalance`) takes the colour that useBalanceColor gives it for `accounts`, if any.
  */
 function Amount({
     value,
     currency,
     showPlus,
     isBalance = false,
+    accounts,
     variant = 'row',
     color,
     style,
     ...textProps
 }) {
     const { formatMoney } = useFormatters();
-    const getBalanceColor = useBalanceColor();
+    const getBalanceColor = useBalanceColor(accounts);
     return (
         <AppText
             variant={variant}

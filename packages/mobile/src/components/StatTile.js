@@ -12,7 +12,16 @@ import Touchable from './Touchable';
  * A filled tile with a `label`, a figure and a `caption`. The figure is `text`, or else the Amount
  * of the remaining props. With `onPress` the tile is a button.
  */
-function StatTile({ label, text, caption, isSelected = false, onPress, style, ...amountProps }) {
+function StatTile({
+    label,
+    text,
+    caption,
+    captionColor,
+    isSelected = false,
+    onPress,
+    style,
+    ...amountProps
+}) {
     const styles = useStyles();
     const backgroundColor = useColor(useNestedSurfaceName());
     const Container = onPress ? Touchable : View;
@@ -36,7 +45,11 @@ function StatTile({ label, text, caption, isSelected = false, onPress, style, ..
                     {text}
                 </AppText>
             )}
-            {Boolean(caption) && <AppText variant="caption">{caption}</AppText>}
+            {Boolean(caption) && (
+                <AppText variant="caption" color={captionColor}>
+                    {caption}
+                </AppText>
+            )}
         </Container>
     );
 }

@@ -1,7 +1,8 @@
 /** A payment depends on all that came before it, so a scenario that reaches a debt is not additive. */
 import { toDateString, toDayNumber } from '../utils/calendar';
 import { summarizeDebtPlan } from './debtSummary';
-import { projectLedger, summarizeBalances } from './ledger';
+import { projectLedger } from './ledger';
+import { findLowestBalance } from './lowBalances';
 import { compilePlan } from './plan';
 import { applyChanges, compileAddedLegs, getEffectiveDay } from './scenarioLegs';
 
@@ -88,7 +89,7 @@ export function projectDebtScenario(baseline, changes, debtIds, toDate) {
     const changePlan = createPlanChanger(baseline, changes);
     const todayDay = toDayNumber(today);
     const projectBalances = (each) => projectLedger(each, todayDay, toDayNumber(toDate)).balances;
-    const findLowest = (each) => summarizeBalances(projectBalances(each), todayDay).lowest;
+    const findLowest = (each) => findLowestBalance(projectBalances(each), todayDay);
     const findPayoff = (each) => {
         const { payoffDate, interestAmount } = summarizeDebtPlan(each, today);
         return { payoffDate, interestAmount };

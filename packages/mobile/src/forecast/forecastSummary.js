@@ -2,8 +2,8 @@ import { DAYS_PER_WEEK, getWeekStartDate, toDateString, toDayNumber } from '../u
 import { sumAmounts } from './amounts';
 import { listLegEntries, toEntries } from './entries';
 import { searchForward } from './horizon';
-import { projectLedger, sliceBalances, summarizeBalances } from './ledger';
-import { listLowBalances } from './lowBalances';
+import { projectLedger, sliceBalances } from './ledger';
+import { findLowestBalance, listLowBalances } from './lowBalances';
 import { isPayLeg, listPaydayLegs } from './payCycles';
 import { splitLedger } from './periods';
 import { compilePlan } from './plan';
@@ -25,14 +25,13 @@ import { findFreeToSpend, SPENDING_DAY_COUNT } from './spending';
  * @property {import('./entries').Entry[]} nextBills Up to three, by date, however far ahead.
  *     Everyday spending is left out.
  * @property {import('./entries').Entry[]} awaitedIncome Late income that has no new date yet.
- * @property {{balance: number, date: string}|null} lowestBeforePayday From today on.
  * @property {Projection} projection Today and the 90 days after it.
  * @property {import('./spending').FreeToSpend} freeToSpend
  * @property {import('./lowBalances').LowBalance[]} lowBalances In the days of `projection`.
  *
  * @typedef {{
  *     fromDate: string, toDate: string, balances: number[],
- *     lowest: {balance: number, date: string}, firstNegativeDate: string|null,
+ *     lowest: {balance: number, date: string},
  * }} Projection
  */
 
@@ -85,7 +84,7 @@ function buildProjection(ledger, fromDay, toDay) {
         fromDate: toDateString(fromDay),
         toDate: toDateString(toDay),
         balances,
-        ...summarizeBalances(balances, fromDay),
+        lowest: findLowestBalance(balances, fromDay),
     };
 }
 
@@ -119,8 +118,6 @@ export function buildForecastSummary(records, { accountIds, today, weekStart }) 
                 .flatMap((leg) => leg.markedPostings)
                 .filter(({ timing }) => timing === 'awaited'),
         ),
-        lowestBeforePayday:
-            payday === null ? null : buildProjection(ledger, todayDay, payday - 1).lowest,
         projection,
         freeToSpend: findFreeToSpend(ledger, todayDay),
         lowBalances: listLowBalances(ledger, todayDay, projectionEndDay),

@@ -55,7 +55,7 @@ export { projectSavings, readGoalHistory } from './savings';
  */
 export { createChangeReader } from './scenarioChanges';
 export { listLatestChanges } from './scenarioLegs';
-export { compareScenario, projectScenarioBaseline } from './scenarios';
+export { compareScenario, getHorizonEndDate, projectScenarioBaseline } from './scenarios';
 
 /**
  * listScheduledDates(schedule, {fromDate, toDate?, limit?}): string[]

@@ -1,9 +1,8 @@
-import { toDateString, toDayNumber } from '../utils/calendar';
+import { toDayNumber } from '../utils/calendar';
 import { groupByField } from '../utils/collections';
 import { findLatestBalance } from './accounts';
 import { addAmounts } from './amounts';
 import { visitAddedAmounts } from './computedPostings';
-import { findLowestBalance } from './lowBalances';
 import { compilePlan, listLaterAccounts } from './plan';
 import { settlePlan } from './settlement';
 
@@ -127,16 +126,6 @@ export function sumFlow(ledger, flow, fromDay, toDay) {
 /** Returns the closing balances of `ledger` from `fromDay` to `toDay`. */
 export function sliceBalances(ledger, fromDay, toDay) {
     return ledger.balances.slice(fromDay - ledger.fromDay, toDay - ledger.fromDay + 1);
-}
-
-/** Finds the earliest lowest balance and the first negative one. `balances` starts at `fromDay`. */
-export function summarizeBalances(balances, fromDay) {
-    const lowest = findLowestBalance(balances, fromDay);
-    const firstNegativeDate =
-        lowest.balance < 0
-            ? toDateString(fromDay + balances.findIndex((balance) => balance < 0))
-            : null;
-    return { lowest, firstNegativeDate };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK, toDateString, toDayNumber } from '../utils/calendar';
 import { addAmounts, subtractAmounts, sumAmounts } from './amounts';
 import { listEntries } from './entries';
-import { getFlow, projectLedger, sliceBalances, summarizeBalances } from './ledger';
+import { getFlow, projectLedger, sliceBalances } from './ledger';
 import { listLowBalances } from './lowBalances';
 import { compilePlan, getStartDay } from './plan';
 
@@ -19,8 +19,6 @@ import { compilePlan, getStartDay } from './plan';
  * @property {number} balanceUpdates The signed sum of the balance updates' differences.
  * @property {number} net
  * @property {number[]} balances The closing balance of each day.
- * @property {{balance: number, date: string}} lowest The earliest lowest closing balance.
- * @property {string|null} firstNegativeDate
  * @property {import('./lowBalances').LowBalance[]} lowBalances
  * @property {boolean} isBeforeStart The period ends before the start date of every account.
  * @property {import('./entries').Entry[]} entries
@@ -52,7 +50,6 @@ function buildPeriod(ledger, fromDay, toDay, entries) {
         ),
         net: subtractAmounts(closingBalance, openingBalance),
         balances,
-        ...summarizeBalances(balances, fromDay),
         lowBalances: listLowBalances(ledger, fromDay, toDay),
         isBeforeStart: toDay < getStartDay(ledger.plan),
         entries,

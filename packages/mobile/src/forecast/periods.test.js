@@ -22,8 +22,7 @@ test('a week that closes above zero reports the day on which it is negative', ()
         outgoing: 65000,
         net: 25000,
         closingBalance: 75000,
-        lowest: { balance: -15000, date: '2027-03-02' },
-        firstNegativeDate: '2027-03-02',
+        lowBalances: [{ belowZeroDate: '2027-03-02', lowest: { balance: -15000 } }],
     });
 });
 

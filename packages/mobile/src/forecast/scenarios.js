@@ -3,7 +3,8 @@ import { addAmounts, subtractAmounts, sumAmounts } from './amounts';
 import { compileRelatedPlans, projectDebtScenario } from './debtScenarios';
 import { projectGoal } from './goals';
 import { addYears } from './horizon';
-import { projectLedger, summarizeBalances } from './ledger';
+import { projectLedger } from './ledger';
+import { findLowBalance, findLowestBalance } from './lowBalances';
 import { compilePlan } from './plan';
 import { listPostings } from './postings';
 import { isOpenGoal, listSavingsHolders } from './savings';
@@ -15,7 +16,7 @@ import { applyChanges, compileAddedLegs } from './scenarioLegs';
  * @property {number} endingBalance
  * @property {number} endingSavings
  * @property {{balance: number, date: string}} lowest
- * @property {string|null} firstNegativeDate
+ * @property {import('./lowBalances').LowBalance|null} lowBalance
  */
 
 /**
@@ -42,14 +43,20 @@ const HORIZON_END_DATES = {
     '5y': (today) => addYears(today, 5),
 };
 
+/** Returns the last date of a scenario's `horizon`. */
+export function getHorizonEndDate(horizon, today) {
+    return HORIZON_END_DATES[horizon](today);
+}
+
 /** `projections` has a result of projectGoal for each holder of savings. */
-function buildSide(balances, projections, today) {
+function buildSide(balances, projections, { plan, today }) {
     const lastIndex = balances.length - 1;
     return {
         balances,
         endingBalance: balances[lastIndex],
         endingSavings: sumAmounts(projections.map(({ savedAmounts }) => savedAmounts[lastIndex])),
-        ...summarizeBalances(balances, toDayNumber(today)),
+        lowest: findLowestBalance(balances, toDayNumber(today)),
+        lowBalance: findLowBalance(plan.accounts[0], balances, toDayNumber(today)),
     };
 }
 
@@ -92,7 +99,7 @@ function findEndDate(today, toDate, changedLegs) {
  */
 export function projectScenarioBaseline(records, { accountId, today, horizon }) {
     const plan = compilePlan(records, [accountId]);
-    const toDate = HORIZON_END_DATES[horizon](today);
+    const toDate = getHorizonEndDate(horizon, today);
     const { balances } = projectLedger(plan, toDayNumber(today), toDayNumber(toDate));
     const holders = listSavingsHolders(plan);
     const projections = holders.map((holder) => projectHolder(holder, today));
@@ -165,8 +172,8 @@ export function compareScenario(baseline, changes) {
                 : projectHolder(holder, today),
     );
 
-    const real = buildSide(realBalances, baseline.projections, today);
-    const scenario = buildSide(balances, projections, today);
+    const real = buildSide(realBalances, baseline.projections, baseline);
+    const scenario = buildSide(balances, projections, baseline);
     const goals = holders.flatMap(({ goal }, index) =>
         isOpenGoal(goal)
             ? compareReachDates(

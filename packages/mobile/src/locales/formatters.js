@@ -1,4 +1,5 @@
 import { countDaysBetween } from '../utils/calendar';
+import { getCurrencyDecimals } from '../utils/currencies';
 import { formatCalendarDate } from '../utils/dateFormat';
 import {
     formatCompactMoney,
@@ -44,6 +45,13 @@ export function createFormatters({ locale, currency, hideAmounts, today }) {
 
         formatMoney: (amount, options) =>
             getSubstitute(amount) ?? formatMoney(amount, resolveOptions(options)),
+
+        /** As formatMoney, without the decimals of a whole amount. */
+        formatRoundMoney(amount, options) {
+            const moneyOptions = resolveOptions(options);
+            const wholeUnits = amount % 10 ** getCurrencyDecimals(moneyOptions.currency) === 0;
+            return getSubstitute(amount) ?? formatMoney(amount, { ...moneyOptions, wholeUnits });
+        },
 
         formatCompactMoney: (amount, options) =>
             getSubstitute(amount) ?? formatCompactMoney(amount, resolveOptions(options)),

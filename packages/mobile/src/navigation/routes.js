@@ -20,6 +20,7 @@ export const SHEETS = {
     AccountSwitcher: () => require('../screens/accounts/AccountSwitcherSheet').default,
     AddSeries: () => require('../screens/series/add/AddSeriesSheet').default,
     EntryActions: () => require('../screens/series/occurrence/EntryActionsSheet').default,
+    FreeToSpend: () => require('../screens/freeToSpend/FreeToSpendSheet').default,
     GoalUpdate: () => require('../screens/savings/GoalUpdateSheet').default,
     OccurrenceOverride: () =>
         require('../screens/series/occurrence/OccurrenceOverrideSheet').default,

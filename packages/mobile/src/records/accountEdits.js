@@ -65,16 +65,19 @@ function listOwnedRecords(records, table, accountId) {
     return records[table].filter((record) => record.accountId === accountId);
 }
 
-function checkCurrencyChange(records, stored, { currency, startBalance }) {
+function checkCurrencyChange(records, stored, account) {
     const series = listAccountSeries(records, stored.id);
     const isBetweenAccounts = (transfer) =>
         listSeriesAccountIds(transfer).every((id) => findRecord(records, 'accounts', id));
     if (series.filter(({ type }) => type === 'transfer').some(isBetweenAccounts)) {
         throw new EditError('currencyLockedByTransfer');
     }
-    // A starting balance with a new value was entered in the new currency.
+    const { currency } = account;
+    // A balance with a new value was entered in the new currency.
     const hasAmounts =
-        (startBalance !== 0 && startBalance === stored.startBalance) ||
+        ['startBalance', 'minimumBalance'].some(
+            (field) => stored[field] !== 0 && account[field] === stored[field],
+        ) ||
         series.length > 0 ||
         ['savingsGoals', 'reconciliations', 'scenarios'].some(
             (table) => listOwnedRecords(records, table, stored.id).length > 0,

@@ -17,6 +17,7 @@ export { listApplyToChoices } from './applyToChoices';
 export { createDebt, findDebtPayment, updateDebt } from './debtEdits';
 export { findNextTerms, findTerms } from './debtTerms';
 export { EditError } from './EditError';
+export { assessUsualDifference } from './everydaySpending';
 export {
     deleteGoal,
     hasGoalPaidBill,

@@ -90,6 +90,9 @@ export const selectScopeAccounts = createSelector(
     (accounts, { accountIds }) => accounts.filter(({ id }) => accountIds.includes(id)),
 );
 
+/** The minimum balance of the active scope. All accounts has none of its own. */
+export const selectScopeMinimum = (state) => selectScope(state).account?.minimumBalance;
+
 export const selectWeekStart = (state) => state.settings.weekStart ?? state.session.weekStart;
 
 export const selectFormatters = createSelector(

@@ -1,7 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { buildForecastSummary, projectAccountBalances, projectChartRange } from '../forecast';
-import { selectRecords, selectScope, selectWeekStart } from './selectors';
+import {
+    buildForecastSummary,
+    buildTimeline,
+    listSpendingLimits,
+    projectAccountBalances,
+    projectChartRange,
+} from '../forecast';
+import { assessUsualDifference } from '../records';
+import { selectCombinedScope, selectRecords, selectScope, selectWeekStart } from './selectors';
 import { selectToday } from './sessionSlice';
 
 /** The Dashboard's figures for the active scope. */
@@ -21,4 +28,28 @@ export const selectChartRange = createSelector(
 /** Today's closing balance of every account, by account id. */
 export const selectAccountBalances = createSelector([selectRecords, selectToday], (records, date) =>
     projectAccountBalances(records, { date }),
+);
+
+/** Today's closing balance of All accounts, as that scope shows it. */
+export const selectCombinedBalance = createSelector(
+    [selectRecords, selectCombinedScope, selectToday],
+    (records, { accountIds }, today) =>
+        buildTimeline(records, { accountIds, fromDate: today, toDate: today }).closingBalance,
+);
+
+const selectGivenAccountId = (_state, accountId) => accountId;
+
+/** `(state, accountId)`: the result of listSpendingLimits. */
+export const selectSpendingLimits = createSelector(
+    [selectRecords, selectGivenAccountId, selectToday],
+    (records, accountId, today) => listSpendingLimits(records, { accountId, today }),
+);
+
+/** `(state, accountId)`: the result of assessUsualDifference, or null once the account is deleted. */
+export const selectUsualDifference = createSelector(
+    [selectRecords, selectGivenAccountId, selectToday],
+    (records, accountId, today) =>
+        records.accounts.some(({ id }) => id === accountId)
+            ? assessUsualDifference(records, { accountId, today })
+            : null,
 );

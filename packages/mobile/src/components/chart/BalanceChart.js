@@ -19,8 +19,9 @@ const CAPTION_HEIGHT = TICK_LABEL_HEIGHT + SPACING.xs;
 
 /**
  * A chart of daily amounts from `fromDate`. Each of `series` is `{label, values, color, isDashed?,
- * hasFill?}`, with one value per day and the name of a theme colour. `height` includes the labels,
- * and `summary` is the text for screen readers. A `minimum` other than zero is a dotted line.
+ * hasFill?, isBalance? (default true)}`, with one value per day and the name of a theme colour.
+ * `height` includes the labels, and `summary` is the text for screen readers. A `minimum` other
+ * than zero is a dotted line.
  * `paydays` and `markerDate`, the date of the lowest point, put dots on the first series.
  */
 function BalanceChart({

@@ -65,17 +65,19 @@ function ChartReadout({ data, scale, currency }) {
                             <View style={{ flexGrow: index }} />
                             <View testID="chart-readout" style={styles.box}>
                                 <AppText variant="captionStrong">{describeBucket()}</AppText>
-                                {series.map(({ label, values, color, isDashed }) => (
-                                    <LegendItem key={label} {...{ label, color, isDashed }}>
-                                        <Amount
-                                            isBalance
-                                            variant="captionStrong"
-                                            value={values[index]}
-                                            currency={currency}
-                                            style={styles.amount}
-                                        />
-                                    </LegendItem>
-                                ))}
+                                {series.map(
+                                    ({ label, values, color, isDashed, isBalance = true }) => (
+                                        <LegendItem key={label} {...{ label, color, isDashed }}>
+                                            <Amount
+                                                isBalance={isBalance}
+                                                variant="captionStrong"
+                                                value={values[index]}
+                                                currency={currency}
+                                                style={styles.amount}
+                                            />
+                                        </LegendItem>
+                                    ),
+                                )}
                             </View>
                             <View style={{ flexGrow: valueCount - 1 - index }} />
                         </View>

@@ -4,6 +4,7 @@ import chart from './chart.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
 import editErrors from './editErrors.json';
+import figures from './figures.json';
 import icons from './icons.json';
 import sandbox from './sandbox.json';
 import savings from './savings.json';
@@ -24,6 +25,7 @@ export const en = {
     ...common,
     ...dashboard,
     ...editErrors,
+    ...figures,
     ...icons,
     ...sandbox,
     ...savings,

@@ -13,6 +13,7 @@ import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CURRENCIES } from '../../utils/currencies';
 import ColorField from './ColorField';
+import MinimumBalanceField from './MinimumBalanceField';
 import StartingItemsField from './StartingItemsField';
 
 const KINDS = ['personal', 'business'];
@@ -67,6 +68,7 @@ function AccountDetailRows({ control, account, hasOtherAccounts }) {
                             }
                             options={CURRENCY_OPTIONS}
                         />
+                        <MinimumBalanceField control={control} currency={currency} />
                         {hasOtherAccounts && (
                             <SwitchField
                                 control={control}

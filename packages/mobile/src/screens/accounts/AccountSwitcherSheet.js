@@ -14,8 +14,10 @@ import { useDialog } from '../../components/overlays/DialogProvider';
 import Section from '../../components/Section';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCommit } from '../../hooks/useCommit';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
+import { describeLimit } from '../../locales/describeLowBalance';
 import { archiveAccount, restoreAccount } from '../../records';
 import { selectAccountBalances } from '../../store/summarySelectors';
 import { selectAccounts, selectActiveAccounts, selectScope } from '../../store/selectors';
@@ -33,6 +35,7 @@ const CHOICE_ICONS = {
 function AccountSwitcherSheet({ navigation }) {
     const { t } = useTranslation();
     const goBack = useGoBack();
+    const formatters = useFormatters();
     const commit = useCommit();
     const changeSettings = useSettingsUpdate();
     const showDialog = useDialog();
@@ -69,15 +72,28 @@ function AccountSwitcherSheet({ navigation }) {
         }
     }
 
+    function describeAccount({ id, kind, currency, minimumBalance: limit }) {
+        return limit !== 0 && balances[id] < limit
+            ? describeLimit({ limit, state: 'now', currency }, formatters)
+            : `${t(`accounts.kinds.${kind}`)} · ${currency}`;
+    }
+
     function renderAccount(account) {
-        const { id, name, kind, currency, archived } = account;
+        const { id, name, currency, archived } = account;
         return (
             <ScopeRow
                 key={id}
                 account={account}
                 title={name}
-                subtitle={`${t(`accounts.kinds.${kind}`)} · ${currency}`}
-                trailing={<Amount value={balances[id]} currency={currency} isBalance />}
+                subtitle={describeAccount(account)}
+                trailing={
+                    <Amount
+                        value={balances[id]}
+                        currency={currency}
+                        isBalance
+                        accounts={[account]}
+                    />
+                }
                 isSelected={id === scope.id}
                 onPress={archived ? undefined : () => openScope(id)}
             >
@@ -125,11 +141,7 @@ function AccountSwitcherSheet({ navigation }) {
             <ScreenScrollView>
                 <ListGroup>
                     {activeAccounts.map(renderAccount)}
-                    <CombinedScopeRow
-                        balances={balances}
-                        isSelected={scope.account === null}
-                        onSelect={openScope}
-                    />
+                    <CombinedScopeRow isSelected={scope.account === null} onSelect={openScope} />
                 </ListGroup>
                 {archivedAccounts.length > 0 && (
                     <Section title={t('accounts.archived')}>

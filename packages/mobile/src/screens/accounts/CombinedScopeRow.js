@@ -4,16 +4,18 @@ import { useSelector } from 'react-redux';
 
 import Amount from '../../components/Amount';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { sumAmounts } from '../../forecast';
 import { COMBINED_SCOPE_ID } from '../../services/settings';
-import { selectCombinedScope } from '../../store/selectors';
+import { selectAccounts, selectCombinedScope } from '../../store/selectors';
+import { selectCombinedBalance } from '../../store/summarySelectors';
 import ScopeRow from './ScopeRow';
 
 /** The "All accounts" entry, or the reason why it cannot be opened. */
-function CombinedScopeRow({ balances, isSelected, onSelect }) {
+function CombinedScopeRow({ isSelected, onSelect }) {
     const { t } = useTranslation();
     const { isOffered, accountIds, hasCurrencyMismatch, currency } =
         useSelector(selectCombinedScope);
+    const balance = useSelector(selectCombinedBalance);
+    const accounts = useSelector(selectAccounts).filter(({ id }) => accountIds.includes(id));
     const title = t('common.allAccounts');
     if (!isOffered) {
         return null;
@@ -28,13 +30,7 @@ function CombinedScopeRow({ balances, isSelected, onSelect }) {
         <ScopeRow
             title={title}
             subtitle={t('accounts.count', { count: accountIds.length })}
-            trailing={
-                <Amount
-                    value={sumAmounts(accountIds.map((id) => balances[id]))}
-                    currency={currency}
-                    isBalance
-                />
-            }
+            trailing={<Amount value={balance} currency={currency} isBalance accounts={accounts} />}
             isSelected={isSelected}
             onPress={() => onSelect(COMBINED_SCOPE_ID)}
         >

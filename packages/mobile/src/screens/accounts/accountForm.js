@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createAmountTextSchema } from '../../components/fields/amountTextSchema';
 import { ACCOUNT_COLORS } from '../../constants/theme';
 import { i18n } from '../../locales/i18n';
-import { balanceSchema } from '../../records/fieldSchemas';
+import { balanceSchema, minimumBalanceSchema } from '../../records/fieldSchemas';
 import { RECORD_SCHEMAS } from '../../records/schemas';
 import { selectAccountById, selectAccounts, selectScope } from '../../store/selectors';
 import { selectLocale, selectToday } from '../../store/sessionSlice';
@@ -19,6 +19,11 @@ export function createAccountFormSchema({ locale, currency }) {
     return z.object({
         ...pickFields(RECORD_SCHEMAS.accounts.shape, PLAIN_FIELDS),
         startBalance: createAmountTextSchema(balanceSchema, { locale, currency, emptyAmount: 0 }),
+        minimumBalance: createAmountTextSchema(minimumBalanceSchema, {
+            locale,
+            currency,
+            emptyAmount: 0,
+        }),
         isClearedByKey: z.record(z.string(), z.boolean()),
     });
 }
@@ -34,10 +39,12 @@ export function toAccountUpdate(openedAccount, { isClearedByKey, ...values }) {
 }
 
 function getAccountFormValues(account, locale) {
-    const { startBalance, currency } = account;
+    const { startBalance, minimumBalance, currency } = account;
     return {
         ...pickFields(account, PLAIN_FIELDS),
         startBalance: formatAmountInput(startBalance, { locale, currency }),
+        minimumBalance:
+            minimumBalance === 0 ? '' : formatAmountInput(minimumBalance, { locale, currency }),
         isClearedByKey: {},
     };
 }
@@ -51,6 +58,7 @@ function getNewAccountFormValues(accounts, { currency, today }) {
         kind: 'personal',
         currency,
         startBalance: '',
+        minimumBalance: '',
         startDate: today,
         colour: unusedColor ?? colors[0],
         includeInCombined: true,

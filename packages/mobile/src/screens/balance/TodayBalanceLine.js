@@ -5,13 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import Amount from '../../components/Amount';
 import AppText from '../../components/AppText';
 import { SPACING } from '../../constants/theme';
+import { findRecord } from '../../records/recordQueries';
 import { useReportedBalance } from './useReportedBalance';
 
 /** Today's balance as it will be after the save. A dash holds its place until a balance is typed. */
 function TodayBalanceLine({ update }) {
     const { t } = useTranslation();
     const reportedBalance = useReportedBalance(update);
-    const { preview, currency } = update;
+    const { preview, currency, records, accountId } = update;
+    const account = findRecord(records, 'accounts', accountId);
     const todayBalance = useMemo(
         () => (reportedBalance === null ? null : preview.projectTodayBalance(reportedBalance)),
         [preview, reportedBalance],
@@ -26,7 +28,13 @@ function TodayBalanceLine({ update }) {
                     –
                 </AppText>
             ) : (
-                <Amount variant="title" value={todayBalance} currency={currency} isBalance />
+                <Amount
+                    variant="title"
+                    value={todayBalance}
+                    currency={currency}
+                    isBalance
+                    accounts={[account]}
+                />
             )}
         </View>
     );

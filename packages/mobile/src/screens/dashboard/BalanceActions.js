@@ -52,7 +52,8 @@ function BalanceActions() {
                     title={t('dashboard.whichAccount')}
                     options={accounts.map((account) => ({
                         ...createAccountOption(account),
-                        description: describeLastUpdate([account], { records, today }, formatters),
+                        description: describeLastUpdate([account], { records, today }, formatters)
+                            .text,
                     }))}
                     onSelect={updateBalance}
                     onDismiss={() => setIsChoosingAccount(false)}

@@ -5,17 +5,38 @@ import { useSelector } from 'react-redux';
 
 import Banner from '../../components/Banner';
 import { SPACING } from '../../constants/theme';
-import { isDebtAccount, sumAmounts } from '../../forecast';
+import { sumAmounts } from '../../forecast';
 import { useFormatters } from '../../hooks/useFormatters';
+import { describeLowBalance } from '../../locales/describeLowBalance';
 import { selectScopeAccounts } from '../../store/selectors';
+import { selectToday } from '../../store/sessionSlice';
 
-/** The first day below zero, and the late income that each account is waiting for. */
-function DashboardBanners({ summary: { awaitedIncome, projection } }) {
+/** Each account that goes low, and the late income that each is waiting for. */
+function DashboardBanners({ summary: { awaitedIncome, lowBalances } }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { formatDate, formatMoney } = useFormatters();
+    const formatters = useFormatters();
+    const today = useSelector(selectToday);
     const accounts = useSelector(selectScopeAccounts);
-    const firstNegativeDate = !accounts.some(isDebtAccount) && projection.firstNegativeDate;
+
+    function renderLowBalance(lowBalance) {
+        const { accountId, date } = lowBalance;
+        const { color, lines } = describeLowBalance(lowBalance, { today }, formatters);
+        return (
+            <Banner
+                key={accountId}
+                icon="trending-down"
+                color={color}
+                title={accounts.length > 1 && accounts.find(({ id }) => id === accountId).name}
+                message={lines.join('\n')}
+                action={{
+                    label: t('dashboard.view'),
+                    onPress: () => navigation.navigate('Weekly', { date }),
+                }}
+                testID="low-balance"
+            />
+        );
+    }
 
     function renderAwaitedIncome({ id: accountId, name: accountName }) {
         const entries = awaitedIncome.filter((entry) => entry.accountId === accountId);
@@ -27,7 +48,7 @@ function DashboardBanners({ summary: { awaitedIncome, projection } }) {
             accountName,
             count: entries.length,
             name: entries[0].name,
-            amount: formatMoney(sumAmounts(entries.map(({ amount }) => amount))),
+            amount: formatters.formatMoney(sumAmounts(entries.map(({ amount }) => amount))),
         });
         return (
             <Banner
@@ -42,22 +63,12 @@ function DashboardBanners({ summary: { awaitedIncome, projection } }) {
         );
     }
 
-    if (!firstNegativeDate && awaitedIncome.length === 0) {
+    if (lowBalances.length === 0 && awaitedIncome.length === 0) {
         return null;
     }
     return (
         <View style={styles.banners}>
-            {firstNegativeDate && (
-                <Banner
-                    icon="trending-down"
-                    color="negative"
-                    message={t('timeline.belowZeroFrom', { date: formatDate(firstNegativeDate) })}
-                    action={{
-                        label: t('dashboard.view'),
-                        onPress: () => navigation.navigate('Weekly', { date: firstNegativeDate }),
-                    }}
-                />
-            )}
+            {lowBalances.map(renderLowBalance)}
             {accounts.map(renderAwaitedIncome)}
         </View>
     );

@@ -4,7 +4,12 @@ import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import TabScreen from '../../components/layout/TabScreen';
+import { findReconciliation } from '../../records';
+import { selectRecords, selectScopeAccounts } from '../../store/selectors';
+import { selectToday } from '../../store/sessionSlice';
 import { selectForecastSummary } from '../../store/summarySelectors';
+import { selectHasSeries } from '../../store/timelineSelectors';
+import UsualDifferenceCard from '../balance/UsualDifferenceCard';
 import DashboardBanners from './DashboardBanners';
 import ProjectionCard from './ProjectionCard';
 import TodaySection from './TodaySection';
@@ -15,17 +20,22 @@ import WeekSummaryCard from './WeekSummaryCard';
 function DashboardScreen({ navigation }) {
     const { t } = useTranslation();
     const summary = useSelector(selectForecastSummary);
-    const { week, todayBalance, hasIncome, nextBills, projection } = summary;
-    const hasChart =
-        hasIncome ||
-        nextBills.length > 0 ||
-        projection.balances.some((balance) => balance !== todayBalance);
+    const { week, hasIncome } = summary;
+    const hasSeries = useSelector(selectHasSeries);
+    const records = useSelector(selectRecords);
+    const today = useSelector(selectToday);
+    const updatedAccounts = useSelector(selectScopeAccounts).filter(({ id }) =>
+        findReconciliation(records, id, today),
+    );
 
     return (
         <TabScreen title={t('tabs.dashboard')}>
             <ScreenScrollView>
                 <WeekSummaryCard summary={summary} />
                 <DashboardBanners summary={summary} />
+                {updatedAccounts.map((account) => (
+                    <UsualDifferenceCard key={account.id} account={account} />
+                ))}
                 {!hasIncome && (
                     <EmptyState
                         icon="wallet-outline"
@@ -36,7 +46,7 @@ function DashboardScreen({ navigation }) {
                         }}
                     />
                 )}
-                {hasChart && <ProjectionCard />}
+                {hasSeries && <ProjectionCard />}
                 <TodaySection week={week} />
                 <UpcomingSection summary={summary} />
             </ScreenScrollView>

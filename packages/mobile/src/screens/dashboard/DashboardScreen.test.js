@@ -7,6 +7,7 @@ import {
     buildIncomeSource,
     buildReconciliation,
     buildRecords,
+    buildSavingsGoal,
 } from '../../../testing/recordFactories';
 import {
     fillField,
@@ -225,4 +226,113 @@ describe('after a balance update', () => {
 
         expect(screen.getByRole('checkbox', { name: /^Invoice 114/ })).not.toBeChecked();
     });
+});
+
+describe('a low balance', () => {
+    const buildPersonal = (fields) => ({
+        accounts: [buildAccount({ startBalance: 50000, ...fields })],
+    });
+
+    test('that began before today is below zero now', async () => {
+        const bill = buildExpenseTables({ amount: 65000, anchorDate: '2027-01-11' });
+        await renderApp({ records: buildRecords(ACCOUNT, bill) });
+
+        expect(screen.getByText('Below zero now')).toBeOnTheScreen();
+    });
+
+    test('under a buffer has the warning colour and names both days', async () => {
+        await renderApp({
+            records: buildRecords(buildPersonal({ minimumBalance: 60000 }), REPAIR),
+        });
+
+        expect(screen.getByTestId('today-balance')).toHaveStyle({
+            color: THEMES.light.colors.warning,
+        });
+        expect(
+            screen.getByText('Below your $600 minimum now Below zero from Thu, Jan 14'),
+        ).toBeOnTheScreen();
+    });
+
+    test('inside an overdraft limit is red, with no notice', async () => {
+        await renderApp({
+            records: buildRecords(buildPersonal({ minimumBalance: -20000 }), REPAIR),
+        });
+
+        expect(screen.getByTestId('week-closing-balance')).toHaveStyle({
+            color: THEMES.light.colors.negative,
+        });
+        expect(screen.queryByTestId('low-balance')).toBeNull();
+    });
+
+    test('beyond an overdraft limit names the limit', async () => {
+        await renderApp({
+            records: buildRecords(buildPersonal({ minimumBalance: -10050 }), REPAIR),
+        });
+
+        expect(
+            screen.getByText('Over your $100.50 overdraft limit from Thu, Jan 14'),
+        ).toBeOnTheScreen();
+    });
+
+    test('is named for each account in All accounts', async () => {
+        const accounts = [
+            buildAccount({ id: 'studio', name: 'Studio', sortOrder: 1, startBalance: -21000 }),
+            buildAccount({ id: 'reserve', name: 'Reserve', sortOrder: 2, startBalance: 200000 }),
+        ];
+        await renderApp({
+            records: buildRecords(ACCOUNT, { accounts }, REPAIR),
+            settings: { activeScopeId: 'combined' },
+        });
+
+        const [first, second] = screen.getAllByTestId('low-balance');
+        expect(first).toHaveTextContent(/StudioBelow zero now/);
+        expect(second).toHaveTextContent(/PersonalBelow zero from Thu, Jan 14/);
+    });
+});
+
+test.each([
+    ['2026-12-31', 'Updated 13 days ago', 'textSecondary'],
+    ['2026-12-30', 'Not updated for 14 days', 'warning'],
+])('a balance from %s reads "%s"', async (startDate, text, color) => {
+    await renderApp({ records: buildRecords({ accounts: [buildAccount({ startDate })] }) });
+
+    expect(screen.getByText(text)).toHaveStyle({ color: THEMES.light.colors[color] });
+});
+
+test('a bill that a goal pays in part shows the rest, and the split', async () => {
+    const savingsGoals = [buildSavingsGoal({ startAmount: 30000 })];
+    const bill = buildExpenseTables({
+        amount: 50000,
+        frequency: 'once',
+        anchorDate: '2027-01-20',
+        goalId: 'goal',
+    });
+    await renderApp({ records: buildRecords(ACCOUNT, { savingsGoals }, bill) });
+
+    expect(screen.getByTestId('next-bill')).toHaveTextContent(
+        /\$300\.00 paid from Emergency fund−\$200\.00/,
+    );
+});
+
+test('a next bill offers the same choice as in Weekly', async () => {
+    const rent = buildExpenseTables({ amount: 100, anchorDate: '2027-01-20' });
+    await renderApp({ records: buildRecords(ACCOUNT, rent) });
+
+    await pressButton(/^Rent.*Jan 20/);
+
+    expect(await screen.findByRole('button', { name: /^Skip/ })).toBeOnTheScreen();
+});
+
+test('an account with only a transfer out has a chart', async () => {
+    const accounts = [buildAccount({ id: 'studio', sortOrder: 1 })];
+    const transfer = buildExpenseTables({
+        type: 'transfer',
+        toAccountId: 'studio',
+        amount: 100,
+        frequency: 'yearly',
+        anchorDate: '2027-09-01',
+    });
+    await renderApp({ records: buildRecords(ACCOUNT, { accounts }, transfer) });
+
+    expect(screen.getByLabelText(/^Balance over 90 days/)).toBeOnTheScreen();
 });

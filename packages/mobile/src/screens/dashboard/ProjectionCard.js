@@ -10,6 +10,7 @@ import BalanceChart from '../../components/chart/BalanceChart';
 import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { selectScopeMinimum } from '../../store/selectors';
 import { selectChartRange } from '../../store/summarySelectors';
 
 const DAY_COUNTS = [30, 90, 365];
@@ -24,6 +25,7 @@ function ProjectionCard() {
     const { fromDate, toDate, balances, lowest, paydays } = useSelector((state) =>
         selectChartRange(state, dayCount),
     );
+    const minimumBalance = useSelector(selectScopeMinimum);
     const series = useMemo(
         () => [
             {
@@ -68,6 +70,7 @@ function ProjectionCard() {
                 fromDate={fromDate}
                 series={series}
                 height={CHART_HEIGHT}
+                minimum={minimumBalance}
                 paydays={paydays}
                 markerDate={lowest.date}
                 summary={t('dashboard.chartSummary', {

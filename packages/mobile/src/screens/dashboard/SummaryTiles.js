@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import ColumnRow from '../../components/ColumnRow';
 import StatTile from '../../components/StatTile';
 import { TYPOGRAPHY } from '../../constants/theme';
+import { SPENDING_DAY_COUNT } from '../../forecast';
 import { DIGIT_WIDTH_RATIO } from '../../hooks/useFittedFontSize';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectRecords, selectScopeAccounts } from '../../store/selectors';
@@ -22,16 +24,19 @@ function getTileWidth(figures) {
     );
 }
 
-/** Today's balance with the age of its last update, and the lowest balance before the next payday. */
-function SummaryTiles({ summary: { todayBalance, lowestBeforePayday } }) {
+/** Today's balance with the age of its last update, and what is free to spend. */
+function SummaryTiles({ summary: { todayBalance, freeToSpend } }) {
     const { t } = useTranslation();
+    const navigation = useNavigation();
     const formatters = useFormatters();
     const records = useSelector(selectRecords);
     const accounts = useSelector(selectScopeAccounts);
     const today = useSelector(selectToday);
-    const figures = [todayBalance, lowestBeforePayday?.balance ?? 0].map((balance) =>
-        formatters.formatMoney(balance),
+    const figures = [todayBalance, freeToSpend.amount].map((amount) =>
+        formatters.formatMoney(amount),
     );
+    const lastUpdate =
+        accounts.length > 0 ? describeLastUpdate(accounts, { records, today }, formatters) : null;
     return (
         <ColumnRow minColumnWidth={getTileWidth(figures)}>
             <StatTile
@@ -39,22 +44,20 @@ function SummaryTiles({ summary: { todayBalance, lowestBeforePayday } }) {
                 label={t('dashboard.today')}
                 value={todayBalance}
                 isBalance
-                caption={
-                    accounts.length > 0 &&
-                    describeLastUpdate(accounts, { records, today }, formatters)
-                }
+                caption={lastUpdate?.text}
+                captionColor={lastUpdate?.isStale && 'warning'}
             />
-            {lowestBeforePayday && (
+            {freeToSpend.accounts.length > 0 && (
                 <StatTile
-                    testID="lowest-before-payday"
-                    label={t('dashboard.lowestBeforePayday')}
-                    value={lowestBeforePayday.balance}
-                    isBalance
+                    testID="free-to-spend"
+                    label={t('freeToSpend.title')}
+                    value={freeToSpend.amount}
                     caption={
-                        lowestBeforePayday.date === today
-                            ? t('dashboard.today')
-                            : formatters.formatDate(lowestBeforePayday.date)
+                        freeToSpend.includesOverdraft
+                            ? t('freeToSpend.withOverdraft')
+                            : t('freeToSpend.range', { count: SPENDING_DAY_COUNT })
                     }
+                    onPress={() => navigation.navigate('FreeToSpend')}
                 />
             )}
         </ColumnRow>

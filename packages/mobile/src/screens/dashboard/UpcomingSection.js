@@ -32,7 +32,7 @@ function UpcomingSection({ summary: { hasIncome, nextPayday, nextBills } }) {
                 testID={isPay ? 'next-payday' : 'next-bill'}
                 entry={entry}
                 detail={isPay ? `${date} · ${formatRelativeDate(entry.date)}` : date}
-                onPress={() => openEditor({ seriesId: entry.seriesId })}
+                onPress={() => navigation.navigate('EntryActions', { entry })}
             />
         );
     }

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
-import BelowZeroNotice from '../../components/timeline/BelowZeroNotice';
+import LowBalanceNotices from '../../components/timeline/LowBalanceNotices';
 import ListNote from '../../components/timeline/ListNote';
 import Touchable from '../../components/Touchable';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import CycleSummary from './CycleSummary';
 
-/** The top of a cycle card. Before the first payday there is no pay to summarize. */
+/** The top of a cycle card. */
 function CycleHeader({ cycle, isExpanded, onExpand }) {
     const { t } = useTranslation();
     const { formatDateRange, formatRelativeDate } = useFormatters();
@@ -41,8 +41,8 @@ function CycleHeader({ cycle, isExpanded, onExpand }) {
                 <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
             </Touchable>
             <View style={[styles.body, isExpanded && styles.expandedBody]}>
-                {!cycle.isBeforeFirstPayday && <CycleSummary cycle={cycle} />}
-                <BelowZeroNotice period={cycle} />
+                <CycleSummary cycle={cycle} />
+                <LowBalanceNotices period={cycle} />
                 {isExpanded && cycle.entries.length === 0 && (
                     <ListNote>{t('timeline.nothingScheduled')}</ListNote>
                 )}

@@ -9,9 +9,16 @@ import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { splitPay } from './splitPay';
 
-function listTotals({ pay, bills, allocations, transfers, balanceUpdates }) {
+function listTotals(cycle) {
+    const { pay, bills, allocations, transfers, balanceUpdates } = cycle;
     return [
-        { name: 'pay', labelKey: 'payCycle.pay', value: pay, color: 'income' },
+        {
+            name: 'pay',
+            labelKey: 'payCycle.pay',
+            value: pay,
+            color: 'income',
+            isOptional: cycle.isBeforeFirstPayday,
+        },
         { name: 'bills', labelKey: 'payCycle.bills', value: -bills },
         { name: 'setAside', labelKey: 'payCycle.setAside', value: -allocations, color: 'savings' },
         {
@@ -30,11 +37,14 @@ function listTotals({ pay, bills, allocations, transfers, balanceUpdates }) {
     ];
 }
 
-/** What is left of a cycle's pay, and where the rest goes. */
+/** What is left of a cycle's pay, and where the rest goes. Before the first payday, only its totals. */
 function CycleSummary({ cycle }) {
     const { t } = useTranslation();
     const { formatDateRange, formatMoney } = useFormatters();
     const { fromDate, toDate, leftOver, openingBalance } = cycle;
+    if (cycle.isBeforeFirstPayday) {
+        return <PeriodTotals totals={listTotals(cycle)} />;
+    }
     const shortfallKey =
         openingBalance >= -leftOver ? 'payCycle.shortfallCovered' : 'payCycle.shortfallUncovered';
     return (

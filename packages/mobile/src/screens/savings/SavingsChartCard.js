@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import Amount from '../../components/Amount';
 import AppText from '../../components/AppText';
@@ -10,6 +11,7 @@ import HeroAmount from '../../components/HeroAmount';
 import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { selectScopeMinimum } from '../../store/selectors';
 
 const YEAR_COUNTS = [1, 2, 3, 5, 10];
 
@@ -20,6 +22,7 @@ const YEAR_COUNTS = [1, 2, 3, 5, 10];
 function SavingsChartCard({ projection, onYearCountChange, children }) {
     const { t } = useTranslation();
     const { formatDate, formatMoney } = useFormatters();
+    const minimumBalance = useSelector(selectScopeMinimum);
     const { fromDate, toDate, balances, savings, years, hasSavings } = projection;
     const { closingBalance, closingSavings } = years[years.length - 1];
     const title = t(hasSavings ? 'savings.savingsIn' : 'savings.balanceIn', {
@@ -28,7 +31,7 @@ function SavingsChartCard({ projection, onYearCountChange, children }) {
     const savingsLine = { label: t('savings.savings'), color: 'savings' };
     const balanceLine = { label: t('savings.balance'), color: 'balanceLine', isDashed: hasSavings };
     const series = [
-        hasSavings && { ...savingsLine, values: savings, hasFill: true },
+        hasSavings && { ...savingsLine, values: savings, hasFill: true, isBalance: false },
         { ...balanceLine, values: balances, hasFill: !hasSavings },
     ].filter(Boolean);
     const summaries = series.map(({ label, values }) =>
@@ -72,6 +75,7 @@ function SavingsChartCard({ projection, onYearCountChange, children }) {
                 fromDate={fromDate}
                 series={series}
                 height={150}
+                minimum={minimumBalance}
                 summary={t('savings.chartSummary', {
                     date: formatDate(toDate, 'monthDayYear'),
                     lines: summaries.join(' '),

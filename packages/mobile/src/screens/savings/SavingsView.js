@@ -4,11 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
 import ScreenList from '../../components/layout/ScreenList';
 import Section from '../../components/Section';
 import { SPACING } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { selectSavingsProjection } from '../../store/savingsSelectors';
+import { selectScopeAccounts } from '../../store/selectors';
+import UsualDifferenceCard from '../balance/UsualDifferenceCard';
 import GoalCard from './GoalCard';
 import GrowthControl from './GrowthControl';
 import SavingsChartCard from './SavingsChartCard';
@@ -18,11 +22,13 @@ import YearTable from './YearTable';
 function SavingsView({ yearCount, onYearCountChange }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const { formatDate } = useFormatters();
+    const accounts = useSelector(selectScopeAccounts);
     const [trialRatePct, setTrialRatePct] = useState(null);
     const projection = useSelector((state) =>
         selectSavingsProjection(state, yearCount, trialRatePct),
     );
-    const { goals, years, hasSavings } = projection;
+    const { goals, years, hasSavings, lastIncomeDate } = projection;
     const goalRates = goals.map(({ goal }) => goal.growthRatePct);
     const newGoalAction = {
         label: t('savings.newGoal'),
@@ -51,6 +57,16 @@ function SavingsView({ yearCount, onYearCountChange }) {
                             />
                         )}
                     </SavingsChartCard>
+                    {lastIncomeDate && (
+                        <Banner
+                            message={t('savings.noIncomeAfter', {
+                                date: formatDate(lastIncomeDate, 'monthDayYear'),
+                            })}
+                        />
+                    )}
+                    {accounts.map((account) => (
+                        <UsualDifferenceCard key={account.id} account={account} />
+                    ))}
                     <Section title={t('savings.goals')} action={goals.length > 0 && newGoalAction}>
                         {goals.length === 0 && (
                             <EmptyState

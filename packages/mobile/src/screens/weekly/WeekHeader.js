@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
-import BelowZeroNotice from '../../components/timeline/BelowZeroNotice';
+import LowBalanceNotices from '../../components/timeline/LowBalanceNotices';
 import ListNote from '../../components/timeline/ListNote';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -38,7 +38,7 @@ function WeekHeader({ week }) {
                 value={week.openingBalance}
                 testID="openingBalance"
             />
-            <BelowZeroNotice period={week} />
+            <LowBalanceNotices period={week} />
             {isEmpty && <ListNote>{t('timeline.nothingScheduled')}</ListNote>}
         </View>
     );

@@ -32,10 +32,13 @@ function WeeklyScreen({ navigation, route: { params } }) {
     const { currentWeekDate } = useSelector(selectTimelineRange);
     const [view, setView] = useState('weeks');
     const [handledParams, setHandledParams] = useState(params);
+    // A request for the week that already starts the list must scroll back to it too.
+    const [requestCount, setRequestCount] = useState(0);
     if (params !== handledParams) {
         setHandledParams(params);
         if (params?.date) {
             setView('weeks');
+            setRequestCount(requestCount + 1);
         }
     }
 
@@ -79,7 +82,7 @@ function WeeklyScreen({ navigation, route: { params } }) {
             </View>
             {view === 'weeks' && (
                 <UpcomingWeeks
-                    key={`${scope.id}/${firstWeekDate}`}
+                    key={`${scope.id}/${firstWeekDate}/${requestCount}`}
                     firstWeekDate={firstWeekDate}
                     onShowWeek={showWeek}
                 />

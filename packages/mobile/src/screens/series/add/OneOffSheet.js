@@ -24,8 +24,8 @@ import { selectLocale, selectToday } from '../../../store/sessionSlice';
 import { createOneOffSchema, getOneOffDefaults, ONE_OFF_TYPES, toOneOffInput } from './oneOffForm';
 
 /**
- * Adds money out or in on one date: the param `date`, or today. On the day of the account's latest
- * balance it counts on top of that balance, unless the user says that the balance includes it.
+ * Adds money out or in on one date, starting from the params `date`, `amount` and `accountId`. On
+ * the day of the account's latest balance it counts on top, unless the user says that it is included.
  */
 function OneOffSheet({ navigation, route }) {
     const { t } = useTranslation();
@@ -36,10 +36,13 @@ function OneOffSheet({ navigation, route }) {
     const records = useSelector(selectRecords);
     const locale = useSelector(selectLocale);
     const today = useSelector(selectToday);
-    const givenDate = route.params?.date;
+    const given = route.params ?? {};
     const editor = useEditor({
         schema: ({ type }) => createOneOffSchema({ type, locale, currency }),
-        defaultValues: getOneOffDefaults({ accountId: accountIds[0], date: givenDate ?? today }),
+        defaultValues: getOneOffDefaults(
+            { accountId: accountIds[0], ...given, date: given.date ?? today },
+            { locale, currency },
+        ),
     });
     const { control } = editor;
     const [type, date, accountId] = useWatch({ control, name: ['type', 'date', 'accountId'] });
@@ -56,7 +59,8 @@ function OneOffSheet({ navigation, route }) {
             title={t('oneOff.title')}
             subtitle={t('oneOff.purpose')}
             headerAction={
-                givenDate && (
+                given.date &&
+                !given.amount && (
                     <Button
                         variant="link"
                         label={t('oneOff.otherTypes')}
@@ -81,7 +85,7 @@ function OneOffSheet({ navigation, route }) {
                     name="amount"
                     label={t('oneOff.amount')}
                     currency={currency}
-                    autoFocus
+                    autoFocus={!given.amount}
                 />
                 {/* The keyboard covers the lower rows, and this one changes today's balance. */}
                 {date === balanceDate && (

@@ -3,12 +3,21 @@ import { z } from 'zod';
 import { createAmountTextSchema } from '../../../components/fields/amountTextSchema';
 import { i18n } from '../../../locales/i18n';
 import { amountSchema, dateSchema, nameSchema } from '../../../records/fieldSchemas';
+import { formatAmountInput } from '../../../utils/moneyFormat';
 
 /** Money out and money in. */
 export const ONE_OFF_TYPES = ['bill', 'income'];
 
-export function getOneOffDefaults({ accountId, date }) {
-    return { type: 'bill', amount: '', name: '', icon: null, date, accountId, isIncluded: false };
+export function getOneOffDefaults({ accountId, date, amount }, moneyOptions) {
+    return {
+        type: 'bill',
+        amount: amount ? formatAmountInput(amount, moneyOptions) : '',
+        name: '',
+        icon: null,
+        date,
+        accountId,
+        isIncluded: false,
+    };
 }
 
 /** An empty name becomes the default one of `type`. */

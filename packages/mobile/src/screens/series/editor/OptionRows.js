@@ -54,7 +54,7 @@ function OptionRows({ form, draft, stored, newPayment }) {
                     accounts={draft.accounts}
                 />
             )}
-            {type === 'income' && (
+            {type === 'income' && frequency !== 'once' && (
                 <PayCycleField
                     control={control}
                     accountId={accountId}

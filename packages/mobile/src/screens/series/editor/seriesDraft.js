@@ -1,9 +1,8 @@
-import { i18n } from '../../../locales/i18n';
 import { findSeries, getSeriesValues, listOpenGoals, summarizeSeries } from '../../../records';
 import { selectAccounts, selectRecords, selectScope } from '../../../store/selectors';
 import { selectLocale, selectToday } from '../../../store/sessionSlice';
-import { addDays } from '../../../utils/calendar';
 import { sortByField } from '../../../utils/collections';
+import { getEverydaySpendingValues } from '../getEverydaySpendingValues';
 
 /**
  * What the editor reads once, as it opens.
@@ -37,10 +36,7 @@ function createNewValues(state, params, goals) {
         amount: null,
         amountChanges: [],
         payments: [],
-        ...(isEverydaySpending && {
-            name: i18n.t('series.everyday.name'),
-            schedule: { frequency: 'weekly', anchorDate: addDays(selectToday(state), 1) },
-        }),
+        ...(isEverydaySpending && getEverydaySpendingValues(selectToday(state))),
     };
 }
 

@@ -10,6 +10,7 @@ import ListGroupItem from '../../../components/ListGroupItem';
 import Section from '../../../components/Section';
 import EntryRow from '../../../components/timeline/EntryRow';
 import ListNote from '../../../components/timeline/ListNote';
+import LowBalanceNotices from '../../../components/timeline/LowBalanceNotices';
 import { SPACING } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectMonth, selectTimelineRange } from '../../../store/timelineSelectors';
@@ -68,11 +69,14 @@ function CalendarView({ requestedDate, onSelect, onShowWeek }) {
                 </ListGroupItem>
             }
             ListFooterComponent={
-                <Button
-                    variant="link"
-                    label={t('calendar.viewWeek')}
-                    onPress={() => onShowWeek(date)}
-                />
+                <>
+                    <Button
+                        variant="link"
+                        label={t('calendar.viewWeek')}
+                        onPress={() => onShowWeek(date)}
+                    />
+                    <LowBalanceNotices period={month} style={styles.notice} />
+                </>
             }
         />
     );
@@ -80,6 +84,7 @@ function CalendarView({ requestedDate, onSelect, onShowWeek }) {
 
 const styles = StyleSheet.create({
     emptyNote: { paddingVertical: SPACING.md + SPACING.xs },
+    notice: { marginBottom: SPACING.sm },
     row: { paddingVertical: SPACING.sm + 2 },
 });
 
