@@ -4,6 +4,7 @@ import {
     buildAccount,
     buildExpenseTables,
     buildIncomeTables,
+    buildReconciliation,
     buildRecords,
     buildSavingsGoal,
 } from '@paytide/mobile/testing/recordFactories';
@@ -34,6 +35,29 @@ function setLongName(field, value) {
 
 function setLargestAmount(field, value) {
     return AMOUNT_FIELDS.includes(field) ? Math.sign(value) * LARGEST_AMOUNT : value;
+}
+
+/** The household with a buffer, an overdrawn second account, and updates that kept showing less. */
+function buildLowHousehold(today) {
+    const {
+        accounts: [personal, studio],
+        ...tables
+    } = buildHousehold(today);
+    const updates = [
+        [-22, 190000],
+        [-12, 140000],
+        [0, 45000],
+    ];
+    return {
+        ...tables,
+        accounts: [
+            { ...personal, minimumBalance: 50000 },
+            { ...studio, startBalance: -180000, minimumBalance: -25000 },
+        ],
+        reconciliations: updates.map(([dayOffset, reportedBalance]) =>
+            buildReconciliation({ date: addDays(today, dayOffset), reportedBalance }),
+        ),
+    };
 }
 
 /** `seriesCount` series with five years of history, a tenth of them in a second account. */
@@ -113,6 +137,7 @@ export const EXAMPLES = {
         mapFields(buildHousehold(today), (field, value) =>
             field === 'startBalance' ? -150000 : value,
         ),
+    low: buildLowHousehold,
     longNames: (today) => mapFields(buildHousehold(today), setLongName),
     largest: (today) => mapFields(buildHousehold(today), setLargestAmount),
     debts: buildDebtHousehold,

@@ -318,7 +318,7 @@ test('a next bill offers the same choice as in Weekly', async () => {
     const rent = buildExpenseTables({ amount: 100, anchorDate: '2027-01-20' });
     await renderApp({ records: buildRecords(ACCOUNT, rent) });
 
-    await pressButton(/^Rent.*Jan 20/);
+    await pressButton(/Rent.*Jan 20/);
 
     expect(await screen.findByRole('button', { name: /^Skip/ })).toBeOnTheScreen();
 });

@@ -61,7 +61,7 @@ test('an amount that cannot be read has an error and no actions', async () => {
 
     await askAbout('99999999999999');
 
-    expect(await screen.findByText(/too large/i)).toBeOnTheScreen();
+    expect(await screen.findByText('The largest amount is 999,999,999.99.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add on that day' })).toBeDisabled();
 });
 

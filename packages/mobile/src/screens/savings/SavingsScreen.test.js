@@ -4,6 +4,8 @@ import { Provider } from 'react-redux';
 import {
     buildAccount,
     buildExpenseTables,
+    buildIncomeSource,
+    buildIrregularPay,
     buildRecords,
     buildSavingsGoal,
 } from '../../../testing/recordFactories';
@@ -77,6 +79,19 @@ describe('the projection', () => {
         expect(screen.queryByTestId('projected-savings')).toBeNull();
         expect(screen.queryByRole('button', { name: 'Try a rate' })).toBeNull();
         expect(screen.queryByLabelText(/^Savings, /)).toBeNull();
+    });
+
+    it('says when no income is entered after a date', async () => {
+        const invoices = {
+            accounts: [buildAccount()],
+            incomeSources: [buildIncomeSource({ frequency: 'irregular' })],
+            irregularPays: [buildIrregularPay({ date: '2027-03-20' })],
+        };
+        await renderApp({ records: buildRecords(invoices) });
+        await pressControl('tab', 'Savings');
+        expect(
+            await screen.findByText('No income is entered after Mar 20, 2027.'),
+        ).toBeOnTheScreen();
     });
 
     it('has a column of savings in the table by year', async () => {
