@@ -7,6 +7,9 @@ const EMPTY_NAME = '—';
 const MIN_NAME_SIMILARITY = 0.7;
 const MIN_PREFIX_LENGTH = 4;
 
+/** The part of a description in which its payee is looked for. */
+const MAX_READ_LENGTH = 300;
+
 /** What banks write before a payee: the kind of payment, or its processor. */
 const PAYMENT_PREFIXES = `
     direct_debit direct_deposit direct_dep direct_credit standing_order faster_payments?
@@ -15,53 +18,72 @@ const PAYMENT_PREFIXES = `
     pos ach dd so sto fpi fpo bgc bacs eft eftpos sepa sq tst
     (?:basis|folge)?lastschrift dauerauftrag kartenzahlung gutschrift [uü]berweisung
     prlv pr[eé]l[eè]vement vir virement paiement cb recibo adeudo pago_en incasso`;
-const PREFIX_PATTERN = new RegExp(`^${toAlternation(PAYMENT_PREFIXES)}(?:[ :*/-]+|$)`, 'i');
+const PREFIX_PATTERN = new RegExp(`^${toAlternation(PAYMENT_PREFIXES)}(?:[ /-]+|$)`, 'i');
 
 /** Words that label a reference or a period, or that end a company's name or address. */
 const NOISE_WORDS = new Set(
     splitTerms(`
-        ref reference id no nr ppd ccd des on card www com net inc ltd llc plc gmbh the
+        ref reference id no nr ppd ccd des indn on card www com net inc ltd llc plc gmbh the
         jan feb mar apr may jun jul aug sep sept oct nov dec january february march april june
         july august september october november december`),
 );
 
-const LETTER_PATTERN = new RegExp(`[${LETTERS}]`);
 const WORD_PATTERN = new RegExp(`[${LETTERS}\\d]+`, 'g');
-const REFERENCE_PATTERN = /\d\D*\d\D*\d/;
+/** Three digits, a day with its month as in "05MAR", or digits without a letter. */
+const REFERENCE_PATTERN = new RegExp(
+    `\\d\\D*\\d\\D*\\d|^\\d\\d[a-z]{3}$|^[^${LETTERS}]*\\d[^${LETTERS}]*$`,
+    'i',
+);
 
-/** A token is a reference, a date or a card number when it has three digits or no letter. */
+/** What joins a name to a reference, as in "SHOP*A12B3", "SHOP,12.00" or "SHOP-12345". */
+const JOINT_PATTERN = /[*#,:;]|([A-Za-z]{4})[-./_]?(?=\d{3})/g;
+
 function isReference(token) {
-    return REFERENCE_PATTERN.test(token) || (/\d/.test(token) && !LETTER_PATTERN.test(token));
+    return REFERENCE_PATTERN.test(token);
 }
 
 /** Removes the payment prefixes and references that `text` starts with. */
 function removePrefixes(text) {
     const [firstToken] = text.split(' ', 1);
-    const prefixLength = isReference(firstToken)
-        ? firstToken.length + 1
-        : PREFIX_PATTERN.exec(text)?.[0].length;
-    return prefixLength ? removePrefixes(text.slice(prefixLength)) : text;
+    const prefixLength =
+        firstToken === '' || isReference(firstToken)
+            ? firstToken.length + 1
+            : PREFIX_PATTERN.exec(text)?.[0].length;
+    return prefixLength && text ? removePrefixes(text.slice(prefixLength)) : text;
 }
 
-/** Lists the folded words of `description`, without prefixes, references and noise words. */
-export function listPayeeWords(description) {
-    const text = description.split(CELL_SEPARATOR).map(removePrefixes).join(' ');
+/** Lists the cells of `description`, each from its first word that can be the payee's. */
+function listPayeeCells(description) {
+    return description
+        .slice(0, MAX_READ_LENGTH)
+        .replace(JOINT_PATTERN, '$1 ')
+        .split(CELL_SEPARATOR)
+        .map(removePrefixes);
+}
+
+function listWords(text) {
     const words = foldText(text).match(WORD_PATTERN) ?? [];
     return words.filter((word) => !NOISE_WORDS.has(word) && !isReference(word));
 }
 
-/** Returns the tokens of `cell` from its prefixes to its first reference or other word. */
+/** Lists the folded words of `description`, without prefixes, references and noise words. */
+export function listPayeeWords(description) {
+    return listWords(listPayeeCells(description).join(' '));
+}
+
+/** Returns the first run of tokens in `cell` whose words are all in the Set `payeeWords`. */
 function extractName(cell, payeeWords) {
-    const tokens = removePrefixes(cell.replace(/[*#]/g, ' ').replace(/ +/g, ' ').trim()).split(' ');
-    const hasOnlyPayeeWords = (token) =>
-        !isReference(token) && listPayeeWords(token).every((word) => payeeWords.has(word));
-    const endIndex = tokens.findIndex((token) => !hasOnlyPayeeWords(token));
-    const nameTokens = endIndex === -1 ? tokens : tokens.slice(0, endIndex);
-    const lastIndex = nameTokens.map((token) => listPayeeWords(token).length > 0).lastIndexOf(true);
-    return nameTokens
-        .slice(0, lastIndex + 1)
-        .join(' ')
-        .replace(/[,;:/-]+$/, '');
+    const tokens = cell.split(' ').filter(Boolean);
+    const isOtherToken = (token) =>
+        isReference(token) || listWords(token).some((word) => !payeeWords.has(word));
+    const isPayeeToken = (token) => !isOtherToken(token) && listWords(token).length > 0;
+    const startIndex = tokens.findIndex(isPayeeToken);
+    const endIndex = tokens.findIndex((token, index) => index > startIndex && isOtherToken(token));
+    const nameTokens = tokens.slice(
+        Math.max(startIndex, 0),
+        endIndex === -1 ? undefined : endIndex,
+    );
+    return nameTokens.slice(0, nameTokens.map(isPayeeToken).lastIndexOf(true) + 1).join(' ');
 }
 
 /** Capitalizes each word of a name in capitals. A word without vowels is initials. */
@@ -86,18 +108,25 @@ export function truncateName(name) {
     return name.slice(0, endIndex).replace(/[\ud800-\udbff]$/, '');
 }
 
-/** Returns the name that most of `descriptions` give, from the words that most of them share. */
-export function buildName(descriptions) {
+/**
+ * Returns the name that most of `descriptions` give, from the words that most of them share. It has
+ * words of the Set `bankWords` only when there are no others.
+ */
+export function buildName(descriptions, bankWords) {
     const wordCounts = countValues(
         descriptions.flatMap((description) => [...new Set(listPayeeWords(description))]),
     );
-    const payeeWords = new Set(
-        [...wordCounts.keys()].filter((word) => wordCounts.get(word) > descriptions.length / 2),
+    const sharedWords = [...wordCounts.keys()].filter(
+        (word) => wordCounts.get(word) > descriptions.length / 2,
     );
-    const names = descriptions.map((description) => {
-        const cells = description.split(CELL_SEPARATOR);
-        return cells.map((cell) => extractName(cell, payeeWords)).find(Boolean) ?? description;
-    });
+    const ownWords = sharedWords.filter((word) => !bankWords.has(word));
+    const payeeWords = new Set(ownWords.length > 0 ? ownWords : sharedWords);
+    const names = descriptions.map(
+        (description) =>
+            listPayeeCells(description)
+                .map((cell) => extractName(cell, payeeWords))
+                .find(Boolean) ?? description,
+    );
     return truncateName(toTitleCase(getMode([...names].reverse()).trim())) || EMPTY_NAME;
 }
 

@@ -5,6 +5,7 @@ export const LETTERS = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u1fff\\u30
 export const CELL_SEPARATOR = ' · ';
 
 const NON_ASCII_PATTERN = /[^ -~]/;
+const UNUSUAL_PATTERN = /[^ -~\u00c0-\u024f]/;
 
 /** Returns `text` in lower case and without accents. */
 export function foldText(text) {
@@ -14,11 +15,18 @@ export function foldText(text) {
     return baseText.toLowerCase();
 }
 
-/** Removes invisible characters, and reduces each run of white space to one space. */
+function replaceUnusualCharacters(text) {
+    return text
+        .replace(/[\u00ad\u200b\u200e\u200f\ufeff]/g, '')
+        .replace(/[\s\0-\x1f]/g, ' ')
+        .replace(/[\uff01-\uff5e\uffe5]/g, (fullWidthCharacter) =>
+            fullWidthCharacter.normalize('NFKC'),
+        );
+}
+
+/** Removes invisible characters, narrows full-width ones, and reduces white space to one space. */
 export function cleanText(text) {
-    const visibleText = NON_ASCII_PATTERN.test(text)
-        ? text.replace(/[\u00ad\u200b\u200e\u200f\ufeff]/g, '').replace(/[\s\0-\x1f]/g, ' ')
-        : text;
+    const visibleText = UNUSUAL_PATTERN.test(text) ? replaceUnusualCharacters(text) : text;
     return (visibleText.includes('  ') ? visibleText.replace(/ +/g, ' ') : visibleText).trim();
 }
 

@@ -66,7 +66,11 @@ export async function analyzeTransactions(transactions, { toDate, onProgress, si
     const task = { onProgress, signal };
     checkCancellation(task);
     const toDay = toDayNumber(toDate);
-    const payments = await listPayments(transactions, toDay, createSubtask(task, 0, 0.3));
+    const { payments, bankWords } = await listPayments(
+        transactions,
+        toDay,
+        createSubtask(task, 0, 0.3),
+    );
     const range = { fromDay: payments[0]?.day ?? toDay, toDay };
     const allSeries = await findAllSeries(payments, range, createSubtask(task, 0.3, 1));
 
@@ -78,18 +82,18 @@ export async function analyzeTransactions(transactions, { toDate, onProgress, si
     const measureSpending = createSpendingMeter(spendingPayments, range);
     const items = strongSeries
         .filter(({ isStopped }) => !isStopped)
-        .map((series) => toItem(series, toDay));
+        .map((series) => toItem(series, toDay, bankWords));
     const candidates = allSeries
         .filter((series) => !series.isStopped && !strongSeries.includes(series))
         .map((series) => ({
-            ...toItem(series, toDay),
+            ...toItem(series, toDay, bankWords),
             weeklySpendingShare: measureSpending(series.payments),
         }));
     const activeItems = [...items, ...candidates];
     // Two payments that ended are more likely a coincidence than a series.
     const stoppedItems = strongSeries
         .filter((series) => series.isStopped && series.payments.length > 2)
-        .map((series) => toItem(series, toDay))
+        .map((series) => toItem(series, toDay, bankWords))
         .filter((stoppedItem) => !activeItems.some((item) => isSuccessor(item, stoppedItem)));
     onProgress?.(1);
     return {

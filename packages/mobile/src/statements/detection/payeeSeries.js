@@ -14,6 +14,9 @@ const MAX_CLUSTER_STEP = 0.15;
 /** Past this chance that some other payment falls on a slot, a payee is a shop. */
 const MAX_CHANCE_OF_MATCH = 0.35;
 
+/** Among more payments than this, some two are a month apart by chance. */
+const MAX_PAIRED_PAYMENT_COUNT = 5;
+
 /** A schedule starts this many days before the statement, so that it has a slot for any payment. */
 const LEAD_DAY_COUNT = 366;
 
@@ -113,7 +116,8 @@ function matchSeed(seed, payments, { fromDay, toDay }) {
     const others = listOtherPrices(seed, payments);
     const extendedMatches = trimMatches(fillSlots(slots, seedFit, seed, others), seed, period);
     const strayCount = seed.length + others.length - extendedMatches.length;
-    const isShop = (strayCount * (2 * tolerance + 1)) / (toDay - fromDay + 1) > MAX_CHANCE_OF_MATCH;
+    const otherCount = payments.length - extendedMatches.length;
+    const isShop = (otherCount * (2 * tolerance + 1)) / (toDay - fromDay + 1) > MAX_CHANCE_OF_MATCH;
     const matches = isShop ? fillSlots(slots, seedFit, seed, []) : extendedMatches;
     const seriesPayments = matches.map(({ payment }) => payment);
     const grade = gradeSeries(
@@ -137,7 +141,8 @@ export function findPayeeSeries(payments, range, minGrade) {
     const usedPayments = new Set();
     const extractSeries = (seed) => {
         const freeSeed = seed.filter((payment) => !usedPayments.has(payment));
-        const series = freeSeed.length > 1 && matchSeed(freeSeed, freePayments, range);
+        const minLength = freePayments.length > MAX_PAIRED_PAYMENT_COUNT ? 3 : 2;
+        const series = freeSeed.length >= minLength && matchSeed(freeSeed, freePayments, range);
         if (series && (series.grade === 'strong' || minGrade === 'weak')) {
             seriesList.push(series);
             series.payments.forEach((payment) => usedPayments.add(payment));

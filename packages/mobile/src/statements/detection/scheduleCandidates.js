@@ -10,12 +10,13 @@ import {
     toWeekday,
 } from '../../utils/calendar';
 import { createSchedule } from '../items';
-import { getMedian, mapAdjacent } from '../statistics';
+import { getShare } from '../statistics';
 
 const MONDAY = 1;
 const FRIDAY = 5;
 const SHIFTS = ['none', 'before', 'after'];
 const MIN_SEMIMONTHLY_GAP = 5;
+const MIN_TYPICAL_GAP_SHARE = 0.5;
 
 /** The number of latest payments whose days can be the scheduled one. */
 const ANCHOR_DAY_COUNT = 6;
@@ -57,37 +58,38 @@ function addShifts(candidates) {
     );
 }
 
-function listWeekly(days, startDay, weekCount) {
+function createWeeklyLister(weekCount) {
     const period = weekCount * DAYS_PER_WEEK;
     const fields =
         weekCount === 2
             ? { frequency: 'biweekly' }
             : { frequency: 'weekly', intervalCount: weekCount };
-    return listDistinct(days.map((day) => (day - startDay) % period)).map((phase) => ({
-        ...fields,
-        anchorDate: toDateString(startDay + phase - period),
-    }));
+    return (days, startDay) =>
+        listDistinct(days.map((day) => (day - startDay) % period)).map((phase) => ({
+            ...fields,
+            anchorDate: toDateString(startDay + phase - period),
+        }));
 }
 
-/** Returns a date in a month on or before `startDay`, a whole number of steps before `day`. */
-function rewindMonths(day, startDay, monthStep) {
-    const stepCount = Math.ceil((toMonthNumber(day) - toMonthNumber(startDay) + 1) / monthStep);
-    return addMonthsToDay(day, -stepCount * monthStep);
+/** Returns the last month before that of `startDay` that is a whole number of steps from `month`. */
+function rewindMonth(month, startDay, monthStep) {
+    return month - Math.ceil((month - toMonthNumber(startDay) + 1) / monthStep) * monthStep;
 }
 
-function listMonthly(days, startDay, intervalCount) {
-    const anchorDates = listDistinct(
-        listUnshiftedDays(days).map((day) =>
-            toDateString(
-                getMonthStartDay(toMonthNumber(rewindMonths(day, startDay, intervalCount))),
+function createMonthlyLister(intervalCount) {
+    return (days, startDay) => {
+        const anchorMonths = listUnshiftedDays(days).map((day) =>
+            rewindMonth(toMonthNumber(day), startDay, intervalCount),
+        );
+        const anchorDates = listDistinct(anchorMonths).map((month) =>
+            toDateString(getMonthStartDay(month)),
+        );
+        return addShifts(
+            listDaysOfMonth(days).flatMap((dayA) =>
+                anchorDates.map((anchorDate) => ({ anchorDate, dayA, intervalCount })),
             ),
-        ),
-    );
-    return addShifts(
-        listDaysOfMonth(days).flatMap((dayA) =>
-            anchorDates.map((anchorDate) => ({ anchorDate, dayA, intervalCount })),
-        ),
-    );
+        );
+    };
 }
 
 function listMonthlyByWeekday(days, startDay) {
@@ -120,70 +122,52 @@ function listSemimonthly(days, startDay) {
 }
 
 function listYearly(days, startDay) {
+    const anchorDays = listUnshiftedDays(days).map((day) => {
+        const month = toMonthNumber(day);
+        return addMonthsToDay(day, rewindMonth(month, startDay, MONTHS_PER_YEAR) - month);
+    });
     return addShifts(
-        listUnshiftedDays(days).map((day) => ({
+        listDistinct(anchorDays).map((day) => ({
             frequency: 'yearly',
-            anchorDate: toDateString(rewindMonths(day, startDay, MONTHS_PER_YEAR)),
+            anchorDate: toDateString(day),
         })),
     );
 }
 
 /**
- * `period` is the usual number of days between payments, `gapRange` the gaps that suggest it, and
- * `tolerance` the number of days by which a payment can miss its date. An earlier row wins a tie.
+ * `period` is the usual number of days between payments, and `tolerance` the number of days by
+ * which a payment can miss its date. `gaps` is the range of days from a payment to the next, or to
+ * the one `step` payments later. An earlier cadence wins a tie.
  */
 const CADENCES = [
-    {
-        period: 7,
-        gapRange: [6, 8],
-        tolerance: 2,
-        list: (days, start) => listWeekly(days, start, 1),
-    },
-    {
-        period: 14,
-        gapRange: [12, 16],
-        tolerance: 3,
-        list: (days, start) => listWeekly(days, start, 2),
-    },
-    { period: 15, gapRange: [12, 18], tolerance: 3, list: listSemimonthly },
-    {
-        period: 30,
-        gapRange: [26, 35],
-        tolerance: 4,
-        list: (days, start) => listMonthly(days, start, 1),
-    },
-    {
-        period: 28,
-        gapRange: [26, 30],
-        tolerance: 3,
-        list: (days, start) => listWeekly(days, start, 4),
-    },
-    { period: 30, gapRange: [27, 36], tolerance: 3, list: listMonthlyByWeekday },
-    {
-        period: 91,
-        gapRange: [85, 97],
-        tolerance: 5,
-        list: (days, start) => listMonthly(days, start, 3),
-    },
-    { period: 365, gapRange: [358, 372], tolerance: 7, list: listYearly },
+    { period: 7, tolerance: 2, gaps: [5, 9], list: createWeeklyLister(1) },
+    { period: 14, tolerance: 3, gaps: [12, 16], list: createWeeklyLister(2) },
+    { period: 15, tolerance: 3, gaps: [27, 34], step: 2, list: listSemimonthly },
+    { period: 30, tolerance: 4, gaps: [26, 35], list: createMonthlyLister(1) },
+    { period: 28, tolerance: 3, gaps: [26, 30], list: createWeeklyLister(4) },
+    { period: 30, tolerance: 3, gaps: [27, 36], list: listMonthlyByWeekday },
+    { period: 91, tolerance: 5, gaps: [85, 97], list: createMonthlyLister(3) },
+    { period: 365, tolerance: 7, gaps: [358, 372], list: listYearly },
 ];
 
+function hasTypicalGaps(days, { gaps: [minGap, maxGap], step = 1 }) {
+    const gaps = days.slice(step).map((day, index) => day - days[index]);
+    return getShare(gaps, (gap) => gap >= minGap && gap <= maxGap) >= MIN_TYPICAL_GAP_SHARE;
+}
+
 /**
- * Lists `{schedule, period, tolerance}` for the cadences that the median or mean gap of `days`
- * suggests. Each schedule starts on or before `startDay`.
+ * Lists `{schedule, period, tolerance}` for the cadences that the gaps between `days` suggest. Each
+ * schedule starts on or before `startDay`.
  */
 export function listScheduleCandidates(days, startDay) {
     const distinctDays = listDistinct(days);
-    const gaps = mapAdjacent(distinctDays, (previous, next) => next - previous);
-    const typicalGaps = [getMedian(gaps), (days[days.length - 1] - days[0]) / gaps.length];
     const anchorDays = distinctDays.slice(-ANCHOR_DAY_COUNT).reverse();
-    return CADENCES.filter(({ gapRange: [min, max] }) =>
-        typicalGaps.some((gap) => gap >= min && gap <= max),
-    ).flatMap(({ period, tolerance, list }) =>
-        list(anchorDays, startDay).map((fields) => ({
-            schedule: createSchedule(fields),
-            period,
-            tolerance,
-        })),
+    return CADENCES.filter((cadence) => hasTypicalGaps(distinctDays, cadence)).flatMap(
+        ({ period, tolerance, list }) =>
+            list(anchorDays, startDay).map((fields) => ({
+                schedule: createSchedule(fields),
+                period,
+                tolerance,
+            })),
     );
 }

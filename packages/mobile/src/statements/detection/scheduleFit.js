@@ -1,12 +1,13 @@
 /** Chooses the schedule that best explains some payments. A "slot" is one date of a schedule. */
 import { compileSchedule, listScheduledDays } from '../../forecast/schedules';
+import { DAYS_PER_WEEK } from '../../utils/calendar';
 import { findBest } from '../statistics';
 import { listScheduleCandidates } from './scheduleCandidates';
 
 /** The number of latest payments that choose the schedule, so that an old change of day does not. */
 const FITTED_PAYMENT_COUNT = 14;
 
-/** In days of error. A shift or a weekday rule has to explain more than a plain schedule. */
+/** In days of error. A shift, a weekday or four weeks must explain more than a day of the month. */
 const COSTS = { oneDayLate: 0.6, emptySlot: 3, strayPayment: 4, extraRule: 0.3 };
 
 /** Lists `{scheduledDay, day}` from `fromDay` to `toDay`, where `day` is after the weekend shift. */
@@ -49,7 +50,10 @@ export function measureFit({ schedule, period, tolerance }, allDays) {
         lastSlotIndex = slotIndex;
     });
     const slotCount = lastSlotIndex - firstSlotIndex + 1;
-    const hasExtraRule = schedule.weekendShift !== 'none' || schedule.weekdayOrdinal !== null;
+    const hasExtraRule =
+        schedule.weekendShift !== 'none' ||
+        schedule.weekdayOrdinal !== null ||
+        period === 4 * DAYS_PER_WEEK;
     return {
         schedule,
         period,

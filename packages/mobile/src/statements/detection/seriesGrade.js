@@ -2,7 +2,7 @@
 import { getShare, mapAdjacent } from '../statistics';
 import { getRelativeChange, hasVariableAmounts } from './amountPattern';
 
-const EXACT_FIT = { minFilledShare: 0.9, maxStrayShare: 0.1, maxMeanDayError: 0.5 };
+const EXACT_FIT = { minFilledShare: 0.9, maxStrayShare: 0.1, maxMeanDayError: 0.8 };
 const CLOSE_FIT = { minFilledShare: 0.75, maxStrayShare: 0.25, maxMeanDayError: 1.5 };
 const LOOSE_FIT = { minFilledShare: 0.6, maxStrayShare: 0.34, maxMeanDayError: 3 };
 
@@ -37,7 +37,10 @@ function gradeFixedAmounts(fit, amounts, { isShop, strayCount }) {
         return null;
     }
     const minCount = strayCount === 0 ? 2 : 3 + Number(isShop && isFrequent);
-    return amounts.length >= minCount && meetsLimits(fit, CLOSE_FIT) ? 'strong' : 'weak';
+    if (amounts.length >= minCount && meetsLimits(fit, isShop ? EXACT_FIT : CLOSE_FIT)) {
+        return 'strong';
+    }
+    return isShop && !meetsLimits(fit, CLOSE_FIT) ? null : 'weak';
 }
 
 /** Among many other payments of a payee, some similar amounts fit a schedule by chance. */
@@ -45,6 +48,9 @@ function gradeVariableAmounts(fit, amounts, { isShop, strayCount }) {
     const isFrequent = fit.period <= MAX_HABIT_PERIOD;
     const isSteady = hasSteadyAmounts(amounts);
     const isCrowded = isShop || strayCount > amounts.length / 2;
+    if (amounts[0] < 0 && isCrowded && isFrequent) {
+        return null;
+    }
     const minCount = isCrowded ? 5 : 3 + Number(isFrequent);
     if (
         isSteady &&

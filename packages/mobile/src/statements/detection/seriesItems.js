@@ -22,12 +22,15 @@ export function hasStopped(series, toDay) {
 }
 
 /** @returns {import('../items').Item} Without its id. */
-export function toItem(series, toDay) {
+export function toItem(series, toDay, bankWords) {
     const transactions = series.payments.map(({ transaction }) => transaction);
     const namingTransactions = transactions.slice(-NAMING_PAYMENT_COUNT);
     const nextSlot = listUnpaidSlots(series, toDay).find(({ day }) => day > toDay);
     return {
-        name: buildName(namingTransactions.map(({ description }) => description)),
+        name: buildName(
+            namingTransactions.map(({ description }) => description),
+            bankWords,
+        ),
         ...describeAmounts(transactions.map(({ amount }) => amount)),
         schedule: { ...series.schedule, anchorDate: toDateString(nextSlot.scheduledDay) },
         transactions,

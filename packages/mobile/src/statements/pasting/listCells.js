@@ -16,6 +16,17 @@ const HEADER_PATTERNS = {
 };
 const COLUMNS_BY_ROLE = { date: 'day', amount: 'amount', payee: 'name', description: 'name' };
 
+/** A spreadsheet quotes a cell that has a line break. */
+const QUOTED_CELL_PATTERN = /(?:^|\t)"[^"\t]*"(?=\t|$)/gm;
+
+/** Lists the lines of `text`. The lines of a quoted cell are one line. */
+export function splitLines(text) {
+    return text
+        .replace(/\r\n|[\r\u2028]/g, '\n')
+        .replace(QUOTED_CELL_PATTERN, (cell) => cell.replace(/\n/g, ' '))
+        .split('\n');
+}
+
 /** A comma is a delimiter when it follows text directly, which it does not in a sentence. */
 function detectDelimiter(line) {
     const delimiter = ['\t', ';', '|'].find((character) => line.includes(character));

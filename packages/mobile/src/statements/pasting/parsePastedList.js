@@ -5,7 +5,7 @@ import { truncateName } from '../names';
 import { getShare } from '../statistics';
 import { buildRowSchedule, createDayExtractor } from './dayWords';
 import { extractFrequency } from './frequencyWords';
-import { arrangeCells, readHeader, splitCells } from './listCells';
+import { arrangeCells, readHeader, splitCells, splitLines } from './listCells';
 import { createRowAmountReader } from './rowAmount';
 
 /** The part of a line that is read. A longer line is prose. */
@@ -98,8 +98,7 @@ function addSchedule(row, context) {
  * @returns {{items: import('../items').Item[], skippedRows: {lineNumber, text, reason}[]}}
  */
 export function parsePastedList(text, options) {
-    const filledLines = text
-        .split(/\r\n|[\r\n\u2028]/)
+    const filledLines = splitLines(text)
         .map((line, index) => ({ lineNumber: index + 1, text: line.slice(0, MAX_LINE_LENGTH) }))
         .filter((line) => /[^\s,;|:"=-]/.test(line.text));
     checkRowCount(filledLines.length, MAX_SERIES_COUNT);

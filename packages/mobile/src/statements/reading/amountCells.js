@@ -6,6 +6,7 @@ import { CURRENCIES, getCurrencyDecimals, isKnownCurrency } from '../../utils/cu
 import { listInformalSymbols } from '../../utils/currencySymbols';
 import { getMaxAmount, readAmount } from '../../utils/money';
 import { getNumberSymbols } from '../../utils/moneyLocale';
+import { sumNumbers } from '../statistics';
 import { memoize } from '../text';
 import { getDirectionSign } from './vocabulary';
 
@@ -18,6 +19,7 @@ const NUMBER_PATTERNS = {
     '.': /^(\d*|[1-9]\d{0,2}(?:[,'’ ]\d{2,3})*[,'’ ]\d{3})(?:\.(\d+))?$/,
     ',': /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d+))?$/,
 };
+const VOTES_BY_SEPARATOR = { '.': 1, ',': -1 };
 const THREE_DIGIT_GROUP_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Checks whether `symbol` is the code or a symbol of any currency. One letter is not enough. */
@@ -71,9 +73,9 @@ export function createAmountSplitter({ locale, currency }) {
     };
 }
 
-/** Returns the minor units of a split amount, or null when it is malformed or too large. */
-export function toMinorUnits({ digits, sign }, { decimalSeparator, currency }) {
-    const match = NUMBER_PATTERNS[decimalSeparator].exec(digits);
+/** Returns the minor units of a split `amount`, or null when it is null, malformed or too large. */
+export function toMinorUnits(amount, { decimalSeparator, currency }) {
+    const match = amount && NUMBER_PATTERNS[decimalSeparator].exec(amount.digits);
     if (!match) {
         return null;
     }
@@ -82,7 +84,15 @@ export function toMinorUnits({ digits, sign }, { decimalSeparator, currency }) {
     const integer = match[1].length > 3 ? match[1].replace(/\D/g, '') : match[1];
     const roundingCarry = fraction.length > decimals && fraction[decimals] >= '5' ? 1 : 0;
     const magnitude = Number(integer + fraction.slice(0, decimals)) + roundingCarry;
-    return magnitude > getMaxAmount(currency) ? null : sign * magnitude || 0;
+    return magnitude > getMaxAmount(currency) ? null : amount.sign * magnitude || 0;
+}
+
+/** Returns 1 when `digits` is well formed only with a decimal point, -1 with a comma, else 0. */
+function voteOnSeparator(digits) {
+    return (
+        VOTES_BY_SEPARATOR[digits[digits.length - 3]] ??
+        NUMBER_PATTERNS['.'].test(digits) - NUMBER_PATTERNS[','].test(digits)
+    );
 }
 
 /**
@@ -91,9 +101,7 @@ export function toMinorUnits({ digits, sign }, { decimalSeparator, currency }) {
  * locale decides.
  */
 export function detectDecimalSeparator(amounts, { locale, currency }) {
-    const countValid = (separator) =>
-        amounts.filter(({ digits }) => NUMBER_PATTERNS[separator].test(digits)).length;
-    const pointLead = countValid('.') - countValid(',');
+    const pointLead = sumNumbers(amounts.map(({ digits }) => voteOnSeparator(digits)));
     if (pointLead !== 0) {
         return pointLead > 0 ? '.' : ',';
     }

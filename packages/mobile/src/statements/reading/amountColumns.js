@@ -22,6 +22,11 @@ function canHoldAmounts({ kind, role, values }) {
     return kind === 'number' && role === null && !hasIdentifiers;
 }
 
+/** A header such as "Original amount" names the amount when no other column can. */
+function holdsSecondaryAmounts({ kind, role }) {
+    return kind === 'number' && (role === 'foreign' || role === 'fee');
+}
+
 function toChainRows(amounts, balanceColumn) {
     return amounts.map((amount, row) => ({ amount, balance: balanceColumn.amounts[row] }));
 }
@@ -98,7 +103,11 @@ function orderPair(layout, columns) {
 
 /** Returns `{amountIndex, debitIndex, creditIndex}`, which are all null when nothing fits. */
 export function detectAmountColumns(columns) {
-    const layouts = listLayouts(columns.filter(canHoldAmounts));
+    const likelyLayouts = listLayouts(columns.filter(canHoldAmounts));
+    const layouts =
+        likelyLayouts.length > 0
+            ? likelyLayouts
+            : listLayouts(columns.filter(holdsSecondaryAmounts));
     const layout = findBest(layouts, (candidate) => scoreLayout(candidate, columns));
     if (layout?.columns.length === 2) {
         const [debit, credit] = orderPair(layout, columns);
@@ -109,10 +118,14 @@ export function detectAmountColumns(columns) {
 
 /** Returns the index of the column that gives unsigned amounts their direction, or null. */
 export function detectDirectionColumn(columns, { amountIndex }) {
-    const isUnsigned = columns[amountIndex]?.amounts.every((amount) => amount >= 0);
-    const directionColumns = columns.filter(
-        ({ cells }) => isUnsigned && getShare(cells, getDirectionSign) >= MIN_DIRECTION_SHARE,
-    );
+    const amounts = columns[amountIndex]?.amounts ?? [];
+    if (amounts.some((amount) => amount < 0)) {
+        return null;
+    }
+    const directionColumns = columns.filter(({ cells }) => {
+        const amountCells = cells.filter((_, row) => amounts[row]);
+        return getShare(amountCells, getDirectionSign) >= MIN_DIRECTION_SHARE;
+    });
     const countSigns = ({ cells }) => new Set(cells.map(getDirectionSign)).size;
     return findBest(directionColumns, countSigns)?.index ?? null;
 }

@@ -1,5 +1,5 @@
 import { isKnownCurrency } from '../../utils/currencies';
-import { getShare } from '../statistics';
+import { getMode, getShare } from '../statistics';
 import { LETTERS } from '../text';
 import { detectDecimalSeparator, toMinorUnits } from './amountCells';
 import { findHeaderRole } from './vocabulary';
@@ -66,14 +66,21 @@ function readAmounts(cells, { splitAmount }, options) {
     const amounts = cells.map(splitAmount);
     const decimalSeparator = detectDecimalSeparator(amounts.filter(Boolean), options);
     const format = { decimalSeparator, currency: options.currency };
-    return amounts.map((amount) => amount && toMinorUnits(amount, format));
+    return amounts.map((amount) => toMinorUnits(amount, format));
 }
 
-/** Returns the Column of each index, from a sample of the `bodyRows` that have a date. */
+/** Returns the `rows` with a date in the column that has the most, which leaves out dated titles. */
+function selectDatedRows(rows, { isDate }) {
+    const dateIndexes = rows.flatMap((row) =>
+        row.map((cell, index) => (isDate(cell) ? index : -1)),
+    );
+    const dateIndex = getMode(dateIndexes.filter((index) => index !== -1));
+    return dateIndex === undefined ? rows : rows.filter((row) => isDate(row[dateIndex] ?? ''));
+}
+
+/** Returns the Column of each index, from a sample of `bodyRows`. */
 export function profileColumns({ headers, bodyRows }, cellReaders, options) {
-    const sampledRows = sampleRows(bodyRows);
-    const datedRows = sampledRows.filter((row) => row.some(cellReaders.isDate));
-    const rows = datedRows.length > 0 ? datedRows : sampledRows;
+    const rows = selectDatedRows(sampleRows(bodyRows), cellReaders);
     const columnCount = Math.max(headers.length, ...rows.map((row) => row.length));
     return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => {
         const cells = rows.map((row) => row[index] ?? '');

@@ -46,11 +46,7 @@ function detectDelimiter(text, { isDate }) {
 
 /** Checks whether a stray quote has joined several lines into one cell. */
 function hasBrokenQuotes({ data, errors }) {
-    return errors.some(({ code, row }) =>
-        code === 'MissingQuotes'
-            ? data[row]?.some((cell) => cell.trim().includes('\n'))
-            : code === 'InvalidQuotes' && data[row]?.some((cell) => cell.includes('\n')),
-    );
+    return errors.some(({ row }) => data[row]?.some((cell) => cell.trim().includes('\n')));
 }
 
 /** Returns the non-empty rows of `text`. */

@@ -50,7 +50,7 @@ async function detectFormats(rows, indexes, { getDateParts, splitAmount }, optio
 function createRowReader({ headers, bodyRows, columns, choices }, cellReaders, options) {
     const getSplitAmount = (row, index) => cellReaders.splitAmount(row[index] ?? '');
     const { currency } = options;
-    const readAmount = createAmountReader(bodyRows, choices, { getSplitAmount, currency });
+    const readAmount = createAmountReader({ bodyRows, columns, choices }, cellReaders, currency);
     const readForeignCurrency = createForeignCurrencyReader(columns, choices, options);
     const readDate = memoize((cell) => {
         const parts = cellReaders.getDateParts(cell);
@@ -71,7 +71,8 @@ function createRowReader({ headers, bodyRows, columns, choices }, cellReaders, o
         }
         const description = joinDescription(choices.descriptionIndexes.map((index) => row[index]));
         const amount = readAmount(row);
-        const isShifted = row.length > columnCount && row.slice(columnCount).some(Boolean);
+        const isShifted =
+            headers.length > 0 && row.length > columnCount && row.slice(columnCount).some(Boolean);
         if (amount === null || isShifted || isSummaryDescription(description)) {
             return { skipReason: 'noAmount' };
         }
@@ -86,12 +87,12 @@ function createRowReader({ headers, bodyRows, columns, choices }, cellReaders, o
             date,
             description,
             amount,
-            balance: balance && toMinorUnits(balance, balanceFormat),
+            balance: toMinorUnits(balance, balanceFormat),
         };
     };
 }
 
-function checkSignAmbiguity(rows, { amountIndex, directionIndex }) {
+function hasAmbiguousSigns(rows, { amountIndex, directionIndex }) {
     const signedRows = rows.filter(({ amount }) => amount !== 0);
     const positiveShare = getShare(signedRows, ({ amount }) => amount > 0);
     const isLikeCardExport =
@@ -149,7 +150,7 @@ export async function readCsv(text, options) {
         format: 'csv',
         transactions: rows.map(({ date, description, amount }) => ({ date, description, amount })),
         closingBalance: readClosingBalance(rows),
-        isSignAmbiguous: checkSignAmbiguity(rows, choices),
+        isSignAmbiguous: hasAmbiguousSigns(rows, choices),
         isDateOrderAmbiguous: formats.isAmbiguous && !overrides.dateOrder,
         skippedRowCounts,
         foreignCurrency,

@@ -1,5 +1,6 @@
 import { Parser } from 'htmlparser2';
 
+import { getLatestDate } from '../../utils/calendar';
 import { toDate } from '../dates';
 import { checkRowCount } from '../limits';
 import { yieldProgress } from '../progress';
@@ -12,6 +13,7 @@ const CHUNK_LENGTH = 100_000;
 
 /** The elements that hold one account's statement: a bank account, a card, an investment. */
 const ACCOUNT_TAGS = ['STMTRS', 'CCSTMTRS', 'INVSTMTRS'];
+const DESCRIPTION_TAGS = ['NAME', 'MEMO'];
 
 /**
  * Returns `{CURDEF, entries, ledgerBalance}` for each account of `text`. An entry maps the tags
@@ -23,34 +25,46 @@ async function parseAccounts(text, task) {
     let account = { entries: [] };
     let fields = account;
     let openTag = null;
+    const appendText = (value) => {
+        if (openTag !== null) {
+            fields[openTag] = (fields[openTag] ?? '') + value;
+        }
+    };
+    // OFX tags are in capitals, so another tag within a description is the payee's own text.
+    const isText = (tag) => DESCRIPTION_TAGS.includes(openTag) && tag !== tag.toUpperCase();
+
+    function openElement(tag) {
+        if (isText(tag)) {
+            appendText(`<${tag}>`);
+            return;
+        }
+        openTag = tag;
+        if (ACCOUNT_TAGS.includes(tag)) {
+            account = { entries: [] };
+            accounts.push(account);
+            fields = account;
+        } else if (tag === 'STMTTRN') {
+            fields = {};
+            account.entries.push(fields);
+        } else if (tag === 'LEDGERBAL') {
+            fields = {};
+            account.ledgerBalance = fields;
+        }
+    }
+
+    function closeElement(tag, isImplied) {
+        if (isText(tag)) {
+            appendText(isImplied ? '' : `</${tag}>`);
+            return;
+        }
+        openTag = null;
+        if (tag === 'STMTTRN' || tag === 'LEDGERBAL') {
+            fields = account;
+        }
+    }
+
     const parser = new Parser(
-        {
-            onopentagname(tag) {
-                openTag = tag;
-                if (ACCOUNT_TAGS.includes(tag)) {
-                    account = { entries: [] };
-                    accounts.push(account);
-                    fields = account;
-                } else if (tag === 'STMTTRN') {
-                    fields = {};
-                    account.entries.push(fields);
-                } else if (tag === 'LEDGERBAL') {
-                    fields = {};
-                    account.ledgerBalance = fields;
-                }
-            },
-            ontext(value) {
-                if (openTag !== null) {
-                    fields[openTag] = (fields[openTag] ?? '') + value;
-                }
-            },
-            onclosetag(tag) {
-                openTag = null;
-                if (tag === 'STMTTRN' || tag === 'LEDGERBAL') {
-                    fields = account;
-                }
-            },
-        },
+        { onopentagname: openElement, ontext: appendText, onclosetag: closeElement },
         { xmlMode: true },
     );
     for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
@@ -74,7 +88,18 @@ function createAmountReader(options) {
     return (value = '') => {
         const amount = splitAmount(value.trim());
         const decimalSeparator = /,\d*$/.test(amount?.digits) ? ',' : '.';
-        return amount && toMinorUnits(amount, { decimalSeparator, currency: options.currency });
+        return toMinorUnits(amount, { decimalSeparator, currency: options.currency });
+    };
+}
+
+function readClosingBalance({ BALAMT, DTASOF } = {}, transactions, readAmount) {
+    const amount = readAmount(BALAMT);
+    if (amount === null || transactions.length === 0) {
+        return null;
+    }
+    return {
+        date: readDate(DTASOF) ?? getLatestDate(transactions.map(({ date }) => date)),
+        amount,
     };
 }
 
@@ -104,14 +129,10 @@ export async function readOfx(text, options) {
         }))
         .filter(({ date }) => date !== null);
     const transactions = datedRows.filter(({ amount }) => amount !== null);
-    const balance = {
-        date: readDate(ledgerBalance?.DTASOF),
-        amount: readAmount(ledgerBalance?.BALAMT),
-    };
     return {
         format: 'ofx',
         transactions,
-        closingBalance: balance.date === null || balance.amount === null ? null : balance,
+        closingBalance: readClosingBalance(ledgerBalance, transactions, readAmount),
         isSignAmbiguous: transactions.every(({ amount }) => amount >= 0),
         isDateOrderAmbiguous: false,
         skippedRowCounts: {

@@ -27,50 +27,51 @@ export function createForeignCurrencyReader(columns, choices, options) {
     return (row) => toForeignCurrency(headerCurrency ?? row[currencyColumn?.index]);
 }
 
-/**
- * Returns a function from a row to its signed amount, or to null.
- *
- * @param {(row: string[], index: number) => object|null} getSplitAmount
- */
-export function createAmountReader(rows, choices, { getSplitAmount, currency }) {
-    const { amountIndex, debitIndex, creditIndex, directionIndex, decimalSeparator } = choices;
-    const format = { decimalSeparator, currency };
-    const listAmounts = (index) => rows.map((row) => getSplitAmount(row, index)).filter(Boolean);
-    const readCell = (row, index) => {
-        const amount = getSplitAmount(row, index);
-        return amount && toMinorUnits(amount, format);
-    };
+/** A bank writes a whole column with or without a minus. The other sign is then a reversal. */
+function getUsualSign(column) {
+    return getShare(column?.amounts.filter(Boolean) ?? [], (amount) => amount < 0) > 0.5 ? -1 : 1;
+}
 
+function createPairReader(columns, { debitIndex, creditIndex }, readCell) {
+    const debitSign = -getUsualSign(columns[debitIndex]);
+    const creditSign = getUsualSign(columns[creditIndex]);
+    return (row) => {
+        const hasDebit = !isBlank(row[debitIndex]);
+        const hasCredit = !isBlank(row[creditIndex]);
+        const debit = hasDebit ? readCell(row[debitIndex]) : 0;
+        const credit = hasCredit ? readCell(row[creditIndex]) : 0;
+        const isValid = (hasDebit || hasCredit) && debit !== null && credit !== null;
+        return isValid ? debitSign * debit + creditSign * credit || 0 : null;
+    };
+}
+
+function createDirectedReader({ amountIndex, directionIndex }, readCell) {
+    const getSign = memoize(getDirectionSign);
+    return (row) => {
+        const amount = readCell(row[amountIndex]);
+        const sign = getSign(row[directionIndex] ?? '');
+        return amount === null || sign === 0 ? null : sign * Math.abs(amount) || 0;
+    };
+}
+
+/** Returns a function from one of `bodyRows` to its signed amount, or to null. */
+export function createAmountReader({ bodyRows, columns, choices }, { splitAmount }, currency) {
+    const { amountIndex, directionIndex, decimalSeparator } = choices;
+    const format = { decimalSeparator, currency };
+    const readCell = (cell = '') => toMinorUnits(splitAmount(cell), format);
     if (amountIndex === null) {
-        // A bank writes its debits with or without a minus. The other sign is a reversal.
-        const debits = listAmounts(debitIndex).filter(({ digits }) => /[1-9]/.test(digits));
-        const debitSign = getShare(debits, ({ sign }) => sign < 0) > 0.5 ? 1 : -1;
-        const credits = listAmounts(creditIndex).filter(({ digits }) => /[1-9]/.test(digits));
-        const creditSign = getShare(credits, ({ sign }) => sign < 0) > 0.5 ? -1 : 1;
-        return (row) => {
-            const [debit, credit] = [debitIndex, creditIndex].map((index) =>
-                isBlank(row[index]) ? undefined : readCell(row, index),
-            );
-            const isValid = debit !== null && credit !== null && (debit ?? credit) !== undefined;
-            return isValid ? debitSign * (debit ?? 0) + creditSign * (credit ?? 0) || 0 : null;
-        };
+        return createPairReader(columns, choices, readCell);
     }
     if (directionIndex !== null) {
-        const getSign = memoize(getDirectionSign);
-        return (row) => {
-            const amount = readCell(row, amountIndex);
-            const sign = getSign(row[directionIndex] ?? '');
-            return amount === null || sign === 0 ? null : sign * Math.abs(amount) || 0;
-        };
+        return createDirectedReader(choices, readCell);
     }
     // Where only credits are marked, as in "12.00 CR", the other amounts are debits.
-    const amounts = listAmounts(amountIndex);
+    const splitRowAmount = (row) => splitAmount(row[amountIndex] ?? '');
     const hasUnmarkedDebits =
-        amounts.some(({ hasCreditMark }) => hasCreditMark) && amounts.every(({ sign }) => sign > 0);
+        !bodyRows.some((row) => splitRowAmount(row)?.sign < 0) &&
+        bodyRows.some((row) => splitRowAmount(row)?.hasCreditMark);
     return (row) => {
-        const amount = readCell(row, amountIndex);
-        const isDebit =
-            hasUnmarkedDebits && amount && !getSplitAmount(row, amountIndex).hasCreditMark;
-        return isDebit ? -amount : amount;
+        const amount = readCell(row[amountIndex]);
+        return hasUnmarkedDebits && amount && !splitRowAmount(row).hasCreditMark ? -amount : amount;
     };
 }

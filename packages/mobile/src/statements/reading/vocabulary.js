@@ -8,7 +8,7 @@ const HEADER_TERMS = {
     balance: 'balance \\bbal\\b saldo solde kontostand zustatek',
     foreign: 'original foreign \\blocal\\b fremd ursprung exchange \\brate\\b kurs',
     fee: '\\bfees?\\b commission gebuhr \\btax\\b \\bvat\\b',
-    category: 'categor kategor \\bclass\\b \\btags?\\b \\bstat(?:us|e)\\b \\btime\\b currency',
+    category: 'categor kategor \\bclass\\b \\btags?\\b \\bstat(?:us|e)\\b \\btime\\b',
     identifier: `
         \\bid\\b \\bno\\b \\bnr\\b \\bn° # number nummer numero iban \\bbic\\b \\bcode\\b
         identifi \\bche(?:ck|que)\\b ^account(?:_name)?$ ^konto(?:name)?$`,
