@@ -3,7 +3,7 @@ import { groupByField } from '../../utils/collections';
 import { checkCancellation, createSubtask, visitInChunks } from '../progress';
 import { sumNumbers } from '../statistics';
 import { hasVariableAmounts } from './amountPattern';
-import { createSpendingMeter } from './everydaySpending';
+import { excludeOneOffs, measureWeeklySpending } from './everydaySpending';
 import { findPayeeSeries } from './payeeSeries';
 import { listPayments } from './payments';
 import { hasStopped, isSuccessor, sortItems, toItem } from './seriesItems';
@@ -12,13 +12,13 @@ import { hasStopped, isSuccessor, sortItems, toItem } from './seriesItems';
 const MIN_VARIABLE_INCOME_SHARE = 0.05;
 
 /**
- * Each pass searches the payments that the earlier ones left. The first leaves a series that seems
- * to have stopped, since the second can find that it continues under a changed description.
+ * Each pass searches the payments that the earlier ones left. The first leaves a short or stopped
+ * series, since the second can find that it is part of one whose description changed.
  */
 const PASSES = [
-    { key: 'payeeKey', minGrade: 'strong', keepsStopped: false },
-    { key: 'broadKey', minGrade: 'strong', keepsStopped: true },
-    { key: 'payeeKey', minGrade: 'weak', keepsStopped: true },
+    { key: 'payeeKey', minGrade: 'strong', isKept: ({ isStopped, payments }) => !isStopped && payments.length > 2 },
+    { key: 'broadKey', minGrade: 'strong', isKept: () => true },
+    { key: 'payeeKey', minGrade: 'weak', isKept: () => true },
 ];
 
 function excludePayments(payments, seriesList) {
@@ -28,12 +28,12 @@ function excludePayments(payments, seriesList) {
 
 async function findAllSeries(payments, range, task) {
     const seriesList = [];
-    for (const [index, { key, minGrade, keepsStopped }] of PASSES.entries()) {
+    for (const [index, { key, minGrade, isKept }] of PASSES.entries()) {
         const groups = [...groupByField(excludePayments(payments, seriesList), key).values()];
         const searchGroup = (group) =>
             findPayeeSeries(group, range, minGrade)
                 .map((series) => ({ ...series, isStopped: hasStopped(series, range.toDay) }))
-                .filter(({ isStopped }) => keepsStopped || !isStopped)
+                .filter(isKept)
                 .forEach((series) => seriesList.push(series));
         await visitInChunks(
             groups.filter(({ length }) => length > 1),
@@ -78,16 +78,14 @@ export async function analyzeTransactions(transactions, { toDate, onProgress, si
     const strongSeries = allSeries.filter(
         (series) => series.grade === 'strong' && !isMinorIncome(series, incomePayments),
     );
-    const spendingPayments = excludePayments(payments, strongSeries);
-    const measureSpending = createSpendingMeter(spendingPayments, range);
+    const weakSeries = allSeries.filter((series) => !series.isStopped && !strongSeries.includes(series));
+    const unscheduledPayments = excludePayments(payments, [...strongSeries, ...weakSeries]);
     const items = strongSeries
         .filter(({ isStopped }) => !isStopped)
         .map((series) => toItem(series, toDay, bankWords));
-    const candidates = allSeries
-        .filter((series) => !series.isStopped && !strongSeries.includes(series))
-        .map((series) => ({
+    const candidates = weakSeries.map((series) => ({
             ...toItem(series, toDay, bankWords),
-            weeklySpendingShare: measureSpending(series.payments),
+            weeklySpendingShare: measureWeeklySpending(series.payments, range),
         }));
     const activeItems = [...items, ...candidates];
     // Two payments that ended are more likely a coincidence than a series.
@@ -100,7 +98,7 @@ export async function analyzeTransactions(transactions, { toDate, onProgress, si
         series: sortItems(items, 'series'),
         candidates: sortItems(candidates, 'candidate'),
         stoppedSeries: sortItems(stoppedItems, 'stopped'),
-        weeklySpending: measureSpending(spendingPayments),
+        weeklySpending: measureWeeklySpending(excludeOneOffs(unscheduledPayments, range), range) + sumNumbers(candidates.map(({ weeklySpendingShare }) => weeklySpendingShare)),
     };
 }
 

@@ -41,10 +41,13 @@ export function toItem(series, toDay, bankWords) {
 /** Checks whether `item` continues `stoppedItem` on another day or with another description. */
 export function isSuccessor(item, stoppedItem) {
     const lastTransaction = stoppedItem.transactions[stoppedItem.transactions.length - 1];
+    const isRenamed =
+        item.amount === stoppedItem.amount &&
+        item.schedule.anchorDate === stoppedItem.schedule.anchorDate;
     return (
         item.transactions[0].date > lastTransaction.date &&
         getRelativeChange(item.amount, stoppedItem.amount) <= MAX_SUCCESSOR_CHANGE &&
-        isSimilarName(item.name, stoppedItem.name)
+(isRenamed || isSimilarName(item.name, stoppedItem.name))
     );
 }
 
