@@ -27,3 +27,13 @@ afterEach(() => {
     console.error.mockRestore();
     expect(reports).toEqual([]);
 });
+
+// With Node's Buffer present, this library takes Expo's UTF-8 TextDecoder for Node's complete one.
+// A phone has no Buffer, so the library is loaded without it.
+jest.mock('@exodus/bytes/encoding.js', () => {
+    const bufferProperty = Object.getOwnPropertyDescriptor(globalThis, 'Buffer');
+    delete globalThis.Buffer;
+    const encodingModule = jest.requireActual('@exodus/bytes/encoding.js');
+    Object.defineProperty(globalThis, 'Buffer', bufferProperty);
+    return encodingModule;
+});

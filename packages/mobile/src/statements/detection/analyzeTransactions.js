@@ -16,7 +16,11 @@ const MIN_VARIABLE_INCOME_SHARE = 0.05;
  * series, since the second can find that it is part of one whose description changed.
  */
 const PASSES = [
-    { key: 'payeeKey', minGrade: 'strong', isKept: ({ isStopped, payments }) => !isStopped && payments.length > 2 },
+    {
+        key: 'payeeKey',
+        minGrade: 'strong',
+        isKept: ({ isStopped, payments }) => !isStopped && payments.length > 2,
+    },
     { key: 'broadKey', minGrade: 'strong', isKept: () => true },
     { key: 'payeeKey', minGrade: 'weak', isKept: () => true },
 ];
@@ -78,15 +82,17 @@ export async function analyzeTransactions(transactions, { toDate, onProgress, si
     const strongSeries = allSeries.filter(
         (series) => series.grade === 'strong' && !isMinorIncome(series, incomePayments),
     );
-    const weakSeries = allSeries.filter((series) => !series.isStopped && !strongSeries.includes(series));
+    const weakSeries = allSeries.filter(
+        (series) => !series.isStopped && !strongSeries.includes(series),
+    );
     const unscheduledPayments = excludePayments(payments, [...strongSeries, ...weakSeries]);
     const items = strongSeries
         .filter(({ isStopped }) => !isStopped)
         .map((series) => toItem(series, toDay, bankWords));
     const candidates = weakSeries.map((series) => ({
-            ...toItem(series, toDay, bankWords),
-            weeklySpendingShare: measureWeeklySpending(series.payments, range),
-        }));
+        ...toItem(series, toDay, bankWords),
+        weeklySpendingShare: measureWeeklySpending(series.payments, range),
+    }));
     const activeItems = [...items, ...candidates];
     // Two payments that ended are more likely a coincidence than a series.
     const stoppedItems = strongSeries
@@ -98,7 +104,9 @@ export async function analyzeTransactions(transactions, { toDate, onProgress, si
         series: sortItems(items, 'series'),
         candidates: sortItems(candidates, 'candidate'),
         stoppedSeries: sortItems(stoppedItems, 'stopped'),
-        weeklySpending: measureWeeklySpending(excludeOneOffs(unscheduledPayments, range), range) + sumNumbers(candidates.map(({ weeklySpendingShare }) => weeklySpendingShare)),
+        weeklySpending:
+            measureWeeklySpending(excludeOneOffs(unscheduledPayments, range), range) +
+            sumNumbers(candidates.map(({ weeklySpendingShare }) => weeklySpendingShare)),
     };
 }
 

@@ -34,5 +34,7 @@ export function excludeOneOffs(payments, range) {
 /** Returns the recent money out among `payments` per week, or 0 when `range` is too short. */
 export function measureWeeklySpending(payments, range) {
     const { spending, dayCount } = selectSpending(payments, range);
-    return dayCount < MIN_DAY_COUNT ? 0 : Math.round((sumSpending(spending) * DAYS_PER_WEEK) / dayCount);
+    return dayCount < MIN_DAY_COUNT
+        ? 0
+        : Math.round((sumSpending(spending) * DAYS_PER_WEEK) / dayCount);
 }

@@ -47,7 +47,7 @@ export function isSuccessor(item, stoppedItem) {
     return (
         item.transactions[0].date > lastTransaction.date &&
         getRelativeChange(item.amount, stoppedItem.amount) <= MAX_SUCCESSOR_CHANGE &&
-(isRenamed || isSimilarName(item.name, stoppedItem.name))
+        (isRenamed || isSimilarName(item.name, stoppedItem.name))
     );
 }
 
