@@ -30,6 +30,7 @@ const TYPICAL = { example: 'typical' };
 const EMPTY = { example: 'empty' };
 const LARGEST = { example: 'largest' };
 const LONG_NAMES = { example: 'longNames' };
+const EARLIER_ACCOUNT = { name: 'Personal', balance: '500', startDate: '2027-01-04' };
 
 function waitForButton(page, name) {
     return expect(getControl(page, 'button', name)).toBeVisible();
@@ -212,11 +213,7 @@ module.exports = [
         name: 'entry-actions-late-income',
         parameters: {},
         async open(page) {
-            await createFirstAccount(page, {
-                name: 'Personal',
-                balance: '500',
-                startDate: '2027-01-04',
-            });
+            await createFirstAccount(page, EARLIER_ACCOUNT);
             await addIncome(page, { name: 'Invoice 114', amount: '4200', date: '2027-01-11' });
             await updateBalance(page, '500', ['Invoice 114']);
             await pressWeekRow(page, '2027-01-11', 'Invoice 114');
@@ -227,11 +224,7 @@ module.exports = [
         name: 'occurrence-override-early',
         parameters: {},
         async open(page) {
-            await createFirstAccount(page, {
-                name: 'Personal',
-                balance: '500',
-                startDate: '2027-01-04',
-            });
+            await createFirstAccount(page, EARLIER_ACCOUNT);
             await addExpense(page, { name: 'Electric', amount: '96.40', date: '2027-01-15' });
             await updateBalance(page, '403.60', ['Electric']);
             await openOccurrence(page, '2027-01-13', 'Electric');
