@@ -23,7 +23,7 @@ const PREFIX_PATTERN = new RegExp(`^${toAlternation(PAYMENT_PREFIXES)}(?:[ /-]+|
 /** Words that label a reference or a period, or that end a company's name or address. */
 const NOISE_WORDS = new Set(
     splitTerms(`
-        ref reference id no nr ppd ccd des indn on card www com net inc ltd llc plc gmbh the
+        ref reference id no nr ppd ccd on card www com net inc ltd llc plc gmbh
         jan feb mar apr may jun jul aug sep sept oct nov dec january february march april june
         july august september october november december`),
 );
@@ -35,8 +35,8 @@ const REFERENCE_PATTERN = new RegExp(
     'i',
 );
 
-/** What joins a name to a reference, as in "SHOP*A12B3", "SHOP,12.00" or "SHOP-12345". */
-const JOINT_PATTERN = /[*#,:;]|([A-Za-z]{4})[-./_]?(?=\d{3})/g;
+/** What joins a name to a reference, as in "SHOP*A12B3", "SHOP ID:77" or "SHOP-12345". */
+const JOINT_PATTERN = /[*#,:;]| [A-Z]{2,4}:(?=\S)|([A-Za-z]{4})[-./_]?(?=\d{3})/g;
 
 function isReference(token) {
     return REFERENCE_PATTERN.test(token);

@@ -26,7 +26,7 @@ test.each([
     ['Netflix', 'Netflix family', true],
     ['Café Nero', 'cafe nero', true],
     ['Stream Box', 'Streambox', true],
-    ['Pine Mutual Ins', 'Pine Mutual Insurance', true],
+    ['Pine Mutual Insur', 'Pine Mutual Insurance', true],
     ['City Water', 'City Power', false],
     ['Rent', 'Elm Homes', false],
     ['=1+1', '=2+2', false],

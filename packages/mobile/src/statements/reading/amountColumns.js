@@ -1,10 +1,9 @@
 /** Chooses the columns of the amount and the balance. A "layout" is one way to read the amount. */
 import { findBest, getShare } from '../statistics';
-import { getChainShare, isChainReversed } from './runningBalance';
+import { getChainShare, isChainReversed, MIN_CHAIN_SHARE } from './runningBalance';
 import { getDirectionSign } from './vocabulary';
 
 const AMOUNT_ROLES = ['amount', 'debit', 'credit'];
-const MIN_CHAIN_SHARE = 0.5;
 const MIN_FILL_SHARE = 0.5;
 const MIN_DIRECTION_SHARE = 0.9;
 

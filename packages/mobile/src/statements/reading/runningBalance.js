@@ -2,6 +2,9 @@
 import { getLatestDate } from '../../utils/calendar';
 import { getShare } from '../statistics';
 
+/** A column is a running balance when it accounts for this share of the rows. */
+export const MIN_CHAIN_SHARE = 0.5;
+
 /**
  * Returns the share of `rows` whose balance is another row's balance plus their own amount times
  * one of `signs`.
@@ -17,7 +20,7 @@ export function getChainShare(rows, signs) {
 /** Checks whether the balances of `rows` fall when their amounts are positive. */
 export function isChainReversed(rows) {
     const reversedShare = getChainShare(rows, [-1]);
-    return reversedShare > 0.5 && reversedShare > getChainShare(rows, [1]);
+    return reversedShare >= MIN_CHAIN_SHARE && reversedShare > getChainShare(rows, [1]);
 }
 
 /**
