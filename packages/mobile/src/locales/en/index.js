@@ -3,6 +3,7 @@ import backup from './backup.json';
 import chart from './chart.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
+import debts from './debts.json';
 import editErrors from './editErrors.json';
 import figures from './figures.json';
 import icons from './icons.json';
@@ -24,6 +25,7 @@ export const en = {
     ...chart,
     ...common,
     ...dashboard,
+    ...debts,
     ...editErrors,
     ...figures,
     ...icons,

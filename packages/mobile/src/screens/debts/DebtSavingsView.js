@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import Banner from '../../components/Banner';
+import ScreenScrollView from '../../components/layout/ScreenScrollView';
+import YearCountControl from '../savings/YearCountControl';
+import OwedProjectionCard from './OwedProjectionCard';
+
+/** The Savings tab of a card or loan: what it owes over the horizon. */
+function DebtSavingsView({ yearCount, onYearCountChange }) {
+    const { t } = useTranslation();
+    return (
+        <ScreenScrollView>
+            <OwedProjectionCard yearCount={yearCount}>
+                <YearCountControl value={yearCount} onChange={onYearCountChange} />
+            </OwedProjectionCard>
+            <Banner icon="flag-outline" message={t('debts.savings.noGoals')} isSilent />
+        </ScreenScrollView>
+    );
+}
+
+export default DebtSavingsView;
