@@ -22,7 +22,8 @@ function chooseFormat(values, maxLength, { formatMoney, formatCompactMoney }) {
  * @param {{label: string, cells: Cell[]}[]} props.rows
  *
  * @typedef {object} Cell
- * @property {number} value
+ * @property {number} [value]
+ * @property {string} [text] For a cell that is not an amount.
  * @property {string} [color]
  * @property {boolean} [isStrong]
  * @property {string} [testID]
@@ -40,13 +41,15 @@ function FigureTable({
     const styles = useStyles();
     const formatters = useFormatters();
     const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-    const values = rows.flatMap(({ cells }) => cells.map(({ value }) => value));
+    const values = rows.flatMap(({ cells }) => cells.flatMap(({ value }) => value ?? []));
     const formatFigure = chooseFormat(values, maxFigureLength, formatters);
     const labelStyle = [styles.label, { flexBasis: minLabelWidth * fontScale }];
     const cellsStyle = [styles.cells, { flexBasis: columns.length * minColumnWidth * fontScale }];
 
-    function renderCell({ value, color, isStrong, testID, note }, index) {
-        const text = formatFigure(value);
+    function renderCell(
+        { value, text = formatFigure(value), color, isStrong, testID, note },
+        index,
+    ) {
         const noteText = note && (note.text ?? formatFigure(note.value));
         // A phone's screen reader has no table navigation, so each cell names its column.
         const parts = [columns[index].label, text, note?.label, noteText];

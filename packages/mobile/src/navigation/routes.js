@@ -29,5 +29,6 @@ export const SHEETS = {
     ReturningUser: () => require('../screens/welcome/ReturningUserSheet').default,
     ScenarioChange: () => require('../screens/sandbox/ScenarioChangeSheet').default,
     ScenarioName: () => require('../screens/sandbox/ScenarioNameSheet').default,
+    StatementAmount: () => require('../screens/debts/StatementAmountSheet').default,
     UpdateBalance: () => require('../screens/balance/UpdateBalanceSheet').default,
 };

@@ -43,7 +43,8 @@ export function listSortedAccounts(records) {
  * Describes the "All accounts" entry.
  *
  * @returns {{
- *     isOffered: boolean, accountIds: string[], hasCurrencyMismatch: boolean, currency: string|null,
+ *     isOffered: boolean, accountIds: string[], hasDebt: boolean, hasCurrencyMismatch: boolean,
+ *     currency: string|null,
  * }} It is offered with two or more active accounts, not counting the debts that it leaves out.
  *     `currency` is null unless there is just one.
  */
@@ -56,6 +57,7 @@ export function getCombinedScope(records) {
             activeAccounts.filter((each) => each.includeInCombined || !isDebtAccount(each))
                 .length >= 2,
         accountIds: accounts.map(({ id }) => id),
+        hasDebt: accounts.some(isDebtAccount),
         hasCurrencyMismatch: currencies.size > 1,
         currency: currencies.size === 1 ? accounts[0].currency : null,
     };

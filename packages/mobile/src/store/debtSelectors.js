@@ -51,7 +51,8 @@ export const selectRelatedDebts = createSelector(
         const isPaidFromScope = ({ id, archived }) =>
             !archived &&
             expenses.some(
-                ({ accountId, toAccountId }) => toAccountId === id && accountIds.includes(accountId),
+                ({ accountId, toAccountId }) =>
+                    toAccountId === id && accountIds.includes(accountId),
             );
         return accounts
             .filter(isDebtAccount)

@@ -53,9 +53,8 @@ function createAccountScope(account) {
  */
 export const selectScopes = createSelector(
     [selectActiveAccounts, selectCombinedScope],
-    (accounts, { isOffered, accountIds, currency }) => {
+    (accounts, { isOffered, accountIds, currency, hasDebt }) => {
         const scopes = accounts.map(createAccountScope);
-        const hasDebt = scopes.some(({ id, isDebt }) => isDebt && accountIds.includes(id));
         const combinedScope = {
             id: COMBINED_SCOPE_ID,
             account: null,
@@ -92,6 +91,11 @@ export const selectScopeAccounts = createSelector(
 
 /** The minimum balance of the active scope. All accounts has none of its own. */
 export const selectScopeMinimum = (state) => selectScope(state).account?.minimumBalance;
+
+/** Those of selectScopeAccounts that are neither a card nor a loan. */
+export const selectScopeCashAccounts = createSelector(selectScopeAccounts, (accounts) =>
+    accounts.filter((account) => !isDebtAccount(account)),
+);
 
 export const selectWeekStart = (state) => state.settings.weekStart ?? state.session.weekStart;
 

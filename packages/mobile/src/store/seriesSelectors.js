@@ -8,6 +8,8 @@ import { sortByField } from '../utils/collections';
 import { selectActiveAccounts, selectRecords, selectScope } from './selectors';
 import { selectToday } from './sessionSlice';
 
+/** A charge, or a payment. */
+const DEBT_TYPES = ['bill', 'transfer'];
 const TYPES_WITHOUT_TRANSFER = SERIES_TYPES.filter((type) => type !== 'transfer');
 
 /** `(state, accountIds)`: the result of projectAverageMonth for those accounts. */
@@ -80,7 +82,10 @@ export function hasEverydaySpending(items) {
 
 /** The types that can be added in the active scope. A transfer needs two accounts. */
 export function selectAddableTypes(state) {
-    const { currency } = selectScope(state);
+    const { currency, isDebt } = selectScope(state);
+    if (isDebt) {
+        return DEBT_TYPES;
+    }
     const accounts = selectActiveAccounts(state).filter((account) => account.currency === currency);
     return accounts.length > 1 ? SERIES_TYPES : TYPES_WITHOUT_TRANSFER;
 }

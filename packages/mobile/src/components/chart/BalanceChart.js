@@ -23,6 +23,7 @@ const CAPTION_HEIGHT = TICK_LABEL_HEIGHT + SPACING.xs;
  * `height` includes the labels, and `summary` is the text for screen readers. A `minimum` other
  * than zero is a dotted line.
  * `paydays` and `markerDate`, the date of the lowest point, put dots on the first series.
+ * A long range draws each month's lowest value, or with `usesMonthEnds` its last.
  */
 function BalanceChart({
     fromDate,
@@ -33,9 +34,13 @@ function BalanceChart({
     minimum = 0,
     paydays = [],
     markerDate,
+    usesMonthEnds = false,
 }) {
     const { t } = useTranslation();
-    const data = useMemo(() => createChartData(fromDate, series), [fromDate, series]);
+    const data = useMemo(
+        () => createChartData(fromDate, series, usesMonthEnds),
+        [fromDate, series, usesMonthEnds],
+    );
     const [width, setWidth] = useState(0);
     const plotRef = useRef(null);
     // onLayout follows the first paint, which would then lack the plot. New data can change the
@@ -52,7 +57,7 @@ function BalanceChart({
         );
     }
 
-    const plotHeight = height - TICK_LABEL_HEIGHT - (data.isMonthly ? CAPTION_HEIGHT : 0);
+    const plotHeight = height - TICK_LABEL_HEIGHT - (data.isMonthlyLowest ? CAPTION_HEIGHT : 0);
     const axis = createValueAxis(extent, Math.max(Math.floor(plotHeight / TICK_SPACING), 2));
     const plot = {
         left: PLOT_INSET,
@@ -84,7 +89,7 @@ function BalanceChart({
                     )}
                 </View>
                 <DateAxis data={data} style={styles.dateAxis} />
-                {data.isMonthly && (
+                {data.isMonthlyLowest && (
                     <TickLabel style={styles.caption}>
                         {t(data.series[0].highs ? 'chart.rangeCaption' : 'chart.lowestCaption')}
                     </TickLabel>

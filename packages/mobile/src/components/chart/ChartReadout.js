@@ -38,7 +38,9 @@ function ChartReadout({ data, scale, currency }) {
     const valueCount = series[0].values.length;
     const describeBucket = () =>
         isMonthly
-            ? t('chart.lowestInMonth', { month: formatDate(getDate(index), 'monthYear') })
+            ? t(data.isMonthlyLowest ? 'chart.lowestInMonth' : 'chart.endOfMonth', {
+                  month: formatDate(getDate(index), 'monthYear'),
+              })
             : formatDate(getDate(index));
 
     return (

@@ -16,6 +16,7 @@ import Icon from '../Icon';
 import ItemTile from '../ItemTile';
 import Touchable from '../Touchable';
 import { describeEntry } from './describeEntry';
+import { getEntryRoute } from './getEntryRoute';
 
 /** With less room than this beside the figures, a name takes the whole line. */
 const MIN_TITLE_WIDTH = 76;
@@ -30,21 +31,11 @@ function EntryRow({ entry, hasDate = true, style }) {
     const getBalanceColor = useBalanceColor();
     const row = describeEntry(entry, useSelector(selectEntryContext), formatters);
 
-    function openEntry() {
-        if (entry.kind === 'balanceUpdate') {
-            navigation.navigate('UpdateBalance', { reconciliationId: entry.reconciliationId });
-        } else if (entry.seriesId === null) {
-            navigation.navigate('AccountEditor', { accountId: entry.accountId });
-        } else {
-            navigation.navigate('EntryActions', { entry });
-        }
-    }
-
     return (
         <Touchable
             aria-label={row.accessibilityLabel}
             style={[styles.row, style]}
-            onPress={openEntry}
+            onPress={() => navigation.navigate(...getEntryRoute(entry))}
         >
             {hasDate && (
                 <View style={styles.date}>

@@ -6,7 +6,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import HeroAmountField from '../../components/fields/HeroAmountField';
 import SaveFooter from '../../components/fields/SaveFooter';
 import TextField from '../../components/fields/TextField';
-import IconButton from '../../components/IconButton';
 import Screen from '../../components/layout/Screen';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import { useCommit } from '../../hooks/useCommit';
@@ -18,16 +17,15 @@ import { selectLocale } from '../../store/sessionSlice';
 import AccountDetailRows from './AccountDetailRows';
 import { createAccountFormSchema, toAccountUpdate } from './accountForm';
 import BalanceChangeNotice from './BalanceChangeNotice';
-import { useAccountDeletion } from './useAccountDeletion';
+import DeleteAccountButton from './DeleteAccountButton';
 
 /** Creates an account and leads to the set-up, or edits `account` as it was when this opened. */
-function AccountEditor({ account, defaultValues, hasOtherAccounts }) {
+function AccountEditor({ account, defaultValues, hasOtherAccounts, header }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const dispatch = useDispatch();
     const commit = useCommit();
     const changeSettings = useSettingsUpdate();
-    const confirmAndDelete = useAccountDeletion();
     const locale = useSelector(selectLocale);
     const editor = useEditor({
         schema: ({ currency }) => createAccountFormSchema({ locale, currency }),
@@ -50,24 +48,10 @@ function AccountEditor({ account, defaultValues, hasOtherAccounts }) {
         editor.closeEditor();
     }
 
-    async function removeAccount() {
-        if (await confirmAndDelete(account)) {
-            editor.closeEditor();
-        }
-    }
-
     return (
         <Screen
             title={t(account ? 'accounts.editTitle' : 'accounts.newTitle')}
-            headerAction={
-                account && (
-                    <IconButton
-                        icon="trash-outline"
-                        label={t('accounts.delete')}
-                        onPress={() => editor.runAction(removeAccount)}
-                    />
-                )
-            }
+            headerAction={account && <DeleteAccountButton editor={editor} account={account} />}
             footer={
                 <>
                     {account && <BalanceChangeNotice control={control} openedAccount={account} />}
@@ -80,6 +64,7 @@ function AccountEditor({ account, defaultValues, hasOtherAccounts }) {
             }
         >
             <ScreenScrollView>
+                {header}
                 <HeroAmountField
                     control={control}
                     name="startBalance"

@@ -1,9 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ClosingNotice from '../../components/ClosingNotice';
+import SegmentedControl from '../../components/SegmentedControl';
+import { isDebtAccount } from '../../forecast';
 import { useInitialSelection } from '../../hooks/useInitialSelection';
+import { selectActiveAccounts } from '../../store/selectors';
+import DebtEditor from '../debts/editor/DebtEditor';
 import AccountEditor from './AccountEditor';
 import { selectAccountDraft } from './accountForm';
+
+const ACCOUNT_TYPES = ['cash', 'card', 'loan'];
 
 /** Takes `{accountId}` to edit an account, or no params to create one. */
 function AccountEditorScreen({ route }) {
@@ -11,11 +18,28 @@ function AccountEditorScreen({ route }) {
     const draft = useInitialSelection((state) =>
         selectAccountDraft(state, route.params?.accountId),
     );
+    const hasCashAccount = useInitialSelection(
+        (state) => !selectActiveAccounts(state).every(isDebtAccount),
+    );
+    const [type, setType] = useState(draft?.account?.type ?? 'cash');
 
-    return draft ? (
-        <AccountEditor {...draft} />
+    if (!draft) {
+        return <ClosingNotice message={t('editErrors.accountNotFound')} />;
+    }
+    const { account, defaultValues } = draft;
+    // A card or loan needs an account that pays it.
+    const header = !account && hasCashAccount && (
+        <SegmentedControl
+            label={t('debts.accountType')}
+            options={ACCOUNT_TYPES.map((value) => ({ value, label: t(`debts.types.${value}`) }))}
+            value={type}
+            onChange={setType}
+        />
+    );
+    return type === 'cash' ? (
+        <AccountEditor {...draft} header={header} />
     ) : (
-        <ClosingNotice message={t('editErrors.accountNotFound')} />
+        <DebtEditor key={type} {...{ account, type, header }} colour={defaultValues.colour} />
     );
 }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import Amount from '../../components/Amount';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import IconButton from '../../components/IconButton';
@@ -12,6 +11,7 @@ import Sheet from '../../components/layout/Sheet';
 import ListGroup from '../../components/ListGroup';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import Section from '../../components/Section';
+import { isDebtAccount } from '../../forecast';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCommit } from '../../hooks/useCommit';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -21,6 +21,9 @@ import { describeLimit } from '../../locales/describeLowBalance';
 import { archiveAccount, restoreAccount } from '../../records';
 import { selectAccountBalances } from '../../store/summarySelectors';
 import { selectAccounts, selectActiveAccounts, selectScope } from '../../store/selectors';
+import { groupByField } from '../../utils/collections';
+import DebtTotalRow from '../debts/DebtTotalRow';
+import AccountBalance from './AccountBalance';
 import AccountOrderEditor from './AccountOrderEditor';
 import CombinedScopeRow from './CombinedScopeRow';
 import ScopeRow from './ScopeRow';
@@ -42,6 +45,7 @@ function AccountSwitcherSheet({ navigation }) {
     const { runAction, errorMessage } = useAsyncAction();
     const activeAccounts = useSelector(selectActiveAccounts);
     const archivedAccounts = useSelector(selectAccounts).filter(({ archived }) => archived);
+    const debts = activeAccounts.filter(isDebtAccount);
     const balances = useSelector(selectAccountBalances);
     const scope = useSelector(selectScope);
     const [isReordering, setIsReordering] = useState(false);
@@ -72,28 +76,25 @@ function AccountSwitcherSheet({ navigation }) {
         }
     }
 
-    function describeAccount({ id, kind, currency, minimumBalance: limit }) {
+    function describeAccount(account) {
+        const { id, type, kind, currency, minimumBalance: limit } = account;
+        if (isDebtAccount(account)) {
+            return `${t(`debts.types.${type}`)} · ${currency}`;
+        }
         return limit !== 0 && balances[id] < limit
             ? describeLimit({ limit, state: 'now', currency }, formatters)
             : `${t(`accounts.kinds.${kind}`)} · ${currency}`;
     }
 
     function renderAccount(account) {
-        const { id, name, currency, archived } = account;
+        const { id, name, archived } = account;
         return (
             <ScopeRow
                 key={id}
                 account={account}
                 title={name}
                 subtitle={describeAccount(account)}
-                trailing={
-                    <Amount
-                        value={balances[id]}
-                        currency={currency}
-                        isBalance
-                        accounts={[account]}
-                    />
-                }
+                trailing={<AccountBalance account={account} balance={balances[id]} />}
                 isSelected={id === scope.id}
                 onPress={archived ? undefined : () => openScope(id)}
             >
@@ -140,9 +141,24 @@ function AccountSwitcherSheet({ navigation }) {
         >
             <ScreenScrollView>
                 <ListGroup>
-                    {activeAccounts.map(renderAccount)}
+                    {activeAccounts.filter((account) => !isDebtAccount(account)).map(renderAccount)}
                     <CombinedScopeRow isSelected={scope.account === null} onSelect={openScope} />
                 </ListGroup>
+                {debts.length > 0 && (
+                    <Section title={t('debts.switcher.title')}>
+                        <ListGroup>
+                            {debts.map(renderAccount)}
+                            {debts.length > 1 &&
+                                Array.from(groupByField(debts, 'currency'), ([currency, group]) => (
+                                    <DebtTotalRow
+                                        key={currency}
+                                        debts={group}
+                                        {...{ currency, balances }}
+                                    />
+                                ))}
+                        </ListGroup>
+                    </Section>
+                )}
                 {archivedAccounts.length > 0 && (
                     <Section title={t('accounts.archived')}>
                         <ListGroup>{archivedAccounts.map(renderAccount)}</ListGroup>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import { useDialog } from '../../components/overlays/DialogProvider';
+import { isDebtAccount } from '../../forecast';
 import { useCommit } from '../../hooks/useCommit';
 import { deleteAccount, listAccountSeries } from '../../records';
 import { selectRecords } from '../../store/selectors';
@@ -13,12 +14,18 @@ export function useAccountDeletion() {
     const commit = useCommit();
     const showDialog = useDialog();
 
-    return async function confirmAndDelete({ id, name }) {
+    return async function confirmAndDelete(account) {
+        const { id, name } = account;
         const records = selectRecords(store.getState());
         const hasTransfers = listAccountSeries(records, id).some(({ type }) => type === 'transfer');
         const sentences = [
             t('accounts.deleteMessage'),
-            hasTransfers && t('accounts.deleteTransfers'),
+            hasTransfers &&
+                t(
+                    isDebtAccount(account)
+                        ? 'debts.editor.deletePayments'
+                        : 'accounts.deleteTransfers',
+                ),
             records.accounts.length > 1 && t('accounts.deleteOtherAccounts'),
         ];
         const isConfirmed = await showDialog({

@@ -5,6 +5,7 @@ import HeroAmountField from '../../components/fields/HeroAmountField';
 import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectToday } from '../../store/sessionSlice';
+import { convertFigure } from './balanceForm';
 import { useReportedBalance } from './useReportedBalance';
 
 /** The bank's figure, above its difference from the forecast for the ticked items. */
@@ -13,14 +14,17 @@ function ReportedBalanceField({ update, autoFocus }) {
     const { formatDate, formatMoney } = useFormatters();
     const today = useSelector(selectToday);
     const reportedBalance = useReportedBalance(update);
-    const { editor, date, currency, preview } = update;
+    const { editor, date, currency, isDebt, preview } = update;
+    const context = isDebt ? 'debt' : undefined;
 
     function describeDifference() {
         if (reportedBalance === null) {
-            const amount = formatMoney(preview.expectedBalance, { currency });
+            const amount = formatMoney(convertFigure(preview.expectedBalance, isDebt), {
+                currency,
+            });
             return t('balance.expected', { amount });
         }
-        const difference = reportedBalance - preview.expectedBalance;
+        const difference = convertFigure(reportedBalance - preview.expectedBalance, isDebt);
         if (difference === 0) {
             return t('balance.asExpected');
         }
@@ -37,8 +41,8 @@ function ReportedBalanceField({ update, autoFocus }) {
             name="reportedBalance"
             label={
                 date === today
-                    ? t('balance.bankShowsNow')
-                    : t('balance.bankShowedOn', { date: formatDate(date) })
+                    ? t('balance.bankShowsNow', { context })
+                    : t('balance.bankShowedOn', { context, date: formatDate(date) })
             }
             hint={hint}
             currency={currency}

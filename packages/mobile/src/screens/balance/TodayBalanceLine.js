@@ -6,13 +6,14 @@ import Amount from '../../components/Amount';
 import AppText from '../../components/AppText';
 import { SPACING } from '../../constants/theme';
 import { findRecord } from '../../records/recordQueries';
+import { convertFigure } from './balanceForm';
 import { useReportedBalance } from './useReportedBalance';
 
 /** Today's balance as it will be after the save. A dash holds its place until a balance is typed. */
 function TodayBalanceLine({ update }) {
     const { t } = useTranslation();
     const reportedBalance = useReportedBalance(update);
-    const { preview, currency, records, accountId } = update;
+    const { preview, currency, isDebt, records, accountId } = update;
     const account = findRecord(records, 'accounts', accountId);
     const todayBalance = useMemo(
         () => (reportedBalance === null ? null : preview.projectTodayBalance(reportedBalance)),
@@ -21,7 +22,7 @@ function TodayBalanceLine({ update }) {
     return (
         <View accessible testID="today-becomes" style={styles.line}>
             <AppText variant="detail" color="textSecondary">
-                {t('balance.todayBecomes')}
+                {t('balance.todayBecomes', { context: isDebt ? 'debt' : undefined })}
             </AppText>
             {todayBalance === null ? (
                 <AppText variant="title" color="textSecondary">
@@ -30,7 +31,7 @@ function TodayBalanceLine({ update }) {
             ) : (
                 <Amount
                     variant="title"
-                    value={todayBalance}
+                    value={convertFigure(todayBalance, isDebt)}
                     currency={currency}
                     isBalance
                     accounts={[account]}

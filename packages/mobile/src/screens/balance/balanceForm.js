@@ -15,10 +15,17 @@ import { createAmountTextSchema } from '../../components/fields/amountTextSchema
 import { amountSchema, balanceSchema } from '../../records/fieldSchemas';
 import { formatAmountInput } from '../../utils/moneyFormat';
 
+/** Converts a balance to the figure that the user types, or back. A card or loan shows what it owes. */
+export function convertFigure(amount, isDebt) {
+    return isDebt ? 0 - amount : amount;
+}
+
 /** `moneyOptions` is `{locale, currency}`, here and below. */
-export function getDefaultValues(stored, moneyOptions) {
+export function getDefaultValues(stored, isDebt, moneyOptions) {
     return {
-        reportedBalance: stored ? formatAmountInput(stored.reportedBalance, moneyOptions) : '',
+        reportedBalance: stored
+            ? formatAmountInput(convertFigure(stored.reportedBalance, isDebt), moneyOptions)
+            : '',
         answers: {},
         corrections: [],
     };

@@ -2,12 +2,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
+import { isDebtAccount } from '../../forecast';
 import { useEditor } from '../../hooks/useEditor';
 import { listReconciliationItems, previewReconciliation } from '../../records';
 import { findRecord } from '../../records/recordQueries';
 import { selectRecords } from '../../store/selectors';
 import { selectLocale, selectToday } from '../../store/sessionSlice';
-import { createBalanceSchema, getDefaultValues, toItemChanges } from './balanceForm';
+import { convertFigure, createBalanceSchema, getDefaultValues, toItemChanges } from './balanceForm';
 import { buildRows } from './balanceRows';
 
 /** Follows the records for as long as they allow the update. After that, Save gives the reason. */
@@ -23,7 +24,8 @@ function useUsableRecords(accountId, date) {
  * Unless it `hasFixedDate`, an update belongs to the day on which its balance was last typed, so
  * that midnight never ticks an item that a typed balance cannot hold.
  */
-export function useBalanceUpdate({ account: { id: accountId }, stored, hasFixedDate }) {
+export function useBalanceUpdate({ account, stored, hasFixedDate }) {
+    const { id: accountId, type: accountType } = account;
     const locale = useSelector(selectLocale);
     const today = useSelector(selectToday);
     const [typedDate, setTypedDate] = useState(null);
@@ -32,6 +34,7 @@ export function useBalanceUpdate({ account: { id: accountId }, stored, hasFixedD
     const date = hasFixedDate ? stored.date : (typedDate ?? stored?.date ?? today);
     const records = useUsableRecords(accountId, date);
     const { currency } = findRecord(records, 'accounts', accountId);
+    const isDebt = isDebtAccount({ type: accountType });
     const moneyOptions = useMemo(() => ({ locale, currency }), [locale, currency]);
     const items = useMemo(
         () => listReconciliationItems(records, { accountId, date, extraKeys }),
@@ -41,7 +44,7 @@ export function useBalanceUpdate({ account: { id: accountId }, stored, hasFixedD
 
     const editor = useEditor({
         schema: (values) => createBalanceSchema(values, listedKeys, moneyOptions),
-        defaultValues: getDefaultValues(stored, moneyOptions),
+        defaultValues: getDefaultValues(stored, isDebt, moneyOptions),
     });
     const { control, subscribe, setValue } = editor.form;
     useEffect(
@@ -82,6 +85,7 @@ export function useBalanceUpdate({ account: { id: accountId }, stored, hasFixedD
         accountId,
         date,
         currency,
+        isDebt,
         preview,
         rows,
         corrections,
@@ -104,6 +108,9 @@ export function useBalanceUpdate({ account: { id: accountId }, stored, hasFixedD
         },
 
         /** Returns the input of saveReconciliation for the parsed form values. */
-        buildInput: ({ reportedBalance }) => (typedDate ? { ...input, reportedBalance } : input),
+        buildInput: ({ reportedBalance }) =>
+            typedDate
+                ? { ...input, reportedBalance: convertFigure(reportedBalance, isDebt) }
+                : input,
     };
 }

@@ -10,6 +10,8 @@ import { selectToday } from '../../store/sessionSlice';
 import { selectForecastSummary } from '../../store/summarySelectors';
 import { selectHasSeries } from '../../store/timelineSelectors';
 import UsualDifferenceCard from '../balance/UsualDifferenceCard';
+import { createScopedScreen } from '../debts/createScopedScreen';
+import DebtDashboard from '../debts/dashboard/DebtDashboard';
 import DashboardBanners from './DashboardBanners';
 import ProjectionCard from './ProjectionCard';
 import TodaySection from './TodaySection';
@@ -54,4 +56,4 @@ function DashboardScreen({ navigation }) {
     );
 }
 
-export default DashboardScreen;
+export default createScopedScreen(DashboardScreen, DebtDashboard);

@@ -23,6 +23,15 @@ function UpcomingSection({ summary: { hasIncome, nextPayday, nextBills } }) {
     const openEditor = (params) => navigation.navigate('SeriesEditor', params);
     const payEntries = nextPayday?.entries.slice(0, MAX_INCOME_ROW_COUNT) ?? [];
 
+    function openEntry(entry) {
+        const { seriesId, key, isStatementPayment } = entry;
+        if (isStatementPayment) {
+            navigation.navigate('StatementAmount', { seriesId, key });
+        } else {
+            navigation.navigate('EntryActions', { entry });
+        }
+    }
+
     function renderEntry(entry) {
         const isPay = payEntries.includes(entry);
         const date = formatDate(entry.date);
@@ -32,7 +41,7 @@ function UpcomingSection({ summary: { hasIncome, nextPayday, nextBills } }) {
                 testID={isPay ? 'next-payday' : 'next-bill'}
                 entry={entry}
                 detail={isPay ? `${date} · ${formatRelativeDate(entry.date)}` : date}
-                onPress={() => navigation.navigate('EntryActions', { entry })}
+                onPress={() => openEntry(entry)}
             />
         );
     }

@@ -1,16 +1,13 @@
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import Amount from '../../components/Amount';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import HeroAmount from '../../components/HeroAmount';
-import IconButton from '../../components/IconButton';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
-import { selectSettings } from '../../store/settingsSlice';
+import AmountVisibilityButton from './AmountVisibilityButton';
 import BalanceActions from './BalanceActions';
 import SummaryTiles from './SummaryTiles';
 
@@ -18,8 +15,6 @@ import SummaryTiles from './SummaryTiles';
 function WeekSummaryCard({ summary }) {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
-    const changeSettings = useSettingsUpdate();
-    const hideAmounts = useSelector((state) => selectSettings(state).hideAmounts);
     const { toDate, closingBalance, incoming, outgoing } = summary.week;
     const label = t('dashboard.leftAtWeekEnd', { date: formatDate(toDate) });
     const totals = {
@@ -50,14 +45,7 @@ function WeekSummaryCard({ summary }) {
                     <Trans i18nKey="dashboard.weekTotals" components={totals} />
                 </AppText>
             </View>
-            <IconButton
-                icon={hideAmounts ? 'eye-off-outline' : 'eye-outline'}
-                label={t(hideAmounts ? 'dashboard.showAmounts' : 'dashboard.hideAmounts')}
-                color="textSecondary"
-                size={20}
-                style={styles.visibilityButton}
-                onPress={() => changeSettings({ hideAmounts: !hideAmounts })}
-            />
+            <AmountVisibilityButton />
             <SummaryTiles summary={summary} />
             <BalanceActions />
         </Card>
@@ -66,7 +54,6 @@ function WeekSummaryCard({ summary }) {
 
 const styles = StyleSheet.create({
     label: { marginRight: SPACING.lg },
-    visibilityButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs + 2 },
 });
 
 export default WeekSummaryCard;

@@ -26,7 +26,11 @@ function OwedProjectionCard({ yearCount, style, children }) {
                 <AppText role="heading" variant="label">
                     {title}
                 </AppText>
-                <HeroAmount testID="projected-owed" label={title} value={owedAmounts[owedAmounts.length - 1]} />
+                <HeroAmount
+                    testID="projected-owed"
+                    label={title}
+                    value={owedAmounts[owedAmounts.length - 1]}
+                />
                 <AppText variant="caption">
                     {`${todayText} · ${debts.map(({ name }) => name).join(', ')}`}
                 </AppText>

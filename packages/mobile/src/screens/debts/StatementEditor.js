@@ -26,7 +26,10 @@ function StatementEditor({ series, occurrence, locale, currency }) {
             amount: createAmountTextSchema(nonNegativeAmountSchema, { locale, currency }),
         }),
         defaultValues: {
-            amount: storedAmount === baseAmount ? '' : formatAmountInput(storedAmount, { locale, currency }),
+            amount:
+                storedAmount === baseAmount
+                    ? ''
+                    : formatAmountInput(storedAmount, { locale, currency }),
         },
     });
 

@@ -3,6 +3,8 @@ import { useSelector } from 'react-redux';
 
 import TabScreen from '../../components/layout/TabScreen';
 import { selectScope } from '../../store/selectors';
+import { createScopedScreen } from '../debts/createScopedScreen';
+import DebtPayCycle from '../debts/DebtPayCycle';
 import CycleList from './CycleList';
 
 /** The Pay Cycle tab: the timeline in periods from one payday to the day before the next. */
@@ -16,4 +18,4 @@ function PayCycleScreen() {
     );
 }
 
-export default PayCycleScreen;
+export default createScopedScreen(PayCycleScreen, DebtPayCycle);

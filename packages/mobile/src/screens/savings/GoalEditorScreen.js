@@ -19,7 +19,7 @@ import { useCommit } from '../../hooks/useCommit';
 import { useEditor } from '../../hooks/useEditor';
 import { useInitialSelection } from '../../hooks/useInitialSelection';
 import { deleteGoal, hasGoalPaidBill, listGoalApplyToChoices, saveGoal } from '../../records';
-import { selectRecords, selectScopeAccounts } from '../../store/selectors';
+import { selectRecords, selectScopeCashAccounts } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
 import { addDays } from '../../utils/calendar';
 import AllocationLinksField from './AllocationLinksField';
@@ -39,7 +39,7 @@ function GoalEditorScreen({ route }) {
     const showDialog = useDialog();
     const askApplyTo = useApplyToQuestion();
     const today = useSelector(selectToday);
-    const accounts = useSelector(selectScopeAccounts);
+    const accounts = useSelector(selectScopeCashAccounts);
     const initialState = useInitialSelection((state) =>
         readInitialState(state, route.params?.goalId),
     );

@@ -8,12 +8,10 @@ import Card from '../../components/Card';
 import BalanceChart from '../../components/chart/BalanceChart';
 import LegendItem from '../../components/chart/LegendItem';
 import HeroAmount from '../../components/HeroAmount';
-import SegmentedControl from '../../components/SegmentedControl';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectScopeMinimum } from '../../store/selectors';
-
-const YEAR_COUNTS = [1, 2, 3, 5, 10];
+import YearCountControl from './YearCountControl';
 
 /**
  * The savings at the horizon, or the balance when there are none, with the chart and the horizon
@@ -82,16 +80,7 @@ function SavingsChartCard({ projection, onYearCountChange, children }) {
                 })}
             />
             <View>
-                <SegmentedControl
-                    label={t('chart.horizon')}
-                    options={YEAR_COUNTS.map((count) => ({
-                        value: count,
-                        label: t('savings.yearsShort', { count }),
-                        accessibilityLabel: t('savings.years', { count }),
-                    }))}
-                    value={years.length}
-                    onChange={onYearCountChange}
-                />
+                <YearCountControl value={years.length} onChange={onYearCountChange} />
                 {children}
             </View>
         </Card>

@@ -13,6 +13,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { selectSavingsProjection } from '../../store/savingsSelectors';
 import { selectScopeAccounts } from '../../store/selectors';
 import UsualDifferenceCard from '../balance/UsualDifferenceCard';
+import OwedProjectionCard from '../debts/OwedProjectionCard';
 import GoalCard from './GoalCard';
 import GrowthControl from './GrowthControl';
 import SavingsChartCard from './SavingsChartCard';
@@ -79,7 +80,12 @@ function SavingsView({ yearCount, onYearCountChange }) {
                     </Section>
                 </>
             }
-            ListFooterComponent={<YearTable years={years} hasSavings={hasSavings} />}
+            ListFooterComponent={
+                <>
+                    <OwedProjectionCard yearCount={yearCount} style={styles.goal} />
+                    <YearTable years={years} hasSavings={hasSavings} />
+                </>
+            }
         />
     );
 }

@@ -28,18 +28,32 @@ function ComingUpSection() {
     function renderEntry(entry) {
         const { id, kind, date, delta, balance } = entry;
         const payingAccount = kind === 'payment' && accounts[entry.otherAccountId];
-        const details = [formatters.formatDate(date), isEstimate(entry, today) && t('timeline.estimate')];
+        const details = [
+            formatters.formatDate(date),
+            isEstimate(entry, today) && t('timeline.estimate'),
+        ];
         return (
             <ListRow
                 key={id}
-                leading={<ItemTile icon={entry.icon} name={payingAccount ? null : entry.name} type={kind} />}
+                leading={
+                    <ItemTile
+                        icon={entry.icon}
+                        name={payingAccount ? null : entry.name}
+                        type={kind}
+                    />
+                }
                 title={
                     payingAccount
                         ? t('debts.dashboard.paymentFrom', { name: payingAccount.name })
                         : (entry.name ?? t(`timeline.${kind}`))
                 }
                 subtitle={details.filter(Boolean).join(' · ')}
-                trailing={<RowAmount value={0 - delta} caption={describeDebtBalance(balance, formatters)} />}
+                trailing={
+                    <RowAmount
+                        value={0 - delta}
+                        caption={describeDebtBalance(balance, formatters)}
+                    />
+                }
                 onPress={() => navigation.navigate(...getEntryRoute(entry))}
             />
         );

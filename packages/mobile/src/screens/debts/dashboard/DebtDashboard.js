@@ -32,7 +32,10 @@ function DebtDashboard() {
     const summary = useSelector(selectDebtSummary);
     const payment = useSelector((state) => selectDebtPayment(state, account.id));
     const isPaidInFull = payment?.next?.links.paymentRule === 'statement';
-    const owedAmounts = useMemo(() => listOwedAmounts(summary, isPaidInFull), [summary, isPaidInFull]);
+    const owedAmounts = useMemo(
+        () => listOwedAmounts(summary, isPaidInFull),
+        [summary, isPaidInFull],
+    );
     return (
         <TabScreen title={t('tabs.dashboard')}>
             <ScreenScrollView>

@@ -36,7 +36,8 @@ export function useDebtAction(accountId, payment, { owedAmount, payoffDate }) {
     if (payment?.next?.links.paymentRule === 'statement') {
         return {
             label: t('debts.statement.enter'),
-            onPress: () => navigation.navigate('StatementAmount', { seriesId, key: payment.next.key }),
+            onPress: () =>
+                navigation.navigate('StatementAmount', { seriesId, key: payment.next.key }),
         };
     }
     if (!payment) {

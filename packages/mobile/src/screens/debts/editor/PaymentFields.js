@@ -44,7 +44,9 @@ function PaymentFields({ control, draft, layout }) {
                     <ListRow
                         title={t('debts.editor.schedule')}
                         hasChevron
-                        onPress={() => navigation.navigate('SeriesEditor', { seriesId: payment.id })}
+                        onPress={() =>
+                            navigation.navigate('SeriesEditor', { seriesId: payment.id })
+                        }
                     />
                 ) : (
                     <SelectField
@@ -56,7 +58,10 @@ function PaymentFields({ control, draft, layout }) {
                 {hasNewPayment && <DayOfMonthField {...getFieldProps('dueDay')} />}
                 {(type === 'card' || account) && (
                     <DayOfMonthField
-                        {...getFieldProps('statementDay', type === 'card' ? 'statementDay' : 'interestDay')}
+                        {...getFieldProps(
+                            'statementDay',
+                            type === 'card' ? 'statementDay' : 'interestDay',
+                        )}
                         emptyLabel={!account && !isPaidInFull && t('debts.editor.sameAsDueDay')}
                     />
                 )}
@@ -71,10 +76,14 @@ function PaymentFields({ control, draft, layout }) {
             {!isPaidInFull && (
                 <>
                     <ColumnRow minColumnWidth={MIN_FIELD_WIDTH}>
-                        {hasPayment && <AmountField {...getFieldProps('paymentAmount')} currency={currency} />}
+                        {hasPayment && (
+                            <AmountField {...getFieldProps('paymentAmount')} currency={currency} />
+                        )}
                         <PercentField {...getFieldProps('interestRatePct', 'rate')} />
                     </ColumnRow>
-                    {account && <AppText variant="caption">{t('debts.editor.changesHint')}</AppText>}
+                    {account && (
+                        <AppText variant="caption">{t('debts.editor.changesHint')}</AppText>
+                    )}
                     <RateChangeFields control={control} />
                 </>
             )}

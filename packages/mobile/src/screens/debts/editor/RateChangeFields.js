@@ -20,11 +20,19 @@ function RateChangeFields({ control }) {
                     hint={t('debts.editor.rateChangeHint')}
                 />
                 {hasRateChange && (
-                    <DateField control={control} name="rateChangeDate" label={t('debts.editor.rateChangeDate')} />
+                    <DateField
+                        control={control}
+                        name="rateChangeDate"
+                        label={t('debts.editor.rateChangeDate')}
+                    />
                 )}
             </ListGroup>
             {hasRateChange && (
-                <PercentField control={control} name="newRatePct" label={t('debts.editor.newRate')} />
+                <PercentField
+                    control={control}
+                    name="newRatePct"
+                    label={t('debts.editor.newRate')}
+                />
             )}
         </>
     );

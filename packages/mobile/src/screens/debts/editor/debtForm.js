@@ -148,7 +148,9 @@ export function toDebtInput(output, values, { type, account, defaultValues }) {
         !account || fields.some((field) => values[field] !== defaultValues[field]);
     const pickChanged = (field, ...otherFields) =>
         isChanged(field, ...otherFields) ? (output[field] ?? undefined) : undefined;
-    const rateChange = rateChangeDate ? { date: rateChangeDate, interestRatePct: newRatePct } : null;
+    const rateChange = rateChangeDate
+        ? { date: rateChangeDate, interestRatePct: newRatePct }
+        : null;
     return {
         account: {
             type,
@@ -161,7 +163,9 @@ export function toDebtInput(output, values, { type, account, defaultValues }) {
         paymentAmount: pickChanged('paymentAmount'),
         interestRatePct: pickChanged('interestRatePct'),
         statementDay: pickChanged('statementDay'),
-        rateChange: isChanged('hasRateChange', 'rateChangeDate', 'newRatePct') ? rateChange : undefined,
+        rateChange: isChanged('hasRateChange', 'rateChangeDate', 'newRatePct')
+            ? rateChange
+            : undefined,
         newPayment: payingAccountId && {
             name: createPaymentName(output.name),
             accountId: payingAccountId,

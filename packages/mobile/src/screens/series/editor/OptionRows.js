@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import SwitchField from '../../../components/fields/SwitchField';
 import ListGroup from '../../../components/ListGroup';
+import { isDebtAccount } from '../../../forecast';
 import AccountField from './AccountField';
 import AmountChangesField from './AmountChangesField';
 import GoalField from './GoalField';
 import OverridesRow from './OverridesRow';
 import PayCycleField from './PayCycleField';
 import PaymentsField from './PaymentsField';
-import { usesAmountChanges, usesPayments } from './seriesForm';
+import { listSourceAccounts, usesAmountChanges, usesPayments } from './seriesForm';
 
 /** The editor's last group: those of its optional rows that apply to the series. */
 function OptionRows({ form, draft, stored, newPayment }) {
@@ -20,6 +21,8 @@ function OptionRows({ form, draft, stored, newPayment }) {
         control,
         name: ['type', 'schedule.frequency', 'accountId', 'goalId'],
     });
+    const accounts = listSourceAccounts(draft, type);
+    const isOnDebt = accounts.some((account) => account.id === accountId && isDebtAccount(account));
     const goals = draft.goals.filter((goal) => goal.accountId === accountId);
     const isGoalValid = goalId === null || goals.some(({ id }) => id === goalId);
 
@@ -46,15 +49,15 @@ function OptionRows({ form, draft, stored, newPayment }) {
             {(type === 'bill' || type === 'allocation') && goals.length > 0 && (
                 <GoalField control={control} type={type} goals={goals} />
             )}
-            {type !== 'transfer' && draft.accounts.length > 1 && (
+            {type !== 'transfer' && accounts.length > 1 && (
                 <AccountField
                     control={control}
                     name="accountId"
                     label={t('series.editor.account')}
-                    accounts={draft.accounts}
+                    accounts={accounts}
                 />
             )}
-            {type === 'income' && frequency !== 'once' && (
+            {type === 'income' && frequency !== 'once' && !isOnDebt && (
                 <PayCycleField
                     control={control}
                     accountId={accountId}

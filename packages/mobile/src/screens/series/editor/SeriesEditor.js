@@ -14,11 +14,13 @@ import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import ListGroup from '../../../components/ListGroup';
 import ScheduleFields from '../../../components/schedule/ScheduleFields';
 import { SPACING } from '../../../constants/theme';
+import { isDebtAccount } from '../../../forecast';
 import { useEditor } from '../../../hooks/useEditor';
+import StatementPaymentSummary from '../../debts/StatementPaymentSummary';
 import AccountField from './AccountField';
 import OptionRows from './OptionRows';
 import SeriesAmountField from './SeriesAmountField';
-import { createSeriesSchema, toSeriesFormValues } from './seriesForm';
+import { createSeriesSchema, listSourceAccounts, toSeriesFormValues } from './seriesForm';
 import SeriesNotices from './SeriesNotices';
 import { selectStoredSeries } from './storedSeries';
 import { useSeriesRemoval } from './useSeriesRemoval';
@@ -45,11 +47,15 @@ function SeriesEditor({ draft, newPayment, onAddAnother }) {
     const saveSeries = useSeriesSave(form, draft);
     const removeSeries = useSeriesRemoval();
     const stored = useSelector((state) => selectStoredSeries(state, draft.values.id));
-    const [type, frequency, isEverydaySpending] = useWatch({
+    const [type, accountId, frequency, isEverydaySpending] = useWatch({
         control,
-        name: ['type', 'schedule.frequency', 'isEverydaySpending'],
+        name: ['type', 'accountId', 'schedule.frequency', 'isEverydaySpending'],
     });
     const isNew = draft.values.id === null;
+    const isPaidInFull = draft.values.paymentRule === 'statement';
+    const isOnDebt = draft.accounts.some(
+        (account) => account.id === accountId && isDebtAccount(account),
+    );
     const typeKey = `series.types.${type}`;
 
     async function saveAndClose(output) {
@@ -103,7 +109,7 @@ function SeriesEditor({ draft, newPayment, onAddAnother }) {
         >
             <ScreenScrollView>
                 <SeriesNotices control={control} stored={stored} currency={draft.currency} />
-                {type !== 'income' && !isEverydaySpending && (
+                {type !== 'income' && !isEverydaySpending && !isPaidInFull && !isOnDebt && (
                     <SegmentedField
                         control={control}
                         name="type"
@@ -114,7 +120,10 @@ function SeriesEditor({ draft, newPayment, onAddAnother }) {
                         }))}
                     />
                 )}
-                {frequency !== 'irregular' && (
+                {isPaidInFull && (
+                    <StatementPaymentSummary next={stored.summary.next} currency={draft.currency} />
+                )}
+                {frequency !== 'irregular' && !isPaidInFull && (
                     <SeriesAmountField form={form} draft={draft} stored={stored} />
                 )}
                 <IconNameField
@@ -130,13 +139,15 @@ function SeriesEditor({ draft, newPayment, onAddAnother }) {
                             control={control}
                             name="accountId"
                             label={t('series.editor.fromAccount')}
-                            accounts={draft.accounts}
+                            accounts={listSourceAccounts(draft, type)}
                         />
                         <AccountField
                             control={control}
                             name="toAccountId"
                             label={t('series.editor.toAccount')}
-                            accounts={draft.accounts}
+                            accounts={draft.accounts.filter(
+                                (account) => !isPaidInFull || account.type === 'card',
+                            )}
                         />
                     </ListGroup>
                 )}

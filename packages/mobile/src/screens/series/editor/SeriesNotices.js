@@ -22,6 +22,7 @@ function SeriesNotices({ control, stored, currency }) {
     const { frequency, end } = field.value;
     const isStopped =
         stored.summary.isEnded &&
+        !stored.summary.isPaidOff &&
         frequency !== 'once' &&
         end !== null &&
         isEqual(end, stored.values.end);
@@ -36,6 +37,13 @@ function SeriesNotices({ control, stored, currency }) {
 
     return (
         <>
+            {stored.summary.isPaidOff && (
+                <Banner
+                    icon="checkmark-circle-outline"
+                    color="income"
+                    message={t('debts.dashboard.nothingOwed.loan')}
+                />
+            )}
             {isStopped && (
                 <Banner
                     icon="pause-circle-outline"

@@ -1,5 +1,12 @@
+import { isDebtAccount } from '../../../forecast';
 import { findSeries, getSeriesValues, listOpenGoals, summarizeSeries } from '../../../records';
-import { selectAccounts, selectRecords, selectScope } from '../../../store/selectors';
+import {
+    selectAccounts,
+    selectActiveAccounts,
+    selectRecords,
+    selectScope,
+    selectScopeCashAccounts,
+} from '../../../store/selectors';
 import { selectLocale, selectToday } from '../../../store/sessionSlice';
 import { sortByField } from '../../../utils/collections';
 import { getEverydaySpendingValues } from '../getEverydaySpendingValues';
@@ -18,15 +25,28 @@ import { getEverydaySpendingValues } from '../getEverydaySpendingValues';
  * @property {string} currency
  */
 
+/** Nothing is transferred out of a card or loan, so a transfer that starts in one pays it. */
+function createNewAccountLinks(state, type, accountId) {
+    const { account, accountIds, currency, isDebt } = selectScope(state);
+    const payingAccount = selectActiveAccounts(state).find(
+        (each) => each.currency === currency && !isDebtAccount(each),
+    );
+    return isDebt && type === 'transfer' && payingAccount
+        ? { accountId: payingAccount.id, toAccountId: account.id }
+        : {
+              accountId: accountId ?? selectScopeCashAccounts(state)[0]?.id ?? accountIds[0],
+              toAccountId: null,
+          };
+}
+
 function createNewValues(state, params, goals) {
     const { type, date = null, isEverydaySpending = false } = params;
     const goal = goals.find(({ id }) => id === params.goalId);
     return {
         id: null,
         type,
-        accountId: params.accountId ?? goal?.accountId ?? selectScope(state).accountIds[0],
+        ...createNewAccountLinks(state, type, params.accountId ?? goal?.accountId),
         goalId: goal?.id ?? null,
-        toAccountId: null,
         name: params.name ?? (goal && type === 'allocation' ? goal.name : ''),
         icon: params.icon ?? null,
         startsPayCycle: null,

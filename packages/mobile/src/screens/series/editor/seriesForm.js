@@ -7,6 +7,7 @@ import {
     getScheduleChanges,
     toScheduleFormValue,
 } from '../../../components/schedule/scheduleForm';
+import { isDebtAccount } from '../../../forecast';
 import { amountSchema, nameSchema } from '../../../records/fieldSchemas';
 import { pickFields } from '../../../utils/collections';
 import { formatAmountInput } from '../../../utils/moneyFormat';
@@ -20,14 +21,27 @@ export function toAmountText(amount, { locale, currency }) {
     return amount === null ? '' : formatAmountInput(amount, { locale, currency });
 }
 
-/** A one-time item has no amount changes, except those that an earlier schedule left. */
+/** A statement payment has no amount changes, and a one-time item only those left from before. */
 export function usesAmountChanges(frequency, { values }) {
+    if (values.paymentRule === 'statement') {
+        return false;
+    }
     return frequency === 'once' ? values.amountChanges.length > 0 : frequency !== 'irregular';
 }
 
 /** Payments stay with a series that gets a schedule. */
 export function usesPayments(frequency, { values }) {
     return frequency === 'irregular' || values.payments.length > 0;
+}
+
+/** Lists the accounts that a series of `type` can belong to: a bill can also be charged to a card. */
+export function listSourceAccounts({ accounts, values }, type) {
+    return accounts.filter(
+        (account) =>
+            !isDebtAccount(account) ||
+            account.id === values.accountId ||
+            (type === 'bill' && account.type === 'card'),
+    );
 }
 
 export function toSeriesFormValues(draft) {

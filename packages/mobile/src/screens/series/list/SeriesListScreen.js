@@ -45,7 +45,10 @@ function SeriesListScreen({ navigation, route }) {
     );
     const listProps = { sortOrder, onSortOrderChange: setSortOrder };
     const offersEverydaySpending =
-        scope.account && [ALL, 'bill'].includes(segment) && !hasEverydaySpending(allItems);
+        scope.account &&
+        scope.account.type !== 'loan' &&
+        [ALL, 'bill'].includes(segment) &&
+        !hasEverydaySpending(allItems);
 
     function selectSegment(value) {
         setIsAllSelected(value === ALL);
@@ -107,7 +110,7 @@ function SeriesListScreen({ navigation, route }) {
                     countKey={`seriesList.counts.${segment}`}
                     ListHeaderComponent={
                         <View style={styles.header}>
-                            <AverageMonthCard />
+                            {!scope.isDebt && <AverageMonthCard />}
                             <TypeFilter
                                 values={[ALL, ...types]}
                                 value={segment}

@@ -30,6 +30,8 @@ export function describeSeriesItem(item, options) {
     const scheduleLine = joinParts([
         amountParts.length > 0 ? describeRepeat(series) : describeSchedule(series),
         ...amountParts,
+        series.paymentRule === 'statement' && i18n.t('debts.paidInFull'),
+        item.isPaidOff && i18n.t('debts.paidOff'),
         !isEnded && date === null && translate('noPayment'),
         accountText,
     ]);

@@ -54,6 +54,15 @@ function EntryActionsSheet({ navigation, route }) {
                             onPress={() => setIsPickerOpen(true)}
                         />
                     )}
+                    {entry.isStatementPayment && (
+                        <ListRow
+                            icon="card-outline"
+                            title={t('debts.statement.enter')}
+                            subtitle={t('debts.statement.enterDetail')}
+                            hasChevron
+                            onPress={() => navigation.replace('StatementAmount', { seriesId, key })}
+                        />
+                    )}
                     <ListRow
                         icon="today-outline"
                         title={t(changeKey)}

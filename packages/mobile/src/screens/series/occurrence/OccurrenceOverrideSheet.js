@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ClosingNotice from '../../../components/ClosingNotice';
 import { createStatusReader, listSeriesAccountIds } from '../../../forecast';
 import { useInitialSelection } from '../../../hooks/useInitialSelection';
-import { findOccurrence, findSeries } from '../../../records';
+import { findSeries, findShownOccurrence } from '../../../records';
 import { selectRecords, selectScope } from '../../../store/selectors';
 import { selectLocale } from '../../../store/sessionSlice';
 import OccurrenceEditor from './OccurrenceEditor';
@@ -19,7 +19,7 @@ function findTiming(records, occurrence, accountIds) {
 
 function readOccurrenceDraft(state, params) {
     const records = selectRecords(state);
-    const occurrence = findOccurrence(records, params);
+    const occurrence = findShownOccurrence(records, params);
     const { accountIds, currency } = selectScope(state);
     return (
         occurrence && {
@@ -33,12 +33,12 @@ function readOccurrenceDraft(state, params) {
 }
 
 /** Takes `{seriesId, key}`, an occurrence of the active scope. */
-function OccurrenceOverrideSheet({ route: { params } }) {
+function OccurrenceOverrideSheet({ route: { params }, Editor = OccurrenceEditor }) {
     const { t } = useTranslation();
     const draft = useInitialSelection((state) => readOccurrenceDraft(state, params));
 
     return draft ? (
-        <OccurrenceEditor {...draft} />
+        <Editor {...draft} />
     ) : (
         <ClosingNotice message={t('editErrors.occurrenceNotFound')} />
     );
