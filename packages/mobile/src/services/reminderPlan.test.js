@@ -1,3 +1,4 @@
+import { CARD_RECORDS } from '../../testing/debtRecords';
 import {
     buildAccount,
     buildExpenseTables,
@@ -134,4 +135,11 @@ test('plans a year ahead', () => {
     const rent = buildBill('Rent', '2027-02-01', { frequency: 'monthly' });
 
     expect(planTables([PERSONAL, rent]).pop().id).toBe('bills-2028-01-01');
+});
+
+test("a card's payment has a reminder with its statement's amount", () => {
+    expect(planTables([CARD_RECORDS])[0]).toMatchObject({
+        id: 'bills-2027-02-09',
+        body: 'Visa payment · $580.00 · Personal',
+    });
 });
