@@ -14,11 +14,7 @@ function AccountBalance({ account, balance }) {
             caption={t(balance > 0 ? 'debts.inCredit' : 'debts.owed')}
         />
     ) : (
-        <RowAmount
-            value={balance}
-            currency={currency}
-            isBalance accounts={[account]}
-        />
+        <RowAmount value={balance} currency={currency} isBalance accounts={[account]} />
     );
 }
 
