@@ -15,7 +15,7 @@ import EndSheet from './EndSheet';
 import { applyPreset, PRESETS_WITH_SHEET } from './repeatPresets';
 import RepeatSheet from './RepeatSheet';
 import { findLastPaymentDate, listShownDates } from './scheduleDates';
-import { setNextDate } from './scheduleEdits';
+import { keepLastPayment, setNextDate } from './scheduleEdits';
 
 const LATER_DATE_COUNT = 3;
 
@@ -45,7 +45,7 @@ function ScheduleFields({ control, allowsIrregular = false, overriddenOccurrence
 
     function submitValue(nextValue) {
         closeSheet();
-        field.onChange(nextValue);
+        field.onChange(keepLastPayment(value, nextValue));
     }
 
     function selectPreset(preset) {
@@ -92,7 +92,7 @@ function ScheduleFields({ control, allowsIrregular = false, overriddenOccurrence
                         }
                         error={errors.anchorDate}
                         onSelect={(date) =>
-                            date !== nextDate && field.onChange(setNextDate(value, date))
+                            date !== nextDate && submitValue(setNextDate(value, date))
                         }
                     />
                 )}

@@ -50,6 +50,14 @@ async function chooseRepeat(name) {
 
 const APRIL_FIRST = { anchorDate: '2027-04-01' };
 
+test('a later day keeps the last payment of a series that ends', async () => {
+    const saveForm = await renderSchedule({ schedule: APRIL_FIRST, end: { date: '2027-06-01' } });
+
+    await pickDate('Next date', '2027-04-05');
+
+    expect((await saveForm()).end).toEqual({ paymentCount: 3 });
+});
+
 test('a new item takes its date in one tap, which closes the calendar', async () => {
     const saveForm = await renderSchedule();
 

@@ -1,5 +1,11 @@
 /** The changes that the schedule's controls make. Each returns a new form value. */
-import { MAX_DAY_INTERVAL_COUNT, MAX_INTERVAL_COUNT } from '../../constants/limits';
+import isEqual from 'fast-deep-equal';
+
+import {
+    MAX_DAY_INTERVAL_COUNT,
+    MAX_INTERVAL_COUNT,
+    MAX_PAYMENT_COUNT,
+} from '../../constants/limits';
 import { listScheduledDates, MAX_SHIFT_DAY_COUNT, shiftDate } from '../../forecast';
 import {
     addDays,
@@ -13,7 +19,7 @@ import {
     MAX_DATE,
     MONTHS_PER_YEAR,
 } from '../../utils/calendar';
-import { findFirstScheduledDate } from './scheduleDates';
+import { findFirstScheduledDate, listShownDates } from './scheduleDates';
 
 const NO_MONTHLY_RULE = { dayA: null, weekdayOrdinal: null, weekday: null };
 const LAST_ORDINAL = -1;
@@ -162,4 +168,24 @@ export function setShift(value, weekendShift, defaultCalendar) {
     const isNew = value.weekendShift === 'none';
     const holidayCalendar = isNew ? defaultCalendar : value.holidayCalendar;
     return { ...value, weekendShift, holidayCalendar };
+}
+
+/**
+ * An end date on a payment of `value` stands for a number of payments. When another day or shift in
+ * `nextValue` moves the last one past that date, this returns `nextValue` ending after that number.
+ */
+export function keepLastPayment(value, nextValue) {
+    const endDate = value.end?.date;
+    const hasSameCadence = ['frequency', 'intervalCount', 'months', 'end'].every((field) =>
+        isEqual(value[field], nextValue[field]),
+    );
+    if (!endDate || !hasSameCadence) {
+        return nextValue;
+    }
+    const [dates, nextDates] = [value, nextValue].map((each) =>
+        listShownDates(each, [], MAX_PAYMENT_COUNT),
+    );
+    const isLastLost =
+        dates.includes(endDate) && !nextDates.includes(endDate) && nextDates.length < dates.length;
+    return isLastLost ? { ...nextValue, end: { paymentCount: dates.length } } : nextValue;
 }

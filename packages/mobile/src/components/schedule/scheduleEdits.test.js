@@ -1,4 +1,5 @@
 import {
+    keepLastPayment,
     listMonthlyRules,
     setNextDate,
     setRepeatInterval,
@@ -139,4 +140,31 @@ test('a shift for weekends only stays so in the other direction', () => {
     const value = buildValue({ weekendShift: 'before' });
 
     expect(setShift(value, 'after', 'DE').holidayCalendar).toBeNull();
+});
+
+describe('keepLastPayment, for three payments on the 10th through Saturday, April 10', () => {
+    const end = { date: '2027-04-10' };
+    const value = toScheduleFormValue({ schedule: { anchorDate: '2027-02-10' }, end });
+
+    test.each([
+        ['a later day', setNextDate(value, '2027-02-15')],
+        ['a shift to Monday', setShift(value, 'after', null)],
+    ])('keeps three after %s', (_, nextValue) => {
+        expect(keepLastPayment(value, nextValue).end).toEqual({ paymentCount: 3 });
+    });
+
+    test.each([
+        ['an earlier day', setNextDate(value, '2027-02-05')],
+        ['a later start on the same day', setNextDate(value, '2027-03-10')],
+        ['another interval', { ...value, intervalCount: 3 }],
+    ])('keeps the date after %s', (_, nextValue) => {
+        expect(keepLastPayment(value, nextValue).end).toEqual({ date: '2027-04-10' });
+    });
+
+    test('keeps an end date that is not the date of a payment', () => {
+        const dated = { ...value, end: { date: '2027-04-12' } };
+        expect(keepLastPayment(dated, setNextDate(dated, '2027-02-15')).end).toEqual({
+            date: '2027-04-12',
+        });
+    });
 });
