@@ -59,7 +59,9 @@ export function replayGoal(goal, legs, toDay) {
     }
 
     const bills = listBillsInPaymentOrder(legs, fromDay, toDay);
-    bills.filter(({ day }) => day <= goal.closedDay).forEach(payBill);
+    bills
+        .filter(({ day, occurrence }) => Math.min(day, occurrence.day) <= goal.closedDay)
+        .forEach(payBill);
     applyUpdatesBefore(toDay + 1);
     addAllocationsThrough(toDay);
     return { savedAmount: hasOverflowed ? OVERFLOWED_AMOUNT : savedAmount, bills };

@@ -21,7 +21,7 @@ import { compileSeries, indexChildRecords, listSeries } from './series';
  * @typedef {object} Goal
  * @property {object} record
  * @property {number} startAmount
- * @property {number} closedDay It pays no later bill. Infinity while it is open.
+ * @property {number} closedDay It pays only bills due or paid by then. Infinity while it is open.
  * @property {{day: number, savedAmount: number}[]} updates Ascending.
  */
 

@@ -6,7 +6,13 @@ import {
 } from '../../testing/recordFactories';
 import { projectSavings } from '../forecast';
 import { deleteGoal, listGoalApplyToChoices, saveGoal, updateGoalAmount } from './index';
-import { applyEdit, createContext, getBalance, getErrorCode } from './testing/editHelpers';
+import {
+    applyEdit,
+    createContext,
+    getBalance,
+    getErrorCode,
+    updateBalance,
+} from './testing/editHelpers';
 
 const TODAY = '2027-06-20';
 const NEW_GOAL = { id: 'trip', accountId: 'personal', name: 'Trip', target: 5000 };
@@ -42,6 +48,12 @@ describe('a goal of 600 that has paid a bill of 600', () => {
 
     test('leaves savings at 0 and the balance as it was when deleted', () => {
         expect(projectToday(closed)).toEqual({ balance: 4400, savings: 0, goals: {} });
+    });
+
+    test('still pays that bill when an update after the deletion finds it late', () => {
+        const isClearedByKey = { 'tax:2027-06-10': false };
+        const late = updateBalance(closed, '2027-06-22', 4400, { isClearedByKey });
+        expect(projectToday(late, '2027-06-22')).toEqual({ balance: 4400, savings: 0, goals: {} });
     });
 
     test('is closed, not removed', () => {
