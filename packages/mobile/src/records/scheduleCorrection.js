@@ -20,6 +20,7 @@ import {
     listEndedIrregularSchedules,
     setSchedules,
 } from './seriesSchedule';
+import { listSchedules } from './seriesState';
 
 const SHORTEST_MONTH_LENGTH = 28;
 
@@ -47,11 +48,31 @@ function rewindAnchor({ frequency, anchorDate, intervalCount }, date) {
  */
 export function findCounterpartDate(schedule, scheduledDate, delayDayCount) {
     const date = addDays(scheduledDate, delayDayCount);
-    const getDistance = (otherDate) => Math.abs(countDaysBetween(date, otherDate));
-    const earlierDate = listScheduledDates(schedule, { fromDate: MIN_DATE, toDate: date }).pop();
-    return [earlierDate, findDateFrom(schedule, date)]
-        .filter(Boolean)
-        .sort((left, right) => getDistance(left) - getDistance(right))[0];
+    const laterDate = findDateFrom(schedule, date);
+    const fromDate = laterDate ? addDays(date, -countDaysBetween(date, laterDate)) : MIN_DATE;
+    return listScheduledDates(schedule, { fromDate, toDate: date }).pop() ?? laterDate;
+}
+
+/**
+ * Starts each past segment of `state` by the counterpart of the payment on which it started in
+ * `storedState`. Otherwise a payment that moves earlier would take the amount before its own.
+ */
+export function carrySegments(storedState, state, delayDayCount, lastPastDate) {
+    const schedule = { ...state.record, endDate: null };
+    const startsOnPastPayment = ({ effectiveFrom }) =>
+        effectiveFrom <= lastPastDate &&
+        storedState.segments.some((stored) => stored.effectiveFrom === effectiveFrom) &&
+        listSchedules(storedState.record).some((each) => hasScheduledDate(each, effectiveFrom));
+    const segments = state.segments.map((segment, index) => {
+        if (index === 0 || !startsOnPastPayment(segment)) {
+            return segment;
+        }
+        const { id, effectiveFrom, ...fields } = segment;
+        const date = findCounterpartDate(schedule, effectiveFrom, delayDayCount) ?? effectiveFrom;
+        const isMoved = date < effectiveFrom && date > state.segments[index - 1].effectiveFrom;
+        return isMoved ? { ...fields, effectiveFrom: date } : segment;
+    });
+    return { ...state, segments };
 }
 
 /** Checks whether `schedule` is the schedule of `record` started at another of its own dates. */

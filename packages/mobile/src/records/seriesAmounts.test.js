@@ -93,6 +93,16 @@ describe('a correction of rent that was 1,200, then 1,300 from May', () => {
     });
 });
 
+test.each([
+    ['2027-06-05', ['01-05 900', '02-05 900', '03-05 950', '04-05 950']],
+    ['2027-06-15', ['01-15 900', '02-15 900', '03-15 950', '04-15 950']],
+])('a correction of the day to %s keeps the amount of each past payment', (nextDate, expected) => {
+    const rent = editSeries(buildRent({ anchorDate: '2027-01-10' }), { amount: 950 }, '2027-02-20');
+    const input = { schedule: buildInputSchedule(nextDate), applyTo: 'all' };
+    const records = editSeries(rent, input, '2027-05-20');
+    expect(listPayments(records, 'rent', '2027-04-30')).toEqual(expected);
+});
+
 describe('an amount change', () => {
     const changed = editSeries(buildRent({ amount: 1000 }), addChange('2027-04-01', 1100));
     const listAmounts = (records) => listPayments(records, 'rent', '2027-05-31').slice(2);

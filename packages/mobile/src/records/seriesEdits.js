@@ -29,7 +29,7 @@ import { applyPayments } from './irregularPayments';
 import { getDefaultStartsPayCycle } from './paydayDefault';
 import { getSeriesType, isOpenIrregular, listSeries, pickChangedFields } from './recordQueries';
 import { nameScenarioChanges } from './scenarioEdits';
-import { findCounterpartDate, replaceAllSchedules } from './scheduleCorrection';
+import { carrySegments, findCounterpartDate, replaceAllSchedules } from './scheduleCorrection';
 import { pickSchedule } from './schemas';
 import { applyAmounts } from './seriesAmounts';
 import {
@@ -124,7 +124,10 @@ export function createSeries(records, input, { today, createId }) {
     return createRevisionChangeSet(records, revision, input.includedAccountIds, today);
 }
 
-/** Returns `{state}` with `input.schedule` and `input.end`, and `findCounterpartKey` if needed. */
+/**
+ * Returns `{state}` with `input.schedule` and `input.end`. When every date is replaced, it also has
+ * `findCounterpartKey` and the `delayDayCount` of findCounterpartDate.
+ */
 function applySchedule(state, input, { nextDate, lastPastDate, today }) {
     const { record } = state;
     const { applyTo } = input;
@@ -161,7 +164,7 @@ function applySchedule(state, input, { nextDate, lastPastDate, today }) {
         );
         return originalDate && getOverrideKey(state, { originalDate });
     };
-    return { state: correctedState, findCounterpartKey };
+    return { state: correctedState, findCounterpartKey, delayDayCount };
 }
 
 function applyLinks(state, links, applyTo, lastPastDate) {
@@ -195,12 +198,19 @@ export function reviseSeries(records, input, { today, createId }) {
     const labeledState = setRecordFields(storedState, labelFields);
 
     const isScheduleChanged = input.schedule !== undefined || input.end !== undefined;
-    const { state: scheduledState, findCounterpartKey } = applySchedule(
+    const {
+        state: scheduledState,
+        findCounterpartKey,
+        delayDayCount,
+    } = applySchedule(
         isScheduleChanged ? removeUnusedChildren(labeledState) : labeledState,
         input,
         { nextDate, lastPastDate, today },
     );
     let state = applyAmounts(scheduledState, input, { shownDate: amountDate, lastPastDate });
+    if (findCounterpartKey) {
+        state = carrySegments(storedState, state, delayDayCount, lastPastDate);
+    }
     state = applyPayments(state, input, createId);
     if (isScheduleChanged) {
         checkHasDate(state);

@@ -35,14 +35,32 @@ import {
  * @property {object[]} droppedOverrides The SeriesOccurrences whose override is removed.
  */
 
+function isInAccount({ links, isSkipped }, accountId) {
+    return !isSkipped && listSeriesAccountIds(links).includes(accountId);
+}
+
 function findInAccount(reader, key, accountId) {
     const occurrence = reader?.findByKey(key);
-    const isInAccount = occurrence && listSeriesAccountIds(occurrence.links).includes(accountId);
-    return isInAccount && !occurrence.isSkipped ? occurrence : undefined;
+    return occurrence && isInAccount(occurrence, accountId) ? occurrence : undefined;
+}
+
+/** Lists the keys that replace the occurrences that `latest` holds, when every date was replaced. */
+function listHeldCounterpartKeys({ storedState, findCounterpartKey }, reader, latest) {
+    if (!findCounterpartKey) {
+        return [];
+    }
+    const isHeld = (occurrence) =>
+        isInAccount(occurrence, latest.accountId) &&
+        storedState.statusReader.readStatus(latest.accountId, occurrence).isHeld;
+    return listKnownOccurrences(storedState, latest.date)
+        .filter((occurrence) => isHeld(occurrence) && !reader.findByKey(occurrence.key))
+        .map(({ scheduledDate }) => findCounterpartKey(scheduledDate))
+        .filter(Boolean);
 }
 
 /** Lists the occurrences that are new in the account of `latest` or were given a date in it. */
-function listMoves({ storedState, state, datedKey }, latest, today) {
+function listMoves(revision, latest, today) {
+    const { storedState, state, datedKey } = revision;
     const { accountId } = latest;
     const states = [storedState, state].filter(Boolean);
     const keys = states
@@ -52,7 +70,8 @@ function listMoves({ storedState, state, datedKey }, latest, today) {
         storedState && readOccurrences(storedState),
         readOccurrences(state),
     ];
-    return Array.from(new Set(keys)).flatMap((key) => {
+    const heldKeys = new Set(listHeldCounterpartKeys(revision, reader, latest));
+    return Array.from(new Set([...keys, ...heldKeys])).flatMap((key) => {
         const stored = findInAccount(storedReader, key, accountId);
         const occurrence = findInAccount(reader, key, accountId);
         if (!occurrence) {
@@ -61,7 +80,7 @@ function listMoves({ storedState, state, datedKey }, latest, today) {
         const { date } = occurrence;
         const { timing, isHeld: wasHeld } = stored
             ? state.statusReader.readStatus(accountId, stored)
-            : { timing: null, isHeld: false };
+            : { timing: null, isHeld: heldKeys.has(key) };
         const isMoved = date !== stored?.date || (timing === 'awaited' && key === datedKey);
         const staysEarly = timing === 'early' && date > latest.date;
         const staysLate = timing === 'late' && !wasHeld && date <= latest.date;

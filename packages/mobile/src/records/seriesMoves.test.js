@@ -1,5 +1,5 @@
 import { buildIncomeTables, buildRecords } from '../../testing/recordFactories';
-import { createSeries, previewEdit, resetOccurrence, saveOccurrence } from './index';
+import { createSeries, previewEdit, resetOccurrence, saveOccurrence, updateSeries } from './index';
 import { applyEdit, createContext, getBalance, updateBalance } from './testing/editHelpers';
 import {
     ACCOUNTS,
@@ -73,6 +73,26 @@ describe("a transfer that the sender's update included, moved to March 25", () =
             getBalance(moved, date, 'business'),
         );
         expect(balances).toEqual([1800, 2700]);
+    });
+});
+
+describe.each([
+    ['one-time', { frequency: 'once', dayA: null }, '2027-03-25'],
+    ['monthly', {}, '2027-04-25'],
+])('a %s bill that an update included, corrected to the 25th for all', (_, fields, nextDate) => {
+    const records = updateBalance(buildRent({ anchorDate: '2027-03-15', ...fields }), TODAY, 4100);
+    const input = { id: 'rent', schedule: buildInputSchedule(nextDate, fields), applyTo: 'all' };
+
+    test('asks about that balance', () => {
+        expect(listQuestions(records, updateSeries, input).askedBalances).toEqual([BALANCE]);
+    });
+
+    test.each([
+        [['personal'], 4100],
+        [[], 3200],
+    ])('with the answer %j leaves %i on March 31', (includedAccountIds, expected) => {
+        const corrected = editSeries(records, { ...input, includedAccountIds });
+        expect(getBalance(corrected, '2027-03-31')).toBe(expected);
     });
 });
 
