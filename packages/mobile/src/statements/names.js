@@ -71,12 +71,16 @@ export function listPayeeWords(description) {
     return listWords(listPayeeCells(description).join(' '));
 }
 
-/** Returns the first run of tokens in `cell` whose words are all in the Set `payeeWords`. */
-function extractName(cell, payeeWords) {
+/**
+ * Returns the first run of tokens in `cell` that has only `sharedWords`, and that starts and ends
+ * with `payeeWords`.
+ */
+function extractName(cell, { sharedWords, payeeWords }) {
     const tokens = cell.split(' ').filter(Boolean);
     const isOtherToken = (token) =>
-        isReference(token) || listWords(token).some((word) => !payeeWords.has(word));
-    const isPayeeToken = (token) => !isOtherToken(token) && listWords(token).length > 0;
+        isReference(token) || listWords(token).some((word) => !sharedWords.includes(word));
+    const isPayeeToken = (token) =>
+        !isOtherToken(token) && listWords(token).some((word) => payeeWords.includes(word));
     const startIndex = tokens.findIndex(isPayeeToken);
     const endIndex = tokens.findIndex((token, index) => index > startIndex && isOtherToken(token));
     const nameTokens = tokens.slice(
@@ -109,8 +113,8 @@ export function truncateName(name) {
 }
 
 /**
- * Returns the name that most of `descriptions` give, from the words that most of them share. It has
- * words of the Set `bankWords` only when there are no others.
+ * Returns the name that most of `descriptions` give, from the words that most of them share. It starts
+ * or ends with a word of the Set `bankWords` only when there are no others.
  */
 export function buildName(descriptions, bankWords) {
     const wordCounts = countValues(
@@ -120,11 +124,11 @@ export function buildName(descriptions, bankWords) {
         (word) => wordCounts.get(word) > descriptions.length / 2,
     );
     const ownWords = sharedWords.filter((word) => !bankWords.has(word));
-    const payeeWords = new Set(ownWords.length > 0 ? ownWords : sharedWords);
+    const payeeWords = ownWords.length > 0 ? ownWords : sharedWords;
     const names = descriptions.map(
         (description) =>
             listPayeeCells(description)
-                .map((cell) => extractName(cell, payeeWords))
+                .map((cell) => extractName(cell, { sharedWords, payeeWords }))
                 .find(Boolean) ?? description,
     );
     return truncateName(toTitleCase(getMode([...names].reverse()).trim())) || EMPTY_NAME;

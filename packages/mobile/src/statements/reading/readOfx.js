@@ -6,10 +6,11 @@ import { checkRowCount } from '../limits';
 import { yieldProgress } from '../progress';
 import { StatementError } from '../StatementError';
 import { findBest, sumNumbers } from '../statistics';
-import { cleanText, joinDescription } from '../text';
+import { cleanText, joinDescription, memoize } from '../text';
 import { createAmountSplitter, toMinorUnits } from './amountCells';
 
 const CHUNK_LENGTH = 100_000;
+const ISO_DATE_LENGTH = 10;
 
 /** The elements that hold one account's statement: a bank account, a card, an investment. */
 const ACCOUNT_TAGS = ['STMTRS', 'CCSTMTRS', 'INVSTMTRS'];
@@ -121,9 +122,10 @@ export async function readOfx(text, options) {
     const countEntries = (list) => sumNumbers(list.map((account) => account.entries.length));
 
     const readAmount = createAmountReader(options);
+    const readPostedDate = memoize(readDate);
     const datedRows = entries
-        .map(({ DTPOSTED, NAME = '', MEMO = '', TRNTYPE = '', TRNAMT }) => ({
-            date: readDate(DTPOSTED),
+        .map(({ DTPOSTED = '', NAME = '', MEMO = '', TRNTYPE = '', TRNAMT }) => ({
+            date: readPostedDate(DTPOSTED.trimStart().slice(0, ISO_DATE_LENGTH)),
             description: joinDescription([cleanText(NAME), cleanText(MEMO)]) || TRNTYPE.trim(),
             amount: readAmount(TRNAMT),
         }))
