@@ -16,9 +16,10 @@ export { projectAverageMonth } from './averageMonth';
 
 /**
  * projectDailyBalances(records, {accountIds, fromDate, toDate}): number[]
+ * projectBalance(records, accountId, date): number
  * projectAccountBalances(records, {date}): {[accountId]: number}
  */
-export { projectAccountBalances, projectDailyBalances } from './ledger';
+export { projectAccountBalances, projectBalance, projectDailyBalances } from './ledger';
 
 /** summarizeDebt(records, {accountId, today}): DebtSummary */
 export { MAX_PAYOFF_YEARS, summarizeDebt } from './debtSummary';
@@ -59,9 +60,11 @@ export { compareScenario, getHorizonEndDate, projectScenarioBaseline } from './s
 
 /**
  * listScheduledDates(schedule, {fromDate, toDate?, limit?}): string[]
+ * findDateFrom(schedule, date): string|undefined
+ * hasScheduledDate(schedule, date): boolean
  * shiftDate(schedule, scheduledDate): string
  */
-export { listScheduledDates, shiftDate } from './schedules';
+export { findDateFrom, hasScheduledDate, listScheduledDates, shiftDate } from './schedules';
 
 /** The rules that the edits share with the engine. */
 export { isDebtAccount } from './accounts';

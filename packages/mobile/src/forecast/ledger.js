@@ -159,3 +159,12 @@ export function projectAccountBalances(records, { date }) {
         Array.from(accountBalances, ([account, balances]) => [account.id, balances[0]]),
     );
 }
+
+/** Returns the closing balance of one account on `date`. */
+export function projectBalance(records, accountId, date) {
+    return projectDailyBalances(records, {
+        accountIds: [accountId],
+        fromDate: date,
+        toDate: date,
+    })[0];
+}

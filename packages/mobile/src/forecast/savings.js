@@ -6,6 +6,7 @@ import { addYears } from './horizon';
 import { getFlow, projectLedger, sumFlow } from './ledger';
 import { compilePlan, getStartDay, groupLegsByGoal } from './plan';
 import { listPostingDays } from './postings';
+import { isRepeating } from './series';
 
 /**
  * @typedef {object} GoalProgress
@@ -104,8 +105,7 @@ function buildYear(ledger, savings, today, yearIndex) {
 /** Returns the date of the last income, or null when there is none or it repeats through `toDay`. */
 function findLastIncomeDate(plan, toDay) {
     const legs = plan.legs.filter(({ kind }) => getFlow(kind) === 'incoming');
-    const repeatsToEnd = ({ frequency, endDay }) =>
-        !['once', 'irregular'].includes(frequency) && endDay >= toDay;
+    const repeatsToEnd = (schedule) => isRepeating(schedule) && schedule.endDay >= toDay;
     if (
         legs.some(({ series, lastDay }) => lastDay >= toDay && series.schedules.some(repeatsToEnd))
     ) {

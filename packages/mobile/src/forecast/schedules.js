@@ -121,3 +121,12 @@ export function listScheduledDates(schedule, { fromDate, toDate, limit = Infinit
         : searchForward(toDayNumber(fromDate), limit, listDistinctDays);
     return days.map(toDateString);
 }
+
+export function hasScheduledDate(schedule, date) {
+    return listScheduledDates(schedule, { fromDate: date, toDate: date }).length > 0;
+}
+
+/** Returns the first scheduled date of `schedule` that is `date` or later, if there is one. */
+export function findDateFrom(schedule, date) {
+    return listScheduledDates(schedule, { fromDate: date, limit: 1 })[0];
+}

@@ -1,7 +1,7 @@
-import { isDebtAccount, listLinkedAccountIds, listSeriesAccountIds } from '../forecast';
+import { isDebtAccount, listLinkedAccountIds, listSeries, listSeriesAccountIds } from '../forecast';
 import { createDeletions, mergeChangeSets } from './changeSet';
 import { fixComputedAmounts } from './debtPayments';
-import { findRecord, listSeries, requireRecord } from './recordQueries';
+import { findRecord, requireRecord } from './recordQueries';
 import { deleteScenario } from './scenarioEdits';
 import { isEarly, splitOccurrences } from './seriesPast';
 import { stopSeries } from './seriesSchedule';

@@ -1,8 +1,7 @@
 import { MAX_ACCOUNT_COUNT } from '../constants/limits';
-import { isDebtAccount } from '../forecast';
+import { isDebtAccount, listSeriesAccountIds, projectBalance } from '../forecast';
 import { sortByField } from '../utils/collections';
 import { getCurrencyDecimals } from '../utils/currencies';
-import { projectBalance } from './applyToChoices';
 import { applyChangeSet, createUpserts, mergeChangeSets } from './changeSet';
 import { EditError } from './EditError';
 import { createOccurrenceChangeSets } from './occurrenceEdits';
@@ -11,7 +10,6 @@ import {
     findEditedRecord,
     findRecord,
     listAccountSeries,
-    listSeriesAccountIds,
     pickChangedFields,
     requireRecord,
 } from './recordQueries';

@@ -15,7 +15,7 @@ import {
     getAmountStep,
     getShownStartDate,
     listLinkedAccountIds,
-    projectDailyBalances,
+    projectBalance,
     shiftDate,
 } from '../forecast';
 import { applyChangeSet } from './changeSet';
@@ -23,14 +23,6 @@ import { createPreviewContext } from './previewContext';
 import { reviseSeries } from './seriesEdits';
 import { createRevisionChangeSet } from './seriesMoves';
 import { comparePasts, hasSamePast, splitOccurrences } from './seriesPast';
-
-export function projectBalance(records, accountId, date) {
-    return projectDailyBalances(records, {
-        accountIds: [accountId],
-        fromDate: date,
-        toDate: date,
-    })[0];
-}
 
 /** Lists by how much `changeSet` changes the balance of each of `accountIds` today. */
 export function listTodayDifferences(records, changeSet, accountIds, today) {

@@ -17,7 +17,8 @@
  * @property {number} dueDay
  * @property {number|null} [statementAmount] What its first occurrence pays.
  */
-import { isRepeating } from '../forecast';
+import { DEFAULT_SCHEDULE_FIELDS } from '../constants/scheduleFields';
+import { findDateFrom, isRepeating } from '../forecast';
 import { addDays } from '../utils/calendar';
 import { sortByField } from '../utils/collections';
 import { saveAccount } from './accountEdits';
@@ -29,7 +30,6 @@ import { saveStatementAmount } from './occurrenceEdits';
 import { requireRecord } from './recordQueries';
 import { createSeries, updateSeries } from './seriesEdits';
 import { splitOccurrences } from './seriesPast';
-import { findDateFrom, UNUSED_SCHEDULE_FIELDS } from './seriesSchedule';
 import { createSeriesChangeSet, readSeriesState, readSeriesStates } from './seriesState';
 
 /** Every series needs an amount, although a statement payment never pays it. */
@@ -48,13 +48,11 @@ export function findDebtPayment(records, debtId, today) {
 
 function createMonthlySchedule(dayA, fromDate) {
     const schedule = {
-        ...UNUSED_SCHEDULE_FIELDS,
+        ...DEFAULT_SCHEDULE_FIELDS,
         frequency: 'monthly',
         dayA,
         anchorDate: fromDate,
         endDate: null,
-        weekendShift: 'none',
-        holidayCalendar: null,
     };
     return { ...schedule, anchorDate: findDateFrom(schedule, fromDate) };
 }

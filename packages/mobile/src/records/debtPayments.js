@@ -22,7 +22,7 @@ export function fixComputedAmounts(state, occurrences) {
  * Returns a SeriesOccurrence with the amount that it moves. A loan's payment of zero counts as
  * skipped, because the loan is paid off. A card's does not, because the card can be used again.
  */
-export function settleOccurrence({ paymentReader }, occurrence) {
+function settleOccurrence({ paymentReader }, occurrence) {
     const debt = paymentReader.findDebt(occurrence.links);
     if (!debt) {
         return occurrence;

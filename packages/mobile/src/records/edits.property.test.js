@@ -1,7 +1,6 @@
-import { projectDailyBalances } from '../forecast';
+import { listSeries, projectDailyBalances } from '../forecast';
 import { addDays } from '../utils/calendar';
 import { checkHistories, START_DATE } from './testing/editHistories';
-import { listSeries } from './recordQueries';
 import { readOccurrences, readSeriesState } from './seriesState';
 
 function projectPast(records, accountIds, today) {

@@ -13,6 +13,7 @@ import { isDebtAccount, readGoalHistory } from '../forecast';
 import { listTodayDifferences } from './applyToChoices';
 import { createDeletions, createUpserts, mergeChangeSets } from './changeSet';
 import { EditError } from './EditError';
+import { createPreviewContext } from './previewContext';
 import { deriveRecordId } from './recordIds';
 import { findRecord, pickChangedFields, requireOpenGoal, requireRecord } from './recordQueries';
 import { pickLinks } from './schemas';
@@ -111,7 +112,7 @@ export function saveGoal(records, input, { today, createId }) {
 
 /** @returns {import('./applyToChoices').ApplyToChoice[]} Empty when no changed link has a past. */
 export function listGoalApplyToChoices(records, input, { today }) {
-    const context = { today, createId: () => 'draft' };
+    const context = createPreviewContext(today);
     const goal = createGoalRecord(records, input, context.createId);
     const allInput = { ...input, applyTo: 'all' };
     const changes = relinkAllocations(records, goal, allInput, today)

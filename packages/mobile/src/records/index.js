@@ -2,7 +2,6 @@
  * The edits, and the queries that their screens need. An edit is a pure function
  * `(records, input, context)` that returns a change set or throws an EditError.
  */
-export { getShownEndDate, resolveEndDate } from '../forecast';
 export { deleteAccount } from './accountDeletion';
 export {
     archiveAccount,
@@ -26,13 +25,11 @@ export {
     updateGoalAmount,
 } from './goalEdits';
 export {
-    findOccurrence,
     findShownOccurrence,
     listOverriddenOccurrences,
     resetOccurrence,
     saveOccurrence,
     saveStatementAmount,
-    skipOccurrence,
 } from './occurrenceEdits';
 export { removeOrphans } from './orphans';
 export { createPreviewContext } from './previewContext';
@@ -48,7 +45,7 @@ export {
     listReconciliationItems,
     listStartingItems,
 } from './reconciliationItems';
-export { findSeries, getSeriesType, listAccountSeries, listOpenGoals } from './recordQueries';
+export { findSeries, listAccountSeries, listOpenGoals } from './recordQueries';
 export {
     createChange,
     deleteScenario,
@@ -57,6 +54,5 @@ export {
     saveScenario,
 } from './scenarioEdits';
 export { createSeries, deleteSeries, endSeries, updateSeries } from './seriesEdits';
-export { previewEdit } from './seriesMoves';
 export { getSeriesValues, summarizeSeries } from './seriesValues';
 export { findLatestStatedBalance } from './statedBalances';

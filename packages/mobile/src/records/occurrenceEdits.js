@@ -135,11 +135,6 @@ export function saveStatementAmount(records, input, { today }) {
     );
 }
 
-/** Skips one scheduled occurrence, or deletes one irregular pay. */
-export function skipOccurrence(records, { seriesId, key }, context) {
-    return saveOccurrence(records, { seriesId, key, isSkipped: true }, context);
-}
-
 /** Removes the override of one scheduled occurrence. */
 export function resetOccurrence(records, input, { today }) {
     return reviseOccurrence(records, input, today, (state) =>

@@ -7,13 +7,8 @@ import {
     buildRecords,
 } from '../../testing/recordFactories';
 import { applyChangeSet, invertChangeSet } from './changeSet';
-import {
-    findOccurrence,
-    listOverriddenOccurrences,
-    resetOccurrence,
-    saveOccurrence,
-    skipOccurrence,
-} from './index';
+import { listOverriddenOccurrences, resetOccurrence, saveOccurrence } from './index';
+import { findOccurrence } from './occurrenceEdits';
 import {
     applyEdit,
     createContext,
@@ -54,12 +49,22 @@ test('an override equal to the usual values is removed', () => {
 });
 
 test('a skip removes one occurrence', () => {
-    const records = applyEdit(RECORDS, skipOccurrence, FEBRUARY_RENT, TODAY);
+    const records = applyEdit(
+        RECORDS,
+        saveOccurrence,
+        { ...FEBRUARY_RENT, isSkipped: true },
+        TODAY,
+    );
     expect(listPayments(records, 'rent', '2027-03-31')).toEqual(['01-01 900', '03-01 900']);
 });
 
 test('a skipped occurrence is listed so that it can be reset', () => {
-    const skipped = applyEdit(RECORDS, skipOccurrence, FEBRUARY_RENT, TODAY);
+    const skipped = applyEdit(
+        RECORDS,
+        saveOccurrence,
+        { ...FEBRUARY_RENT, isSkipped: true },
+        TODAY,
+    );
     expect(listOverriddenOccurrences(skipped, 'rent')).toMatchObject([
         { key: 'rent:2027-02-01', isSkipped: true },
     ]);
@@ -88,13 +93,15 @@ test('irregular pay moved past the end date still counts', () => {
 });
 
 test('skipped irregular pay is deleted', () => {
-    expect(applyEdit(RECORDS, skipOccurrence, INVOICE, TODAY).irregularPays).toEqual([]);
+    expect(
+        applyEdit(RECORDS, saveOccurrence, { ...INVOICE, isSkipped: true }, TODAY).irregularPays,
+    ).toEqual([]);
 });
 
 test('undoing a skip keeps an edit of the series that came after it', () => {
     const records = buildRent();
     const input = { seriesId: 'rent', key: 'rent:2027-04-01' };
-    const changeSet = skipOccurrence(records, input, createContext(TODAY));
+    const changeSet = saveOccurrence(records, { ...input, isSkipped: true }, createContext(TODAY));
     const renamed = editSeries(applyChangeSet(records, changeSet), { name: 'Lease' });
     const undone = applyChangeSet(renamed, invertChangeSet(records, changeSet));
     expect(undone).toMatchObject({ expenses: [{ name: 'Lease' }], overrides: [] });

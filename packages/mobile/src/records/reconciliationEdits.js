@@ -11,8 +11,7 @@
  * @property {Object<string, string>} [dateByKey] New dates for late income.
  * @property {string[]} [skippedKeys] Items that will never go through.
  */
-import { buildTimeline } from '../forecast';
-import { projectBalance } from './applyToChoices';
+import { buildTimeline, projectBalance } from '../forecast';
 import { applyChangeSet, createDeletions, createUpserts, mergeChangeSets } from './changeSet';
 import { EditError } from './EditError';
 import { createOccurrenceChangeSets } from './occurrenceEdits';

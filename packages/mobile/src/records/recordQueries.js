@@ -1,8 +1,6 @@
-import { getSeriesType, listSeries, listSeriesAccountIds } from '../forecast';
+import { listSeries, listSeriesAccountIds } from '../forecast';
 import { pickFields } from '../utils/collections';
 import { EditError } from './EditError';
-
-export { getSeriesType, listSeries, listSeriesAccountIds };
 
 const NOT_FOUND_CODES = {
     accounts: 'accountNotFound',

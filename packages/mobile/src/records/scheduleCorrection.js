@@ -1,7 +1,7 @@
 /** "All, including past" for a schedule: replaces every date of a series. */
 import isEqual from 'fast-deep-equal';
 
-import { listScheduledDates } from '../forecast';
+import { findDateFrom, hasScheduledDate, isRepeating, listScheduledDates } from '../forecast';
 import {
     addDays,
     addMonths,
@@ -14,12 +14,7 @@ import {
 } from '../utils/calendar';
 import { pickSchedule } from './schemas';
 import { splitOccurrences } from './seriesPast';
-import {
-    findDateFrom,
-    hasScheduledDate,
-    listEndedIrregularSchedules,
-    setSchedules,
-} from './seriesSchedule';
+import { listEndedIrregularSchedules, setSchedules } from './seriesSchedule';
 import { listSchedules } from './seriesState';
 
 const SHORTEST_MONTH_LENGTH = 28;
@@ -93,9 +88,7 @@ export function replaceAllSchedules(state, schedule, delayDayCount, lastPastDate
         ({ isIrregular }) => !isIrregular,
     );
     const isExtended =
-        first !== undefined &&
-        !['once', 'irregular'].includes(schedule.frequency) &&
-        !isSameRecurrence(state.record, schedule);
+        first !== undefined && isRepeating(schedule) && !isSameRecurrence(state.record, schedule);
     let { anchorDate } = schedule;
     if (isExtended) {
         const rewound = { ...schedule, anchorDate: rewindAnchor(schedule, first.scheduledDate) };

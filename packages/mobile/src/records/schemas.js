@@ -17,9 +17,6 @@ import {
 } from './fieldSchemas';
 import { checkSchedule, scheduleShape } from './scheduleSchema';
 
-export * from './fieldSchemas';
-export { checkSchedule };
-
 export const SCHEMA_VERSION = 2;
 
 const MAX_KEY_LENGTH = 64;

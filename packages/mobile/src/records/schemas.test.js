@@ -7,14 +7,8 @@ import {
     buildSchedule,
     buildSegment,
 } from '../../testing/recordFactories';
-import {
-    amountSchema,
-    dateSchema,
-    nameSchema,
-    pickLinks,
-    pickSchedule,
-    RECORD_SCHEMAS,
-} from './schemas';
+import { amountSchema, dateSchema, nameSchema } from './fieldSchemas';
+import { pickLinks, pickSchedule, RECORD_SCHEMAS } from './schemas';
 
 function listMessages(schema, value) {
     return schema.safeParse(value).error?.issues.map(({ message }) => message) ?? [];

@@ -21,13 +21,20 @@
  * @property {string[]} [includedAccountIds] See createRevisionChangeSet.
  */
 import { MAX_SERIES_COUNT } from '../constants/limits';
-import { getShownEndDate, resolveEndDate } from '../forecast';
+import { DEFAULT_SCHEDULE_FIELDS } from '../constants/scheduleFields';
+import {
+    findDateFrom,
+    getSeriesType,
+    getShownEndDate,
+    listSeries,
+    resolveEndDate,
+} from '../forecast';
 import { addDays, countDaysBetween } from '../utils/calendar';
 import { mergeChangeSets } from './changeSet';
 import { EditError } from './EditError';
 import { applyPayments } from './irregularPayments';
 import { getDefaultStartsPayCycle } from './paydayDefault';
-import { getSeriesType, isOpenIrregular, listSeries, pickChangedFields } from './recordQueries';
+import { isOpenIrregular, pickChangedFields } from './recordQueries';
 import { nameScenarioChanges } from './scenarioEdits';
 import { carrySegments, findCounterpartDate, replaceAllSchedules } from './scheduleCorrection';
 import { pickSchedule } from './schemas';
@@ -43,11 +50,9 @@ import { createRevisionChangeSet } from './seriesMoves';
 import { keepOutOfOrderPayments, splitOccurrences } from './seriesPast';
 import {
     changeFutureEndDate,
-    findDateFrom,
     replaceFutureSchedule,
     setSchedules,
     stopSeries,
-    UNUSED_SCHEDULE_FIELDS,
 } from './seriesSchedule';
 import {
     createSeriesChangeSet,
@@ -67,9 +72,7 @@ function pickLabelFields(input, isIncome) {
 
 function createSchedule(fields, end, today) {
     const schedule = {
-        ...UNUSED_SCHEDULE_FIELDS,
-        weekendShift: 'none',
-        holidayCalendar: null,
+        ...DEFAULT_SCHEDULE_FIELDS,
         ...pickSchedule(fields),
         anchorDate: fields.anchorDate ?? today,
     };

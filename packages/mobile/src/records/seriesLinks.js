@@ -1,16 +1,10 @@
 /** Changes the account, type, goal or destination of a series, which stays one record. */
 import isEqual from 'fast-deep-equal';
 
-import { isDebtAccount } from '../forecast';
+import { getSeriesType, isDebtAccount } from '../forecast';
 import { getLatestDate } from '../utils/calendar';
 import { EditError } from './EditError';
-import {
-    findRecord,
-    getSeriesType,
-    pickChangedFields,
-    requireOpenGoal,
-    requireRecord,
-} from './recordQueries';
+import { findRecord, pickChangedFields, requireOpenGoal, requireRecord } from './recordQueries';
 import { LINK_FIELDS, pickLinks } from './schemas';
 import { isEarly, splitOccurrences } from './seriesPast';
 import { setRecordFields } from './seriesState';

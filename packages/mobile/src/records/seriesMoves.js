@@ -185,8 +185,3 @@ export function createRevisionChangeSet(records, revision, includedAccountIds, t
         },
     };
 }
-
-/** @returns {Questions} Those of an edit of a series or an occurrence. It throws as `edit` does. */
-export function previewEdit(records, edit, input, context) {
-    return edit(records, input, context).questions;
-}

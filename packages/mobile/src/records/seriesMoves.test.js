@@ -1,5 +1,5 @@
 import { buildIncomeTables, buildRecords } from '../../testing/recordFactories';
-import { createSeries, previewEdit, resetOccurrence, saveOccurrence, updateSeries } from './index';
+import { createSeries, resetOccurrence, saveOccurrence, updateSeries } from './index';
 import { applyEdit, createContext, getBalance, updateBalance } from './testing/editHelpers';
 import {
     ACCOUNTS,
@@ -15,7 +15,7 @@ const BALANCE = { accountId: 'personal', date: TODAY };
 const MARCH_RENT = { seriesId: 'rent', key: 'rent:2027-03-01' };
 
 const listQuestions = (records, edit, input) =>
-    previewEdit(records, edit, input, createContext(TODAY));
+    edit(records, input, createContext(TODAY)).questions;
 
 describe('a new item', () => {
     const records = updateBalance(buildRecords(ACCOUNTS), TODAY, 300);

@@ -1,5 +1,8 @@
 /** Changes the schedule of a series from its next occurrence on, or stops it. */
+import { UNUSED_SCHEDULE_FIELDS } from '../constants/scheduleFields';
 import {
+    findDateFrom,
+    hasScheduledDate,
     listScheduledDates,
     MAX_SHIFT_DAY_COUNT,
     shiftDate,
@@ -10,25 +13,6 @@ import { EditError } from './EditError';
 import { pickSchedule } from './schemas';
 import { hasSamePast, splitOccurrences } from './seriesPast';
 import { listSchedules, removeUnusedChildren, setRecordFields } from './seriesState';
-
-/** The values of the schedule fields that a frequency does not use. */
-export const UNUSED_SCHEDULE_FIELDS = {
-    dayA: null,
-    dayB: null,
-    weekdayOrdinal: null,
-    weekday: null,
-    intervalCount: 1,
-    months: null,
-};
-
-export function hasScheduledDate(schedule, date) {
-    return listScheduledDates(schedule, { fromDate: date, toDate: date }).length > 0;
-}
-
-/** Returns the first scheduled date of `schedule` that is `date` or later, if there is one. */
-export function findDateFrom(schedule, date) {
-    return listScheduledDates(schedule, { fromDate: date, limit: 1 })[0];
-}
 
 /** A payment out of order that `schedule` also has stays one occurrence. */
 export function setSchedules(state, schedule, previousSchedules) {

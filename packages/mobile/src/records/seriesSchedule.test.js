@@ -1,4 +1,4 @@
-import { getSeriesValues, previewEdit, updateSeries } from './index';
+import { getSeriesValues, updateSeries } from './index';
 import { createContext, listPayments } from './testing/editHelpers';
 import {
     buildInputSchedule,
@@ -24,7 +24,7 @@ describe('a schedule change from the next one on', () => {
 
         test('lists the upcoming ones that no longer match', () => {
             const input = { id: 'rent', ...FIFTH_OF_MONTH };
-            const questions = previewEdit(records, updateSeries, input, createContext(TODAY));
+            const { questions } = updateSeries(records, input, createContext(TODAY));
             expect(questions.droppedOverrides).toMatchObject([{ date: '2027-05-03' }]);
         });
 

@@ -1,15 +1,19 @@
 /** What the lists and the editor show of a series. */
 import {
+    findDateFrom,
     getAmountStep,
+    getSeriesType,
     getShownEndDate,
     getShownStartDate,
+    hasScheduledDate,
     isRepeating,
+    listSeries,
     toScheduledStartDate,
 } from '../forecast';
 import { addDays, getLatestDate, MAX_DATE } from '../utils/calendar';
 import { sortByField } from '../utils/collections';
 import { readSettledOccurrences } from './debtPayments';
-import { getSeriesType, isOpenIrregular, listOpenGoals, listSeries } from './recordQueries';
+import { isOpenIrregular, listOpenGoals } from './recordQueries';
 import { pickSchedule } from './schemas';
 import { isIncreaseSegment } from './seriesAmounts';
 import {
@@ -19,7 +23,6 @@ import {
     listNamedOccurrences,
     splitOccurrences,
 } from './seriesPast';
-import { findDateFrom, hasScheduledDate } from './seriesSchedule';
 import { readOccurrences, readSeriesState, readSeriesStates } from './seriesState';
 
 /**

@@ -7,7 +7,7 @@ export { endMissedSplits } from './missedSplits';
 const EVERYDAY_SPENDING_NAME = 'Everyday spending';
 
 /** The defaults of the schedule fields that version 1 lacks. */
-export const SCHEDULE_DEFAULTS = {
+const SCHEDULE_DEFAULTS = {
     weekdayOrdinal: null,
     weekday: null,
     months: null,
@@ -17,7 +17,7 @@ export const SCHEDULE_DEFAULTS = {
 const SERIES_DEFAULTS = { ...SCHEDULE_DEFAULTS, previousLinks: [], icon: null };
 
 /** The defaults of the fields that version 1 lacks, by table. Records share their arrays. */
-export const RECORD_DEFAULTS = {
+const RECORD_DEFAULTS = {
     accounts: { type: 'cash', debtTerms: [], minimumBalance: 0, earlyOccurrenceKeys: [] },
     incomeSources: SERIES_DEFAULTS,
     expenses: { ...SERIES_DEFAULTS, paymentRule: 'fixed', isEverydaySpending: false },

@@ -1,3 +1,4 @@
+import { DEFAULT_SCHEDULE_FIELDS } from '../constants/scheduleFields';
 import { getDayOfMonth, LAST_DAY_OF_MONTH } from '../utils/calendar';
 
 /**
@@ -21,14 +22,7 @@ export function createSchedule(fields) {
     return {
         frequency: 'monthly',
         anchorDate: null,
-        dayA: null,
-        dayB: null,
-        weekdayOrdinal: null,
-        weekday: null,
-        intervalCount: 1,
-        months: null,
-        weekendShift: 'none',
-        holidayCalendar: null,
+        ...DEFAULT_SCHEDULE_FIELDS,
         endDate: null,
         ...fields,
     };

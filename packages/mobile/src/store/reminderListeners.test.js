@@ -1,6 +1,6 @@
 import { buildAccount, buildExpenseTables, buildRecords } from '../../testing/recordFactories';
 import { createTestServices } from '../../testing/testServices';
-import { saveOccurrence, skipOccurrence } from '../records';
+import { saveOccurrence } from '../records';
 import { commitLocalChanges } from './commits';
 import { createStore } from './createStore';
 import { appBackgrounded, appForegrounded } from './sessionSlice';
@@ -52,7 +52,7 @@ test('a moved bill moves its reminder', async () => {
 test('a skipped bill cancels its reminder', async () => {
     const { dispatch, notifications } = await startStore();
 
-    await dispatch(commitLocalChanges(skipOccurrence, FEBRUARY_RENT));
+    await dispatch(commitLocalChanges(saveOccurrence, { ...FEBRUARY_RENT, isSkipped: true }));
     await waitForDebounce();
 
     expectTriggerTimes(notifications, ['2027-02-28T09:00']);
@@ -76,7 +76,7 @@ test('a burst of setting changes causes one update, with the last values', async
 test('entering the background ends the debounce', async () => {
     const { dispatch, notifications } = await startStore();
 
-    await dispatch(commitLocalChanges(skipOccurrence, FEBRUARY_RENT));
+    await dispatch(commitLocalChanges(saveOccurrence, { ...FEBRUARY_RENT, isSkipped: true }));
     dispatch(appBackgrounded());
     await jest.advanceTimersByTimeAsync(0);
 

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { projectAverageMonth } from '../forecast';
-import { getSeriesType, summarizeSeries } from '../records';
+import { getSeriesType, listSeries, listSeriesAccountIds, projectAverageMonth } from '../forecast';
+import { summarizeSeries } from '../records';
 import { SERIES_TYPES } from '../records/schemas';
-import { isOpenIrregular, listSeries, listSeriesAccountIds } from '../records/recordQueries';
+import { isOpenIrregular } from '../records/recordQueries';
 import { sortByField } from '../utils/collections';
 import { selectActiveAccounts, selectRecords, selectScope } from './selectors';
 import { selectToday } from './sessionSlice';

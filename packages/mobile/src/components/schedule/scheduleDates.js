@@ -1,15 +1,12 @@
 /** The dates of a schedule's form value (see scheduleForm), which needs a valid recurrence. */
-import { listScheduledDates, shiftDate } from '../../forecast';
-import { resolveEndDate } from '../../records';
+import { findDateFrom, listScheduledDates, resolveEndDate, shiftDate } from '../../forecast';
 import { MAX_DATE } from '../../utils/calendar';
 
 const hasDates = ({ frequency, anchorDate }) => frequency !== 'irregular' && anchorDate !== null;
 
 /** Returns the first scheduled date from `anchorDate` on, whatever the end, or undefined. */
 export function findFirstScheduledDate(value) {
-    return hasDates(value)
-        ? listScheduledDates(value, { fromDate: value.anchorDate, limit: 1 })[0]
-        : undefined;
+    return hasDates(value) ? findDateFrom(value, value.anchorDate) : undefined;
 }
 
 /** Lists the first `limit` dates that the app shows: shifted or moved, and without skipped ones. */

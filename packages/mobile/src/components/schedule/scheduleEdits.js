@@ -6,7 +6,7 @@ import {
     MAX_INTERVAL_COUNT,
     MAX_PAYMENT_COUNT,
 } from '../../constants/limits';
-import { listScheduledDates, MAX_SHIFT_DAY_COUNT, shiftDate } from '../../forecast';
+import { hasScheduledDate, MAX_SHIFT_DAY_COUNT, shiftDate } from '../../forecast';
 import {
     addDays,
     ALL_MONTHS,
@@ -77,7 +77,7 @@ function isPatternDate(value, date) {
             return date.slice(5) === anchorDate.slice(5);
         default: {
             const schedule = { ...value, anchorDate: date, months: null };
-            return listScheduledDates(schedule, { fromDate: date, toDate: date }).length > 0;
+            return hasScheduledDate(schedule, date);
         }
     }
 }

@@ -6,11 +6,12 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
+import { DEFAULT_SCHEDULE_FIELDS } from '../../constants/scheduleFields';
 import { shiftDate } from '../../forecast';
 import { MAX_HORIZON_YEARS } from '../../forecast/horizon';
+import { addFieldIssue } from '../../records/fieldSchemas';
 import { checkSchedule, scheduleShape } from '../../records/scheduleSchema';
-import { addFieldIssue, SCHEDULE_FIELDS } from '../../records/schemas';
-import { SCHEDULE_DEFAULTS } from '../../records/upgrade';
+import { SCHEDULE_FIELDS } from '../../records/schemas';
 import { addMonths, getDayOfMonth, MONTHS_PER_YEAR } from '../../utils/calendar';
 import { pickFields } from '../../utils/collections';
 import { findFirstScheduledDate, findLastPaymentDate, listShownDates } from './scheduleDates';
@@ -18,13 +19,9 @@ import { findFirstScheduledDate, findLastPaymentDate, listShownDates } from './s
 const FORM_FIELDS = SCHEDULE_FIELDS.filter((field) => field !== 'endDate');
 
 const NEW_SCHEDULE = {
-    ...SCHEDULE_DEFAULTS,
+    ...DEFAULT_SCHEDULE_FIELDS,
     frequency: 'monthly',
     anchorDate: null,
-    dayA: null,
-    dayB: null,
-    intervalCount: 1,
-    weekendShift: 'none',
 };
 
 const recurrenceSchema = z

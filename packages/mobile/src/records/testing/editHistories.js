@@ -3,10 +3,9 @@ import { expect } from '@jest/globals';
 import * as fc from 'fast-check';
 
 import { buildAccount, buildRecords, buildSavingsGoal } from '../../../testing/recordFactories';
-import { listSeriesOccurrences } from '../../forecast';
+import { listSeries, listSeriesOccurrences } from '../../forecast';
 import { addDays, getDayOfMonth } from '../../utils/calendar';
 import * as edits from '../index';
-import { listSeries } from '../recordQueries';
 import { applyEdit, createContext, getErrorCode } from './editHelpers';
 import { buildInputSchedule } from './seriesFixtures';
 
@@ -128,6 +127,11 @@ function pickOccurrence(records, step, today) {
     return occurrence && { seriesId, key: occurrence.key, date: addDays(today, step.offset) };
 }
 
+function createSkip(records, step, today) {
+    const input = pickOccurrence(records, step, today);
+    return input && { seriesId: input.seriesId, key: input.key, isSkipped: true };
+}
+
 function createBalanceUpdate(records, step, today) {
     const { id: accountId, type } = pickItem(
         records.accounts.filter(({ id }) => id !== 'joint'),
@@ -198,7 +202,7 @@ const ACTIONS = {
         (...parameters) => ({ ...createUpdate(...parameters), applyTo: 'all' }),
     ],
     moveOccurrence: [edits.saveOccurrence, false, pickOccurrence],
-    skipOccurrence: [edits.skipOccurrence, false, pickOccurrence],
+    skipOccurrence: [edits.saveOccurrence, false, createSkip],
     resetOccurrence: [edits.resetOccurrence, false, pickOccurrence],
     updateBalance: [edits.saveReconciliation, false, createBalanceUpdate],
 };

@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import { useDialog } from '../../components/overlays/DialogProvider';
 import { useCommit } from '../../hooks/useCommit';
 import { useFormatters } from '../../hooks/useFormatters';
-import { createPreviewContext, previewEdit } from '../../records';
+import { createPreviewContext } from '../../records';
 import { selectAccountById, selectRecords } from '../../store/selectors';
 import { selectToday } from '../../store/sessionSlice';
 import { describeOverride } from './describeOverride';
@@ -73,7 +73,7 @@ export function useConfirmedCommit() {
     return async function commitConfirmed(edit, input, { name, currency, undoMessage }) {
         const state = store.getState();
         const context = createPreviewContext(selectToday(state));
-        const questions = previewEdit(selectRecords(state), edit, input, context);
+        const { questions } = edit(selectRecords(state), input, context);
         const droppedLines = questions.droppedOverrides.map((occurrence) =>
             t('series.questions.dropped.line', {
                 date: formatters.formatDate(occurrence.baseDate),
