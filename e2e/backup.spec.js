@@ -142,9 +142,9 @@ test('csv: the forecast downloads with a formula-like name as text', async ({ pa
     const rows = text.split('\r\n');
     expect(name).toBe('paytide-forecast-2027-01-13.csv');
     expect(rows.slice(0, 3)).toEqual([
-        '\ufeffDate,Name,Type,Account,Amount,Balance,Currency,Full amount',
-        '2027-01-13,Opening balance,,,,500,USD,',
-        `2027-02-01,"'=1+1",Bill,Café,-650.25,-150.25,USD,650.25`,
+        '\ufeffDate,Name,Type,Account,Amount,Balance,Currency,Full amount,Other account,Status,Due date',
+        '2027-01-13,Opening balance,,,,500,USD,,,,',
+        `2027-02-01,"'=1+1",Bill,Café,-650.25,-150.25,USD,650.25,,,2027-02-01`,
     ]);
-    expect(rows.at(-1)).toBe(`2029-01-01,"'=1+1",Bill,Café,-650.25,-15106,USD,650.25`);
+    expect(rows.at(-1)).toBe(`2029-01-01,"'=1+1",Bill,Café,-650.25,-15106,USD,650.25,,,2029-01-01`);
 });

@@ -5,7 +5,19 @@ import { i18n } from '../locales/i18n';
 import { formatAmountInput } from '../utils/moneyFormat';
 import { getNumberSymbols } from '../utils/moneyLocale';
 
-const COLUMNS = ['date', 'name', 'type', 'account', 'amount', 'balance', 'currency', 'fullAmount'];
+const COLUMNS = [
+    'date',
+    'name',
+    'type',
+    'account',
+    'amount',
+    'balance',
+    'currency',
+    'fullAmount',
+    'otherAccount',
+    'status',
+    'dueDate',
+];
 
 /** Excel reads a file as UTF-8 only when it starts with a byte-order mark. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -35,6 +47,10 @@ export function createForecastCsvFile(records, { accountIds, currency, fromDate,
             : i18n.t('common.amountTooLarge');
     }
 
+    function getAccountName(accountId) {
+        return accountNames.get(accountId) ?? i18n.t('csv.deletedAccount');
+    }
+
     const openingRow = {
         date: fromDate,
         name: i18n.t('timeline.openingBalance'),
@@ -44,13 +60,16 @@ export function createForecastCsvFile(records, { accountIds, currency, fromDate,
     const typeNames = i18n.t('csv.types', { returnObjects: true });
     const entryRows = entries.map((entry) => ({
         date: entry.date,
-        name: entry.name,
+        name: entry.name ?? typeNames[entry.kind],
         type: typeNames[entry.kind],
-        account: accountNames.get(entry.accountId),
+        account: getAccountName(entry.accountId),
         amount: formatNumber(entry.delta),
         balance: formatNumber(entry.balance),
         currency,
         fullAmount: formatNumber(entry.amount),
+        otherAccount: entry.otherAccountId && getAccountName(entry.otherAccountId),
+        status: entry.timing && i18n.t(`csv.statuses.${entry.timing}`),
+        dueDate: entry.dueDate,
     }));
     const table = {
         fields: COLUMNS.map((column) => i18n.t(`csv.columns.${column}`)),
