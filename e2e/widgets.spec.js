@@ -148,7 +148,7 @@ test('"Hide amounts" removes the amounts from the widgets', async ({ page }) => 
     await toggleSwitch(page, /^Hide amounts/);
 
     await expect(getWidget(homeScreen, 1)).toHaveAccessibleName(
-        'Personal: •••• today. This week ••••. Payday Fri, Jan 15.',
+        'Personal: •••• today. This week ••••. Payday Fri, Jan 15. Free to spend ••••.',
     );
     await expect(getWidget(homeScreen, 2)).not.toContainText('$');
 });

@@ -40,9 +40,44 @@ test("a date in the next week has that week's net", async () => {
     ]);
 });
 
+test('each date has its own Free to spend', async () => {
+    const { accounts } = await buildSnapshot({ personal: { minimumBalance: 10000 } });
+
+    expect(accounts[0].days.map((day) => day.freeToSpendText)).toEqual([
+        '$340.00',
+        '$340.00',
+        '$1,140.00',
+    ]);
+});
+
+test('Free to spend says when it includes an overdraft', async () => {
+    const { accounts } = await buildSnapshot({ personal: { minimumBalance: -10000 } });
+
+    expect(accounts[0].days[0]).toMatchObject({
+        freeToSpendText: '$540.00',
+        includesOverdraft: true,
+    });
+});
+
+test('an account has no Free to spend before its start date', async () => {
+    const { accounts } = await buildSnapshot({ business: { startDate: '2027-01-15' } });
+
+    expect(accounts[1].days.map((day) => day.freeToSpendText)).toEqual([
+        undefined,
+        undefined,
+        '$2,000.00',
+    ]);
+});
+
+test('the combined entry counts an account from its start date', async () => {
+    const { combined } = await buildSnapshot({ business: { startDate: '2027-01-15' } });
+
+    expect(combined.days.map((day) => day.balanceWhole)).toEqual(['$500', '$440', '$3,240']);
+});
+
 test('hidden amounts leave no figure and no sign in the snapshot', async () => {
     const { accounts } = await buildSnapshot({
-        personal: { startBalance: -50000 },
+        personal: { startBalance: -50000, minimumBalance: -90000 },
         settings: { hideAmounts: true },
     });
 
@@ -56,6 +91,8 @@ test('hidden amounts leave no figure and no sign in the snapshot', async () => {
         isWeekNetPositive: false,
         paydayText: 'Fri, Jan 15',
         paydayCaption: 'Payday Fri, Jan 15',
+        freeToSpendText: '••••',
+        includesOverdraft: false,
     });
 });
 

@@ -4,7 +4,7 @@ import { buildForecastSummary } from '../forecast';
 import { createFormatters } from '../locales/formatters';
 import { i18n } from '../locales/i18n';
 import { APPEARANCES } from '../services/settings';
-import { addDays, countDaysBetween } from '../utils/calendar';
+import { addDays } from '../utils/calendar';
 
 /** A snapshot lasts 24 hours, which span three dates when one of them is a 23-hour day. */
 const DAY_OFFSETS = [0, 1, 2];
@@ -19,6 +19,9 @@ const daySchema = z.object({
     isWeekNetPositive: z.boolean(),
     paydayText: z.string(),
     paydayCaption: z.string(),
+    // Absent for a scope without a started cash account, and in a snapshot that version 1 wrote.
+    freeToSpendText: z.string().optional(),
+    includesOverdraft: z.boolean().optional(),
 });
 
 /** An account or the combined scope. An amount is in minor units, or null when it is not shown. */
@@ -46,26 +49,23 @@ export function getScopeName({ account }) {
     return account?.name ?? i18n.t('common.allAccounts');
 }
 
-/** A summary also serves the later dates of its week, up to the day before its payday. */
 function listDayFigures(records, { accountIds, today, weekStart }) {
-    let summary = null;
     return DAY_OFFSETS.map((offset) => {
         const date = addDays(today, offset);
-        if (summary === null || date > summary.week.toDate || date === summary.nextPayday?.date) {
-            summary = buildForecastSummary(records, { accountIds, today: date, weekStart });
-        }
-        const { projection, week, nextPayday } = summary;
+        const summary = buildForecastSummary(records, { accountIds, today: date, weekStart });
         return {
             date,
-            balance: projection.balances[countDaysBetween(projection.fromDate, date)],
-            weekNet: week.net,
-            payday: nextPayday?.date ?? null,
+            balance: summary.todayBalance,
+            weekNet: summary.week.net,
+            payday: summary.nextPayday?.date ?? null,
+            freeToSpend: summary.freeToSpend,
         };
     });
 }
 
 /** With `hideAmounts` the flags are false, as a colour would reveal the sign. */
-function formatDay({ date, balance, weekNet, payday }, { locale, currency, hideAmounts, hasDebt }) {
+function formatDay(figures, { locale, currency, hideAmounts, hasDebt }) {
+    const { date, balance, weekNet, payday, freeToSpend } = figures;
     const { formatDate, formatMoney, splitMoney } = createFormatters({
         locale,
         currency,
@@ -83,6 +83,10 @@ function formatDay({ date, balance, weekNet, payday }, { locale, currency, hideA
         isWeekNetPositive: !hideAmounts && weekNet > 0,
         paydayText,
         paydayCaption: payday ? i18n.t('widget.paydayOn', { date: paydayText }) : paydayText,
+        ...(freeToSpend.accounts.length > 0 && {
+            freeToSpendText: formatMoney(freeToSpend.amount),
+            includesOverdraft: !hideAmounts && freeToSpend.includesOverdraft,
+        }),
     };
 }
 

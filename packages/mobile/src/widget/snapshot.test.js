@@ -13,7 +13,7 @@ function readSwiftFields(structName) {
 }
 
 function getSwiftType(schema) {
-    if (schema.type === 'nullable' || schema.type === 'default') {
+    if (['nullable', 'optional', 'default'].includes(schema.type)) {
         return `${getSwiftType(schema.unwrap())}?`;
     }
     if (schema.type === 'array') {

@@ -10,16 +10,21 @@ import WidgetMessage from './WidgetMessage';
 const MIN_MEDIUM_WIDTH = 250;
 const COMPACT_SIZE_LIMIT = 144;
 
-function describeState({ kind, name, day }) {
+function describeState({ kind, name, day }, isMedium) {
     if (kind !== 'figures') {
         return i18n.t(`widget.${kind}`);
     }
-    return i18n.t('widget.summary', {
+    const summary = i18n.t('widget.summary', {
         name,
         balance: day.balanceWhole + day.balanceFraction,
         weekNet: day.weekNetText,
         payday: day.paydayCaption,
     });
+    if (!isMedium || day.freeToSpendText === undefined) {
+        return summary;
+    }
+    const key = day.includesOverdraft ? 'widget.overdraftSummary' : 'widget.freeToSpendSummary';
+    return i18n.t(key, { summary, amount: day.freeToSpendText });
 }
 
 /**
@@ -28,12 +33,13 @@ function describeState({ kind, name, day }) {
  * return null.
  */
 function BalanceWidget({ state, colors, width, height }) {
-    const Figures = width >= MIN_MEDIUM_WIDTH ? MediumFigures : SmallFigures;
+    const isMedium = width >= MIN_MEDIUM_WIDTH;
+    const Figures = isMedium ? MediumFigures : SmallFigures;
     const isShort = height < COMPACT_SIZE_LIMIT;
     const inset = width < COMPACT_SIZE_LIMIT ? SPACING.sm + SPACING.xs : SPACING.md;
     return (
         <FlexWidget
-            accessibilityLabel={describeState(state)}
+            accessibilityLabel={describeState(state, isMedium)}
             clickAction="OPEN_URI"
             clickActionData={{ uri: buildWidgetLink(state.scopeId) }}
             style={{

@@ -88,7 +88,7 @@ test('check 9: each instance shows its pinned account and follows an edit', asyn
     await runWidgetTask(1);
     await runWidgetTask(2);
     expect(listWidgetTexts(1).join('|')).toBe(
-        'PERSONAL|$500|.00|today|This week|+$740.00|Next payday|Fri, Jan 15',
+        'PERSONAL|$500|.00|today|Free to spend|$440.00|This week|+$740.00|Next payday|Fri, Jan 15',
     );
     expect(listWidgetTexts(2).join('|')).toBe(
         'BUSINESS|$1,875|.50|today|$0.00| week|No upcoming payday',
@@ -154,13 +154,17 @@ test.each([
     expect(getTextColor(1, '$500', scheme)).toBe(color);
 });
 
-test('a snapshot without an appearance still shows its figures', async () => {
-    const { appearance, ...snapshot } = JSON.parse(
-        await AsyncStorage.getItem('paytide.widget.snapshot'),
+test('a snapshot that version 1 wrote still shows its figures', async () => {
+    const addedFields = ['appearance', 'freeToSpendText', 'includesOverdraft'];
+    const snapshot = JSON.parse(await AsyncStorage.getItem('paytide.widget.snapshot'));
+    const text = JSON.stringify(snapshot, (key, value) =>
+        addedFields.includes(key) ? undefined : value,
     );
-    await AsyncStorage.setItem('paytide.widget.snapshot', JSON.stringify(snapshot));
+    await AsyncStorage.setItem('paytide.widget.snapshot', text);
 
-    expect(await readWidgetAt('2027-01-13T09:00')).toContain('$500');
+    expect((await readWidgetAt('2027-01-13T09:00')).join('|')).toBe(
+        'PERSONAL|$500|.00|today|This week|+$740.00|Next payday|Fri, Jan 15',
+    );
 });
 
 test('the configuration screen has the theme of the Appearance setting', async () => {
@@ -173,7 +177,8 @@ test('the configuration screen has the theme of the Appearance setting', async (
 
 test('an instance has a spoken summary and links to its scope', () => {
     expect(getWidgetTree(1).props).toMatchObject({
-        accessibilityLabel: 'Personal: $500.00 today. This week +$740.00. Payday Fri, Jan 15.',
+        accessibilityLabel:
+            'Personal: $500.00 today. This week +$740.00. Payday Fri, Jan 15. Free to spend $440.00.',
         clickAction: 'OPEN_URI',
         clickActionData: { uri: 'paytide://dashboard?widgetScope=personal' },
     });

@@ -6,6 +6,7 @@ const WIDTH_RATIOS = { figures: 0.62, text: 0.56 };
 export const TEXT_STYLES = {
     label: { fontFamily: FONT_FAMILIES.medium, fontSize: 11.5, letterSpacing: 1 },
     balance: { fontFamily: FONT_FAMILIES.bold, fontSize: 30 },
+    figure: { fontFamily: FONT_FAMILIES.bold, fontSize: 20 },
     value: { fontFamily: FONT_FAMILIES.bold, fontSize: 15 },
     caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12.5 },
 };
