@@ -1,4 +1,5 @@
 import { queryParameters } from '../queryParameters';
+import { clock } from './clock';
 
 const STORAGE_KEY = 'paytide.dev.reminders';
 
@@ -14,6 +15,11 @@ export const notifications = {
 
     async openSystemSettings() {
         isGranted = true;
+    },
+
+    async listPendingIds() {
+        const reminders = JSON.parse(localStorage.getItem(STORAGE_KEY)) ?? [];
+        return reminders.filter(({ triggerAt }) => triggerAt > clock.now()).map(({ id }) => id);
     },
 
     async replaceScheduled(reminders) {

@@ -35,6 +35,15 @@ module.exports = [
         },
     },
     {
+        name: 'reminders-on',
+        parameters: TYPICAL,
+        async open(page) {
+            await switchRemindersOn(page);
+            await toggleSwitch(page, /^Low balance/);
+            await toggleSwitch(page, /^Balance updates/);
+        },
+    },
+    {
         name: 'reminder-timing',
         parameters: TYPICAL,
         async open(page) {

@@ -3,7 +3,12 @@ import * as Notifications from 'expo-notifications';
 
 import { i18n } from '../locales/i18n';
 
-const CHANNEL_ID = 'bill-reminders';
+/** The Android channel of each kind of reminder. */
+const CHANNEL_IDS = {
+    bills: 'bill-reminders',
+    lowBalance: 'low-balance-reminders',
+    balanceUpdate: 'balance-update-reminders',
+};
 
 // Without a handler, a notification that arrives while the app is in the foreground is discarded.
 Notifications.setNotificationHandler({
@@ -15,12 +20,30 @@ Notifications.setNotificationHandler({
     }),
 });
 
-/** Creates or updates the Android channel. It has no effect on iOS. */
-function ensureChannel() {
-    return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: i18n.t('reminders.billReminders'),
-        importance: Notifications.AndroidImportance.DEFAULT,
+/** Creates or updates the Android channels. It has no effect on iOS. */
+async function ensureChannels() {
+    for (const [kind, channelId] of Object.entries(CHANNEL_IDS)) {
+        await Notifications.setNotificationChannelAsync(channelId, {
+            name: i18n.t(`reminders.${kind}.title`),
+            importance: Notifications.AndroidImportance.DEFAULT,
+        });
+    }
+}
+
+/** Android drops a date trigger that has passed, and delivers a trigger without a date at once. */
+function scheduleReminder({ id, kind, triggerAt, isDelayed, title, body }) {
+    const channelId = CHANNEL_IDS[kind];
+    return Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true },
+        trigger: isDelayed
+            ? { channelId }
+            : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: triggerAt, channelId },
     });
+}
+
+function hasSameText({ content }, { title, body }) {
+    return content.title === title && content.body === body;
 }
 
 /** Local notifications. The app requests no push token. */
@@ -30,7 +53,7 @@ export const notifications = {
     /** Resolves to whether permission is granted. The system prompts only while it is undecided. */
     async requestPermission() {
         // Android 13 and later show the prompt only once a channel exists.
-        await ensureChannel();
+        await ensureChannels();
         const { granted } = await Notifications.requestPermissionsAsync({
             ios: { allowAlert: true, allowSound: true },
         });
@@ -39,20 +62,30 @@ export const notifications = {
 
     openSystemSettings: () => Linking.openSettings(),
 
-    /** Replaces the pending notifications with `reminders`, each `{id, triggerAt, title, body}`. */
+    async listPendingIds() {
+        const requests = await Notifications.getAllScheduledNotificationsAsync();
+        return requests.map(({ identifier }) => identifier);
+    },
+
+    /**
+     * Makes the pending notifications equal to `reminders`, from planReminders. Android's alarms are
+     * inexact, so this cancels by identifier and leaves a delayed reminder pending. One whose text
+     * has changed, as after Hide amounts, is delivered at once with the new text.
+     */
     async replaceScheduled(reminders) {
-        await ensureChannel();
-        await Notifications.cancelAllScheduledNotificationsAsync();
-        for (const { id, triggerAt, title, body } of reminders) {
-            await Notifications.scheduleNotificationAsync({
-                identifier: id,
-                content: { title, body, sound: true },
-                trigger: {
-                    type: Notifications.SchedulableTriggerInputTypes.DATE,
-                    date: triggerAt,
-                    channelId: CHANNEL_ID,
-                },
-            });
+        await ensureChannels();
+        for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+            const reminder = reminders.find(({ id }) => id === request.identifier);
+            if (!reminder) {
+                await Notifications.cancelScheduledNotificationAsync(request.identifier);
+            } else if (reminder.isDelayed && !hasSameText(request, reminder)) {
+                await Notifications.cancelScheduledNotificationAsync(request.identifier);
+                await scheduleReminder(reminder);
+            }
+        }
+        // Scheduling an identifier again replaces its request.
+        for (const reminder of reminders.filter(({ isDelayed }) => !isDelayed)) {
+            await scheduleReminder(reminder);
         }
     },
 

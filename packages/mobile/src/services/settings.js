@@ -16,6 +16,8 @@ export const settingsSchema = z.object({
     hideAmounts: z.boolean().catch(false),
     widgetScopeId: z.string().nullable().catch(null),
     remindersEnabled: z.boolean().catch(false),
+    lowBalanceRemindersEnabled: z.boolean().catch(false),
+    balanceUpdateRemindersEnabled: z.boolean().catch(false),
     reminderLeadDays: z.int().min(0).max(7).catch(1),
     syncEnabled: z.boolean().catch(false),
     lastSyncAt: z.int().nullable().catch(null),

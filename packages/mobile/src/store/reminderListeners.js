@@ -1,4 +1,9 @@
-import { planReminders } from '../services/reminderPlan';
+import { readReminderLog, writeReminderLog } from '../services/reminders/reminderLog';
+import {
+    listEnabledKinds,
+    planReminders,
+    REMINDER_KINDS,
+} from '../services/reminders/reminderPlan';
 import { selectRecords } from './selectors';
 import { appForegrounded, selectLocale, selectStatus, selectToday } from './sessionSlice';
 import { selectSettings } from './settingsSlice';
@@ -6,9 +11,10 @@ import { waitInForeground } from './waitInForeground';
 
 const DEBOUNCE_MS = 1000;
 
+const selectIsEnabled = (state) => listEnabledKinds(selectSettings(state)).length > 0;
+
 /** The reminders wait for the records, so a failed start-up leaves the pending ones in place. */
-const selectIsActive = (state) =>
-    selectSettings(state).remindersEnabled && selectStatus(state) === 'ready';
+const selectIsActive = (state) => selectIsEnabled(state) && selectStatus(state) === 'ready';
 
 const PLAN_INPUT_SELECTORS = [
     selectIsActive,
@@ -17,14 +23,16 @@ const PLAN_INPUT_SELECTORS = [
     (state) => state.records,
     (state) => selectSettings(state).reminderLeadDays,
     (state) => selectSettings(state).hideAmounts,
+    ...REMINDER_KINDS.map(
+        ({ setting }) =>
+            (state) =>
+                selectSettings(state)[setting],
+    ),
 ];
 
 function shouldUpdateReminders(action, state, previousState) {
     if (!selectIsActive(state)) {
-        return (
-            selectSettings(previousState).remindersEnabled &&
-            !selectSettings(state).remindersEnabled
-        );
+        return selectIsEnabled(previousState) && !selectIsEnabled(state);
     }
     return (
         appForegrounded.match(action) ||
@@ -34,15 +42,24 @@ function shouldUpdateReminders(action, state, previousState) {
     );
 }
 
-async function updateReminders(getState, { clock, notifications }) {
-    if (!selectSettings(getState()).remindersEnabled || !(await notifications.hasPermission())) {
+async function updateReminders(getState, { clock, notifications, settingsStorage }) {
+    if (!selectIsEnabled(getState()) || !(await notifications.hasPermission())) {
         await notifications.removeAll();
+        await writeReminderLog(settingsStorage, []);
         return;
     }
+    const previousLog = await readReminderLog(settingsStorage);
+    const pendingIds = await notifications.listPendingIds();
     const state = getState();
-    const { reminderLeadDays: leadDays, hideAmounts } = selectSettings(state);
-    const options = { now: clock.now(), leadDays, hideAmounts, locale: selectLocale(state) };
-    await notifications.replaceScheduled(planReminders(selectRecords(state), options));
+    const { reminders, log } = planReminders(selectRecords(state), {
+        now: clock.now(),
+        settings: selectSettings(state),
+        locale: selectLocale(state),
+        log: previousLog,
+        pendingIds,
+    });
+    await notifications.replaceScheduled(reminders);
+    await writeReminderLog(settingsStorage, log);
 }
 
 /** Keeps the pending notifications equal to the plan, with one update in progress at a time. */

@@ -49,6 +49,45 @@ test('a moved bill moves its reminder', async () => {
     expectTriggerTimes(notifications, ['2027-02-04T09:00', '2027-02-28T09:00']);
 });
 
+test('a bill moved to tomorrow after the reminder time is announced tomorrow', async () => {
+    const { dispatch, notifications } = await startStore();
+
+    await dispatch(commitLocalChanges(saveOccurrence, { ...FEBRUARY_RENT, date: '2027-01-14' }));
+    await waitForDebounce();
+
+    expectTriggerTimes(notifications, ['2027-01-14T09:00', '2027-02-28T09:00']);
+});
+
+test('a foreground before a delayed delivery keeps the reminder', async () => {
+    const { dispatch, clock, notifications } = await startStore();
+
+    clock.setLocalTime('2027-01-31T09:20');
+    dispatch(appForegrounded());
+    await waitForDebounce();
+
+    expectTriggerTimes(notifications, ['2027-01-31T09:00', '2027-02-28T09:00']);
+});
+
+test('a foreground after a delivery does not repeat the reminder', async () => {
+    const { dispatch, clock, notifications } = await startStore();
+
+    clock.setLocalTime('2027-01-31T09:20');
+    notifications.scheduled.shift();
+    dispatch(appForegrounded());
+    await waitForDebounce();
+
+    expectTriggerTimes(notifications, ['2027-02-28T09:00']);
+});
+
+test('each switch adds and removes only its own reminders', async () => {
+    const { dispatch, notifications } = await startStore();
+
+    await dispatch(updateSettings({ lowBalanceRemindersEnabled: true, remindersEnabled: false }));
+    await waitForDebounce();
+
+    expect(notifications.scheduled).toMatchObject([{ title: 'Below zero in 3 days, Feb 1' }]);
+});
+
 test('a skipped bill cancels its reminder', async () => {
     const { dispatch, notifications } = await startStore();
 

@@ -6,6 +6,7 @@ export function createFakeNotifications({ isGranted = true } = {}) {
         hasPermission: jest.fn(async () => notifications.isGranted),
         requestPermission: jest.fn(async () => notifications.isGranted),
         openSystemSettings: jest.fn(async () => {}),
+        listPendingIds: jest.fn(async () => notifications.scheduled.map(({ id }) => id)),
         replaceScheduled: jest.fn(async (reminders) => {
             notifications.scheduled = reminders;
         }),

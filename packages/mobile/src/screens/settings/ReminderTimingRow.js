@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import ListRow from '../../components/ListRow';
 import OptionDialog from '../../components/overlays/OptionDialog';
 import { useSettingsUpdate } from '../../hooks/useSettingsUpdate';
-import { getReminderTime } from '../../services/reminderPlan';
+import { getReminderTime } from '../../services/reminders/reminderPlan';
 import { selectLocale, selectToday } from '../../store/sessionSlice';
 import { selectSettings } from '../../store/settingsSlice';
 import { splitTimestamp } from '../../utils/dateFormat';

@@ -4,26 +4,47 @@ import ErrorBanner from '../../components/ErrorBanner';
 import ListGroup from '../../components/ListGroup';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
+import {
+    BALANCE_UPDATE_INTERVAL_DAYS,
+    balanceUpdateReminders,
+} from '../../services/reminders/balanceUpdateReminders';
+import { billReminders } from '../../services/reminders/billReminders';
+import {
+    LOW_BALANCE_LEAD_DAYS,
+    lowBalanceReminders,
+} from '../../services/reminders/lowBalanceReminders';
 import ReminderTimingRow from './ReminderTimingRow';
-import { useReminderSwitch } from './useReminderSwitch';
+import { useReminderSwitches } from './useReminderSwitches';
 
-/** The bill reminders switch, their timing, and the explanation of a refused permission. */
+/** A switch for each kind of reminder, the bills' timing, and the explanation of a refused permission. */
 function RemindersSection() {
     const { t } = useTranslation();
-    const { isEnabled, isBlocked, errorMessage, setEnabled, openSystemSettings } =
-        useReminderSwitch();
+    const { isBlocked, errorMessage, getSwitchProps, openSystemSettings } = useReminderSwitches();
+    const billSwitchProps = getSwitchProps(billReminders);
     return (
         <>
             <Section title={t('reminders.title')}>
                 <ListGroup>
                     <SwitchRow
                         icon="notifications-outline"
-                        title={t('reminders.billReminders')}
-                        subtitle={t('reminders.detail')}
-                        value={isEnabled}
-                        onChange={setEnabled}
+                        subtitle={t('reminders.bills.detail')}
+                        {...billSwitchProps}
                     />
-                    {isEnabled && <ReminderTimingRow />}
+                    {billSwitchProps.value && <ReminderTimingRow />}
+                    <SwitchRow
+                        icon="trending-down-outline"
+                        subtitle={t('reminders.lowBalance.detail', {
+                            dayCount: LOW_BALANCE_LEAD_DAYS,
+                        })}
+                        {...getSwitchProps(lowBalanceReminders)}
+                    />
+                    <SwitchRow
+                        icon="refresh-outline"
+                        subtitle={t('reminders.balanceUpdate.detail', {
+                            dayCount: BALANCE_UPDATE_INTERVAL_DAYS,
+                        })}
+                        {...getSwitchProps(balanceUpdateReminders)}
+                    />
                 </ListGroup>
             </Section>
             <ErrorBanner

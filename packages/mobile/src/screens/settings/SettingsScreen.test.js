@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 
 import { createFakeNotifications } from '../../../testing/fakes/notifications';
 import { readFixture } from '../../../testing/fixtures/readFixture';
@@ -7,6 +8,7 @@ import { pressButton, pressControl, renderApp } from '../../../testing/renderApp
 import { createTestServices } from '../../../testing/testServices';
 import { readSettings } from '../../services/settings';
 import { writeConnection } from '../../services/sync/connectionStorage';
+import { appBackgrounded, appForegrounded } from '../../store/sessionSlice';
 
 const RECORDS = { accounts: [buildAccount()] };
 const BLOCKED_MESSAGE = "Reminders need notifications, which are off in your phone's settings.";
@@ -42,6 +44,26 @@ test('a refused permission is explained, with a way to the system settings', asy
     expect(screen.getByText(BLOCKED_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: /^Bill reminders/ })).not.toBeChecked();
     expect(notifications.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+    ['Bill reminders', 'remindersEnabled'],
+    ['Low balance', 'lowBalanceRemindersEnabled'],
+    ['Balance updates', 'balanceUpdateRemindersEnabled'],
+])('a refused %s switch turns on once the permission is granted', async (title, setting) => {
+    const notifications = createFakeNotifications({ isGranted: false });
+    const { settingsStorage } = await openSettings({ notifications });
+    const { dispatch } = screen.UNSAFE_getByType(Provider).props.store;
+    const name = new RegExp(`^${title}`);
+    await pressControl('switch', name);
+
+    await act(async () => dispatch(appBackgrounded()));
+    notifications.isGranted = true;
+    await act(async () => dispatch(appForegrounded()));
+
+    expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
+    expect(screen.queryByText(BLOCKED_MESSAGE)).toBeNull();
+    expect(await readSettings(settingsStorage)).toMatchObject({ [setting]: true });
 });
 
 test('a revoked permission is explained', async () => {

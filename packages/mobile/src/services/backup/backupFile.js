@@ -15,7 +15,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 const BACKUP_START_PATTERN = /^\{"(schemaVersion|exportedAt|settings|records)"/;
 const START_BYTE_COUNT = 256;
 
-/** Sync settings and `remindersEnabled` depend on one phone's keys and permissions. */
+/** Sync settings and the reminder switches depend on one phone's keys and permissions. */
 const portableSettingsSchema = settingsSchema.pick({
     weekStart: true,
     activeScopeId: true,

@@ -1,37 +1,24 @@
 import { CARD_RECORDS } from '../../testing/debtRecords';
 import {
     buildAccount,
-    buildExpenseTables,
     buildIncomeTables,
     buildReconciliation,
-    buildRecords,
-} from '../../testing/recordFactories';
-import { planReminders } from './reminderPlan';
+} from '../../../testing/recordFactories';
+import { buildBill, planTables } from '../../../testing/reminderPlans';
 
 const PERSONAL = { accounts: [buildAccount()] };
 
-function buildBill(name, anchorDate, fields) {
-    const defaults = { id: name, frequency: 'once', amount: 120000 };
-    return buildExpenseTables({ ...defaults, name, anchorDate, ...fields });
-}
-
-function planTables(parts, { localTime = '2027-01-13T08:00', ...options } = {}) {
-    const defaults = { leadDays: 1, hideAmounts: false, locale: 'en-US' };
-    return planReminders(buildRecords(...parts), {
-        ...defaults,
-        now: Date.parse(localTime),
-        ...options,
-    });
-}
+const listReminders = (parts, settings) => planTables(parts, { settings }).reminders;
 
 test.each([
     [0, '2027-01-20T09:00', 'Bill due today, Jan 20'],
     [1, '2027-01-19T09:00', 'Bill due tomorrow, Jan 20'],
     [7, '2027-01-13T09:00', 'Bill due in 7 days, Jan 20'],
 ])('with leadDays %i the reminder triggers at %s', (leadDays, localTime, title) => {
-    expect(planTables([PERSONAL, buildBill('Rent', '2027-01-20')], { leadDays })).toEqual([
+    expect(
+        listReminders([PERSONAL, buildBill('Rent', '2027-01-20')], { reminderLeadDays: leadDays }),
+    ).toMatchObject([
         {
-            id: 'bills-2027-01-20',
             triggerAt: Date.parse(localTime),
             title,
             body: 'Rent · $1,200.00',
@@ -39,19 +26,10 @@ test.each([
     ]);
 });
 
-test.each([
-    ['2027-01-13T08:59', 1],
-    ['2027-01-13T09:00', 0],
-])("at %s tomorrow's bill has %i reminders", (localTime, expectedCount) => {
-    const parts = [PERSONAL, buildBill('Rent', '2027-01-14')];
-
-    expect(planTables(parts, { localTime })).toHaveLength(expectedCount);
-});
-
 test("groups a day's bills, and counts those after the fifth", () => {
     const bills = Array.from('ABCDEFG', (name) => buildBill(name, '2027-01-20', { amount: 100 }));
 
-    expect(planTables([PERSONAL, ...bills])).toMatchObject([
+    expect(listReminders([PERSONAL, ...bills])).toMatchObject([
         {
             title: '7 bills due tomorrow, Jan 20',
             body: 'A · $1.00\nB · $1.00\nC · $1.00\nD · $1.00\nE · $1.00\nand 2 more',
@@ -62,7 +40,7 @@ test("groups a day's bills, and counts those after the fifth", () => {
 test('omits amounts while they are hidden', () => {
     const parts = [PERSONAL, buildBill('Rent', '2027-01-20')];
 
-    expect(planTables(parts, { hideAmounts: true })).toMatchObject([{ body: 'Rent' }]);
+    expect(listReminders(parts, { hideAmounts: true })).toMatchObject([{ body: 'Rent' }]);
 });
 
 test('covers each active account in its own currency', () => {
@@ -71,7 +49,7 @@ test('covers each active account in its own currency', () => {
         buildAccount({ id: 'closed', archived: true }),
     ];
 
-    const reminders = planTables([
+    const reminders = listReminders([
         PERSONAL,
         { accounts },
         buildBill('Rent', '2027-01-20'),
@@ -97,13 +75,13 @@ test('ignores income, allocations and a bill that has already gone through', () 
         { reconciliations: [reconciliation] },
     ];
 
-    expect(planTables(parts, { leadDays: 0 })).toEqual([]);
+    expect(listReminders(parts, { reminderLeadDays: 0 })).toEqual([]);
 });
 
 test('ignores Everyday spending', () => {
     const fields = { frequency: 'weekly', isEverydaySpending: true };
 
-    expect(planTables([PERSONAL, buildBill('Spending', '2027-01-20', fields)])).toEqual([]);
+    expect(listReminders([PERSONAL, buildBill('Spending', '2027-01-20', fields)])).toEqual([]);
 });
 
 test('ignores a bill that was paid early', () => {
@@ -117,7 +95,7 @@ test('ignores a bill that was paid early', () => {
         { reconciliations: [reconciliation] },
     ];
 
-    expect(planTables(parts, { leadDays: 0 })).toEqual([]);
+    expect(listReminders(parts, { reminderLeadDays: 0 })).toEqual([]);
 });
 
 test('keeps the earliest 64 reminders', () => {
@@ -125,16 +103,19 @@ test('keeps the earliest 64 reminders', () => {
         buildBill(date, date, { frequency: 'weekly' }),
     );
 
-    const ids = planTables([PERSONAL, ...bills]).map(({ id }) => id);
+    const ids = listReminders([PERSONAL, ...bills]).map(({ id }) => id);
 
     expect(ids).toHaveLength(64);
-    expect([ids[0], ids[63]]).toEqual(['bills-2027-01-14', 'bills-2027-08-20']);
+    expect([ids[0], ids[63]]).toEqual([
+        'bills-2027-01-14@2027-01-13',
+        'bills-2027-08-20@2027-08-19',
+    ]);
 });
 
 test('plans a year ahead', () => {
     const rent = buildBill('Rent', '2027-02-01', { frequency: 'monthly' });
 
-    expect(planTables([PERSONAL, rent]).pop().id).toBe('bills-2028-01-01');
+    expect(listReminders([PERSONAL, rent]).pop().id).toBe('bills-2028-01-01@2027-12-31');
 });
 
 test("a card's payment has a reminder with its statement's amount", () => {
