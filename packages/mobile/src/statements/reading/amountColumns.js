@@ -61,10 +61,18 @@ function listLayouts(amountColumns) {
             .filter((credit) => isPair(debit, credit))
             .map((credit) => createPairLayout(debit, credit)),
     );
-    const singleLayouts = amountColumns.map((column) => ({
-        columns: [column],
-        amounts: column.amounts,
-    }));
+    const isCompletedByPair = (column) =>
+        pairLayouts.some(
+            ({ columns, amounts }) =>
+                columns.includes(column) &&
+                getShare(amounts, Boolean) > getShare(column.amounts, Boolean),
+        );
+    const singleLayouts = amountColumns
+        .filter((column) => !isCompletedByPair(column))
+        .map((column) => ({
+            columns: [column],
+            amounts: column.amounts,
+        }));
     return [...pairLayouts, ...singleLayouts].filter(
         ({ amounts }) => getShare(amounts, Boolean) >= MIN_FILL_SHARE,
     );
