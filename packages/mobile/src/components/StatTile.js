@@ -36,7 +36,11 @@ function StatTile({
                 <AppText variant="caption" style={styles.label}>
                     {label}
                 </AppText>
-                {onPress && <Icon name="chevron-forward" size={16} />}
+                {onPress && (
+                    <View style={styles.chevron}>
+                        <Icon name="chevron-forward" size={16} />
+                    </View>
+                )}
             </View>
             {text === undefined ? (
                 <Amount {...figureProps} {...amountProps} />
@@ -69,6 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     selected: { borderColor: colors.balanceLine },
     header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     label: { flexShrink: 1 },
+    chevron: { marginRight: -SPACING.xs - 2 },
 }));
 
 export default StatTile;

@@ -292,7 +292,7 @@ describe('a low balance', () => {
 
 test.each([
     ['2026-12-31', 'Updated 13 days ago', 'textSecondary'],
-    ['2026-12-30', 'Not updated for 14 days', 'warning'],
+    ['2026-12-30', 'No update in 14 days', 'warning'],
 ])('a balance from %s reads "%s"', async (startDate, text, color) => {
     await renderApp({ records: buildRecords({ accounts: [buildAccount({ startDate })] }) });
 
@@ -318,9 +318,9 @@ test('a next bill offers the same choice as in Weekly', async () => {
     const rent = buildExpenseTables({ amount: 100, anchorDate: '2027-01-20' });
     await renderApp({ records: buildRecords(ACCOUNT, rent) });
 
-    await pressButton(/Rent.*Jan 20/);
+    await pressButton('Wed, Jan 20');
 
-    expect(await screen.findByRole('button', { name: /^Skip/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Change only this one/ })).toBeOnTheScreen();
 });
 
 test('an account with only a transfer out has a chart', async () => {
