@@ -1,3 +1,4 @@
+import { LOAN_RECORDS } from '../../testing/debtRecords';
 import { createTestServices } from '../../testing/testServices';
 import { buildWidgetRecords } from '../../testing/widgetRecords';
 import { refreshStoredSnapshot } from './widgetSnapshot';
@@ -135,4 +136,13 @@ test('a database that cannot be read publishes nothing', async () => {
 
     expect(await refreshStoredSnapshot(services)).toBe(false);
     expect(services.widgetBridge.snapshots).toEqual([]);
+});
+
+test("a loan's balance is not flagged as negative, and its payment is not a payday", async () => {
+    const services = await createTestServices({ records: LOAN_RECORDS });
+    await refreshStoredSnapshot(services);
+
+    const [, loan] = services.widgetBridge.snapshots[0].accounts;
+    expect(loan).toMatchObject({ balanceToday: -100000, nextPayday: null });
+    expect(loan.days[0].isBalanceNegative).toBe(false);
 });

@@ -61,7 +61,7 @@ test('a loan without a payment says so, and takes a new one', async () => {
     await fillField('Payment', '300');
     await pressButton('Save account');
 
-    expect(await screen.findByText('May 2027')).toBeOnTheScreen();
+    expect(await screen.findByTestId('payoff-date')).toHaveTextContent('May 2027');
 });
 
 test('the weeks of a loan are not red, and have no notice', async () => {
