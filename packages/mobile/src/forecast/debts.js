@@ -98,9 +98,9 @@ function replayDebt(account, legs, goalBills, toDay) {
     let { balance } = account.start;
     let statement = { day: null, unpaidAmount: getOwedAmount(balance) };
     let nextDay = fromDay;
-    Int32Array.from(eventDays)
+    Array.from(eventDays)
         .filter((day) => day <= toDay)
-        .sort()
+        .sort((left, right) => left - right)
         .forEach((day) => {
             for (; nextDay < day; nextDay += 1) {
                 balance += changes[nextDay - fromDay];
