@@ -1,4 +1,4 @@
-import { CARD_RECORDS } from '../../testing/debtRecords';
+import { CARD_RECORDS } from '../../../testing/debtRecords';
 import {
     buildAccount,
     buildIncomeTables,
@@ -119,8 +119,8 @@ test('plans a year ahead', () => {
 });
 
 test("a card's payment has a reminder with its statement's amount", () => {
-    expect(planTables([CARD_RECORDS])[0]).toMatchObject({
-        id: 'bills-2027-02-09',
+    expect(listReminders([CARD_RECORDS])[0]).toMatchObject({
+        id: 'bills-2027-02-09@2027-02-08',
         body: 'Visa payment · $580.00 · Personal',
     });
 });
