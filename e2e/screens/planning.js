@@ -17,7 +17,7 @@ const {
     saveScenario,
     startScenario,
 } = require('../support/planning');
-const { addExpense, closeSeriesList, openSeries } = require('../support/series');
+const { addExpense, addIncome, closeSeriesList, openSeries } = require('../support/series');
 
 const EMPTY = { example: 'empty' };
 const TYPICAL = { example: 'typical' };
@@ -75,6 +75,16 @@ module.exports = [
         async open(page) {
             await openSavings(page);
             await page.getByRole('rowheader', { name: 'Jan 2032' }).scrollIntoViewIfNeeded();
+        },
+    },
+    {
+        name: 'savings-ten-years',
+        parameters: TYPICAL,
+        async open(page) {
+            await addIncome(page, { amount: '6000', date: '2027-01-25' });
+            await openSavings(page);
+            await chooseOption(page, '10 years');
+            await page.getByRole('rowheader', { name: 'Jan 2037' }).scrollIntoViewIfNeeded();
         },
     },
     {

@@ -15,7 +15,7 @@ function chooseFormat(values, maxLength, { formatMoney, formatCompactMoney }) {
 /**
  * A table of amounts. They lose their decimals, and then become compact, when one would be longer
  * than `maxFigureLength` characters. Where the columns leave a row's label less than
- * `minLabelWidth`, the label goes above them.
+ * `minLabelWidth`, the label goes above them. `isDense` makes the figures smaller.
  *
  * @param {object} props
  * @param {{label: string, heading?: object}[]} props.columns `heading` is drawn in place of `label`.
@@ -37,11 +37,17 @@ function FigureTable({
     maxFigureLength,
     minLabelWidth,
     minColumnWidth,
+    isDense = false,
 }) {
     const styles = useStyles();
     const formatters = useFormatters();
     const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-    const values = rows.flatMap(({ cells }) => cells.flatMap(({ value }) => value ?? []));
+    const [variant, strongVariant] = isDense
+        ? ['caption', 'captionStrong']
+        : ['detail', 'detailStrong'];
+    const values = rows.flatMap(({ cells }) =>
+        cells.flatMap(({ value, note }) => [value ?? 0, note?.value ?? 0]),
+    );
     const formatFigure = chooseFormat(values, maxFigureLength, formatters);
     const labelStyle = [styles.label, { flexBasis: minLabelWidth * fontScale }];
     const cellsStyle = [styles.cells, { flexBasis: columns.length * minColumnWidth * fontScale }];
@@ -62,8 +68,8 @@ function FigureTable({
                 style={styles.cell}
             >
                 <AppText
-                    variant={isStrong ? 'detailStrong' : 'detail'}
-                    color={color}
+                    variant={isStrong ? strongVariant : variant}
+                    color={color ?? 'text'}
                     testID={testID}
                     adjustsFontSizeToFit
                     numberOfLines={Number.isSafeInteger(value) ? 1 : undefined}

@@ -211,6 +211,13 @@ it('says when the scenario goes below zero', async () => {
     expect(await screen.findByText('Below zero from Mon, Feb 1')).toBeOnTheScreen();
 });
 
+it('says when only the real plan goes below zero', async () => {
+    await openSandbox(buildExpenseTables({ id: 'yacht', name: 'Yacht', amount: 1000000 }));
+    await pressButton('Start scenario');
+    await pressControl('switch', 'Include Yacht');
+    expect(screen.getByText(/Below zero from Mon, Feb 1 in your real plan$/)).toBeOnTheScreen();
+});
+
 describe('the change sheet', () => {
     async function openRentSheet(...parts) {
         await openSandbox(...parts);
@@ -228,6 +235,21 @@ describe('the change sheet', () => {
         expect(screen.getByText(/\$1,000.00 → \$1,030.00 from Feb 1/)).toHaveTextContent(
             /Rises 3% every year/,
         );
+    });
+
+    it('leaves the stored amount change alone when only the switch is changed', async () => {
+        const amountChange = buildScenarioChange({ action: 'modifyAmount', amount: 90000 });
+        const services = await openSandbox({ ...SAVED_SCENARIO, scenarioChanges: [amountChange] });
+        const [storedChange] = await listStoredRecords(services, 'scenarioChanges');
+        await pressButton(/^Smaller apartment/);
+        await pressButton(/^Rent/);
+        await pressControl('switch', 'Include in this scenario');
+        await pressButton('Try it');
+        await pressButton('Save scenario');
+        await screen.findByRole('button', { name: 'Rename' });
+        const changes = await listStoredRecords(services, 'scenarioChanges');
+        expect(changes).toHaveLength(2);
+        expect(changes).toContainEqual(storedChange);
     });
 
     it('needs a percentage and a date for a rise', async () => {
@@ -249,6 +271,18 @@ describe('the change sheet', () => {
         await pressButton('Try it');
         expect(await screen.findByText('There is no payment from this date on.')).toBeOnTheScreen();
     });
+});
+
+it('raises an added item from the date of its first rise', async () => {
+    await openSandbox();
+    await pressButton('Start scenario');
+    await pressButton('Add item');
+    await fillItem('Gym', '100');
+    await pressControl('switch', 'Rises every year');
+    await fillField('Rise each year', '10');
+    await pickDate('First rise', '2027-02-01');
+    await pressButton('Try it');
+    await expectDifference('−$1,310.00');
 });
 
 describe('a starting point', () => {

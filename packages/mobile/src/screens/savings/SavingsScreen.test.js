@@ -101,6 +101,16 @@ describe('the projection', () => {
         expect(cells[4]).toHaveTextContent('$6,000');
     });
 
+    it.each([
+        [10000, '$100.00'],
+        [1234567, '$12,346'],
+        [123456789, '$1.23M'],
+    ])('fits savings of %i into the table as %s', async (startAmount, expectedText) => {
+        await openSavings(buildGoalTables({ startAmount }));
+        const [cell] = await screen.findAllByLabelText(/^Savings, /);
+        expect(cell).toHaveTextContent(expectedText);
+    });
+
     it('shows the slider only during a trial', async () => {
         await openSavings(GOAL);
         expect(screen.queryByLabelText('Yearly growth')).toBeNull();

@@ -73,7 +73,8 @@ function YearTable({ years, hasSavings }) {
                     }))}
                     maxFigureLength={8}
                     minLabelWidth={58}
-                    minColumnWidth={66}
+                    minColumnWidth={60}
+                    isDense
                 />
             </Card>
         </Section>
