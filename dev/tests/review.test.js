@@ -158,6 +158,38 @@ describe('a deletion and its Undo', () => {
     });
 });
 
+describe.each([
+    ['the phone that made the edit', false],
+    ['the phone that made the deletion', true],
+])('an amount that was lost to a deletion, on %s,', (_phone, isSecondSyncedFirst) => {
+    async function loseAmount() {
+        const { first, second } = await createSyncedPhones({ records: PLAN_RECORDS });
+        await second.commitEdit(updateSeries, { id: 'rent', amount: 110_000 });
+        const undoEdit = await first.commitEdit(deleteSeries, { id: 'rent' });
+        await syncInOrder(...(isSecondSyncedFirst ? [second, first, second] : [first, second]));
+        return { first, second, undoEdit, askedPhone: isSecondSyncedFirst ? first : second };
+    }
+
+    test('is still offered after Undo', async () => {
+        const { first, second, undoEdit, askedPhone } = await loseAmount();
+
+        await first.commitEdit(undoEdit);
+        await syncInOrder(first, second);
+
+        expect(askedPhone.getReviewItems()).toMatchObject([
+            { keptValues: { amount: 100_000 }, droppedValues: { amount: 110_000 } },
+        ]);
+    });
+
+    test('is not stored after "Leave deleted"', async () => {
+        const { askedPhone } = await loseAmount();
+
+        await askedPhone.dispatch(confirmReviewItem(askedPhone.getReviewItems()[0]));
+
+        expect(askedPhone.getState().review).toEqual([]);
+    });
+});
+
 test("a phone's own upload, whose response was lost, is no conflict", async () => {
     const { first } = await createSyncedPhones();
     await first.commitEdit(...rename('Flat'));

@@ -5,7 +5,7 @@ import { findParent, indexRecords } from '../../services/sync/conflicts/referenc
 import {
     confirmOutcome,
     findItemEntry,
-    getItemStatus,
+    groupItemsByStatus,
 } from '../../services/sync/conflicts/reviewItems';
 import { commitLocalChanges } from '../commits';
 import { recordsLoaded, rowsCommitted } from '../recordsSlice';
@@ -44,11 +44,7 @@ const selectItemsByStatus = createSelector(
         createSelector(selectStoredRecords, indexRecords),
         selectVisibleEntries,
     ],
-    (items, storedEntries, visibleEntries) => {
-        const listItems = (status) =>
-            items.filter((item) => getItemStatus(item, storedEntries, visibleEntries) === status);
-        return { open: listItems('open'), settled: listItems('settled') };
-    },
+    groupItemsByStatus,
 );
 
 /** Without any item, no record is indexed. */
@@ -100,5 +96,6 @@ export function confirmReviewItem(item) {
             (queries) => queries.deleteReviewItems([item.id]),
             () => dispatch(reviewItemsDeleted([item.id])),
         );
+        await dispatch(deleteSettledItems());
     };
 }

@@ -19,7 +19,7 @@ import {
 } from '../../../records/changeSet';
 import { removeOrphans } from '../../../records/orphans';
 import { hasSameGroup, replaceGroup } from './fieldGroups';
-import { findParent, indexRecords, listParentKeys } from './references';
+import { findParent, indexByKey, indexRecords, listParentKeys } from './references';
 import { getRowKey } from './rows';
 
 export function getItemKey({ table, recordId }) {
@@ -34,27 +34,43 @@ export function findItemEntry(item, visibleEntries) {
         : visibleEntries.get(key);
 }
 
-/**
- * Returns 'open' while `item` has a question, and 'settled' once an edit on any phone has removed
- * it. The question about an orphan is 'suspended', and returns if its parent is restored. The maps
- * are from indexRecords, with and without orphans.
- */
-export function getItemStatus(item, storedEntries, visibleEntries) {
-    const key = getItemKey(item);
+function isDeletionOpen(item, storedEntries, visibleEntries) {
     const entry = findItemEntry(item, visibleEntries);
-    if (item.kind === 'deletion') {
-        const hasLoss =
-            item.hasLostEdit || item.orphanKeys.some((orphanKey) => storedEntries.has(orphanKey));
-        const hasParent = listParentKeys(entry).length === 0 || findParent(entry, visibleEntries);
-        return hasLoss && hasParent && !visibleEntries.has(key) ? 'open' : 'settled';
+    const hasLoss =
+        item.hasLostEdit || item.orphanKeys.some((orphanKey) => storedEntries.has(orphanKey));
+    const hasParent = listParentKeys(entry).length === 0 || findParent(entry, visibleEntries);
+    return hasLoss && hasParent && !visibleEntries.has(getItemKey(item));
+}
+
+/**
+ * Splits `items` into the `open` ones, which have a question, and the `settled` ones, whose question
+ * an edit on any phone has removed. An item about an orphan, or about a record that an open deletion
+ * can restore, is in neither: it opens if the record returns. The maps are from indexRecords, with
+ * and without orphans.
+ */
+export function groupItemsByStatus(items, storedEntries, visibleEntries) {
+    const openDeletions = items.filter(
+        (item) => item.kind === 'deletion' && isDeletionOpen(item, storedEntries, visibleEntries),
+    );
+    const restorableEntries = indexByKey(openDeletions.flatMap(({ entries }) => entries));
+
+    function getStatus(item) {
+        if (item.kind === 'deletion') {
+            return openDeletions.includes(item) ? 'open' : 'settled';
+        }
+        const key = getItemKey(item);
+        const entry = visibleEntries.get(key);
+        if (!entry) {
+            return storedEntries.has(key) || restorableEntries.has(key) ? 'suspended' : 'settled';
+        }
+        const isReversed =
+            item.kind === 'value' &&
+            hasSameGroup(item.table, entry.record, item.droppedValues, item.group);
+        return isReversed ? 'settled' : 'open';
     }
-    if (!entry) {
-        return storedEntries.has(key) ? 'suspended' : 'settled';
-    }
-    const isReversed =
-        item.kind === 'value' &&
-        hasSameGroup(item.table, entry.record, item.droppedValues, item.group);
-    return isReversed ? 'settled' : 'open';
+
+    const listItems = (status) => items.filter((item) => getStatus(item) === status);
+    return { open: listItems('open'), settled: listItems('settled') };
 }
 
 function applyDroppedValues(records, { table, recordId, group, droppedValues }) {
