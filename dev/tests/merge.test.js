@@ -179,6 +179,35 @@ describe.each([
         expect(getBalance(first, '2027-01-14')).toBe(200_000);
     });
 
+    describe('a balance update with the loan ticked early', () => {
+        const tickLoan = [
+            saveReconciliation,
+            {
+                accountId: 'personal',
+                reportedBalance: 465_800,
+                isClearedByKey: { 'loan:2027-01-20': true },
+            },
+        ];
+        const schedule = buildEditSchedule({ anchorDate: '2027-01-22' });
+
+        test.each([
+            ['a new day asks for a check', { schedule }, ['check expenses/loan']],
+            [
+                'a new account asks for a check',
+                { links: { accountId: 'joint' } },
+                ['check expenses/loan'],
+            ],
+            ['a new amount asks nothing', { amount: 40_000 }, []],
+        ])('and %s', async (_change, fields, expectedQuestions) => {
+            const { first, second } = await editBoth(tickLoan, [
+                updateSeries,
+                { id: 'loan', ...fields },
+            ]);
+
+            expect(listQuestions(first, second)).toEqual(expectedQuestions);
+        });
+    });
+
     test('a new currency and a transfer in the old one ask for a check', async () => {
         const transfer = { type: 'transfer', accountId: 'personal', toAccountId: 'joint' };
 
@@ -194,6 +223,18 @@ describe.each([
         const { first, second } = await editBoth(
             [deleteGoal, { id: 'goal' }],
             [updateSeries, { id: 'loan', links: { goalId: 'goal' } }],
+        );
+
+        expect(listQuestions(first, second)).toEqual(['check expenses/loan']);
+    });
+
+    test('a link to a deleted goal that has paid a bill asks for a check', async () => {
+        const paidBill = { id: 'repair', goalId: 'goal', anchorDate: '2027-01-11', amount: 5000 };
+
+        const { first, second } = await editBoth(
+            [deleteGoal, { id: 'goal' }],
+            [updateSeries, { id: 'loan', links: { goalId: 'goal' } }],
+            { records: buildRecords(PLAN_RECORDS, buildExpenseTables(paidBill)) },
         );
 
         expect(listQuestions(first, second)).toEqual(['check expenses/loan']);

@@ -8,7 +8,9 @@
  * @property {object} record The record after the change, or before its deletion.
  * @property {?object} baseRecord
  */
+import { parseOccurrenceKey } from '../../../forecast';
 import { SERIES_TABLES } from '../../../records/schemas';
+import { KEY_FIELDS } from '../../../records/statedBalances';
 import { groupByField } from '../../../utils/collections';
 import { serializeGroup } from './fieldGroups';
 import { findParent, listLinkedKeys, listParentKeys } from './references';
@@ -22,6 +24,9 @@ import {
 } from './rows';
 
 const DELETION = 'deletion';
+
+/** The groups that hold occurrence keys. */
+const BALANCE_GROUPS = ['start', 'reconciliation'];
 
 /** The part of a series' figures that each of its groups or child tables decides. */
 const ASPECTS_BY_GROUP = { schedule: 'schedule', links: 'links' };
@@ -132,9 +137,10 @@ function listCurrencyChecks(changes, otherChanges, visibleAfter) {
 
 /** Lists the series that `changes` linked to an account or a goal that `otherChanges` deleted. */
 function listLinkChecks(changes, otherChanges, visibleAfter) {
-    const deletedKeys = new Set(
-        otherChanges.filter(({ group }) => group === DELETION).map(getRowKey),
-    );
+    // The deletion of a goal that has paid a bill sets its `closedDate`.
+    const isDeletion = ({ group, record }) =>
+        group === DELETION || (group === 'closedDate' && record.closedDate !== null);
+    const deletedKeys = new Set(otherChanges.filter(isDeletion).map(getRowKey));
     return changes
         .filter(({ group }) => group === 'links')
         .map((change) => visibleAfter.get(getRowKey(change)))
@@ -142,6 +148,29 @@ function listLinkChecks(changes, otherChanges, visibleAfter) {
             (series) => series && listLinkedKeys(series.record).some((key) => deletedKeys.has(key)),
         )
         .map((series) => createCheckItem(series, 'deletedLink'));
+}
+
+/** Lists the occurrence keys that a Change added to a starting balance or a reconciliation. */
+function listAddedOccurrenceKeys({ group, record, baseRecord }) {
+    const listAddedKeys = (field) =>
+        (record[field] ?? []).filter((key) => !baseRecord?.[field].includes(key));
+    return BALANCE_GROUPS.includes(group) ? KEY_FIELDS.flatMap(listAddedKeys) : [];
+}
+
+/**
+ * Lists the series whose schedule or links `changes` set while `otherChanges` named one of their
+ * occurrences in a balance. Its key can then match nothing, so a payment counts twice or never.
+ */
+function listBalanceChecks(changes, otherChanges, visibleAfter) {
+    const seriesIds = new Set(
+        otherChanges
+            .flatMap(listAddedOccurrenceKeys)
+            .map((key) => parseOccurrenceKey(key)?.seriesId),
+    );
+    return changes
+        .filter(({ id, group }) => group in ASPECTS_BY_GROUP && seriesIds.has(id))
+        .filter((series) => visibleAfter.has(getRowKey(series)))
+        .map((series) => createCheckItem(series, 'balance'));
 }
 
 /** @param {import('./mergeDownload').Download} download */
@@ -166,7 +195,7 @@ export function listFigureConflicts({ merges, editedRows, visibleAfter }) {
     const remoteChanges = subtractChanges(allRemoteChanges, allLocalChanges);
     return [
         ...listSeriesChecks(localChanges, remoteChanges, visibleAfter),
-        ...[listCurrencyChecks, listLinkChecks].flatMap((listChecks) => [
+        ...[listCurrencyChecks, listLinkChecks, listBalanceChecks].flatMap((listChecks) => [
             ...listChecks(localChanges, remoteChanges, visibleAfter),
             ...listChecks(remoteChanges, localChanges, visibleAfter),
         ]),
