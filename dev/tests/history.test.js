@@ -1,4 +1,4 @@
-import { deleteAccount, deleteSeries } from '@paytide/mobile/src/records';
+import { deleteAccount, deleteSeries, updateSeries } from '@paytide/mobile/src/records';
 import {
     createCloudCopy,
     deleteCloudCopy,
@@ -84,5 +84,27 @@ describe('a deleted bill stays deleted in a new cloud copy', () => {
         await moveToNewCopy(first, second);
 
         expect([first, second].map(listExpenseNames)).toEqual([[], []]);
+    });
+});
+
+describe('after a restore and a new cloud copy, a phone that once undid a deletion joins', () => {
+    test.each([
+        ['a new name', [updateSeries, { id: 'rent', name: 'Flat' }], ['Flat']],
+        ['a deletion', [deleteSeries, { id: 'rent' }], []],
+    ])('and keeps %s', async (_change, edit, expectedNames) => {
+        const { clock, first, second } = await createSyncedPhones();
+        await second.commitEdit(await second.commitEdit(deleteSeries, { id: 'rent' }));
+        await second.syncNow();
+        clock.advance(60_000);
+        await first.dispatch(replaceAllRecords(RENT_RECORDS));
+        await first.dispatch(createCloudCopy());
+        await first.syncNow();
+        await first.commitEdit(...edit);
+        await first.syncNow();
+
+        await second.dispatch(joinCloudCopy(await first.dispatch(readSyncCode())));
+        await first.syncNow();
+
+        expect([first, second].map(listExpenseNames)).toEqual([expectedNames, expectedNames]);
     });
 });

@@ -1,6 +1,7 @@
 /** A join stores nothing until it has the whole cloud copy, so a failed one changes nothing. */
+import { readRows } from '../localChanges';
 import { applyDownload, countSkippedEntries, findHistoryId } from './applyDownload';
-import { getRowKey } from './conflicts/rows';
+import { getRowKey, renumberRow } from './conflicts/rows';
 import { readHistoryId, resetSyncState, writeCredentials } from './connectionStorage';
 import { createRequestSession } from './requestSession';
 import { deriveHistoryId } from './syncCode';
@@ -15,6 +16,19 @@ export async function downloadCloudCopy(services, credentials, isCancelled) {
         page.entries.forEach((entry) => entriesByKey.set(getRowKey(entry), entry));
     } while (page.hasMore);
     return { ...page, entries: [...entriesByKey.values()] };
+}
+
+/**
+ * Gives each stored record the generation of its id among the received `entries`. Generations of two
+ * histories are not comparable, so neither side may win whole by having the higher one.
+ */
+async function adoptGenerations(queries, entries) {
+    const verifiedEntries = entries.filter(({ version }) => version !== null);
+    const rows = (await readRows(queries, verifiedEntries)).flatMap((row, index) => {
+        const { generation } = verifiedEntries[index].version;
+        return row.record && row.generation !== generation ? [renumberRow(row, generation)] : [];
+    });
+    await queries.writeRows(rows);
 }
 
 /**
@@ -35,6 +49,7 @@ export async function writeJoin(queries, secureStore, join) {
         await queries.deleteTombstonesOutsideHistory();
     } else {
         await queries.deleteTombstones();
+        await adoptGenerations(queries, entries);
     }
     await queries.writeHistory({ historyId, hasLeft: false });
     await resetSyncState(queries, { connectionId });

@@ -93,6 +93,19 @@ export function editRow(row, version, { editNumber, isOutsideHistory }) {
     return { ...row, ...version, isPending: true, editNumber, pendingState };
 }
 
+/** Returns `row` renumbered to `generation`, with the versions in its pending state. */
+export function renumberRow(row, generation) {
+    const renumber = (version) =>
+        version && { ...version, generation: version.generation + generation - row.generation };
+    const { baseVersion, sentVersion } = row.pendingState;
+    const pendingState = {
+        ...row.pendingState,
+        baseVersion: renumber(baseVersion),
+        sentVersion: renumber(sentVersion),
+    };
+    return { ...row, generation, pendingState };
+}
+
 /** In version 1, a record that is later than a tombstone was created again. */
 function isSupersededTombstone(row, version) {
     return row.pendingState.isVersion1Tombstone && version.updatedAt > row.updatedAt;
