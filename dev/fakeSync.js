@@ -14,7 +14,7 @@ const DEFAULT_LIMITS = {
     maxRequestRows: 1000,
     maxPageRows: 1000,
     maxPageBytes: 256 * 1024,
-    maxDataBytes: 32 * 1024,
+    maxDataBytes: 256 * 1024,
     maxGroupRecords: 100_000,
     maxGroupBytes: 100 * 1024 * 1024,
 };

@@ -94,7 +94,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     });
 
     test('oversized data is named in the error, and nothing is stored', async () => {
-        const changes = [buildChange('a', 1), buildChange('b', 1, 'x'.repeat(33_000))];
+        const changes = [buildChange('a', 1), buildChange('b', 1, 'x'.repeat(263_000))];
 
         await expect(exchangeRows(group.firstKey, { changes })).rejects.toMatchObject({
             code: 'invalid_request',

@@ -103,7 +103,7 @@ describe('with the quota full', () => {
 });
 
 test('a 422 holds back only the edit of the row that it names', async () => {
-    const { first, second } = await createSyncedPhones();
+    const { first, second } = await createSyncedPhones({ maxDataBytes: 32 * 1024 });
     await addReconciliations(first, 1, 1000);
     await renameRent(first, 'Flat');
 
@@ -114,6 +114,15 @@ test('a 422 holds back only the edit of the row that it names', async () => {
         expenses: [{ name: 'Flat' }],
         reconciliations: [],
     });
+});
+
+test('a balance update that names an occurrence of each of 2,000 series syncs', async () => {
+    const { first, second } = await createSyncedPhones();
+    await addReconciliations(first, 1, 2000);
+
+    await syncInOrder(first, second);
+
+    expect(second.getRecords().reconciliations[0].includedOccurrenceKeys).toHaveLength(2000);
 });
 
 test('large rows are uploaded in requests of at most 256 KiB of records', async () => {

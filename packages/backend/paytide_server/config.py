@@ -51,7 +51,7 @@ class Settings(DatabaseSettings):
     max_request_bytes: PositiveInt = 5 * MEBIBYTE
     max_page_rows: PositiveInt = 1000
     max_page_bytes: PositiveInt = 256 * KIBIBYTE
-    max_data_bytes: PositiveInt = 32 * KIBIBYTE
+    max_data_bytes: PositiveInt = 256 * KIBIBYTE
     max_group_records: PositiveInt = 100_000
     max_group_bytes: PositiveInt = 100 * MEBIBYTE
     max_registrations_per_hour: PositiveInt = 60

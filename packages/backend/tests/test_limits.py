@@ -38,12 +38,12 @@ def test_chunked_request_over_the_byte_limit_is_too_large(create_client):
     assert get_error(response) == (413, 'payload_too_large')
 
 
-def test_data_of_32_kilobytes_is_accepted(device):
-    assert device.post_sync(0, [create_change(ciphertext='x' * 32_751)]).status_code == 200
+def test_data_of_256_kilobytes_is_accepted(device):
+    assert device.post_sync(0, [create_change(ciphertext='x' * 262_127)]).status_code == 200
 
 
-def test_data_over_32_kilobytes_names_its_row(device):
-    response = device.post_sync(0, [create_change('a'), create_change(ciphertext='x' * 32_752)])
+def test_data_over_256_kilobytes_names_its_row(device):
+    response = device.post_sync(0, [create_change('a'), create_change(ciphertext='x' * 262_128)])
     assert (response.status_code, response.json['error']['field']) == (422, 'changes.1.data')
 
 
