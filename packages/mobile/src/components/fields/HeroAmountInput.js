@@ -34,7 +34,6 @@ function HeroAmountInput({
     currency,
     hasSignControl = false,
     onChangeText,
-    onFocus,
     onBlur,
     ...inputProps
 }) {
@@ -74,7 +73,7 @@ function HeroAmountInput({
                 {prefix}
             </AppText>
             {/* A copy of the text sizes the input, which keeps the figure centred. Without the
-                    focus, that copy is formatted and shows in place of the input's own text. */}
+                focus, that copy is formatted and shows in place of the input's own text. */}
             <View style={styles.inputFrame}>
                 <AppText
                     aria-hidden
@@ -103,10 +102,7 @@ function HeroAmountInput({
                     onChangeText={(text) =>
                         onChangeText(LEADING_MINUS.test(text) ? text : sign + text)
                     }
-                    onFocus={() => {
-                        setIsFocused(true);
-                        onFocus();
-                    }}
+                    onFocus={() => setIsFocused(true)}
                     onBlur={() => {
                         setIsFocused(false);
                         onBlur();

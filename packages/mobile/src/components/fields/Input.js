@@ -8,7 +8,7 @@ import { useTextInputProps } from './fieldStyles';
 import InputBox from './InputBox';
 
 /** A bordered text input, with optional fixed text before and after the value. */
-function Input({ prefix, suffix, isInvalid, onFocus, onBlur, style, ...inputProps }) {
+function Input({ prefix, suffix, isInvalid, onBlur, style, ...inputProps }) {
     const styles = useStyles();
     const sharedProps = useTextInputProps();
     const [isFocused, setIsFocused] = useState(false);
@@ -18,10 +18,7 @@ function Input({ prefix, suffix, isInvalid, onFocus, onBlur, style, ...inputProp
             <TextInput
                 {...sharedProps}
                 style={[styles.input, style]}
-                onFocus={() => {
-                    setIsFocused(true);
-                    onFocus?.();
-                }}
+                onFocus={() => setIsFocused(true)}
                 onBlur={() => {
                     setIsFocused(false);
                     onBlur?.();

@@ -16,7 +16,7 @@ export function useAmountController({ control, name }) {
         fieldState: { error },
     } = useController({ control, name });
     const [tapCount, setTapCount] = useState(0);
-    const [wasFocused, setWasFocused] = useState(false);
+    const [wasEdited, setWasEdited] = useState(false);
     const inputRef = useRef(null);
     useImperativeHandle(ref, () => inputRef.current);
 
@@ -29,14 +29,16 @@ export function useAmountController({ control, name }) {
 
     return {
         error,
-        isMasked: hideAmounts && Boolean(value) && tapCount === 0 && !wasFocused,
+        isMasked: hideAmounts && Boolean(value) && tapCount === 0 && !wasEdited,
         focusInput: () => setTapCount((count) => count + 1),
         inputProps: {
             ref: inputRef,
             inputMode: 'decimal',
             value,
-            onChangeText: onChange,
-            onFocus: () => setWasFocused(true),
+            onChangeText(text) {
+                setWasEdited(true);
+                onChange(text);
+            },
             onBlur,
         },
     };
