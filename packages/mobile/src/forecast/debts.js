@@ -21,6 +21,11 @@ const RATE_DIVISOR = 1200;
 
 export const getOwedAmount = (balance) => Math.max(0, -balance);
 
+/** Checks whether `entry` pays a statement whose day has not passed, so that it can still change. */
+export function isEstimate({ statementDate }, today) {
+    return statementDate !== null && statementDate >= today;
+}
+
 export function getPaymentId(key, dueDay) {
     return `${key} ${dueDay}`;
 }

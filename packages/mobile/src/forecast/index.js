@@ -23,7 +23,7 @@ export { projectAccountBalances, projectBalance, projectDailyBalances } from './
 
 /** summarizeDebt(records, {accountId, today}): DebtSummary */
 export { MAX_PAYOFF_YEARS, summarizeDebt } from './debtSummary';
-export { getOwedAmount } from './debts';
+export { getOwedAmount, isEstimate } from './debts';
 export { addYears } from './horizon';
 
 /**

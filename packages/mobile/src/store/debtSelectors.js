@@ -44,6 +44,17 @@ export const selectUpcomingDebtEntries = createSelector(
         }).entries.filter(({ kind, isIncluded }) => kind !== 'balanceUpdate' && !isIncluded),
 );
 
+/** `(state, occurrence)`: the entry of a SeriesOccurrence in the active card or loan, if it is listed. */
+export const selectDebtEntry = createSelector(
+    [selectRecords, selectScopeId, (_state, occurrence) => occurrence],
+    (records, accountId, { key, date }) =>
+        buildTimeline(records, {
+            accountIds: [accountId],
+            fromDate: date,
+            toDate: date,
+        }).entries.find((entry) => entry.key === key),
+);
+
 /** The cards and loans that are in the active scope, or that are active and paid from it. */
 export const selectRelatedDebts = createSelector(
     [selectAccounts, (state) => selectRecords(state).expenses, selectScope],

@@ -1,15 +1,11 @@
 import { ENTRY_KINDS } from '../../constants/entryKinds';
 import { getAccountColorName } from '../../constants/theme';
+import { isEstimate } from '../../forecast';
 import { i18n } from '../../locales/i18n';
 
 const INCOMING_KINDS = ['income', 'transferIn'];
 /** A card or loan payment names its other account as a transfer does. */
 const ACCOUNT_NOTE_KEYS = { bill: 'transferOut', payment: 'transferIn' };
-
-/** Checks whether `entry` pays a statement whose day has not passed, so that it can still change. */
-export function isEstimate({ statementDate }, today) {
-    return statementDate !== null && statementDate >= today;
-}
 
 /** Returns whether the bank had not shown `entry` when the user last stated its balance. */
 function isOutstanding({ date, isUnconfirmed, timing }, today) {

@@ -2,6 +2,7 @@ import { CARD_RECORDS } from '../../../testing/debtRecords';
 import {
     buildAccount,
     buildIncomeTables,
+    buildOverride,
     buildReconciliation,
 } from '../../../testing/recordFactories';
 import { buildBill, planTables } from '../../../testing/reminderPlans';
@@ -118,9 +119,40 @@ test('plans a year ahead', () => {
     expect(listReminders([PERSONAL, rent]).pop().id).toBe('bills-2028-01-01@2027-12-31');
 });
 
-test("a card's payment has a reminder with its statement's amount", () => {
-    expect(listReminders([CARD_RECORDS])[0]).toMatchObject({
-        id: 'bills-2027-02-09@2027-02-08',
-        body: 'Visa payment · $580.00 · Personal',
+describe("a card's payment", () => {
+    const findReminder = (parts, localTime) =>
+        planTables([CARD_RECORDS, ...parts], { localTime }).reminders.find(({ body }) =>
+            body.startsWith('Visa payment'),
+        );
+
+    test.each([
+        ['2027-01-15T08:00', 'Visa payment · $580.00 · Estimate · Personal'],
+        ['2027-01-16T08:00', 'Visa payment · $580.00 · Personal'],
+    ])('planned at %s reads "%s"', (localTime, body) => {
+        expect(findReminder([], localTime)).toMatchObject({
+            id: 'bills-2027-02-09@2027-02-08',
+            body,
+        });
+    });
+
+    test.each([
+        ['personal', 'bills-2027-03-09@2027-03-08'],
+        ['card', 'bills-2027-02-09@2027-02-08'],
+    ])('that is early in the account %s has its next reminder at %s', (accountId, expectedId) => {
+        const reconciliations = [
+            buildReconciliation({
+                accountId,
+                date: '2027-02-06',
+                reportedBalance: 0,
+                earlyOccurrenceKeys: ['payment:2027-02-09'],
+            }),
+        ];
+        const overrides = [
+            buildOverride({ seriesId: 'payment', originalDate: '2027-02-09', newAmount: 58000 }),
+        ];
+
+        expect(findReminder([{ reconciliations, overrides }], '2027-02-06T08:00').id).toBe(
+            expectedId,
+        );
     });
 });

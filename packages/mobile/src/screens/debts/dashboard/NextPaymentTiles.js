@@ -2,19 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import StatTile from '../../../components/StatTile';
-import { isEstimate } from '../../../components/timeline/describeEntry';
 import WrapRow from '../../../components/WrapRow';
+import { isEstimate } from '../../../forecast';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { selectDebtEntry } from '../../../store/debtSelectors';
 import { selectAccountById } from '../../../store/selectors';
 import { selectToday } from '../../../store/sessionSlice';
 
 /** The amount and date of the `next` SeriesOccurrence of a card that is paid in full. */
-function NextPaymentTiles({ next, summary: { nextPayment } }) {
+function NextPaymentTiles({ next }) {
     const { t } = useTranslation();
     const { formatDate } = useFormatters();
     const today = useSelector(selectToday);
     const payingAccount = useSelector((state) => selectAccountById(state, next.links.accountId));
-    const isEstimated = nextPayment?.key === next.key && isEstimate(nextPayment, today);
+    const entry = useSelector((state) => selectDebtEntry(state, next));
+    const isEstimated = entry !== undefined && isEstimate(entry, today);
     return (
         <WrapRow>
             <StatTile

@@ -34,7 +34,7 @@ function OwedCard({ account, payment, summary, isPaidInFull }) {
 
     function renderOutlook() {
         if (isPaidInFull) {
-            return <NextPaymentTiles next={payment.next} summary={summary} />;
+            return <NextPaymentTiles next={payment.next} />;
         }
         if (summary.owedAmount === 0) {
             const message = t(`debts.dashboard.nothingOwed.${account.type}`);
