@@ -14,32 +14,33 @@ const MIN_SPAN_DAY_COUNT = 3 * DAYS_PER_WEEK;
  *
  * @param {object} records
  * @param {{accountId: string, today: string, fromDate?: string}} query `fromDate` leaves out the
- *     updates before it.
+ *     updates before it, and one whose difference began to arise more than a week before it.
  * @returns {{weeklyAmount: number, total: number, updateCount: number, sinceDate: string}|null}
- *     The amounts are negative when the bank showed less. Null for a card or loan.
+ *     The amounts are negative when the bank showed less. Null for a loan.
  */
 export function findUsualDifference(records, { accountId, today, fromDate = MIN_DATE }) {
     const plan = compilePlan(records, [accountId]);
     const [account] = plan.accounts;
     const todayDay = toDayNumber(today);
-    const earliestDay = Math.max(
-        account.start.day + 1,
-        todayDay - HISTORY_DAY_COUNT,
-        toDayNumber(fromDate),
-    );
+    const fromDay = toDayNumber(fromDate);
+    const earliestDay = Math.max(account.start.day + 1, todayDay - HISTORY_DAY_COUNT, fromDay);
+    const findPreviousDay = (day) => findLatestBalance(account, day - 1).day;
     const days = Array.from(account.statedBalances.keys()).filter(
-        (day) => day >= earliestDay && day <= todayDay,
+        (day) =>
+            day >= earliestDay &&
+            day <= todayDay &&
+            findPreviousDay(day) >= fromDay - DAYS_PER_WEEK,
     );
     const [firstDay, lastDay] = [days[0], days[days.length - 1]];
     if (
-        account.isDebt ||
+        account.start.record.type === 'loan' ||
         days.length < MIN_UPDATE_COUNT ||
         lastDay - firstDay < MIN_SPAN_DAY_COUNT
     ) {
         return null;
     }
     const [{ balanceUpdates: total }] = projectPeriods(plan, [firstDay, lastDay + 1]);
-    const sinceDay = findLatestBalance(account, firstDay - 1).day;
+    const sinceDay = findPreviousDay(firstDay);
     return {
         weeklyAmount: Math.round((total * DAYS_PER_WEEK) / (lastDay - sinceDay)),
         total,

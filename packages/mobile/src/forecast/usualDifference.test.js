@@ -1,3 +1,4 @@
+import { CARD_RECORDS, LOAN_RECORDS } from '../../testing/debtRecords';
 import { buildAccount, buildReconciliation, buildRecords } from '../../testing/recordFactories';
 import { findUsualDifference } from '.';
 
@@ -43,3 +44,27 @@ test('fromDate leaves out the updates before it', () => {
         findDifference({ '2027-01-02': 99000, ...UPDATES }, { fromDate: '2027-01-03' }),
     ).toMatchObject({ total: -19000, sinceDate: '2027-01-02' });
 });
+
+test.each([
+    ['2027-01-08', '2027-01-01'],
+    ['2027-01-09', '2027-01-09'],
+])('with fromDate %s the weeks count from %s', (fromDate, expectedDate) => {
+    const updates = { '2027-01-09': 4, '2027-01-10': 3, '2027-01-20': 2, '2027-01-31': 1 };
+    expect(findDifference(updates, { fromDate }).sinceDate).toBe(expectedDate);
+});
+
+test.each([
+    ['card', CARD_RECORDS, -15500],
+    ['loan', LOAN_RECORDS, undefined],
+])(
+    'the weekly amount of a %s whose updates state 1,200.00 owed',
+    (accountId, debtRecords, expectedAmount) => {
+        const reconciliations = Object.keys(UPDATES).map((date) =>
+            buildReconciliation({ accountId, date, reportedBalance: -120000 }),
+        );
+        const records = buildRecords(debtRecords, { reconciliations });
+        expect(findUsualDifference(records, { accountId, today: '2027-02-01' })?.weeklyAmount).toBe(
+            expectedAmount,
+        );
+    },
+);

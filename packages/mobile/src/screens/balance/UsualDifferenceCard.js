@@ -17,13 +17,13 @@ import { selectUsualDifference } from '../../store/summarySelectors';
 import { getEverydaySpendingValues } from '../series/getEverydaySpendingValues';
 
 /** The usual difference of `account`, if it has one, with the offer to put it into Everyday spending. */
-function UsualDifferenceCard({ account: { id: accountId, name } }) {
+function UsualDifferenceCard({ account: { id: accountId, name, type } }) {
     const { t } = useTranslation();
     const commit = useCommit();
     const { formatDate, formatMoney } = useFormatters();
     const { runAction, isBusy, errorMessage } = useAsyncAction();
     const today = useSelector(selectToday);
-    const isCombined = useSelector((state) => selectScope(state).account === null);
+    const isScopeAccount = useSelector((state) => selectScope(state).id === accountId);
     const assessment = useSelector((state) => selectUsualDifference(state, accountId));
     if (assessment === null) {
         return null;
@@ -44,6 +44,7 @@ function UsualDifferenceCard({ account: { id: accountId, name } }) {
 
     const sentences = [
         t(difference.weeklyAmount < 0 ? 'usualDifference.less' : 'usualDifference.more', {
+            context: type,
             amount: formatMoney(Math.abs(difference.weeklyAmount)),
             count: difference.updateCount,
             date: formatDate(difference.sinceDate, 'monthDay'),
@@ -60,7 +61,7 @@ function UsualDifferenceCard({ account: { id: accountId, name } }) {
                 <AppText role="heading" variant="label">
                     {t('usualDifference.title', {
                         name,
-                        context: isCombined ? 'account' : undefined,
+                        context: isScopeAccount ? undefined : 'account',
                     })}
                 </AppText>
                 <AppText variant="detail">{sentences.filter(Boolean).join(' ')}</AppText>

@@ -4,18 +4,15 @@ import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import ScreenScrollView from '../../components/layout/ScreenScrollView';
 import TabScreen from '../../components/layout/TabScreen';
-import { findReconciliation } from '../../records';
-import { selectRecords, selectScopeAccounts } from '../../store/selectors';
-import { selectToday } from '../../store/sessionSlice';
 import { selectForecastSummary } from '../../store/summarySelectors';
 import { selectHasSeries } from '../../store/timelineSelectors';
-import UsualDifferenceCard from '../balance/UsualDifferenceCard';
 import { createScopedScreen } from '../debts/createScopedScreen';
 import DebtDashboard from '../debts/dashboard/DebtDashboard';
 import DashboardBanners from './DashboardBanners';
 import ProjectionCard from './ProjectionCard';
 import TodaySection from './TodaySection';
 import UpcomingSection from './UpcomingSection';
+import UsualDifferenceCards from './UsualDifferenceCards';
 import WeekSummaryCard from './WeekSummaryCard';
 
 /** This week's figures, the notices, the chart, today's items, and the next payday and bills. */
@@ -24,20 +21,13 @@ function DashboardScreen({ navigation }) {
     const summary = useSelector(selectForecastSummary);
     const { week, hasIncome } = summary;
     const hasSeries = useSelector(selectHasSeries);
-    const records = useSelector(selectRecords);
-    const today = useSelector(selectToday);
-    const updatedAccounts = useSelector(selectScopeAccounts).filter(({ id }) =>
-        findReconciliation(records, id, today),
-    );
 
     return (
         <TabScreen title={t('tabs.dashboard')}>
             <ScreenScrollView>
                 <WeekSummaryCard summary={summary} />
                 <DashboardBanners summary={summary} />
-                {updatedAccounts.map((account) => (
-                    <UsualDifferenceCard key={account.id} account={account} />
-                ))}
+                <UsualDifferenceCards />
                 {!hasIncome && (
                     <EmptyState
                         icon="wallet-outline"

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { CARD_RECORDS, LOAN_RECORDS } from '../../../testing/debtRecords';
-import { buildAccount } from '../../../testing/recordFactories';
+import { buildAccount, buildReconciliation, buildRecords } from '../../../testing/recordFactories';
 import {
     fillField,
     listStoredRecords,
@@ -96,4 +96,41 @@ test("the paying account's Savings tab shows what is owed at its horizon", async
 
     expect(screen.getByTestId('projected-owed')).toHaveTextContent('$0.00');
     expect(screen.getByText('$1,000.00 today · Car loan')).toBeOnTheScreen();
+});
+
+test('the payment after one that left the bank early is an estimate', async () => {
+    const reconciliations = [
+        buildReconciliation({ date: '2027-01-13', earlyOccurrenceKeys: ['payment:2027-02-09'] }),
+    ];
+    await openAccount(buildRecords(CARD_RECORDS, { reconciliations }), /Credit card · USD/);
+
+    expect(screen.getByText('An estimate')).toBeOnTheScreen();
+});
+
+describe("a card's usual difference", () => {
+    const accounts = CARD_RECORDS.accounts.map((account) => ({
+        ...account,
+        startDate: '2026-12-16',
+    }));
+    const reconciliations = ['2026-12-23', '2026-12-30', '2027-01-13'].map((date) =>
+        buildReconciliation({ accountId: 'card', date, reportedBalance: -74000 }),
+    );
+    const records = buildRecords({ ...CARD_RECORDS, accounts }, { reconciliations });
+
+    test('is on its Dashboard after an update, and goes into its Everyday spending', async () => {
+        const { services } = await openAccount(records, /Credit card · USD/);
+        expect(screen.getByText(/^You have owed \$40\.00 a week more/)).toBeOnTheScreen();
+        await pressButton('Add $40.00 a week as Everyday spending');
+
+        expect(await listStoredRecords(services, 'expenses')).toContainEqual(
+            expect.objectContaining({ accountId: 'card', isEverydaySpending: true }),
+        );
+    });
+
+    test("is on the paying account's Savings tab", async () => {
+        await renderApp({ records });
+        await pressControl('tab', 'Savings');
+
+        expect(screen.getByText('Usual difference in Visa')).toBeOnTheScreen();
+    });
 });

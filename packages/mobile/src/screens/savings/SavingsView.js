@@ -10,6 +10,7 @@ import ScreenList from '../../components/layout/ScreenList';
 import Section from '../../components/Section';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { selectRelatedDebts } from '../../store/debtSelectors';
 import { selectSavingsProjection } from '../../store/savingsSelectors';
 import { selectScopeAccounts } from '../../store/selectors';
 import UsualDifferenceCard from '../balance/UsualDifferenceCard';
@@ -24,7 +25,9 @@ function SavingsView({ yearCount, onYearCountChange }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
-    const accounts = useSelector(selectScopeAccounts);
+    const scopeAccounts = useSelector(selectScopeAccounts);
+    // A card's difference reaches the projection through its payments.
+    const accounts = Array.from(new Set([...scopeAccounts, ...useSelector(selectRelatedDebts)]));
     const [trialRatePct, setTrialRatePct] = useState(null);
     const projection = useSelector((state) =>
         selectSavingsProjection(state, yearCount, trialRatePct),

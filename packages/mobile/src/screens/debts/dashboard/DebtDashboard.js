@@ -10,6 +10,7 @@ import { SPACING } from '../../../constants/theme';
 import { getOwedAmount } from '../../../forecast';
 import { selectDebtPayment, selectDebtSummary } from '../../../store/debtSelectors';
 import { selectScope } from '../../../store/selectors';
+import UsualDifferenceCards from '../../dashboard/UsualDifferenceCards';
 import OwedChart from '../OwedChart';
 import ComingUpSection from './ComingUpSection';
 import OwedCard from './OwedCard';
@@ -40,6 +41,7 @@ function DebtDashboard() {
         <TabScreen title={t('tabs.dashboard')}>
             <ScreenScrollView>
                 <OwedCard {...{ account, payment, summary, isPaidInFull }} />
+                <UsualDifferenceCards />
                 {owedAmounts.some((amount) => amount > 0) && (
                     <Card style={styles.chartCard}>
                         <OwedChart owedAmounts={owedAmounts} height={112} />
