@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../components/AppText';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
-import { SPACING } from '../../constants/theme';
+import PageHeading from '../../components/PageHeading';
 
 const STEP_ICONS = {
     export: 'share-outline',
@@ -17,12 +15,10 @@ function RestoreIntroduction() {
     const { t } = useTranslation();
     return (
         <>
-            <View style={styles.header}>
-                <AppText role="heading" variant="heading">
-                    {t('restore.emptyTitle')}
-                </AppText>
-                <AppText color="textSecondary">{t('restore.emptyDescription')}</AppText>
-            </View>
+            <PageHeading
+                title={t('restore.emptyTitle')}
+                description={t('restore.emptyDescription')}
+            />
             <ListGroup>
                 {Object.entries(STEP_ICONS).map(([step, icon]) => (
                     <ListRow
@@ -37,9 +33,5 @@ function RestoreIntroduction() {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    header: { gap: SPACING.xs, padding: SPACING.xs },
-});
 
 export default RestoreIntroduction;

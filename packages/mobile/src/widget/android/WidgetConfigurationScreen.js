@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ColumnRow from '../../components/ColumnRow';
 import ErrorBanner from '../../components/ErrorBanner';
 import Footer from '../../components/layout/Footer';
+import PageHeading from '../../components/PageHeading';
 import SystemBars from '../../components/SystemBars';
 import { SPACING } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -54,12 +54,10 @@ function WidgetConfigurationScreen({ services, widgetInfo, renderWidget, setResu
             <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>
                 <SafeAreaView edges={['top', 'left', 'right']} style={styles.content}>
                     <View style={styles.header}>
-                        <AppText role="heading" variant="heading">
-                            {i18n.t('widget.chooseAccount')}
-                        </AppText>
-                        <AppText color="textSecondary">
-                            {i18n.t('widget.configurationHint')}
-                        </AppText>
+                        <PageHeading
+                            title={i18n.t('widget.chooseAccount')}
+                            description={i18n.t('widget.configurationHint')}
+                        />
                     </View>
                     {entries && (
                         <EntryList entries={entries} selectedId={scopeId} onSelect={setScopeId} />
@@ -88,7 +86,7 @@ function WidgetConfigurationScreen({ services, widgetInfo, renderWidget, setResu
 
 const styles = StyleSheet.create({
     content: { flex: 1 },
-    header: { gap: SPACING.xs, padding: SPACING.md + SPACING.xs, paddingTop: SPACING.lg },
+    header: { padding: SPACING.md, paddingBottom: SPACING.sm },
 });
 
 export default WidgetConfigurationScreen;

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import ClosingNotice from '../../../components/ClosingNotice';
@@ -12,11 +10,11 @@ import Screen from '../../../components/layout/Screen';
 import ScreenScrollView from '../../../components/layout/ScreenScrollView';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
+import PageHeading from '../../../components/PageHeading';
 import Section from '../../../components/Section';
 import WrapRow from '../../../components/WrapRow';
 import { ENTRY_KINDS } from '../../../constants/entryKinds';
 import { ITEM_ICONS } from '../../../constants/itemIcons';
-import { SPACING } from '../../../constants/theme';
 import { selectAccountById } from '../../../store/selectors';
 import { selectSeriesItems } from '../../../store/seriesSelectors';
 import { selectToday } from '../../../store/sessionSlice';
@@ -52,12 +50,7 @@ function IncomeSetupScreen({ navigation, route }) {
             }
         >
             <ScreenScrollView>
-                <View style={styles.intro}>
-                    <AppText role="heading" variant="heading">
-                        {t('setup.heading')}
-                    </AppText>
-                    <AppText color="textSecondary">{t('setup.intro')}</AppText>
-                </View>
+                <PageHeading title={t('setup.heading')} description={t('setup.intro')} />
                 <ListGroup>
                     <ListRow
                         icon={ENTRY_KINDS.income.icon}
@@ -96,14 +89,5 @@ function IncomeSetupScreen({ navigation, route }) {
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    intro: {
-        gap: 2,
-        paddingHorizontal: SPACING.xs,
-        paddingTop: SPACING.sm,
-        paddingBottom: SPACING.xs,
-    },
-});
 
 export default IncomeSetupScreen;
