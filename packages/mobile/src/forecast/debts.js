@@ -1,9 +1,9 @@
 /** Cards and loans: their interest, and the amounts of the payments into them. */
 import { getMonthStartDay, toDayNumber, toMonthNumber } from '../utils/calendar';
-import { groupByField } from '../utils/collections';
+import { groupByField, mergeLists } from '../utils/collections';
 import { addAmounts } from './amounts';
 import { visitAddedAmounts } from './computedPostings';
-import { comparePostings, getPostingKey, listPostings } from './postings';
+import { getPostingKey, listPostings, listSortedPostings } from './postings';
 import { findOverride } from './traversal';
 
 /**
@@ -88,24 +88,22 @@ function replayDebt(account, legs, goalBills, toDay) {
             changes[day - fromDay] += sign * amount;
         });
     });
-    const postings = legs.filter(isPayment).flatMap((leg) => listPostings(leg, fromDay, toDay));
-    const postingsByDay = groupByField(postings.sort(comparePostings), 'day');
+    const postings = listSortedPostings(legs.filter(isPayment), fromDay, toDay);
+    const postingsByDay = groupByField(postings, 'day');
     const rates = new Map(
         listStatements(account, toDay).map(({ day, interestRatePct }) => [day, interestRatePct]),
     );
-    const eventDays = new Set([
-        ...rates.keys(),
-        ...postingsByDay.keys(),
-        ...account.statedBalances.keys(),
-    ]);
+    const eventDays = mergeLists(
+        [rates, postingsByDay, account.statedBalances].map((byDay) => Array.from(byDay.keys())),
+        (left, right) => left - right,
+    );
 
     const history = { interestCharges: [], payments: new Map() };
     let { balance } = account.start;
     let statement = { day: null, unpaidAmount: getOwedAmount(balance) };
     let nextDay = fromDay;
-    Array.from(eventDays)
+    Array.from(new Set(eventDays))
         .filter((day) => day <= toDay)
-        .sort((left, right) => left - right)
         .forEach((day) => {
             for (; nextDay < day; nextDay += 1) {
                 balance += changes[nextDay - fromDay];
@@ -122,7 +120,7 @@ function replayDebt(account, legs, goalBills, toDay) {
             postingsByDay.get(day)?.forEach((posting) => {
                 const payment = computePayment(posting, getOwedAmount(balance), statement);
                 const id = getPostingId(posting);
-                history.payments.set(id, [...(history.payments.get(id) ?? []), payment]);
+                history.payments.set(id, (history.payments.get(id) ?? []).concat(payment));
                 balance = posting.isIncluded ? balance : addAmounts(balance, payment.amount);
                 statement.unpaidAmount = Math.max(statement.unpaidAmount - payment.amount, 0);
             });
@@ -167,8 +165,12 @@ export function listPaymentPostings(leg, history, toDay) {
             const idCount = idCounts.get(id) ?? 0;
             idCounts.set(id, idCount + 1);
             const payment = history.payments.get(id)?.[idCount];
-            const occurrence = { ...posting.occurrence, amount: payment?.amount };
-            return payment ? { ...posting, ...payment, occurrence } : posting;
+            if (payment) {
+                posting.amount = payment.amount;
+                posting.statementDay = payment.statementDay;
+                posting.occurrence = { ...posting.occurrence, amount: payment.amount };
+            }
+            return posting;
         })
         .filter(({ amount }) => amount > 0);
 }

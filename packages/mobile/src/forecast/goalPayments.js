@@ -2,16 +2,17 @@
 import { groupByField } from '../utils/collections';
 import { OVERFLOWED_AMOUNT } from './amounts';
 import { groupLegsByGoal } from './plan';
-import { comparePostings, listPostings, sumDailyAmounts } from './postings';
+import { listSortedPostings, sumDailyAmounts } from './postings';
 
 const { MAX_SAFE_INTEGER } = Number;
 
 /** Lists the postings of the bills among `legs` in the order in which a goal pays them. */
 export function listBillsInPaymentOrder(legs, fromDay, toDay) {
-    return legs
-        .filter(({ type }) => type === 'bill')
-        .flatMap((leg) => listPostings(leg, fromDay, toDay))
-        .sort(comparePostings);
+    return listSortedPostings(
+        legs.filter(({ type }) => type === 'bill'),
+        fromDay,
+        toDay,
+    );
 }
 
 /**

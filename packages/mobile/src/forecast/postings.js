@@ -1,4 +1,4 @@
-import { compareStrings } from '../utils/collections';
+import { compareStrings, mergeLists } from '../utils/collections';
 import { getOccurrenceKey } from './occurrenceKeys';
 import { placeOccurrence } from './postingRule';
 import { collectOccurrences, listOccurrencesByKey, visitOccurrences } from './traversal';
@@ -16,10 +16,8 @@ export function getPostingKey({ leg, occurrence }) {
     return getOccurrenceKey(leg.series, occurrence);
 }
 
-function createPosting(leg, occurrence) {
-    const { account, series } = leg;
-    // Building a key is slow, and it matters only for a series that a stated balance lists.
-    const key = account.lastListedDays.has(series.id) ? getOccurrenceKey(series, occurrence) : null;
+function createPosting(leg, occurrence, key) {
+    const { account } = leg;
     const placement = placeOccurrence(account, key, occurrence.day, leg.type === 'income');
     const { day, timing, isIncluded, isInStartingBalance } = placement;
     const amount = timing === 'awaited' ? 0 : occurrence.amount;
@@ -42,7 +40,9 @@ export function listMarkedPostings(leg) {
     return marks
         .flatMap(({ key }) => listOccurrencesByKey(leg.series, key))
         .filter(({ day }) => day >= leg.firstDay && day <= leg.lastDay)
-        .map((occurrence) => createPosting(leg, occurrence))
+        .map((occurrence) =>
+            createPosting(leg, occurrence, getOccurrenceKey(leg.series, occurrence)),
+        )
         .filter(({ timing }) => timing !== null);
 }
 
@@ -92,7 +92,14 @@ export function listPostings(leg, fromDay, toDay) {
         ...posting,
         leg,
     }));
-    return occurrences.map((occurrence) => createPosting(leg, occurrence)).concat(markedPostings);
+    // Building a key is slow, and it matters only while a stated balance lists the series.
+    const lastListedDay = leg.account.lastListedDays.get(leg.series.id) ?? -Infinity;
+    const postings = occurrences.map((occurrence) => {
+        const key =
+            occurrence.day <= lastListedDay ? getOccurrenceKey(leg.series, occurrence) : null;
+        return createPosting(leg, occurrence, key);
+    });
+    return markedPostings.concat(postings);
 }
 
 /** Calls `visit(day, amount)` for each result of listPostings, without creating the objects. */
@@ -101,12 +108,19 @@ export function visitPostings(leg, fromDay, toDay, visit) {
     selectMarkedPostings(leg, fromDay, toDay).forEach(({ day, amount }) => visit(day, amount));
 }
 
-/** Orders postings by day, and within a day by series id. */
 export function comparePostings(left, right) {
     return (
         left.day - right.day ||
         compareStrings(left.leg.series.id, right.leg.series.id) ||
         left.occurrence.scheduledDay - right.occurrence.scheduledDay
+    );
+}
+
+/** Lists the postings of `legs` by day, and within a day by series id. */
+export function listSortedPostings(legs, fromDay, toDay) {
+    return mergeLists(
+        legs.map((leg) => listPostings(leg, fromDay, toDay)),
+        comparePostings,
     );
 }
 

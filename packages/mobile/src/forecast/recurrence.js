@@ -5,16 +5,11 @@
  */
 import {
     DAYS_PER_WEEK,
+    MONTH_START_DAYS,
     MONTHS_PER_YEAR,
-    getMonthStartDay,
     toMonthNumber,
     toWeekday,
 } from '../utils/calendar';
-
-/** The first day of each month from 1970 to 2200, by month number. No forecast reaches further. */
-const MONTH_START_DAYS = Array.from({ length: 231 * MONTHS_PER_YEAR }, (_, monthNumber) =>
-    getMonthStartDay(monthNumber),
-);
 
 /** Returns the first of `anchor`, `anchor + step`, ... that is at least `minimum`. */
 function findFirstStep(anchor, step, minimum) {

@@ -21,8 +21,6 @@ const SHIFTS = {
     after: { step: 1, weekendOffsets: [1, 0, 0, 0, 0, 0, 2] },
 };
 
-const NO_HOLIDAY_FLAGS = new Uint8Array(0);
-
 /** The furthest that a shift moves a scheduled day, with any holiday calendar. */
 export const MAX_SHIFT_DAY_COUNT = 4;
 
@@ -32,9 +30,12 @@ function compileShift({ weekendShift, holidayCalendar }) {
         return null;
     }
     const { step, weekendOffsets } = SHIFTS[weekendShift];
-    const holidayFlags = holidayCalendar ? getHolidayFlags(holidayCalendar) : NO_HOLIDAY_FLAGS;
     // Indexed by the day number modulo 7, which saves a call per occurrence.
     const offsets = weekendOffsets.map((_, day) => weekendOffsets[toWeekday(day)]);
+    if (!holidayCalendar) {
+        return (day) => day + offsets[day % DAYS_PER_WEEK];
+    }
+    const holidayFlags = getHolidayFlags(holidayCalendar);
     return function shiftDay(scheduledDay) {
         const day = scheduledDay + offsets[scheduledDay % DAYS_PER_WEEK];
         return holidayFlags[day] === 1 ? shiftDay(day + step) : day;

@@ -17,8 +17,10 @@ export const ALL_MONTHS = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => 
 export const LAST_DAY_OF_MONTH = 31;
 
 const MILLISECONDS_PER_DAY = 86400000;
+const MEAN_MONTH_LENGTH = 365.2425 / MONTHS_PER_YEAR;
 const EPOCH_YEAR = 1970;
 const EPOCH_WEEKDAY = 4;
+const TWO_DIGIT_NUMBERS = Array.from({ length: 32 }, (_, value) => String(value).padStart(2, '0'));
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 export function toDayNumber(date) {
@@ -27,18 +29,33 @@ export function toDayNumber(date) {
 }
 
 export function toDateString(dayNumber) {
-    return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+    // Date's own toISOString is several times slower on Hermes.
+    const monthNumber = toMonthNumber(dayNumber);
+    const yearOffset = Math.floor(monthNumber / MONTHS_PER_YEAR);
+    const month = TWO_DIGIT_NUMBERS[monthNumber - yearOffset * MONTHS_PER_YEAR + 1];
+    const day = TWO_DIGIT_NUMBERS[dayNumber - getMonthStartDay(monthNumber) + 1];
+    return String(EPOCH_YEAR + yearOffset).padStart(4, '0') + '-' + month + '-' + day;
+}
+
+function computeMonthStartDay(monthNumber) {
+    return Date.UTC(EPOCH_YEAR, monthNumber, 1) / MILLISECONDS_PER_DAY;
+}
+
+/** The first day of each month from 1970 to 2200, by month number. No forecast reaches further. */
+export const MONTH_START_DAYS = Array.from({ length: 231 * MONTHS_PER_YEAR }, (_, monthNumber) =>
+    computeMonthStartDay(monthNumber),
+);
+
+/** Returns the day number of the first day of `monthNumber`. */
+export function getMonthStartDay(monthNumber) {
+    return MONTH_START_DAYS[monthNumber] ?? computeMonthStartDay(monthNumber);
 }
 
 /** Returns the number of the month that contains `dayNumber`. */
 export function toMonthNumber(dayNumber) {
-    const utcDate = new Date(dayNumber * MILLISECONDS_PER_DAY);
-    return (utcDate.getUTCFullYear() - EPOCH_YEAR) * MONTHS_PER_YEAR + utcDate.getUTCMonth();
-}
-
-/** Returns the day number of the first day of `monthNumber`. */
-export function getMonthStartDay(monthNumber) {
-    return Date.UTC(EPOCH_YEAR, monthNumber, 1) / MILLISECONDS_PER_DAY;
+    // Month starts stay within a few days of the mean, so the nearest one is this month's or the next.
+    const nearestMonth = Math.round(dayNumber / MEAN_MONTH_LENGTH);
+    return getMonthStartDay(nearestMonth) > dayNumber ? nearestMonth - 1 : nearestMonth;
 }
 
 /** Returns the weekday of `dayNumber`, from 0 (Sunday) to 6 (Saturday). */
