@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 
 import { useToastClearance } from '../components/overlays/ToastInsetProvider';
 import { applyOpacity, RADII, SPACING } from '../constants/theme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import TabButton from './TabButton';
 
@@ -18,6 +19,7 @@ const TAB_LIST_ROLE = Platform.select({
 function TabBar({ state, descriptors, navigation, insets }) {
     const { colors } = useTheme();
     const styles = useStyles();
+    const isNarrow = useIsNarrowWindow();
     const reportHeight = useContext(BottomTabBarHeightCallbackContext);
     const [height, setHeight] = useState(0);
     useToastClearance(height);
@@ -35,7 +37,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
                 locations={[0, 0.5]}
                 style={styles.fade}
             />
-            <View {...TAB_LIST_ROLE} style={styles.bar}>
+            <View {...TAB_LIST_ROLE} style={[styles.bar, isNarrow && styles.narrowBar]}>
                 {state.routes.map(({ key, name }, index) => (
                     <TabButton
                         key={key}
@@ -79,6 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
         backgroundColor: colors.surface,
         boxShadow: `0 6px 16px ${colors.shadow}`,
     },
+    narrowBar: { borderRadius: RADII.group },
 }));
 
 export default TabBar;

@@ -4,11 +4,13 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { RADII, SPACING } from '../constants/theme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles } from '../hooks/useTheme';
 
 /** One tab of TabBar. `navigation` is that of the tab navigator. */
 function TabButton({ navigation, routeKey, routeName, title, icon, isSelected }) {
     const styles = useStyles();
+    const isNarrow = useIsNarrowWindow();
     const color = isSelected ? 'onAccent' : 'textSecondary';
 
     function selectTab() {
@@ -29,7 +31,7 @@ function TabButton({ navigation, routeKey, routeName, title, icon, isSelected })
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[styles.tab, isNarrow && styles.narrowTab, isSelected && styles.selected]}
             onPress={selectTab}
         >
             <Icon name={icon} size={22} color={color} />
@@ -52,6 +54,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
         paddingHorizontal: SPACING.xs,
         borderRadius: RADII.pill,
     },
+    // The corners of a pill this narrow would cut into the title.
+    narrowTab: { borderRadius: RADII.list },
     selected: { backgroundColor: colors.accent },
 }));
 

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { FONT_FAMILIES, RADII, SPACING } from '../../../constants/theme';
 import { useBalanceColor } from '../../../hooks/useBalanceColor';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
 import { i18n } from '../../../locales/i18n';
 import { getDayOfMonth } from '../../../utils/calendar';
@@ -14,15 +15,12 @@ import { listMarkerKinds } from './markerKinds';
 /** Seven columns leave no room for text at the full font scale. */
 const MAX_CELL_FONT_SCALE = 1.2;
 
-/** A window narrower than this has a smaller balance in each cell. */
-const REGULAR_WINDOW_WIDTH = 375;
-
 /** One day of the month grid, tinted when its balance is low. A day without a balance is disabled. */
 function DayCell({ day: { date, balance, entries }, isToday, isSelected, formatters, onSelect }) {
     const styles = useStyles();
     const { tints } = useTheme();
     const getBalanceColor = useBalanceColor();
-    const isNarrow = useWindowDimensions().width < REGULAR_WINDOW_WIDTH;
+    const isNarrow = useIsNarrowWindow();
     const hasBalance = balance !== null;
     const balanceColor = hasBalance && getBalanceColor(balance);
     const markerKinds = listMarkerKinds(entries);
