@@ -101,6 +101,12 @@ describe('the projection', () => {
         expect(cells[4]).toHaveTextContent('$6,000');
     });
 
+    it('leaves the columns that are always zero out of the table by year', async () => {
+        await openSavings(buildGoalTables({ startAmount: 10000 }));
+        expect(await screen.findAllByLabelText(/^Savings, /)).toHaveLength(5);
+        expect(screen.queryAllByLabelText(/^(In|Out), /)).toHaveLength(0);
+    });
+
     it.each([
         [10000, '$100.00'],
         [1234567, '$12,346'],

@@ -19,15 +19,16 @@ function YearTable({ years, hasSavings }) {
     const getBalanceColor = useBalanceColor();
     // The table starts below the fold, so it renders after the chart.
     const deferredYears = useDeferredValue(years, NO_YEARS);
-    const hasSetAside = years.some(({ setAside }) => setAside !== 0);
+    const hasFigure = (name) => years.some((year) => year[name] !== 0);
+    const hasSetAside = hasFigure('setAside');
     const setAsideNote = { label: t('savings.setAside'), color: 'savings' };
 
     const columns = [
-        {
+        hasFigure('incoming') && {
             label: t('savings.incoming'),
             createCell: ({ incoming }) => ({ value: incoming, color: 'income' }),
         },
-        {
+        (hasFigure('outgoing') || hasSetAside) && {
             label: t('savings.outgoing'),
             heading: hasSetAside && (
                 <>
