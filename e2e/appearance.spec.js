@@ -1,6 +1,7 @@
 const { expect, test } = require('@playwright/test');
 
 const { chooseOption, getControl, getText, openApp, pressButton } = require('./support/app');
+const { openSeries, saveSeries } = require('./support/series');
 
 const THEME_COLORS = {
     dark: { background: 'rgb(0, 0, 0)', text: 'rgb(255, 255, 255)' },
@@ -69,6 +70,18 @@ test('appearance: the choice persists across a restart', async ({ page }) => {
     await page.reload();
 
     await expectTheme(page, 'light', 'Update balance');
+});
+
+test('appearance: an icon picked in the editor replaces the suggested one', async ({ page }) => {
+    await openApp(page, { example: 'typical' });
+    await openSeries(page, 'bill', 'Rent');
+    await pressButton(page, 'Icon, Home, automatic');
+    await chooseOption(page, 'Pets');
+    await saveSeries(page, 'bill');
+
+    await openSeries(page, 'bill', 'Rent');
+
+    await expect(getControl(page, 'button', 'Icon, Pets')).toBeVisible();
 });
 
 test('appearance: the failure screen has the stored theme', async ({ page }) => {

@@ -105,6 +105,15 @@ module.exports = [
     },
     { name: 'new-bill-empty', parameters: TYPICAL, open: (page) => openNewSeries(page, 'bill') },
     {
+        name: 'icon-picker',
+        parameters: TYPICAL,
+        async open(page) {
+            await openSeries(page, 'bill', 'Rent');
+            await pressButton(page, 'Icon, Home, automatic');
+            await expect(getControl(page, 'radio', 'Pets')).toBeVisible();
+        },
+    },
+    {
         name: 'income-editor',
         parameters: TYPICAL,
         open: (page) => openSeries(page, 'income', 'Paycheck'),
