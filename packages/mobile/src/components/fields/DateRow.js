@@ -53,7 +53,7 @@ function DateRow({
             <FormRow
                 {...rowProps}
                 label={label}
-                value={date ? formatDate(date, dateStyle) : (emptyLabel ?? t('common.chooseDate'))}
+                value={date ? formatDate(date, dateStyle) : (emptyLabel ?? t('common.choose'))}
                 isExpanded={isOpen}
                 onPress={toggleCalendar}
             />

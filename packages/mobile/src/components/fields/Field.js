@@ -8,18 +8,18 @@ import FieldMessage from './FieldMessage';
 function Field({ label, hint, error, children }) {
     return (
         <View style={styles.field}>
-            <AppText aria-hidden variant="label" style={styles.label}>
+            <AppText aria-hidden variant="label" style={styles.text}>
                 {label}
             </AppText>
             {children}
-            <FieldMessage hint={hint} error={error} />
+            <FieldMessage hint={hint} error={error} style={styles.text} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     field: { gap: SPACING.xs + 2 },
-    label: { paddingHorizontal: SPACING.xs },
+    text: { paddingHorizontal: SPACING.xs },
 });
 
 export default Field;

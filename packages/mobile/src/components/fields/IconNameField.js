@@ -58,7 +58,7 @@ function IconNameField({ control, type, label, hint, hasIconPicker = true, ...in
                     onBlur={onBlur}
                     {...inputProps}
                 />
-                <FieldMessage hint={hint} error={error} />
+                <FieldMessage hint={hint} error={error} style={styles.message} />
             </View>
             {isPickerOpen && (
                 <IconPickerDialog
@@ -74,6 +74,7 @@ function IconNameField({ control, type, label, hint, hasIconPicker = true, ...in
 const styles = StyleSheet.create({
     field: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
     input: { flex: 1, gap: SPACING.xs + 2 },
+    message: { paddingHorizontal: SPACING.xs },
 });
 
 export default IconNameField;

@@ -5,26 +5,27 @@ import { SPACING } from '../../constants/theme';
 import Stat from '../Stat';
 
 /**
- * The signed totals of a period, three to a line where they fit. Each of `totals` is `{name,
- * labelKey, value, color?, isOptional?}`, and an optional one is left out while it is zero.
+ * The signed totals of a period, in two or three columns where they fit. Each of `totals` is
+ * `{name, labelKey, value, color?, isOptional?}`, and an optional one is left out while it is zero.
  */
 function PeriodTotals({ totals }) {
     const { t } = useTranslation();
+    const shownTotals = totals.filter(({ value, isOptional }) => value !== 0 || !isOptional);
+    // Three columns would leave the last of four totals alone on its line.
+    const hasTwoColumns = shownTotals.length === 4;
     return (
         <View style={styles.totals}>
-            {totals
-                .filter(({ value, isOptional }) => value !== 0 || !isOptional)
-                .map(({ name, labelKey, value, color }) => (
-                    <Stat
-                        key={name}
-                        label={t(labelKey)}
-                        value={value}
-                        color={value === 0 ? 'textSecondary' : color}
-                        showPlus
-                        style={styles.total}
-                        testID={name}
-                    />
-                ))}
+            {shownTotals.map(({ name, labelKey, value, color }) => (
+                <Stat
+                    key={name}
+                    label={t(labelKey)}
+                    value={value}
+                    color={value === 0 ? 'textSecondary' : color}
+                    showPlus
+                    style={[styles.total, hasTwoColumns && styles.wideTotal]}
+                    testID={name}
+                />
+            ))}
         </View>
     );
 }
@@ -37,6 +38,7 @@ const styles = StyleSheet.create({
         rowGap: SPACING.xs + 2,
     },
     total: { minWidth: '30%', maxWidth: '100%' },
+    wideTotal: { minWidth: '48%' },
 });
 
 export default PeriodTotals;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Amount from '../../components/Amount';
-import AppText from '../../components/AppText';
+import EmptyState from '../../components/EmptyState';
 import Input from '../../components/fields/Input';
 import ItemTile from '../../components/ItemTile';
 import ScreenList from '../../components/layout/ScreenList';
@@ -69,9 +69,12 @@ function OtherItemSheet({ update, onDismiss }) {
                 // The sheet keeps its full height, so the search field stays in place.
                 style={{ height }}
                 ListEmptyComponent={
-                    <AppText color="textSecondary" style={styles.empty}>
-                        {t(searchText ? 'common.noMatches' : `balance.search.${timing}.empty`)}
-                    </AppText>
+                    <EmptyState
+                        icon={searchText ? 'search-outline' : 'calendar-outline'}
+                        title={t(
+                            searchText ? 'common.noMatches' : `balance.search.${timing}.empty`,
+                        )}
+                    />
                 }
                 renderItem={({ item, index }) => (
                     <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
@@ -100,7 +103,6 @@ function OtherItemSheet({ update, onDismiss }) {
 
 const styles = StyleSheet.create({
     controls: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
-    empty: { paddingVertical: SPACING.lg, textAlign: 'center' },
 });
 
 export default OtherItemSheet;

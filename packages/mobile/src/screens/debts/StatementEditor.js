@@ -52,7 +52,7 @@ function StatementEditor({ series, occurrence, locale, currency }) {
                     control={editor.control}
                     name="amount"
                     label={t('debts.statement.amount')}
-                    hint={t('debts.statement.forecast', { amount: formatMoney(baseAmount) })}
+                    hint={t('debts.statement.expected', { amount: formatMoney(baseAmount) })}
                     currency={currency}
                     autoFocus
                 />
