@@ -14,9 +14,7 @@ it.each([
 });
 
 it.each(['20.1', '-1', '1e1', '0x10', '1.2.3', ',', 'four'])('rejects %p', (text) => {
-    expect(schema.safeParse(text).error.issues[0].message).toBe(
-        'growthRateOutOfRange',
-    );
+    expect(schema.safeParse(text).error.issues[0].message).toBe('growthRateOutOfRange');
 });
 
 it("formats a rate with the locale's decimal separator", () => {
